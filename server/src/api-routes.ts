@@ -1,0 +1,6 @@
+import { createRouter } from './http/router.js';
+import { healthRoutes } from './modules/health/routes.js';
+
+export const apiRoutes = createRouter();
+
+apiRoutes.route('/', healthRoutes);

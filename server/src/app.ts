@@ -1,0 +1,26 @@
+import { Hono } from 'hono';
+import { apiRoutes } from './api-routes.js';
+import type { ServerContext } from './context.js';
+import { limitBodySize, MAX_JSON_BODY_BYTES } from './http/body-limit.js';
+import { handleError } from './http/error-handler.js';
+import { createProblemResponse, ProblemError } from './http/problem.js';
+import type { HttpEnvironment } from './http/router.js';
+
+export function createApp(context: ServerContext) {
+  const app = new Hono<HttpEnvironment>();
+  app.use(async (c, next) => {
+    c.set('context', context);
+    await next();
+    c.res.headers.set('Cache-Control', 'no-store');
+    c.res.headers.set('X-Content-Type-Options', 'nosniff');
+  });
+  app.use(limitBodySize(MAX_JSON_BODY_BYTES));
+  app.route('/', apiRoutes);
+  app.notFound(c =>
+    createProblemResponse(
+      new ProblemError('not_found', `No route for ${c.req.method} ${c.req.path}`),
+    ),
+  );
+  app.onError(handleError);
+  return app;
+}

@@ -1,0 +1,5 @@
+export interface Config {
+  host: string;
+  port: number;
+  dataDirectory: string;
+}

@@ -1,0 +1,30 @@
+import type { Logger } from 'pino';
+import type { Config } from './config.js';
+import { type Database, openDatabase } from './database/database.js';
+import { createDomainEvents, type DomainEvents } from './domain-events.js';
+import type { Clock } from './time/clock.js';
+import { createGuardedClock } from './time/guarded-clock.js';
+
+/** What an entry point supplies: production adapters, or the stand-ins of dev/ and test/. */
+export interface ServerOptions {
+  config: Config;
+  clock: Clock;
+  logger: Logger;
+}
+
+/** The state of one running server. Every service function takes it as its first argument. */
+export interface ServerContext extends ServerOptions {
+  database: Database;
+  domainEvents: DomainEvents;
+}
+
+export function createContext(options: ServerOptions): ServerContext {
+  const { config, logger } = options;
+  const clock = createGuardedClock(options.clock, logger);
+  const database = openDatabase(config.dataDirectory);
+  return { ...options, clock, database, domainEvents: createDomainEvents(logger) };
+}
+
+export function closeContext(context: ServerContext): void {
+  context.database.$client.close();
+}

@@ -1,0 +1,41 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { getRequestListener } from '@hono/node-server';
+import { createApp } from './app.js';
+import { closeContext, createContext, type ServerContext, type ServerOptions } from './context.js';
+import { routeUpgrades, type UpgradeHandler } from './http/upgrade-router.js';
+
+export interface RunningServer {
+  url: string;
+  context: ServerContext;
+  stop(): Promise<void>;
+}
+
+type StopTask = () => void | Promise<void>;
+
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const context = createContext(options);
+  const { config, logger } = context;
+
+  // Started in this order and stopped in reverse.
+  const stopTasks: StopTask[] = [];
+
+  const handleRequest = getRequestListener(createApp(context).fetch);
+  const httpServer = createServer((request, response) => void handleRequest(request, response));
+  routeUpgrades(httpServer, new Map<string, UpgradeHandler>([]), logger);
+  httpServer.listen(config.port, config.host);
+  await once(httpServer, 'listening');
+  const { address, family, port } = httpServer.address() as AddressInfo;
+
+  return {
+    url: `http://${family === 'IPv6' ? `[${address}]` : address}:${port}`,
+    context,
+    async stop() {
+      httpServer.close();
+      httpServer.closeAllConnections();
+      for (const stopTask of stopTasks.toReversed()) await stopTask();
+      closeContext(context);
+    },
+  };
+}
