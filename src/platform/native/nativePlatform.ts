@@ -1,0 +1,16 @@
+import appConfig from '../../../app.json';
+import type { PlatformServices } from '../platformServices';
+import { nativeKeychain } from './nativeKeychain';
+import { nativeLocation } from './nativeLocation';
+import { nativeNetworkStatus } from './nativeNetworkStatus';
+import { nativeStorage } from './nativeStorage';
+import { NativeWebView } from './NativeWebView';
+
+export const nativePlatform: PlatformServices = {
+  defaultServerUrl: appConfig.serverUrl,
+  storage: nativeStorage,
+  keychain: nativeKeychain,
+  network: nativeNetworkStatus,
+  location: nativeLocation,
+  WebView: NativeWebView,
+};

@@ -1,0 +1,17 @@
+import type { ComponentType } from 'react';
+import type { Keychain } from './keychain';
+import type { KeyValueStorage } from './keyValueStorage';
+import type { LocationService } from './location';
+import type { NetworkStatus } from './networkStatus';
+import type { WebViewProps } from './webView';
+
+/** Everything that needs native code. The entry point passes an implementation to `<App>`. */
+export interface PlatformServices {
+  /** The server's base URL, without a trailing slash, until the user sets another. */
+  defaultServerUrl: string;
+  storage: KeyValueStorage;
+  keychain: Keychain;
+  network: NetworkStatus;
+  location: LocationService;
+  WebView: ComponentType<WebViewProps>;
+}
