@@ -1,5 +1,84 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+
 export interface Config {
   host: string;
   port: number;
   dataDirectory: string;
+  /** Addresses and CIDR ranges whose `X-Forwarded-For` header gives the client address. */
+  trustedProxies: string[];
+  signInSmsDailyLimit: number;
+}
+
+export interface SenderConfig {
+  smtp: { url: string; from: string } | null;
+  smsWebhookUrl: string | null;
+}
+
+type Environment = Record<string, string | undefined>;
+
+const LOOPBACK_RANGES = ['127.0.0.0/8', '::1'];
+
+const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
+  error: issue => `"${String(issue.input)}" is not an IP address or CIDR range`,
+});
+
+const serverSettingsSchema = z.object({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  DATA_DIRECTORY: z.string().default('data'),
+  TRUST_PROXY: z
+    .string()
+    .transform(list => list.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(proxyAddressSchema))
+    .default(LOOPBACK_RANGES),
+  SIGN_IN_SMS_DAILY_LIMIT: z.coerce.number().int().min(1).default(1000),
+});
+
+const senderSettingsSchema = z
+  .object({
+    SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// URL' }).optional(),
+    MAIL_FROM: z.string().includes('@', { error: 'expected an e-mail address' }).optional(),
+    SMS_WEBHOOK_URL: z
+      .url({ protocol: /^https?$/, error: 'expected an http:// or https:// URL' })
+      .optional(),
+  })
+  .refine(settings => settings.SMTP_URL ?? settings.SMS_WEBHOOK_URL, {
+    path: ['SMTP_URL'],
+    error: 'at least one of SMTP_URL and SMS_WEBHOOK_URL is required',
+  })
+  .refine(settings => !settings.SMTP_URL || settings.MAIL_FROM, {
+    path: ['MAIL_FROM'],
+    error: 'required when SMTP_URL is set',
+  });
+
+export function parseConfig(environment: Environment): Config {
+  const settings = parseSettings(serverSettingsSchema, environment);
+  return {
+    host: settings.HOST,
+    port: settings.PORT,
+    dataDirectory: resolve(settings.DATA_DIRECTORY),
+    trustedProxies: settings.TRUST_PROXY,
+    signInSmsDailyLimit: settings.SIGN_IN_SMS_DAILY_LIMIT,
+  };
+}
+
+export function parseSenderConfig(environment: Environment): SenderConfig {
+  const { SMTP_URL, MAIL_FROM, SMS_WEBHOOK_URL } = parseSettings(senderSettingsSchema, environment);
+  return {
+    smtp: SMTP_URL && MAIL_FROM ? { url: SMTP_URL, from: MAIL_FROM } : null,
+    smsWebhookUrl: SMS_WEBHOOK_URL ?? null,
+  };
+}
+
+/** A blank variable counts as unset, as `NAME=` in an environment file is meant. */
+function parseSettings<Settings>(schema: z.ZodType<Settings>, environment: Environment): Settings {
+  const result = schema.safeParse(
+    Object.fromEntries(
+      Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
+    ),
+  );
+  if (result.success) return result.data;
+  const messages = result.error.issues.map(issue => `${String(issue.path[0])}: ${issue.message}`);
+  throw new Error(`Invalid settings. ${messages.join('; ')}`);
 }

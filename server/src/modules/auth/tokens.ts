@@ -1,0 +1,69 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { eq, lte } from 'drizzle-orm';
+import type { ServerContext } from '../../context.js';
+import { runTransaction } from '../../database/database.js';
+import { DAY_MS, HOUR_MS } from '../../time/durations.js';
+import { tokens, type User, users } from './tables.js';
+
+const TOKEN_BYTE_COUNT = 32;
+const TOKEN_IDLE_TIMEOUT_MS = 90 * DAY_MS;
+/** `lastUsedAt` is updated at most this often, so that a request costs no disk write. */
+const LAST_USED_RESOLUTION_MS = HOUR_MS;
+
+export interface Session {
+  user: User;
+  tokenHash: string;
+}
+
+export function issueToken({ database, clock }: ServerContext, userId: string): string {
+  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  database
+    .insert(tokens)
+    .values({ tokenHash: hashToken(token), userId, lastUsedAt: clock.now() })
+    .run();
+  return token;
+}
+
+/** Returns null for an unknown, revoked or expired token. */
+export function authenticateToken({ database, clock }: ServerContext, token: string): Session | null {
+  const tokenHash = hashToken(token);
+  const row = database
+    .select({ user: users, lastUsedAt: tokens.lastUsedAt })
+    .from(tokens)
+    .innerJoin(users, eq(users.id, tokens.userId))
+    .where(eq(tokens.tokenHash, tokenHash))
+    .get();
+  if (!row) return null;
+
+  const idleMs = clock.now() - row.lastUsedAt;
+  if (idleMs >= TOKEN_IDLE_TIMEOUT_MS) return null;
+  if (idleMs >= LAST_USED_RESOLUTION_MS) {
+    database
+      .update(tokens)
+      .set({ lastUsedAt: clock.now() })
+      .where(eq(tokens.tokenHash, tokenHash))
+      .run();
+  }
+  return { user: row.user, tokenHash };
+}
+
+export function signOut({ database, domainEvents }: ServerContext, session: Session): void {
+  runTransaction(database, () => {
+    database.delete(tokens).where(eq(tokens.tokenHash, session.tokenHash)).run();
+    database.update(users).set({ pushClientId: null }).where(eq(users.id, session.user.id)).run();
+  });
+  domainEvents.emit('token.revoked', { tokenHash: session.tokenHash });
+}
+
+export function deleteExpiredTokens({ database, clock, domainEvents }: ServerContext): void {
+  const expiredTokens = database
+    .delete(tokens)
+    .where(lte(tokens.lastUsedAt, clock.now() - TOKEN_IDLE_TIMEOUT_MS))
+    .returning({ tokenHash: tokens.tokenHash })
+    .all();
+  for (const expiredToken of expiredTokens) domainEvents.emit('token.revoked', expiredToken);
+}
+
+function hashToken(token: string): string {
+  return createHash('sha256').update(token).digest('hex');
+}
