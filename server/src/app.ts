@@ -5,6 +5,7 @@ import { limitBodySize, MAX_JSON_BODY_BYTES } from './http/body-limit.js';
 import { handleError } from './http/error-handler.js';
 import { createProblemResponse, ProblemError } from './http/problem.js';
 import type { HttpEnvironment } from './http/router.js';
+import { requireAuthentication } from './modules/auth/authentication-middleware.js';
 
 export function createApp(context: ServerContext) {
   const app = new Hono<HttpEnvironment>();
@@ -14,6 +15,7 @@ export function createApp(context: ServerContext) {
     c.res.headers.set('Cache-Control', 'no-store');
     c.res.headers.set('X-Content-Type-Options', 'nosniff');
   });
+  app.use(requireAuthentication);
   app.use(limitBodySize(MAX_JSON_BODY_BYTES));
   app.route('/', apiRoutes);
   app.notFound(c =>

@@ -37,7 +37,9 @@ const serverSettingsSchema = z.object({
 
 const senderSettingsSchema = z
   .object({
-    SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// URL' }).optional(),
+    SMTP_URL: z
+      .url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// URL' })
+      .optional(),
     MAIL_FROM: z.string().includes('@', { error: 'expected an e-mail address' }).optional(),
     SMS_WEBHOOK_URL: z
       .url({ protocol: /^https?$/, error: 'expected an http:// or https:// URL' })

@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import type { MailSender, SmsSender } from './adapters/senders.js';
 import type { Config } from './config.js';
 import { type Database, openDatabase } from './database/database.js';
 import { createDomainEvents, type DomainEvents } from './domain-events.js';
@@ -10,6 +11,9 @@ export interface ServerOptions {
   config: Config;
   clock: Clock;
   logger: Logger;
+  /** Null when the channel is not configured. */
+  mailSender: MailSender | null;
+  smsSender: SmsSender | null;
 }
 
 /** The state of one running server. Every service function takes it as its first argument. */

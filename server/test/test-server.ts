@@ -31,7 +31,10 @@ export async function startTestServer({ startTime, config, ...overrides }: TestS
   const sentMail: MailMessage[] = [];
   const sentSms: SmsMessage[] = [];
   const options: ServerOptions = {
-    config: { ...parseConfig({ PORT: '0', DATA_DIRECTORY: createTemporaryDirectory() }), ...config },
+    config: {
+      ...parseConfig({ PORT: '0', DATA_DIRECTORY: createTemporaryDirectory() }),
+      ...config,
+    },
     clock,
     logger: pino({ level: 'error' }),
     mailSender: createRecordingSender(sentMail),
@@ -46,7 +49,10 @@ export async function startTestServer({ startTime, config, ...overrides }: TestS
 
   function signIn(attributes: UserChanges = {}): SignedInClient {
     const { context } = server;
-    const { id } = findOrCreateUser(context, { kind: 'email', value: `${randomUUID()}@example.com` });
+    const { id } = findOrCreateUser(context, {
+      kind: 'email',
+      value: `${randomUUID()}@example.com`,
+    });
     const user = updateUser(context, id, { displayName: attributes.role ?? '', ...attributes });
     const token = issueToken(context, id);
     return { ...createClient({ Authorization: `Bearer ${token}` }), user, token };

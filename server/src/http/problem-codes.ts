@@ -9,6 +9,23 @@ export const PROBLEM_STATUSES = {
   validation_failed: 422,
   rate_limited: 429,
   internal_error: 500,
+
+  invalid_email: 422,
+  invalid_phone: 422,
+  email_sign_in_unavailable: 422,
+  phone_sign_in_unavailable: 422,
+  code_incorrect: 422,
+  code_expired: 422,
+  code_attempts_exhausted: 429,
+  code_resend_too_soon: 429,
+  sign_in_locked: 429,
+  sms_limit_reached: 429,
+  code_delivery_failed: 502,
+  already_registered: 409,
+  already_in_organization: 409,
+  cannot_remove_self: 409,
+  invalid_invitation_code: 422,
+  invalid_service_code: 422,
 } as const;
 
 export type ProblemCode = keyof typeof PROBLEM_STATUSES;

@@ -1,11 +1,13 @@
 import type { HttpBindings } from '@hono/node-server';
 import { OpenAPIHono, type z } from '@hono/zod-openapi';
 import type { ServerContext } from '../context.js';
+import type { User } from '../modules/auth/tables.js';
 import { ProblemError } from './problem.js';
 
 export interface HttpEnvironment {
   Bindings: HttpBindings;
-  Variables: { context: ServerContext };
+  /** `user` and `tokenHash` are set on every path that is not public. */
+  Variables: { context: ServerContext; user: User; tokenHash: string };
 }
 
 export function createRouter() {

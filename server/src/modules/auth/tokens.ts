@@ -25,7 +25,10 @@ export function issueToken({ database, clock }: ServerContext, userId: string): 
 }
 
 /** Returns null for an unknown, revoked or expired token. */
-export function authenticateToken({ database, clock }: ServerContext, token: string): Session | null {
+export function authenticateToken(
+  { database, clock }: ServerContext,
+  token: string,
+): Session | null {
   const tokenHash = hashToken(token);
   const row = database
     .select({ user: users, lastUsedAt: tokens.lastUsedAt })

@@ -37,7 +37,11 @@ export function findOrCreateUser(
 
 export type UserChanges = Partial<Omit<User, 'id' | 'phone' | 'email' | 'createdAt'>>;
 
-export function updateUser({ database }: ServerContext, userId: string, changes: UserChanges): User {
+export function updateUser(
+  { database }: ServerContext,
+  userId: string,
+  changes: UserChanges,
+): User {
   // Assigning the id to itself keeps the statement valid when `changes` is empty.
   return database
     .update(users)

@@ -6,7 +6,10 @@ const CODE_LENGTH = 20;
 
 /** 100 random bits, as `XXXXX-XXXXX-XXXXX-XXXXX`. */
 export function generateOrganizationCode(): string {
-  const characters = Array.from({ length: CODE_LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]);
+  const characters = Array.from(
+    { length: CODE_LENGTH },
+    () => ALPHABET[randomInt(ALPHABET.length)],
+  );
   return insertHyphens(characters.join(''));
 }
 
