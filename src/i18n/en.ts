@@ -1,0 +1,25 @@
+import { common } from './en/common';
+import { components } from './en/components';
+import { dashboard } from './en/dashboard';
+import { format } from './en/format';
+import { problems } from './en/problems';
+import { registration } from './en/registration';
+import { settings } from './en/settings';
+import { signIn } from './en/signIn';
+import { stationForm } from './en/stationForm';
+import { stations } from './en/stations';
+import { unit } from './en/unit';
+
+export const en = {
+  common,
+  components,
+  dashboard,
+  format,
+  problems,
+  registration,
+  settings,
+  signIn,
+  stationForm,
+  stations,
+  unit,
+};

@@ -1,0 +1,40 @@
+export const format = {
+  noValue: 'no value',
+  spokenUnits: {
+    kW: '{{value}} kilowatts',
+    kWh: '{{value}} kilowatt-hours',
+    MWh: '{{value}} megawatt-hours',
+    GWh: '{{value}} gigawatt-hours',
+    'm³/s': '{{value}} cubic metres per second',
+    '°C': '{{value}} degrees Celsius',
+    m: '{{value}} metres',
+    mm: '{{value}} millimetres',
+    '%': '{{value}} percent',
+  },
+  /** date-fns patterns. */
+  patterns: {
+    dayMonth: 'd MMM',
+    dayMonthYear: 'd MMM yyyy',
+    long: 'd MMMM',
+    weekday: 'EEEE',
+    weekdayShort: 'EEE',
+    weekdayNarrow: 'EEEEE',
+  },
+  duration: {
+    seconds: '{{count}} s',
+    minutes: '{{count}} min',
+    hours: '{{count}} h',
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
+  },
+  justNow: 'just now',
+  ago: '{{duration}} ago',
+  freshness: {
+    live: 'Live · {{age}}',
+    connecting: 'Updating…',
+    stationOffline: 'Offline · last seen {{time}}',
+    neverSeen: 'Offline · no data yet',
+    phoneOffline: 'No connection · as of {{time}}',
+    phoneOfflineWithoutData: 'No connection',
+  },
+};

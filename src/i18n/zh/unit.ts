@@ -1,0 +1,4 @@
+import type { unit as english } from '../en/unit';
+import type { Translation } from '../translation';
+
+export const unit: Translation<typeof english> = {};

@@ -1,0 +1,45 @@
+import {
+  createNavigationContainerRef,
+  type CompositeScreenProps,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+/** The tabs of all roles. Each role's navigator registers its own subset. */
+export type TabParamList = {
+  Stations: undefined;
+  Settings: undefined;
+};
+
+/** The stack screens of all roles. Each role's navigator registers its own subset. */
+export type RootStackParamList = {
+  SignIn: undefined;
+  Registration: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  /** Adds a station when `stationId` is absent. */
+  StationForm: { stationId?: string } | undefined;
+  Dashboard: { stationId: string };
+  UnitDetail: { stationId: string; unitId: string };
+};
+
+export type StackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  NativeStackScreenProps<RootStackParamList>
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's declaration merging.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- As above.
+    interface RootParamList extends RootStackParamList {}
+  }
+}
+
+/** Navigates from outside React, such as on a notification tap. */
+export const navigationRef = createNavigationContainerRef<RootStackParamList>();
