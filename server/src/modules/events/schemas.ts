@@ -1,0 +1,36 @@
+import { z } from '@hono/zod-openapi';
+import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
+import { EVENT_LEVELS, EVENT_SOURCES } from './tables.js';
+
+export const eventLevelSchema = z.enum(EVENT_LEVELS).openapi('EventLevel');
+
+export const eventSchema = z
+  .object({
+    id: z.string(),
+    stationId: z.string(),
+    stationName: z.string(),
+    unitId: z.string().nullable(),
+    unitName: z.string().nullable(),
+    level: eventLevelSchema,
+    source: z.enum(EVENT_SOURCES),
+    code: z.string(),
+    parameters: z.record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.null()])),
+    text: z.string().describe('Shown when the client has no translation for `code`.'),
+    ts: z.iso.datetime(),
+    active: z.boolean(),
+    clearedAt: z.iso.datetime().nullable(),
+    ackBy: z.string().nullable(),
+    ackAt: z.iso.datetime().nullable(),
+  })
+  .openapi('Event');
+
+export const eventPageSchema = createPageSchema(eventSchema).openapi('EventPage');
+
+export const eventQuerySchema = pageQuerySchema.extend({
+  level: eventLevelSchema.optional(),
+  unitId: z.string().optional(),
+  state: z.enum(['active', 'cleared', 'unacknowledged']).optional(),
+});
+
+export type Event = z.infer<typeof eventSchema>;
+export type EventQuery = z.infer<typeof eventQuerySchema>;
