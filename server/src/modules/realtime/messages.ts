@@ -1,0 +1,48 @@
+import { z } from '@hono/zod-openapi';
+import { eventSchema } from '../events/schemas.js';
+import { liveStationSchema } from '../stations/live-schemas.js';
+
+export const MAX_SUBSCRIPTIONS = 500;
+
+export const clientMessageSchema = z
+  .discriminatedUnion('type', [
+    z.object({ type: z.literal('authenticate'), token: z.string() }),
+    z.object({
+      type: z.literal('subscribe'),
+      stationIds: z
+        .array(z.string())
+        .max(MAX_SUBSCRIPTIONS)
+        .describe('Replaces the previous set. Stations that the user cannot read are left out.'),
+    }),
+    z.object({ type: z.literal('ping') }),
+  ])
+  .openapi('RealtimeClientMessage');
+
+const unitUpdateSchema = liveStationSchema
+  .extend({ type: z.literal('unit.update'), stationId: z.string() })
+  .openapi('UnitUpdateMessage');
+
+const resourceChangedSchema = z
+  .object({
+    type: z.literal('resource.changed'),
+    resource: z.enum(['station', 'event']),
+    stationId: z.string().optional(),
+    id: z.string().optional(),
+  })
+  .describe('Asks the client to refetch.')
+  .openapi('ResourceChangedMessage');
+
+export const serverMessageSchema = z
+  .discriminatedUnion('type', [
+    z.object({ type: z.literal('authenticated'), serverTime: z.iso.datetime() }),
+    z.object({ type: z.literal('pong'), serverTime: z.iso.datetime() }),
+    z.object({ type: z.literal('subscribed'), stationIds: z.array(z.string()) }),
+    z.object({ type: z.literal('error'), message: z.string() }),
+    z.object({ type: z.literal('event.new'), event: eventSchema }),
+    unitUpdateSchema,
+    resourceChangedSchema,
+  ])
+  .openapi('RealtimeServerMessage');
+
+export type ClientMessage = z.infer<typeof clientMessageSchema>;
+export type ServerMessage = z.infer<typeof serverMessageSchema>;
