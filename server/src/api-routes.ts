@@ -1,6 +1,13 @@
 import { createRouter } from './http/router.js';
 import { healthRoutes } from './modules/health/routes.js';
+import { clientMessageSchema, serverMessageSchema } from './modules/realtime/messages.js';
+import { stationRoutes } from './modules/stations/routes.js';
 
 export const apiRoutes = createRouter();
 
 apiRoutes.route('/', healthRoutes);
+apiRoutes.route('/', stationRoutes);
+
+// The messages of the /realtime WebSocket belong to no route, but the app needs their types.
+apiRoutes.openAPIRegistry.register('RealtimeClientMessage', clientMessageSchema);
+apiRoutes.openAPIRegistry.register('RealtimeServerMessage', serverMessageSchema);

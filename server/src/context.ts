@@ -3,6 +3,7 @@ import type { MailSender, SmsSender } from './adapters/senders.js';
 import type { Config } from './config.js';
 import { type Database, openDatabase } from './database/database.js';
 import { createDomainEvents, type DomainEvents } from './domain-events.js';
+import { createRealtimeHub, type RealtimeHub } from './modules/realtime/realtime-hub.js';
 import type { Clock } from './time/clock.js';
 import { createGuardedClock } from './time/guarded-clock.js';
 
@@ -20,13 +21,20 @@ export interface ServerOptions {
 export interface ServerContext extends ServerOptions {
   database: Database;
   domainEvents: DomainEvents;
+  realtime: RealtimeHub;
 }
 
 export function createContext(options: ServerOptions): ServerContext {
   const { config, logger } = options;
   const clock = createGuardedClock(options.clock, logger);
   const database = openDatabase(config.dataDirectory);
-  return { ...options, clock, database, domainEvents: createDomainEvents(logger) };
+  return {
+    ...options,
+    clock,
+    database,
+    domainEvents: createDomainEvents(logger),
+    realtime: createRealtimeHub(),
+  };
 }
 
 export function closeContext(context: ServerContext): void {

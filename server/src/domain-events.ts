@@ -1,10 +1,17 @@
 import type { Logger } from 'pino';
+import type { EventRow } from './modules/events/tables.js';
 
 /** What a module announces to the modules that depend on it. Emit after the transaction commits. */
 export interface DomainEventPayloads {
   /** The user may have gained or lost access to stations or orders. */
   'access.changed': { userId: string };
   'token.revoked': { tokenHash: string };
+  'event.created': EventRow;
+  /** The event was cleared or acknowledged. */
+  'event.changed': EventRow;
+  /** The station was created, or its settings, gateway, units or storage changed. */
+  'station.changed': { stationId: string };
+  'station.deleted': { stationId: string };
 }
 
 type EventName = keyof DomainEventPayloads;

@@ -38,6 +38,41 @@ CREATE TABLE `users` (
 CREATE UNIQUE INDEX `users_phone_unique` ON `users` (`phone`);--> statement-breakpoint
 CREATE UNIQUE INDEX `users_email_unique` ON `users` (`email`);--> statement-breakpoint
 CREATE INDEX `users_organization` ON `users` (`org_id`,`display_name`,`id`);--> statement-breakpoint
+CREATE TABLE `events` (
+	`id` text PRIMARY KEY NOT NULL,
+	`station_id` text NOT NULL,
+	`unit_id` text,
+	`level` text NOT NULL,
+	`source` text NOT NULL,
+	`code` text NOT NULL,
+	`parameters` text NOT NULL,
+	`text` text NOT NULL,
+	`ts` integer NOT NULL,
+	`condition_key` text,
+	`deduplication_key` text,
+	`cleared_at` integer,
+	`ack_by` text,
+	`ack_at` integer,
+	FOREIGN KEY (`station_id`) REFERENCES `stations`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`unit_id`) REFERENCES `units`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`ack_by`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `events_by_station` ON `events` (`station_id`,`ts`,`id`);--> statement-breakpoint
+CREATE INDEX `events_by_station_and_level` ON `events` (`station_id`,`level`,`ts`,`id`);--> statement-breakpoint
+CREATE INDEX `events_by_unit` ON `events` (`unit_id`,`ts`,`id`);--> statement-breakpoint
+CREATE INDEX `events_by_acknowledger` ON `events` (`ack_by`) WHERE "events"."ack_by" is not null;--> statement-breakpoint
+CREATE INDEX `active_events_by_station` ON `events` (`station_id`,`ts`,`id`) WHERE "events"."cleared_at" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX `active_events_by_condition` ON `events` (`station_id`,`condition_key`) WHERE "events"."cleared_at" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX `events_by_deduplication_key` ON `events` (`station_id`,`deduplication_key`) WHERE "events"."deduplication_key" is not null;--> statement-breakpoint
+CREATE TABLE `gateways` (
+	`serial` text PRIMARY KEY NOT NULL,
+	`secret_hash` text NOT NULL,
+	`supplier_organization_id` text,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`supplier_organization_id`) REFERENCES `organizations`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
 CREATE TABLE `organizations` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -59,4 +94,58 @@ CREATE TABLE `rate_limit_attempts` (
 );
 --> statement-breakpoint
 CREATE INDEX `rate_limit_attempts_key` ON `rate_limit_attempts` (`limit_name`,`key`,`expires_at`);--> statement-breakpoint
-CREATE INDEX `rate_limit_attempts_expiry` ON `rate_limit_attempts` (`expires_at`);
+CREATE INDEX `rate_limit_attempts_expiry` ON `rate_limit_attempts` (`expires_at`);--> statement-breakpoint
+CREATE TABLE `stations` (
+	`id` text PRIMARY KEY NOT NULL,
+	`owner_id` text NOT NULL,
+	`service_organization_id` text,
+	`gateway_serial` text,
+	`name` text NOT NULL,
+	`search_name` text DEFAULT '' NOT NULL,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`time_zone` text NOT NULL,
+	`rated_kw` real NOT NULL,
+	`level_min` real NOT NULL,
+	`level_max` real NOT NULL,
+	`net_head_m` real,
+	`catchment_area_km2` real,
+	`reservoir_area_m_2` real,
+	`mode` text DEFAULT 'manual' NOT NULL,
+	`target_kw` real,
+	`unit_priority` text DEFAULT '[]' NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`owner_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`service_organization_id`) REFERENCES `organizations`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`gateway_serial`) REFERENCES `gateways`(`serial`) ON UPDATE no action ON DELETE no action
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `stations_gatewaySerial_unique` ON `stations` (`gateway_serial`);--> statement-breakpoint
+CREATE INDEX `stations_by_owner` ON `stations` (`owner_id`,`search_name`,`id`);--> statement-breakpoint
+CREATE INDEX `stations_by_organization` ON `stations` (`service_organization_id`,`search_name`,`id`);--> statement-breakpoint
+CREATE TABLE `storage_systems` (
+	`id` text PRIMARY KEY NOT NULL,
+	`station_id` text NOT NULL,
+	`capacity_kwh` real NOT NULL,
+	`max_charge_kw` real NOT NULL,
+	`max_discharge_kw` real NOT NULL,
+	FOREIGN KEY (`station_id`) REFERENCES `stations`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `storage_systems_stationId_unique` ON `storage_systems` (`station_id`);--> statement-breakpoint
+CREATE TABLE `units` (
+	`id` text PRIMARY KEY NOT NULL,
+	`station_id` text NOT NULL,
+	`key` text NOT NULL,
+	`name` text NOT NULL,
+	`sort_index` integer DEFAULT 0 NOT NULL,
+	`rated_kw` real NOT NULL,
+	`min_kw` real DEFAULT 0 NOT NULL,
+	`counter_step_kwh` real DEFAULT 1 NOT NULL,
+	`counter_modulus_kwh` real,
+	`last_output_pct` real,
+	`retired_at` integer,
+	FOREIGN KEY (`station_id`) REFERENCES `stations`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `units_by_station_and_key` ON `units` (`station_id`,`key`);

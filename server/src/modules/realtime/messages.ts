@@ -1,4 +1,5 @@
 import { z } from '@hono/zod-openapi';
+import { commandSchema } from '../commands/schemas.js';
 import { eventSchema } from '../events/schemas.js';
 import { liveStationSchema } from '../stations/live-schemas.js';
 
@@ -39,6 +40,7 @@ export const serverMessageSchema = z
     z.object({ type: z.literal('subscribed'), stationIds: z.array(z.string()) }),
     z.object({ type: z.literal('error'), message: z.string() }),
     z.object({ type: z.literal('event.new'), event: eventSchema }),
+    z.object({ type: z.literal('command.status'), command: commandSchema }),
     unitUpdateSchema,
     resourceChangedSchema,
   ])

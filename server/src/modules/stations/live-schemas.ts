@@ -1,14 +1,13 @@
 import { z } from '@hono/zod-openapi';
+import { CONTROL_MODES, STORAGE_STATES, UNIT_STATES } from '../live/live-station.js';
 
 const measurementSchema = z.number().nullable();
 
 export const liveUnitSchema = z
   .object({
     id: z.string(),
-    state: z
-      .enum(['stopped', 'starting', 'running', 'stopping', 'fault', 'offline'])
-      .openapi('UnitState'),
-    controlMode: z.enum(['remote', 'local']).nullable(),
+    state: z.enum(UNIT_STATES).openapi('UnitState'),
+    controlMode: z.enum(CONTROL_MODES).nullable(),
     kw: measurementSchema,
     flowM3s: measurementSchema,
     tempC: measurementSchema,
@@ -18,7 +17,7 @@ export const liveUnitSchema = z
   .describe('An offline unit keeps its last values.');
 
 export const liveStorageSchema = z.object({
-  state: z.enum(['idle', 'charging', 'discharging', 'fault']).nullable(),
+  state: z.enum(STORAGE_STATES).nullable(),
   socPct: measurementSchema,
   powerKw: measurementSchema.describe('Positive while charging.'),
 });

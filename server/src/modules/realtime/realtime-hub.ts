@@ -1,0 +1,82 @@
+import type { User } from '../auth/tables.js';
+import type { ServerMessage } from './messages.js';
+
+/** One authenticated app socket. */
+export interface RealtimeClient {
+  readonly user: User;
+  sendText(text: string): void;
+}
+
+/** A socket that belongs to several of these receives the message once. */
+export interface Audience {
+  /** The sockets that subscribe to this station. */
+  stationId?: string;
+  userId?: string;
+  /** The dispatchers of this organization. Technicians read only their own orders. */
+  organizationId?: string | null;
+}
+
+export type RealtimeHub = ReturnType<typeof createRealtimeHub>;
+
+/** Routes messages to sockets. It decides no access: its callers pass authorized stations only. */
+export function createRealtimeHub() {
+  const clientsByTopic = new Map<string, Set<RealtimeClient>>();
+  const topicsByClient = new Map<RealtimeClient, string[]>();
+
+  function removeClient(client: RealtimeClient): void {
+    for (const topic of topicsByClient.get(client) ?? []) {
+      const clients = clientsByTopic.get(topic);
+      clients?.delete(client);
+      if (clients?.size === 0) clientsByTopic.delete(topic);
+    }
+    topicsByClient.delete(client);
+  }
+
+  /** Registers the client under its current user, and replaces its subscriptions. */
+  function setClient(client: RealtimeClient, stationIds: string[]): void {
+    removeClient(client);
+    const { id, role, orgId } = client.user;
+    const topics = [
+      ...getTopics({ userId: id, organizationId: role === 'dispatcher' ? orgId : null }),
+      ...stationIds.flatMap(stationId => getTopics({ stationId })),
+    ];
+    for (const topic of topics) {
+      clientsByTopic.set(topic, (clientsByTopic.get(topic) ?? new Set()).add(client));
+    }
+    topicsByClient.set(client, topics);
+  }
+
+  function listClients(audience: Audience): RealtimeClient[] {
+    return [
+      ...new Set(getTopics(audience).flatMap(topic => [...(clientsByTopic.get(topic) ?? [])])),
+    ];
+  }
+
+  function publish(audience: Audience, message: ServerMessage): void {
+    const clients = listClients(audience);
+    if (clients.length === 0) return;
+    const text = JSON.stringify(message);
+    for (const client of clients) client.sendText(text);
+  }
+
+  return {
+    setClient,
+    removeClient,
+    listClients,
+    hasSubscribers: (stationId: string) => clientsByTopic.has(`station:${stationId}`),
+    publish,
+    publishToUser: (userId: string, message: ServerMessage) => publish({ userId }, message),
+    publishToStation: (stationId: string, message: ServerMessage) =>
+      publish({ stationId }, message),
+    publishToOrganization: (organizationId: string, message: ServerMessage) =>
+      publish({ organizationId }, message),
+  };
+}
+
+function getTopics({ stationId, userId, organizationId }: Audience): string[] {
+  const topics: string[] = [];
+  if (stationId) topics.push(`station:${stationId}`);
+  if (userId) topics.push(`user:${userId}`);
+  if (organizationId) topics.push(`organization:${organizationId}`);
+  return topics;
+}

@@ -1,0 +1,136 @@
+import { randomUUID } from 'node:crypto';
+import { and, asc, eq, inArray, isNull } from 'drizzle-orm';
+import type { ServerContext } from '../../context.js';
+import { type Database, runTransaction } from '../../database/database.js';
+import { stations, storageSystems, type UnitRow, units } from './tables.js';
+
+interface DeclaredUnit {
+  key: string;
+  name: string;
+  ratedKw: number;
+  minKw?: number | null;
+  counterStepKwh?: number | null;
+  counterModulusKwh?: number | null;
+}
+
+interface DeclaredStorage {
+  capacityKwh: number;
+  maxChargeKw: number;
+  maxDischargeKw: number;
+}
+
+/** What a gateway declares in `connection.start`. */
+export interface DeclaredEquipment {
+  units: DeclaredUnit[];
+  storage?: DeclaredStorage | null;
+}
+
+/** The stations' current units, in the order that their gateways declare them. */
+export function listUnits(database: Database, stationIds: string[]): UnitRow[] {
+  return database
+    .select()
+    .from(units)
+    .where(and(inArray(units.stationId, stationIds), isNull(units.retiredAt)))
+    .orderBy(asc(units.sortIndex))
+    .all();
+}
+
+/** Follows a claimed gateway's declaration. An unchanged one, as on most reconnects, writes nothing. */
+export function applyDeclaredEquipment(
+  context: ServerContext,
+  stationId: string,
+  equipment: DeclaredEquipment,
+): void {
+  if (runTransaction(context.database, () => saveEquipment(context, stationId, equipment))) {
+    context.domainEvents.emit('station.changed', { stationId });
+  }
+}
+
+/** Call it inside a transaction. Returns whether anything changed. */
+export function saveEquipment(
+  context: ServerContext,
+  stationId: string,
+  equipment: DeclaredEquipment,
+): boolean {
+  const unitsChanged = saveUnits(context, stationId, equipment.units);
+  if (unitsChanged) saveUnitPriority(context.database, stationId);
+  return saveStorage(context.database, stationId, equipment.storage) || unitsChanged;
+}
+
+/** Units are matched by key, so that they keep their id and with it their history. */
+function saveUnits(
+  { database, clock }: ServerContext,
+  stationId: string,
+  declaredUnits: DeclaredUnit[],
+): boolean {
+  const rows = database.select().from(units).where(eq(units.stationId, stationId)).all();
+  const changedUnits = declaredUnits
+    .map(toUnitSettings)
+    .filter(settings => !rows.some(row => hasValues(row, settings)));
+  const retiredIds = rows
+    .filter(row => row.retiredAt === null && !declaredUnits.some(unit => unit.key === row.key))
+    .map(row => row.id);
+
+  for (const settings of changedUnits) {
+    database
+      .insert(units)
+      .values({ ...settings, id: randomUUID(), stationId })
+      .onConflictDoUpdate({ target: [units.stationId, units.key], set: settings })
+      .run();
+  }
+  for (const id of retiredIds) {
+    database.update(units).set({ retiredAt: clock.now() }).where(eq(units.id, id)).run();
+  }
+  return changedUnits.length > 0 || retiredIds.length > 0;
+}
+
+function toUnitSettings(unit: DeclaredUnit, sortIndex: number) {
+  return {
+    key: unit.key,
+    name: unit.name,
+    sortIndex,
+    ratedKw: unit.ratedKw,
+    minKw: unit.minKw ?? 0,
+    counterStepKwh: unit.counterStepKwh ?? 1,
+    counterModulusKwh: unit.counterModulusKwh ?? null,
+    retiredAt: null,
+  };
+}
+
+/** Keeps the owner's order, drops retired units and appends new ones. */
+function saveUnitPriority(database: Database, stationId: string): void {
+  const unitIds = listUnits(database, [stationId]).map(unit => unit.id);
+  const station = database.select().from(stations).where(eq(stations.id, stationId)).get();
+  const keptIds = station?.unitPriority.filter(id => unitIds.includes(id)) ?? [];
+  database
+    .update(stations)
+    .set({ unitPriority: [...new Set([...keptIds, ...unitIds])] })
+    .where(eq(stations.id, stationId))
+    .run();
+}
+
+function saveStorage(
+  database: Database,
+  stationId: string,
+  storage: DeclaredEquipment['storage'],
+): boolean {
+  const isOfStation = eq(storageSystems.stationId, stationId);
+  const row = database.select().from(storageSystems).where(isOfStation).get();
+  if (!storage) {
+    if (row) database.delete(storageSystems).where(isOfStation).run();
+    return row !== undefined;
+  }
+  const { capacityKwh, maxChargeKw, maxDischargeKw } = storage;
+  const settings = { capacityKwh, maxChargeKw, maxDischargeKw };
+  if (row && hasValues(row, settings)) return false;
+  database
+    .insert(storageSystems)
+    .values({ ...settings, id: randomUUID(), stationId })
+    .onConflictDoUpdate({ target: storageSystems.stationId, set: settings })
+    .run();
+  return true;
+}
+
+function hasValues(row: Record<string, unknown>, values: Record<string, unknown>): boolean {
+  return Object.entries(values).every(([name, value]) => row[name] === value);
+}
