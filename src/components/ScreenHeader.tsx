@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../theme/tokens';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: ReactNode;
+  /** Shows the back button. Without it the title is large, as on a tab's first screen. */
+  onBack?: () => void;
+  /** Usually one `IconButton`. */
+  action?: ReactNode;
+}
+
+export function ScreenHeader({ title, subtitle, onBack, action }: ScreenHeaderProps) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.header}>
+      {onBack && <IconButton icon="chevron-left" label={t('components.back')} onPress={onBack} />}
+      <View style={styles.text}>
+        <Text role="heading" variant={onBack ? 'title' : 'largeTitle'} numberOfLines={2}>
+          {title}
+        </Text>
+        {typeof subtitle === 'string' ? (
+          <Text variant="caption" color="secondary" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : (
+          subtitle
+        )}
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget + spacing.xxl,
+    paddingHorizontal: sizes.gutter,
+    paddingVertical: spacing.sm,
+  },
+  text: { flex: 1, gap: 2 },
+});

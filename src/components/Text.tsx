@@ -1,0 +1,24 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useTheme } from '../theme/ThemeProvider';
+import { MAX_FONT_SCALE, typography, type ColorName, type TextVariant } from '../theme/tokens';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function Text({ variant = 'body', color = 'primary', align, style, ...props }: TextProps) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align, includeFontPadding: false },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

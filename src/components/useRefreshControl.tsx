@@ -1,0 +1,35 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useState } from 'react';
+import { RefreshControl } from 'react-native';
+import { useTheme } from '../theme/ThemeProvider';
+
+/** Returns the pull-to-refresh control for a scroll view, or `undefined` without `onRefresh`. */
+export function useRefreshControl(onRefresh?: () => Promise<unknown>) {
+  const { colors } = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  if (!onRefresh) return undefined;
+
+  const refresh = async () => {
+    setIsRefreshing(true);
+    // A query that is or goes offline pauses, and its promise stays pending until reconnection.
+    const unsubscribe = onlineManager.subscribe(isOnline => {
+      if (!isOnline) setIsRefreshing(false);
+    });
+    try {
+      if (onlineManager.isOnline()) await onRefresh();
+    } finally {
+      unsubscribe();
+      setIsRefreshing(false);
+    }
+  };
+
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={() => void refresh()}
+      tintColor={colors.secondary}
+      colors={[colors.success]}
+      progressBackgroundColor={colors.raised}
+    />
+  );
+}
