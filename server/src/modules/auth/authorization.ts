@@ -1,0 +1,78 @@
+import { and, eq, type SQL, sql } from 'drizzle-orm';
+import type { ServerContext } from '../../context.js';
+import { ProblemError } from '../../http/problem.js';
+import { type StationRow, stations, type UnitRow, units } from '../stations/tables.js';
+import type { Role, User } from './tables.js';
+
+/** `manage` changes a station's settings and `control` commands its equipment. Both are the owner's alone. */
+export type StationAction = 'read' | 'manage' | 'control';
+
+/** The single definition of read access, as a condition on the `stations` table. */
+export function whereStationReadable(user: User): SQL {
+  if (user.role === 'operator') return eq(stations.ownerId, user.id);
+  if (user.role === 'dispatcher' && user.orgId !== null) {
+    return eq(stations.serviceOrganizationId, user.orgId);
+  }
+  return sql`0`;
+}
+
+export function canReadStation(context: ServerContext, user: User, stationId: string): boolean {
+  return findReadableStation(context, user, stationId) !== undefined;
+}
+
+/** Throws 404 when the user may not read the station, and 403 when only `action` is forbidden. */
+export function authorizeStation(
+  context: ServerContext,
+  user: User,
+  stationId: string,
+  action: StationAction,
+): StationRow {
+  const station = findReadableStation(context, user, stationId);
+  if (!station) throw new ProblemError('not_found', `Station ${stationId} does not exist`);
+  assertActionAllowed(user, station, action);
+  return station;
+}
+
+export function authorizeUnit(
+  { database }: ServerContext,
+  user: User,
+  unitId: string,
+  action: StationAction,
+): { unit: UnitRow; station: StationRow } {
+  const row = database
+    .select({ unit: units, station: stations })
+    .from(units)
+    .innerJoin(stations, eq(stations.id, units.stationId))
+    .where(and(eq(units.id, unitId), whereStationReadable(user)))
+    .get();
+  if (!row) throw new ProblemError('not_found', `Unit ${unitId} does not exist`);
+  assertActionAllowed(user, row.station, action);
+  return row;
+}
+
+/** Returns the id of the user's organization. Its staff read it, and its dispatchers manage it. */
+export function authorizeOrganization(user: User, action: 'read' | 'manage'): string {
+  if (user.orgId === null) throw new ProblemError('not_found', 'The user has no organization');
+  if (action === 'manage') requireRole(user, 'dispatcher');
+  return user.orgId;
+}
+
+export function requireRole(user: User, role: Role): void {
+  if (user.role !== role) {
+    throw new ProblemError('forbidden', `This action needs the role ${role}, not ${user.role}`);
+  }
+}
+
+function findReadableStation({ database }: ServerContext, user: User, stationId: string) {
+  return database
+    .select()
+    .from(stations)
+    .where(and(eq(stations.id, stationId), whereStationReadable(user)))
+    .get();
+}
+
+function assertActionAllowed(user: User, station: StationRow, action: StationAction): void {
+  if (action !== 'read' && station.ownerId !== user.id) {
+    throw new ProblemError('forbidden', `Only the owner may ${action} station ${station.id}`);
+  }
+}
