@@ -1,11 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { createPageSchema } from '../../http/pagination.js';
-
-export const UNIT_ACTIONS = ['start', 'stop', 'set_output'] as const;
-export const COMMAND_ACTIONS = [...UNIT_ACTIONS, 'set_mode', 'set_storage_power'] as const;
-export const COMMAND_STATUSES = ['pending', 'sent', 'acked', 'done', 'failed', 'timeout'] as const;
-export const COMMAND_ORIGINS = ['user', 'schedule', 'mode'] as const;
-export const COMMAND_FAILURE_CODES = ['superseded', 'gateway_failure'] as const;
+import { GENERATION_MODES } from '../stations/tables.js';
+import { COMMAND_ACTIONS, COMMAND_FAILURE_CODES, COMMAND_ORIGINS, COMMAND_STATUSES, UNIT_ACTIONS } from './tables.js';
 
 export const commandSchema = z
   .object({
@@ -18,7 +14,7 @@ export const commandSchema = z
     action: z.enum(COMMAND_ACTIONS).openapi('CommandAction'),
     valuePct: z.number().nullable().describe('The output of `start` and `set_output`.'),
     powerKw: z.number().nullable().describe('For `set_storage_power`; positive charges.'),
-    mode: z.string().nullable().describe('For `set_mode`.'),
+    mode: z.enum(GENERATION_MODES).nullable().describe('For `set_mode`.'),
     status: z.enum(COMMAND_STATUSES).openapi('CommandStatus'),
     failureCode: z.enum(COMMAND_FAILURE_CODES).nullable().describe('Why the status is `failed`.'),
     resultText: z.string().nullable().describe("The gateway's own text."),
@@ -51,4 +47,3 @@ export const commandRequestSchema = z
 
 export type Command = z.infer<typeof commandSchema>;
 export type CommandRequest = z.infer<typeof commandRequestSchema>;
-export type UnitAction = CommandRequest['action'];

@@ -1,0 +1,36 @@
+import type { Clock } from '../../time/clock.js';
+import type { ConnectionStart, ServerMessage } from './protocol.js';
+
+/** A gateway that has authenticated and sent `connection.start`. */
+export interface GatewayConnection {
+  readonly serial: string;
+  /** The hash of the secret that it connected with. */
+  readonly secretHash: string;
+  /** Null while it is unclaimed. */
+  readonly stationId: string | null;
+  readonly units: ConnectionStart['units'];
+  readonly storage: ConnectionStart['storage'];
+  readonly pairingExpiresAt: number | null;
+  send(message: ServerMessage): void;
+  disconnect(): void;
+}
+
+export type GatewayConnections = ReturnType<typeof createGatewayConnections>;
+
+export function createGatewayConnections(clock: Clock) {
+  const connectionsBySerial = new Map<string, GatewayConnection>();
+  return {
+    add: (connection: GatewayConnection) =>
+      void connectionsBySerial.set(connection.serial, connection),
+    remove: (serial: string) => void connectionsBySerial.delete(serial),
+    get: (serial: string) => connectionsBySerial.get(serial),
+    list: () => [...connectionsBySerial.values()],
+    disconnect: (serial: string) => connectionsBySerial.get(serial)?.disconnect(),
+    /** The gateway, if it is connected, unclaimed and in its pairing window. */
+    getPairable(serial: string): GatewayConnection | undefined {
+      const connection = connectionsBySerial.get(serial);
+      if (connection?.stationId !== null || connection.pairingExpiresAt === null) return undefined;
+      return connection.pairingExpiresAt > clock.now() ? connection : undefined;
+    },
+  };
+}
