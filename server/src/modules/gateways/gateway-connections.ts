@@ -1,5 +1,5 @@
 import type { Clock } from '../../time/clock.js';
-import type { ConnectionStart, ServerMessage } from './protocol.js';
+import type { ServerMessage, StorageDeclaration, UnitDeclaration } from './protocol.js';
 
 /** A gateway that has authenticated and sent `connection.start`. */
 export interface GatewayConnection {
@@ -8,8 +8,8 @@ export interface GatewayConnection {
   readonly secretHash: string;
   /** Null while it is unclaimed. */
   readonly stationId: string | null;
-  readonly units: ConnectionStart['units'];
-  readonly storage: ConnectionStart['storage'];
+  readonly units: UnitDeclaration[];
+  readonly storage: StorageDeclaration | null;
   readonly pairingExpiresAt: number | null;
   send(message: ServerMessage): void;
   disconnect(): void;
@@ -19,10 +19,17 @@ export type GatewayConnections = ReturnType<typeof createGatewayConnections>;
 
 export function createGatewayConnections(clock: Clock) {
   const connectionsBySerial = new Map<string, GatewayConnection>();
+  const connectionsByStationId = new Map<string, GatewayConnection>();
   return {
-    add: (connection: GatewayConnection) =>
-      void connectionsBySerial.set(connection.serial, connection),
-    remove: (serial: string) => void connectionsBySerial.delete(serial),
+    add(connection: GatewayConnection): void {
+      connectionsBySerial.set(connection.serial, connection);
+      if (connection.stationId) connectionsByStationId.set(connection.stationId, connection);
+    },
+    remove(connection: GatewayConnection): void {
+      connectionsBySerial.delete(connection.serial);
+      if (connection.stationId) connectionsByStationId.delete(connection.stationId);
+    },
+    getByStation: (stationId: string) => connectionsByStationId.get(stationId),
     get: (serial: string) => connectionsBySerial.get(serial),
     list: () => [...connectionsBySerial.values()],
     disconnect: (serial: string) => connectionsBySerial.get(serial)?.disconnect(),

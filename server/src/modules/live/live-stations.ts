@@ -2,7 +2,7 @@ import type { Database } from '../../database/database.js';
 import type { DomainEvents } from '../../domain-events.js';
 import type { CancelTimer, Clock } from '../../time/clock.js';
 import { MINUTE_MS } from '../../time/durations.js';
-import type { TelemetryFrame } from '../gateways/protocol.js';
+import type { PlantValues } from '../gateways/protocol.js';
 import { createLiveSnapshots } from './live-snapshots.js';
 import type { LiveStation } from './live-station.js';
 import { applyFrame, expireValues, getNextExpiry, markOffline } from './live-values.js';
@@ -78,7 +78,7 @@ export function createLiveStations(database: Database, clock: Clock, domainEvent
       const entry = getEntry(stationId);
       if (entry) markSeen(entry, receivedAt);
     },
-    recordFrame(stationId: string, frame: TelemetryFrame, receivedAt: number): void {
+    recordFrame(stationId: string, frame: PlantValues, receivedAt: number): void {
       const entry = getEntry(stationId);
       if (!entry) return;
       applyFrame(entry.station, frame, receivedAt);

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../../time/durations.js';
-import type { TelemetryFrame, UnitReading } from '../gateways/protocol.js';
+import type { PlantValues, UnitFrame } from '../gateways/protocol.js';
 import type { LiveStation, LiveUnit } from './live-station.js';
 
 export const OFFLINE_AFTER_MS = MINUTE_MS;
@@ -37,32 +37,32 @@ export function setLiveUnits(station: LiveStation, units: { id: string; key: str
   station.totalKw = sumOnlineKw(station.units);
 }
 
-export function applyFrame(station: LiveStation, frame: TelemetryFrame, receivedAt: number): void {
+export function applyFrame(station: LiveStation, frame: PlantValues, receivedAt: number): void {
   for (const unit of station.units) {
     const reading = frame.units.find(({ key }) => key === unit.key);
-    if (reading) applyUnitReading(unit, reading, receivedAt);
+    if (reading) applyUnitFrame(unit, reading, receivedAt);
   }
   station.totalKw = sumOnlineKw(station.units);
-  station.levelM = frame.levelM ?? null;
+  station.levelM = frame.levelM;
   if (station.levelM !== null) station.levelUpdatedAt = receivedAt;
-  station.spillM3s = frame.spillM3s ?? null;
-  station.rainTotalMm = frame.rainTotalMm ?? null;
-  applyStorageReading(station, frame.storage, receivedAt);
+  station.spillM3s = frame.spillM3s;
+  station.rainTotalMm = frame.rainTotalMm;
+  applyStorageFrame(station, frame.storage, receivedAt);
 }
 
-function applyUnitReading(unit: LiveUnit, reading: UnitReading, receivedAt: number): void {
-  unit.kw = reading.kw ?? null;
-  unit.flowM3s = reading.flowM3s ?? null;
-  unit.tempC = reading.tempC ?? null;
+function applyUnitFrame(unit: LiveUnit, reading: UnitFrame, receivedAt: number): void {
+  unit.kw = reading.kw;
+  unit.flowM3s = reading.flowM3s;
+  unit.tempC = reading.tempC;
   unit.state = reading.state ?? unit.state;
   unit.controlMode = reading.controlMode ?? unit.controlMode;
-  const hasState = reading.state != null && reading.state !== 'offline';
+  const hasState = reading.state !== null && reading.state !== 'offline';
   if (hasState || (unit.kw ?? unit.flowM3s ?? unit.tempC) !== null) unit.updatedAt = receivedAt;
 }
 
-function applyStorageReading(
+function applyStorageFrame(
   station: LiveStation,
-  reading: TelemetryFrame['storage'],
+  reading: PlantValues['storage'],
   receivedAt: number,
 ): void {
   if (!reading && !station.storage) return;

@@ -1,0 +1,44 @@
+import { isNull } from 'drizzle-orm';
+import type { ServerContext } from '../../context.js';
+import type { CancelTimer } from '../../time/clock.js';
+import { findCommandRow, publishCommand, updateCommand } from './command-records.js';
+import { getTimeoutAt } from './command-rules.js';
+import { type CommandRow, commands } from './tables.js';
+
+/** Keeps one timer for each open command, including those left by the previous process. */
+export function startCommandTimeouts(context: ServerContext): () => void {
+  const { clock, database } = context;
+  const cancelTimerByCommandId = new Map<string, CancelTimer>();
+
+  function scheduleTimeout(id: string, times: Pick<CommandRow, 'createdAt' | 'ackedAt'>): void {
+    const delayMs = getTimeoutAt(times) - clock.now();
+    if (delayMs <= 0) return timeOutCommand(id);
+    cancelTimerByCommandId.set(id, clock.setTimeout(() => timeOutCommand(id), delayMs));
+  }
+
+  function timeOutCommand(id: string): void {
+    cancelTimerByCommandId.delete(id);
+    // The command was deleted if its station was.
+    if (!findCommandRow(database, id)) return;
+    updateCommand(database, id, { status: 'timeout', finishedAt: clock.now() });
+    publishCommand(context, id);
+  }
+
+  context.domainEvents.on('command.changed', ({ id, createdAt, ackedAt, finishedAt }) => {
+    cancelTimerByCommandId.get(id)?.();
+    cancelTimerByCommandId.delete(id);
+    if (finishedAt !== null) return;
+    scheduleTimeout(id, {
+      createdAt: Date.parse(createdAt),
+      ackedAt: ackedAt === null ? null : Date.parse(ackedAt),
+    });
+  });
+
+  for (const command of database.select().from(commands).where(isNull(commands.finishedAt)).all()) {
+    scheduleTimeout(command.id, command);
+  }
+
+  return () => {
+    for (const cancelTimer of cancelTimerByCommandId.values()) cancelTimer();
+  };
+}

@@ -1,0 +1,159 @@
+import { eq } from 'drizzle-orm';
+import type { ServerContext } from '../../context.js';
+import { runTransaction } from '../../database/database.js';
+import { ProblemError } from '../../http/problem.js';
+import type { GatewayConnection } from '../gateways/gateway-connections.js';
+import type { LiveStation } from '../live/live-station.js';
+import { type StationRow, storageSystems, type UnitRow } from '../stations/tables.js';
+import { findCommand, findOpenCommand, publishCommand, updateCommand } from './command-records.js';
+import { ACK_TIMEOUT_MS, assertStorageAccepts, assertUnitAccepts, resolveOutputPct, type UnitAction } from './command-rules.js';
+import type { Command } from './schemas.js';
+import { commands } from './tables.js';
+
+interface CommonInput {
+  /** Repeating an id returns the existing command and sends nothing. */
+  id: string;
+  stationId: string;
+  origin: Command['origin'];
+  userId: string | null;
+}
+
+interface UnitInput extends CommonInput {
+  action: UnitAction;
+  unit: UnitRow;
+  valuePct?: number | null;
+  /** With `stop`: fails the unit's open command first. */
+  supersede?: boolean;
+}
+
+interface StorageInput extends CommonInput {
+  action: 'set_storage_power';
+  powerKw: number;
+}
+
+interface ModeInput extends CommonInput {
+  action: 'set_mode';
+  mode: StationRow['mode'];
+}
+
+export type CommandInput = UnitInput | StorageInput | ModeInput;
+
+/** What the gateway is asked to do, and with which unit. */
+interface CommandTarget {
+  unitId: string | null;
+  unitKey?: string;
+  valuePct?: number;
+  powerKw?: number;
+}
+
+/** Creates every command, whatever its origin. The caller has authorized it. */
+export function createCommand(context: ServerContext, input: CommandInput): Command {
+  const existingCommand = findCommand(context.database, input.id);
+  if (existingCommand) {
+    assertSameRequest(existingCommand, input);
+    return existingCommand;
+  }
+  if (input.action === 'set_mode') return recordModeChange(context, input);
+
+  const { connection, liveStation } = getOnlineStation(context, input.stationId);
+  const openCommand = findOpenCommand(context.database, input.stationId, getUnitId(input));
+  if (openCommand && !(input.action === 'stop' && input.supersede)) {
+    throw new ProblemError(
+      'command_open',
+      `Command ${openCommand.id} (${openCommand.action}) is still ${openCommand.status}`,
+      { commandId: openCommand.id, command: openCommand },
+    );
+  }
+  const target =
+    input.action === 'set_storage_power'
+      ? resolveStorageTarget(context, liveStation, input)
+      : resolveUnitTarget(liveStation, input);
+
+  const createdAt = context.clock.now();
+  insertPendingCommand(context, input, target, createdAt, openCommand);
+  if (openCommand) publishCommand(context, openCommand.id);
+  publishCommand(context, input.id);
+  const { unitId, ...parameters } = target;
+  connection.send({
+    type: 'command',
+    commandId: input.id,
+    action: input.action,
+    ...parameters,
+    expiresAt: createdAt + ACK_TIMEOUT_MS,
+  });
+  updateCommand(context.database, input.id, { status: 'sent', sentAt: context.clock.now() });
+  return publishCommand(context, input.id);
+}
+
+function getUnitId(input: CommandInput): string | null {
+  return 'unit' in input ? input.unit.id : null;
+}
+
+function assertSameRequest(command: Command, input: CommandInput): void {
+  const isSameRequest =
+    command.stationId === input.stationId &&
+    command.unitId === getUnitId(input) &&
+    command.action === input.action &&
+    (input.action !== 'set_output' || command.valuePct === input.valuePct);
+  if (!isSameRequest) {
+    throw new ProblemError('command_id_in_use', `id ${input.id} belongs to a different command`);
+  }
+}
+
+/** Commands are never queued, so a station whose socket has just closed is refused as well. */
+function getOnlineStation(
+  context: ServerContext,
+  stationId: string,
+): { connection: GatewayConnection; liveStation: LiveStation } {
+  const liveStation = context.liveStations.get(stationId);
+  const connection = context.gatewayConnections.getByStation(stationId);
+  if (!connection || !liveStation?.online) {
+    throw new ProblemError('station_offline', `Station ${stationId} is offline`);
+  }
+  return { connection, liveStation };
+}
+
+function resolveUnitTarget(liveStation: LiveStation, input: UnitInput): CommandTarget {
+  const { unit, action } = input;
+  assertUnitAccepts(unit, liveStation.units.find(({ id }) => id === unit.id), action);
+  const valuePct = action === 'stop' ? undefined : resolveOutputPct(unit, input.valuePct);
+  return { unitId: unit.id, unitKey: unit.key, valuePct };
+}
+
+function resolveStorageTarget(
+  { database }: ServerContext,
+  liveStation: LiveStation,
+  { stationId, powerKw }: StorageInput,
+): CommandTarget {
+  const storage = database.select().from(storageSystems).where(eq(storageSystems.stationId, stationId)).get();
+  assertStorageAccepts(storage, liveStation.storage, powerKw);
+  return { unitId: null, powerKw };
+}
+
+function insertPendingCommand(
+  { database }: ServerContext,
+  { id, stationId, origin, userId, action }: CommandInput,
+  { unitId, valuePct, powerKw }: CommandTarget,
+  createdAt: number,
+  supersededCommand: Command | undefined,
+): void {
+  runTransaction(database, () => {
+    if (supersededCommand) {
+      updateCommand(database, supersededCommand.id, { status: 'failed', failureCode: 'superseded', finishedAt: createdAt });
+    }
+    database
+      .insert(commands)
+      .values({ id, stationId, unitId, origin, userId, action, valuePct, powerKw, status: 'pending', createdAt })
+      .run();
+  });
+}
+
+/** Modes run on the server, so the record is done at once and nothing goes to the gateway. */
+function recordModeChange(context: ServerContext, input: ModeInput): Command {
+  const now = context.clock.now();
+  context.database
+    .insert(commands)
+    .values({ ...input, status: 'done', createdAt: now, finishedAt: now })
+    .run();
+  return publishCommand(context, input.id);
+}
