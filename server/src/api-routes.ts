@@ -1,4 +1,5 @@
 import { createRouter } from './http/router.js';
+import { commandRoutes } from './modules/commands/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { clientMessageSchema, serverMessageSchema } from './modules/realtime/messages.js';
 import { stationRoutes } from './modules/stations/routes.js';
@@ -7,6 +8,7 @@ export const apiRoutes = createRouter();
 
 apiRoutes.route('/', healthRoutes);
 apiRoutes.route('/', stationRoutes);
+apiRoutes.route('/', commandRoutes);
 
 // The messages of the /realtime WebSocket belong to no route, but the app needs their types.
 apiRoutes.openAPIRegistry.register('RealtimeClientMessage', clientMessageSchema);

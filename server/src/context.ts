@@ -3,6 +3,11 @@ import type { MailSender, SmsSender } from './adapters/senders.js';
 import type { Config } from './config.js';
 import { type Database, openDatabase } from './database/database.js';
 import { createDomainEvents, type DomainEvents } from './domain-events.js';
+import {
+  createGatewayConnections,
+  type GatewayConnections,
+} from './modules/gateways/gateway-connections.js';
+import { createLiveStations, type LiveStations } from './modules/live/live-stations.js';
 import { createRealtimeHub, type RealtimeHub } from './modules/realtime/realtime-hub.js';
 import type { Clock } from './time/clock.js';
 import { createGuardedClock } from './time/guarded-clock.js';
@@ -21,6 +26,8 @@ export interface ServerOptions {
 export interface ServerContext extends ServerOptions {
   database: Database;
   domainEvents: DomainEvents;
+  liveStations: LiveStations;
+  gatewayConnections: GatewayConnections;
   realtime: RealtimeHub;
 }
 
@@ -28,15 +35,19 @@ export function createContext(options: ServerOptions): ServerContext {
   const { config, logger } = options;
   const clock = createGuardedClock(options.clock, logger);
   const database = openDatabase(config.dataDirectory);
+  const domainEvents = createDomainEvents(logger);
   return {
     ...options,
     clock,
     database,
-    domainEvents: createDomainEvents(logger),
+    domainEvents,
+    liveStations: createLiveStations(database, clock, domainEvents),
+    gatewayConnections: createGatewayConnections(clock),
     realtime: createRealtimeHub(),
   };
 }
 
 export function closeContext(context: ServerContext): void {
+  context.liveStations.close();
   context.database.$client.close();
 }

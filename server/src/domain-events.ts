@@ -1,5 +1,8 @@
 import type { Logger } from 'pino';
+import type { Command } from './modules/commands/schemas.js';
 import type { EventRow } from './modules/events/tables.js';
+import type { Frame } from './modules/gateways/protocol.js';
+import type { LiveStation } from './modules/live/live-station.js';
 
 /** What a module announces to the modules that depend on it. Emit after the transaction commits. */
 export interface DomainEventPayloads {
@@ -12,6 +15,16 @@ export interface DomainEventPayloads {
   /** The station was created, or its settings, gateway, units or storage changed. */
   'station.changed': { stationId: string };
   'station.deleted': { stationId: string };
+  /** The station, or one of its units, went offline; or the station came back online. */
+  'station.connectivity': LiveStation;
+  /** After every live frame. Listeners run on the hot path, so they must not read the database. */
+  'telemetry.live': LiveStation;
+  /** Newly stored frames from the past, oldest first. */
+  'telemetry.backfill': { stationId: string; frames: Frame[] };
+  /** The gateway has declared its equipment. `stationId` is null while it is unclaimed. */
+  'gateway.connected': { serial: string; stationId: string | null };
+  /** The command was created or changed its status. */
+  'command.changed': Command;
 }
 
 type EventName = keyof DomainEventPayloads;

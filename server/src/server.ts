@@ -5,6 +5,7 @@ import { getRequestListener } from '@hono/node-server';
 import { createApp } from './app.js';
 import { closeContext, createContext, type ServerContext, type ServerOptions } from './context.js';
 import { routeUpgrades, type UpgradeHandler } from './http/upgrade-router.js';
+import { startCommandTimeouts } from './modules/commands/command-timeouts.js';
 
 export interface RunningServer {
   url: string;
@@ -19,7 +20,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const { config, logger } = context;
 
   // Started in this order and stopped in reverse.
-  const stopTasks: StopTask[] = [];
+  const stopTasks: StopTask[] = [startCommandTimeouts(context)];
 
   const handleRequest = getRequestListener(createApp(context).fetch);
   const httpServer = createServer((request, response) => void handleRequest(request, response));

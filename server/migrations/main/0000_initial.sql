@@ -38,6 +38,34 @@ CREATE TABLE `users` (
 CREATE UNIQUE INDEX `users_phone_unique` ON `users` (`phone`);--> statement-breakpoint
 CREATE UNIQUE INDEX `users_email_unique` ON `users` (`email`);--> statement-breakpoint
 CREATE INDEX `users_organization` ON `users` (`org_id`,`display_name`,`id`);--> statement-breakpoint
+CREATE TABLE `commands` (
+	`sequence` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`station_id` text NOT NULL,
+	`unit_id` text,
+	`user_id` text,
+	`origin` text NOT NULL,
+	`action` text NOT NULL,
+	`value_pct` real,
+	`power_kw` real,
+	`mode` text,
+	`status` text NOT NULL,
+	`failure_code` text,
+	`result_text` text,
+	`created_at` integer NOT NULL,
+	`sent_at` integer,
+	`acked_at` integer,
+	`finished_at` integer,
+	FOREIGN KEY (`station_id`) REFERENCES `stations`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`unit_id`) REFERENCES `units`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `commands_id_unique` ON `commands` (`id`);--> statement-breakpoint
+CREATE INDEX `commands_by_station` ON `commands` (`station_id`);--> statement-breakpoint
+CREATE INDEX `commands_by_unit` ON `commands` (`unit_id`);--> statement-breakpoint
+CREATE INDEX `commands_by_user` ON `commands` (`user_id`) WHERE "commands"."user_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX `open_commands_by_unit` ON `commands` (`station_id`,`unit_id`) WHERE "commands"."finished_at" is null;--> statement-breakpoint
 CREATE TABLE `events` (
 	`id` text PRIMARY KEY NOT NULL,
 	`station_id` text NOT NULL,
@@ -71,6 +99,12 @@ CREATE TABLE `gateways` (
 	`supplier_organization_id` text,
 	`created_at` integer NOT NULL,
 	FOREIGN KEY (`supplier_organization_id`) REFERENCES `organizations`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE TABLE `live_snapshots` (
+	`station_id` text PRIMARY KEY NOT NULL,
+	`values` text NOT NULL,
+	FOREIGN KEY (`station_id`) REFERENCES `stations`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE TABLE `organizations` (

@@ -29,6 +29,16 @@ export const PROBLEM_STATUSES = {
 
   gateway_not_pairable: 422,
   station_name_mismatch: 422,
+
+  station_offline: 409,
+  unit_offline: 409,
+  unit_in_fault: 409,
+  unit_in_local_control: 409,
+  unit_not_running: 409,
+  output_below_minimum: 422,
+  storage_unavailable: 409,
+  command_open: 409,
+  command_id_in_use: 409,
 } as const;
 
 export type ProblemCode = keyof typeof PROBLEM_STATUSES;

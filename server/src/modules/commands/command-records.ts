@@ -18,7 +18,11 @@ export function findCommand(database: Database, id: string): Command | undefined
 }
 
 /** With a null `unitId`, the open command of the station's storage. */
-export function findOpenCommand(database: Database, stationId: string, unitId: string | null): Command | undefined {
+export function findOpenCommand(
+  database: Database,
+  stationId: string,
+  unitId: string | null,
+): Command | undefined {
   const row = database
     .select({ id: commands.id })
     .from(commands)
@@ -33,7 +37,11 @@ export function findOpenCommand(database: Database, stationId: string, unitId: s
   return row && findCommand(database, row.id);
 }
 
-export function listCommandsOfUnit(database: Database, unitId: string, { cursor, limit }: PageQuery): Page<Command> {
+export function listCommandsOfUnit(
+  database: Database,
+  unitId: string,
+  { cursor, limit }: PageQuery,
+): Page<Command> {
   const beforeSequence = parseCursor(cursor, z.int());
   const condition = and(
     eq(commands.unitId, unitId),

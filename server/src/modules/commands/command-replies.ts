@@ -10,7 +10,11 @@ import { type CommandRow, commands } from './tables.js';
 type CommandResult = GatewayMessageOf<'command.result'>;
 
 /** Ignores a repeated or late ack, and one for another station's command. */
-export function recordCommandAck(context: ServerContext, stationId: string, commandId: string): void {
+export function recordCommandAck(
+  context: ServerContext,
+  stationId: string,
+  commandId: string,
+): void {
   const command = findCommandRow(context.database, commandId);
   if (command?.stationId !== stationId) return;
   if (command.ackedAt !== null || command.finishedAt !== null) return;
@@ -19,7 +23,11 @@ export function recordCommandAck(context: ServerContext, stationId: string, comm
 }
 
 /** Idempotent, because the gateway sends a result until it is acked. */
-export function recordCommandResult(context: ServerContext, stationId: string, result: CommandResult): void {
+export function recordCommandResult(
+  context: ServerContext,
+  stationId: string,
+  result: CommandResult,
+): void {
   const command = findCommandRow(context.database, result.commandId);
   if (command?.stationId !== stationId) return;
   if (command.finishedAt === null) finishCommand(context, command, result);
@@ -41,7 +49,11 @@ function finishCommand(context: ServerContext, command: CommandRow, result: Comm
 }
 
 /** The command keeps the status that its user saw; the event tells what really happened. */
-function recordLateResult(context: ServerContext, command: CommandRow, result: CommandResult): void {
+function recordLateResult(
+  context: ServerContext,
+  command: CommandRow,
+  result: CommandResult,
+): void {
   if (result.status === 'done') saveLastOutput(context.database, command);
   recordEvent(context, {
     stationId: command.stationId,
@@ -66,7 +78,14 @@ function saveLastOutput(database: Database, { unitId, valuePct, sequence }: Comm
   const newerCommand = database
     .select({ id: commands.id })
     .from(commands)
-    .where(and(eq(commands.unitId, unitId), gt(commands.sequence, sequence), eq(commands.status, 'done'), isNotNull(commands.valuePct)))
+    .where(
+      and(
+        eq(commands.unitId, unitId),
+        gt(commands.sequence, sequence),
+        eq(commands.status, 'done'),
+        isNotNull(commands.valuePct),
+      ),
+    )
     .get();
   if (newerCommand) return;
   database.update(units).set({ lastOutputPct: valuePct }).where(eq(units.id, unitId)).run();

@@ -14,11 +14,18 @@ export const RESULT_TIMEOUT_MS = 300 * SECOND_MS;
 /** Absorbs the rounding of a percentage that was computed from exactly `minKw`. */
 const OUTPUT_TOLERANCE_KW = 1e-6;
 
-export function getTimeoutAt({ createdAt, ackedAt }: Pick<CommandRow, 'createdAt' | 'ackedAt'>): number {
+export function getTimeoutAt({
+  createdAt,
+  ackedAt,
+}: Pick<CommandRow, 'createdAt' | 'ackedAt'>): number {
   return ackedAt === null ? createdAt + ACK_TIMEOUT_MS : ackedAt + RESULT_TIMEOUT_MS;
 }
 
-export function assertUnitAccepts(unit: UnitRow, liveUnit: LiveUnit | undefined, action: UnitAction): void {
+export function assertUnitAccepts(
+  unit: UnitRow,
+  liveUnit: LiveUnit | undefined,
+  action: UnitAction,
+): void {
   const values = { unitId: unit.id, unitName: unit.name };
   if (!liveUnit || liveUnit.state === 'offline') {
     throw new ProblemError('unit_offline', `Unit ${unit.id} is offline`, values);
@@ -26,7 +33,11 @@ export function assertUnitAccepts(unit: UnitRow, liveUnit: LiveUnit | undefined,
   // The server never withholds a Stop from a unit that it can reach.
   if (action === 'stop') return;
   if (liveUnit.controlMode === 'local') {
-    throw new ProblemError('unit_in_local_control', `Unit ${unit.id} has controlMode "local"`, values);
+    throw new ProblemError(
+      'unit_in_local_control',
+      `Unit ${unit.id} has controlMode "local"`,
+      values,
+    );
   }
   if (liveUnit.state === 'fault') {
     throw new ProblemError('unit_in_fault', `Unit ${unit.id} is in fault`, values);

@@ -13,7 +13,10 @@ export function startCommandTimeouts(context: ServerContext): () => void {
   function scheduleTimeout(id: string, times: Pick<CommandRow, 'createdAt' | 'ackedAt'>): void {
     const delayMs = getTimeoutAt(times) - clock.now();
     if (delayMs <= 0) return timeOutCommand(id);
-    cancelTimerByCommandId.set(id, clock.setTimeout(() => timeOutCommand(id), delayMs));
+    cancelTimerByCommandId.set(
+      id,
+      clock.setTimeout(() => timeOutCommand(id), delayMs),
+    );
   }
 
   function timeOutCommand(id: string): void {

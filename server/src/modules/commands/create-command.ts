@@ -6,7 +6,13 @@ import type { GatewayConnection } from '../gateways/gateway-connections.js';
 import type { LiveStation } from '../live/live-station.js';
 import { type StationRow, storageSystems, type UnitRow } from '../stations/tables.js';
 import { findCommand, findOpenCommand, publishCommand, updateCommand } from './command-records.js';
-import { ACK_TIMEOUT_MS, assertStorageAccepts, assertUnitAccepts, resolveOutputPct, type UnitAction } from './command-rules.js';
+import {
+  ACK_TIMEOUT_MS,
+  assertStorageAccepts,
+  assertUnitAccepts,
+  resolveOutputPct,
+  type UnitAction,
+} from './command-rules.js';
 import type { Command } from './schemas.js';
 import { commands } from './tables.js';
 
@@ -115,7 +121,11 @@ function getOnlineStation(
 
 function resolveUnitTarget(liveStation: LiveStation, input: UnitInput): CommandTarget {
   const { unit, action } = input;
-  assertUnitAccepts(unit, liveStation.units.find(({ id }) => id === unit.id), action);
+  assertUnitAccepts(
+    unit,
+    liveStation.units.find(({ id }) => id === unit.id),
+    action,
+  );
   const valuePct = action === 'stop' ? undefined : resolveOutputPct(unit, input.valuePct);
   return { unitId: unit.id, unitKey: unit.key, valuePct };
 }
@@ -125,7 +135,11 @@ function resolveStorageTarget(
   liveStation: LiveStation,
   { stationId, powerKw }: StorageInput,
 ): CommandTarget {
-  const storage = database.select().from(storageSystems).where(eq(storageSystems.stationId, stationId)).get();
+  const storage = database
+    .select()
+    .from(storageSystems)
+    .where(eq(storageSystems.stationId, stationId))
+    .get();
   assertStorageAccepts(storage, liveStation.storage, powerKw);
   return { unitId: null, powerKw };
 }
@@ -139,11 +153,26 @@ function insertPendingCommand(
 ): void {
   runTransaction(database, () => {
     if (supersededCommand) {
-      updateCommand(database, supersededCommand.id, { status: 'failed', failureCode: 'superseded', finishedAt: createdAt });
+      updateCommand(database, supersededCommand.id, {
+        status: 'failed',
+        failureCode: 'superseded',
+        finishedAt: createdAt,
+      });
     }
     database
       .insert(commands)
-      .values({ id, stationId, unitId, origin, userId, action, valuePct, powerKw, status: 'pending', createdAt })
+      .values({
+        id,
+        stationId,
+        unitId,
+        origin,
+        userId,
+        action,
+        valuePct,
+        powerKw,
+        status: 'pending',
+        createdAt,
+      })
       .run();
   });
 }

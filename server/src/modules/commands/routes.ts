@@ -1,5 +1,10 @@
 import { createRoute } from '@hono/zod-openapi';
-import { describeJsonBody, describeJsonResponse, idParametersSchema, problemResponses } from '../../http/openapi.js';
+import {
+  describeJsonBody,
+  describeJsonResponse,
+  idParametersSchema,
+  problemResponses,
+} from '../../http/openapi.js';
 import { pageQuerySchema } from '../../http/pagination.js';
 import { createRouter } from '../../http/router.js';
 import { commandPageSchema, commandRequestSchema, commandSchema } from './schemas.js';
@@ -18,7 +23,11 @@ commandRoutes.openapi(
       ...problemResponses,
     },
   }),
-  c => c.json(createUserCommand(c.var.context, c.var.user, c.req.valid('param').id, c.req.valid('json')), 201),
+  c =>
+    c.json(
+      createUserCommand(c.var.context, c.var.user, c.req.valid('param').id, c.req.valid('json')),
+      201,
+    ),
 );
 
 commandRoutes.openapi(
@@ -32,7 +41,11 @@ commandRoutes.openapi(
       ...problemResponses,
     },
   }),
-  c => c.json(listUnitCommands(c.var.context, c.var.user, c.req.valid('param').id, c.req.valid('query')), 200),
+  c =>
+    c.json(
+      listUnitCommands(c.var.context, c.var.user, c.req.valid('param').id, c.req.valid('query')),
+      200,
+    ),
 );
 
 commandRoutes.openapi(

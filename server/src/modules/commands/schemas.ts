@@ -1,7 +1,13 @@
 import { z } from '@hono/zod-openapi';
 import { createPageSchema } from '../../http/pagination.js';
 import { GENERATION_MODES } from '../stations/tables.js';
-import { COMMAND_ACTIONS, COMMAND_FAILURE_CODES, COMMAND_ORIGINS, COMMAND_STATUSES, UNIT_ACTIONS } from './tables.js';
+import {
+  COMMAND_ACTIONS,
+  COMMAND_FAILURE_CODES,
+  COMMAND_ORIGINS,
+  COMMAND_STATUSES,
+  UNIT_ACTIONS,
+} from './tables.js';
 
 export const commandSchema = z
   .object({

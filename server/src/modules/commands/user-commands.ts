@@ -7,9 +7,20 @@ import { findCommand, listCommandsOfUnit } from './command-records.js';
 import { createCommand } from './create-command.js';
 import type { Command, CommandRequest } from './schemas.js';
 
-export function createUserCommand(context: ServerContext, user: User, unitId: string, request: CommandRequest): Command {
+export function createUserCommand(
+  context: ServerContext,
+  user: User,
+  unitId: string,
+  request: CommandRequest,
+): Command {
   const { unit } = authorizeUnit(context, user, unitId, 'control');
-  return createCommand(context, { ...request, stationId: unit.stationId, unit, origin: 'user', userId: user.id });
+  return createCommand(context, {
+    ...request,
+    stationId: unit.stationId,
+    unit,
+    origin: 'user',
+    userId: user.id,
+  });
 }
 
 export function getCommand(context: ServerContext, user: User, id: string): Command {
@@ -20,7 +31,12 @@ export function getCommand(context: ServerContext, user: User, id: string): Comm
   return command;
 }
 
-export function listUnitCommands(context: ServerContext, user: User, unitId: string, query: PageQuery): Page<Command> {
+export function listUnitCommands(
+  context: ServerContext,
+  user: User,
+  unitId: string,
+  query: PageQuery,
+): Page<Command> {
   authorizeUnit(context, user, unitId, 'read');
   return listCommandsOfUnit(context.database, unitId, query);
 }

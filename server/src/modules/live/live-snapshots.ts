@@ -28,7 +28,10 @@ export function createLiveSnapshots(database: Database, clock: Clock) {
   const upsertSnapshot = database
     .insert(liveSnapshots)
     .values({ stationId, values: sql.placeholder('values') })
-    .onConflictDoUpdate({ target: liveSnapshots.stationId, set: { values: sql`excluded."values"` } })
+    .onConflictDoUpdate({
+      target: liveSnapshots.stationId,
+      set: { values: sql`excluded."values"` },
+    })
     .prepare();
 
   const pendingStations = new Set<LiveStation>();
