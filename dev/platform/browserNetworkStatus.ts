@@ -1,0 +1,14 @@
+import type { NetworkStatus } from '../../src/platform/networkStatus';
+
+export const browserNetworkStatus: NetworkStatus = {
+  subscribe(listener) {
+    const notifyListener = () => listener(navigator.onLine);
+    window.addEventListener('online', notifyListener);
+    window.addEventListener('offline', notifyListener);
+    notifyListener();
+    return () => {
+      window.removeEventListener('online', notifyListener);
+      window.removeEventListener('offline', notifyListener);
+    };
+  },
+};

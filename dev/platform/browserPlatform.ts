@@ -1,0 +1,14 @@
+import type { PlatformServices } from '../../src/platform/platformServices';
+import { browserKeychain } from './browserKeychain';
+import { browserLocation } from './browserLocation';
+import { browserNetworkStatus } from './browserNetworkStatus';
+import { BrowserWebView } from './BrowserWebView';
+
+export const browserPlatform: PlatformServices = {
+  defaultServerUrl: `${window.location.origin}/api`,
+  storage: window.localStorage,
+  keychain: browserKeychain,
+  network: browserNetworkStatus,
+  location: browserLocation,
+  WebView: BrowserWebView,
+};
