@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
-import { createProxy } from './vite/proxy.mts';
-import { createWorkletsPlugin } from './vite/workletsPlugin.mts';
+import { createProxy } from './vite/proxy';
+import { createWorkletsPlugin } from './vite/workletsPlugin';
 
 const resolvePath = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
