@@ -2,7 +2,14 @@ import { execFileSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
 
 const findChromium = () =>
-  execFileSync('sh', ['-c', 'command -v chromium || command -v chromium-browser || command -v google-chrome || { echo "Chromium is not on PATH; set CHROMIUM_PATH" >&2; exit 1; }'], { encoding: 'utf8' }).trim();
+  execFileSync(
+    'sh',
+    [
+      '-c',
+      'command -v chromium || command -v chromium-browser || command -v google-chrome || { echo "Chromium is not on PATH; set CHROMIUM_PATH" >&2; exit 1; }',
+    ],
+    { encoding: 'utf8' },
+  ).trim();
 
 export default defineConfig({
   testDir: 'test/e2e',

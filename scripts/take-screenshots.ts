@@ -7,8 +7,12 @@ if (directory === undefined) {
   process.exit(2);
 }
 
-const { status } = spawnSync('playwright', ['test', ...playwrightArguments, '--project=screenshots'], {
-  stdio: 'inherit',
-  env: { ...process.env, SCREENSHOT_DIRECTORY: resolve(directory) },
-});
+const { status } = spawnSync(
+  'playwright',
+  ['test', ...playwrightArguments, '--project=screenshots'],
+  {
+    stdio: 'inherit',
+    env: { ...process.env, SCREENSHOT_DIRECTORY: resolve(directory) },
+  },
+);
 process.exit(status ?? 1);

@@ -22,7 +22,12 @@ export function BrowserWebView({ html, accessibilityLabel, onMessage, ref, style
 
   return (
     <View style={[{ flex: 1 }, style]}>
-      <iframe ref={frameRef} title={accessibilityLabel} srcDoc={source} style={{ flex: 1, border: 0 }} />
+      <iframe
+        ref={frameRef}
+        title={accessibilityLabel}
+        srcDoc={source}
+        style={{ flex: 1, border: 0 }}
+      />
     </View>
   );
 }

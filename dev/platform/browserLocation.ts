@@ -13,7 +13,8 @@ export const browserLocation: LocationService = {
             status: 'located',
             position: { lat: coords.latitude, lon: coords.longitude, accuracyM: coords.accuracy },
           }),
-        error => resolve({ status: error.code === error.PERMISSION_DENIED ? 'denied' : 'unavailable' }),
+        error =>
+          resolve({ status: error.code === error.PERMISSION_DENIED ? 'denied' : 'unavailable' }),
         { timeout: LOCATION_TIMEOUT_MS, maximumAge: LOCATION_MAXIMUM_AGE_MS },
       );
     }),

@@ -59,7 +59,8 @@ export function createBackend() {
 
   async function getSignInCode(identifier: string) {
     const findCode = async () =>
-      (await control.getState()).sentMessages.find(({ to, code }) => to === identifier && code)?.code;
+      (await control.getState()).sentMessages.find(({ to, code }) => to === identifier && code)
+        ?.code;
     await expect.poll(findCode).toBeTruthy();
     return (await findCode())!;
   }

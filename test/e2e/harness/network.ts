@@ -3,7 +3,11 @@ import type { Page } from '@playwright/test';
 /** Matches API requests by path, without the query string: '/stations' or /daily-generation$/. */
 type PathPattern = string | RegExp;
 
-async function interceptRequests(page: Page, path: PathPattern, handler: Parameters<Page['route']>[1]) {
+async function interceptRequests(
+  page: Page,
+  path: PathPattern,
+  handler: Parameters<Page['route']>[1],
+) {
   const matchesUrl = ({ pathname }: URL) => {
     const apiPath = pathname.replace(/^\/api/, '');
     return typeof path === 'string' ? apiPath === path : path.test(apiPath);
@@ -22,7 +26,9 @@ export async function holdRequests(page: Page, path: PathPattern) {
 
 /** Answers matching requests with 503, for an error state. Returns a function that undoes it. */
 export const failRequests = (page: Page, path: PathPattern) =>
-  interceptRequests(page, path, route => route.fulfill({ status: 503, body: 'Service Unavailable' }));
+  interceptRequests(page, path, route =>
+    route.fulfill({ status: 503, body: 'Service Unavailable' }),
+  );
 
 export const goOffline = (page: Page) => page.context().setOffline(true);
 

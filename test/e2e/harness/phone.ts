@@ -25,7 +25,9 @@ const createClientAddress = () => `10.${randomInt(256)}.${randomInt(256)}.${rand
 export function createPhoneContext(browser: Browser, options: PhoneOptions) {
   const { account, position, width = 390, height = 844 } = options;
   const origin = process.env.E2E_PREVIEW_URL!;
-  const localStorage = account ? [{ name: getSecretStorageKey(TOKEN_KEY), value: account.token }] : [];
+  const localStorage = account
+    ? [{ name: getSecretStorageKey(TOKEN_KEY), value: account.token }]
+    : [];
   return browser.newContext({
     baseURL: origin,
     viewport: { width, height },

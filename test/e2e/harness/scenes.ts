@@ -35,7 +35,9 @@ export function defineScene(title: string, runScene: (context: SceneContext) => 
           for (const theme of THEMES) {
             await page.emulateMedia({ colorScheme: theme });
             await page.waitForTimeout(TRANSITION_MS);
-            await page.screenshot({ path: join(directory, `${feature}-${name}-${theme}-${language}.png`) });
+            await page.screenshot({
+              path: join(directory, `${feature}-${name}-${theme}-${language}.png`),
+            });
           }
         }
 
