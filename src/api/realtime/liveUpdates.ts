@@ -1,0 +1,47 @@
+import type { Session } from '../../store/authentication';
+import { refreshUser } from '../session';
+import { clearLatestUpdates } from '../stationCache';
+import { dispatchMessage } from './messageHandlers';
+import { startRealtimeClient, type RealtimeClient } from './realtimeClient';
+import { getSubscribedStationIds, useSubscriptionStore } from './subscriptions';
+
+/** Merges the changes of one render or scroll step into one `subscribe` message. */
+const SUBSCRIBE_DELAY_MS = 50;
+
+/** Connects the realtime client to the subscriptions and the query cache. */
+export function startLiveUpdates(session: Session): RealtimeClient {
+  let subscribeTimer: ReturnType<typeof setTimeout> | undefined;
+  // A failure needs no handling: a 401 has ended the session, and the next connection tries again.
+  const verifySession = () => void refreshUser().catch(() => undefined);
+
+  const client = startRealtimeClient(session, {
+    onMessage(message) {
+      if (message.type === 'authenticated') {
+        clearLatestUpdates();
+        sendSubscriptions();
+        verifySession();
+      }
+      dispatchMessage(message);
+    },
+    onRejection: verifySession,
+  });
+
+  function sendSubscriptions(): void {
+    client.sendMessage({ type: 'subscribe', stationIds: getSubscribedStationIds() });
+  }
+
+  const unsubscribe = useSubscriptionStore.subscribe(() => {
+    clearTimeout(subscribeTimer);
+    subscribeTimer = setTimeout(sendSubscriptions, SUBSCRIBE_DELAY_MS);
+  });
+
+  return {
+    ...client,
+    stop() {
+      unsubscribe();
+      clearTimeout(subscribeTimer);
+      client.stop();
+      clearLatestUpdates();
+    },
+  };
+}

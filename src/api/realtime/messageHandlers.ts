@@ -1,0 +1,32 @@
+import { applyCommandStatus } from '../commands';
+import { queryClient } from '../queryClient';
+import { applyUnitUpdate, invalidateStation } from '../stationCache';
+import type { ServerMessage } from './realtimeClient';
+
+type MessageType = ServerMessage['type'];
+type MessageOf<Type extends MessageType> = Extract<ServerMessage, { type: Type }>;
+
+/** Every query key starts with the name of its resource. */
+function invalidateResource({ resource, stationId }: MessageOf<'resource.changed'>): void {
+  // A station includes its worst alarm level, so events change it too.
+  if (resource === 'station' || resource === 'event') void invalidateStation(stationId);
+  if (resource === 'station') return;
+  void queryClient.invalidateQueries({ queryKey: [resource] });
+}
+
+/** A feature that receives a new message type adds its handler here. */
+const MESSAGE_HANDLERS: { [Type in MessageType]?: (message: MessageOf<Type>) => void } = {
+  // Messages sent while the socket was down are lost.
+  authenticated: () => void queryClient.invalidateQueries(),
+  'unit.update': applyUnitUpdate,
+  'command.status': ({ command }) => applyCommandStatus(command),
+  'event.new': ({ event }) =>
+    invalidateResource({ type: 'resource.changed', resource: 'event', stationId: event.stationId }),
+  'resource.changed': invalidateResource,
+};
+
+export function dispatchMessage<Type extends MessageType>(
+  message: MessageOf<Type> & { type: Type },
+): void {
+  MESSAGE_HANDLERS[message.type as Type]?.(message);
+}
