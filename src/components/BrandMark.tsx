@@ -2,7 +2,7 @@ import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../theme/ThemeProvider';
 import type { ColorName } from '../theme/tokens';
 
-const WAVES = [13, 24, 35].map(y => `M6 ${y}q4.5 -5 9 0t9 0t9 0t9 0`).join('');
+const WAVES = [14, 24, 34].map(y => `M6 ${y}q4.5 -5 9 0t9 0t9 0t9 0`).join('');
 
 export function BrandMark({ size = 48, color = 'brand' }: { size?: number; color?: ColorName }) {
   const { colors } = useTheme();

@@ -18,7 +18,7 @@ export function ScreenHeader({ title, subtitle, onBack, action }: ScreenHeaderPr
   const { t } = useTranslation();
   return (
     <View style={styles.header}>
-      {onBack && <IconButton icon="chevron-left" label={t('components.back')} onPress={onBack} />}
+      {onBack && <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack} />}
       <View style={styles.text}>
         <Text role="heading" variant={onBack ? 'title' : 'largeTitle'} numberOfLines={2}>
           {title}

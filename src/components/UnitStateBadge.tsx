@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import type { Unit } from '../api/types';
+import type { Tone } from '../theme/tokens';
+import { Badge } from './Badge';
+
+const TONES: Record<Unit['state'], Tone> = {
+  stopped: 'neutral',
+  starting: 'info',
+  running: 'success',
+  stopping: 'info',
+  fault: 'critical',
+  offline: 'neutral',
+};
+
+/** Grey unless `isLive`, since the state may have changed. */
+export function UnitStateBadge({ state, isLive }: { state: Unit['state']; isLive: boolean }) {
+  const { t } = useTranslation();
+  return <Badge label={t(`common.unitStates.${state}`)} tone={isLive ? TONES[state] : 'neutral'} />;
+}
