@@ -3,7 +3,7 @@ import type { Browser, BrowserContextOptions } from '@playwright/test';
 import { getSecretStorageKey } from '../../../dev/platform/browserKeychain';
 import type { Language } from '../../../src/i18n/i18n';
 
-const TOKEN_KEY = 'token';
+const SESSION_STORAGE_KEY = getSecretStorageKey('session');
 const LOCALES: Record<Language, string> = { en: 'en-US', zh: 'zh-CN' };
 
 export interface PhoneOptions {
@@ -25,9 +25,8 @@ const createClientAddress = () => `10.${randomInt(256)}.${randomInt(256)}.${rand
 export function createPhoneContext(browser: Browser, options: PhoneOptions) {
   const { account, position, width = 390, height = 844 } = options;
   const origin = process.env.E2E_PREVIEW_URL!;
-  const localStorage = account
-    ? [{ name: getSecretStorageKey(TOKEN_KEY), value: account.token }]
-    : [];
+  const session = account && JSON.stringify({ token: account.token, serverUrl: `${origin}/api` });
+  const localStorage = session ? [{ name: SESSION_STORAGE_KEY, value: session }] : [];
   return browser.newContext({
     baseURL: origin,
     viewport: { width, height },
