@@ -1,5 +1,6 @@
 import { createRouter } from './http/router.js';
 import { commandRoutes } from './modules/commands/routes.js';
+import { eventRoutes } from './modules/events/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { clientMessageSchema, serverMessageSchema } from './modules/realtime/messages.js';
 import { stationRoutes } from './modules/stations/routes.js';
@@ -8,6 +9,7 @@ export const apiRoutes = createRouter();
 
 apiRoutes.route('/', healthRoutes);
 apiRoutes.route('/', stationRoutes);
+apiRoutes.route('/', eventRoutes);
 apiRoutes.route('/', commandRoutes);
 
 // The messages of the /realtime WebSocket belong to no route, but the app needs their types.

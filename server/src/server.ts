@@ -6,6 +6,9 @@ import { createApp } from './app.js';
 import { closeContext, createContext, type ServerContext, type ServerOptions } from './context.js';
 import { routeUpgrades, type UpgradeHandler } from './http/upgrade-router.js';
 import { startCommandTimeouts } from './modules/commands/command-timeouts.js';
+import { startProvisioningWatcher } from './modules/gateways/provisioning-watcher.js';
+import { REALTIME_PATH, startRealtimeEndpoint } from './modules/realtime/endpoint.js';
+import { registerEquipmentSync } from './modules/stations/equipment.js';
 
 export interface RunningServer {
   url: string;
@@ -19,12 +22,23 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const context = createContext(options);
   const { config, logger } = context;
 
+  registerEquipmentSync(context);
+  const realtimeEndpoint = startRealtimeEndpoint(context);
+
   // Started in this order and stopped in reverse.
-  const stopTasks: StopTask[] = [startCommandTimeouts(context)];
+  const stopTasks: StopTask[] = [
+    startCommandTimeouts(context),
+    startProvisioningWatcher(context),
+    realtimeEndpoint.stop,
+  ];
 
   const handleRequest = getRequestListener(createApp(context).fetch);
   const httpServer = createServer((request, response) => void handleRequest(request, response));
-  routeUpgrades(httpServer, new Map<string, UpgradeHandler>([]), logger);
+  routeUpgrades(
+    httpServer,
+    new Map<string, UpgradeHandler>([[REALTIME_PATH, realtimeEndpoint.handleUpgrade]]),
+    logger,
+  );
   httpServer.listen(config.port, config.host);
   await once(httpServer, 'listening');
   const { address, family, port } = httpServer.address() as AddressInfo;

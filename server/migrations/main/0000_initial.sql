@@ -93,6 +93,12 @@ CREATE INDEX `events_by_acknowledger` ON `events` (`ack_by`) WHERE "events"."ack
 CREATE INDEX `active_events_by_station` ON `events` (`station_id`,`ts`,`id`) WHERE "events"."cleared_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX `active_events_by_condition` ON `events` (`station_id`,`condition_key`) WHERE "events"."cleared_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX `events_by_deduplication_key` ON `events` (`station_id`,`deduplication_key`) WHERE "events"."deduplication_key" is not null;--> statement-breakpoint
+CREATE TABLE `gateway_changes` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`serial` text NOT NULL,
+	`released_station_id` text
+);
+--> statement-breakpoint
 CREATE TABLE `gateways` (
 	`serial` text PRIMARY KEY NOT NULL,
 	`secret_hash` text NOT NULL,

@@ -6,7 +6,7 @@ import type { Clock } from '../../time/clock.js';
 import { organizations } from '../organizations/tables.js';
 import { stations } from '../stations/tables.js';
 import { gatewaySerialSchema } from './serial-schemas.js';
-import { type GatewayRow, gateways } from './tables.js';
+import { gatewayChanges, type GatewayRow, gateways } from './tables.js';
 
 /** The part of the server context that an admin command has too. */
 interface ProvisioningContext {
@@ -53,13 +53,17 @@ export function releaseGateway(
   serialInput: string,
 ): { serial: string; stationId: string | null } {
   const { serial } = getGateway(database, serialInput);
-  const [station] = database
-    .update(stations)
-    .set({ gatewaySerial: null, mode: 'manual' })
-    .where(eq(stations.gatewaySerial, serial))
-    .returning({ id: stations.id })
-    .all();
-  return { serial, stationId: station?.id ?? null };
+  return runTransaction(database, () => {
+    const [station] = database
+      .update(stations)
+      .set({ gatewaySerial: null, mode: 'manual' })
+      .where(eq(stations.gatewaySerial, serial))
+      .returning({ id: stations.id })
+      .all();
+    if (station)
+      database.insert(gatewayChanges).values({ serial, releasedStationId: station.id }).run();
+    return { serial, stationId: station?.id ?? null };
+  });
 }
 
 export function rotateGatewaySecret(
@@ -68,11 +72,14 @@ export function rotateGatewaySecret(
 ): GatewayCredentials {
   const { serial } = getGateway(database, serialInput);
   const secret = generateSecret();
-  database
-    .update(gateways)
-    .set({ secretHash: hashSecret(secret) })
-    .where(eq(gateways.serial, serial))
-    .run();
+  runTransaction(database, () => {
+    database
+      .update(gateways)
+      .set({ secretHash: hashSecret(secret) })
+      .where(eq(gateways.serial, serial))
+      .run();
+    database.insert(gatewayChanges).values({ serial }).run();
+  });
   return { serial, secret };
 }
 

@@ -10,3 +10,11 @@ export const gateways = sqliteTable('gateways', {
 });
 
 export type GatewayRow = typeof gateways.$inferSelect;
+
+/** Admin commands run in another process. Each leaves a row here for the server to apply and delete. */
+export const gatewayChanges = sqliteTable('gateway_changes', {
+  id: integer().primaryKey(),
+  serial: text().notNull(),
+  /** Set by a release; null for a rotated secret. */
+  releasedStationId: text(),
+});

@@ -1,9 +1,11 @@
-import type { User } from '../auth/tables.js';
+import type { Session } from '../auth/tokens.js';
 import type { ServerMessage } from './messages.js';
 
 /** One authenticated app socket. */
 export interface RealtimeClient {
-  readonly user: User;
+  session: Session;
+  /** Reads the token and the user again, and drops whatever they no longer grant. */
+  refreshAccess(): void;
   sendText(text: string): void;
 }
 
@@ -12,6 +14,7 @@ export interface Audience {
   /** The sockets that subscribe to this station. */
   stationId?: string;
   userId?: string;
+  tokenHash?: string;
   /** The dispatchers of this organization. Technicians read only their own orders. */
   organizationId?: string | null;
 }
@@ -35,9 +38,10 @@ export function createRealtimeHub() {
   /** Registers the client under its current user, and replaces its subscriptions. */
   function setClient(client: RealtimeClient, stationIds: string[]): void {
     removeClient(client);
-    const { id, role, orgId } = client.user;
+    const { user, tokenHash } = client.session;
+    const organizationId = user.role === 'dispatcher' ? user.orgId : null;
     const topics = [
-      ...getTopics({ userId: id, organizationId: role === 'dispatcher' ? orgId : null }),
+      ...getTopics({ userId: user.id, tokenHash, organizationId }),
       ...stationIds.flatMap(stationId => getTopics({ stationId })),
     ];
     for (const topic of topics) {
@@ -73,10 +77,11 @@ export function createRealtimeHub() {
   };
 }
 
-function getTopics({ stationId, userId, organizationId }: Audience): string[] {
+function getTopics({ stationId, userId, tokenHash, organizationId }: Audience): string[] {
   const topics: string[] = [];
   if (stationId) topics.push(`station:${stationId}`);
   if (userId) topics.push(`user:${userId}`);
+  if (tokenHash) topics.push(`token:${tokenHash}`);
   if (organizationId) topics.push(`organization:${organizationId}`);
   return topics;
 }

@@ -2,28 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { and, asc, eq, inArray, isNull } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import { type Database, runTransaction } from '../../database/database.js';
+import type { ConnectionStart } from '../gateways/protocol.js';
 import { stations, storageSystems, type UnitRow, units } from './tables.js';
 
-interface DeclaredUnit {
-  key: string;
-  name: string;
-  ratedKw: number;
-  minKw?: number | null;
-  counterStepKwh?: number | null;
-  counterModulusKwh?: number | null;
-}
-
-interface DeclaredStorage {
-  capacityKwh: number;
-  maxChargeKw: number;
-  maxDischargeKw: number;
-}
-
-/** What a gateway declares in `connection.start`. */
-export interface DeclaredEquipment {
-  units: DeclaredUnit[];
-  storage?: DeclaredStorage | null;
-}
+export type DeclaredEquipment = Pick<ConnectionStart, 'units' | 'storage'>;
+type DeclaredUnit = DeclaredEquipment['units'][number];
 
 /** The stations' current units, in the order that their gateways declare them. */
 export function listUnits(database: Database, stationIds: string[]): UnitRow[] {
@@ -35,15 +18,15 @@ export function listUnits(database: Database, stationIds: string[]): UnitRow[] {
     .all();
 }
 
-/** Follows a claimed gateway's declaration. An unchanged one, as on most reconnects, writes nothing. */
-export function applyDeclaredEquipment(
-  context: ServerContext,
-  stationId: string,
-  equipment: DeclaredEquipment,
-): void {
-  if (runTransaction(context.database, () => saveEquipment(context, stationId, equipment))) {
-    context.domainEvents.emit('station.changed', { stationId });
-  }
+/** Follows what claimed gateways declare. An unchanged declaration, the usual one, writes nothing. */
+export function registerEquipmentSync(context: ServerContext): void {
+  context.domainEvents.on('gateway.connected', ({ serial, stationId }) => {
+    const gateway = context.gatewayConnections.get(serial);
+    if (!gateway || stationId === null) return;
+    if (runTransaction(context.database, () => saveEquipment(context, stationId, gateway))) {
+      context.domainEvents.emit('station.changed', { stationId });
+    }
+  });
 }
 
 /** Call it inside a transaction. Returns whether anything changed. */

@@ -1,0 +1,97 @@
+import { z } from '@hono/zod-openapi';
+import { and, desc, eq, inArray, isNotNull, isNull, ne, type SQL, sql } from 'drizzle-orm';
+import type { ServerContext } from '../../context.js';
+import type { Database } from '../../database/database.js';
+import { createPage, type Page, parseCursor } from '../../http/pagination.js';
+import { toIsoTime } from '../../time/iso-time.js';
+import { authorizeStation } from '../auth/authorization.js';
+import type { User } from '../auth/tables.js';
+import { stations, units } from '../stations/tables.js';
+import type { Event, EventQuery } from './schemas.js';
+import { EVENT_LEVELS, type EventLevel, type EventRow, events } from './tables.js';
+
+const sortKeySchema = z.tuple([z.number(), z.string()]);
+
+const STATE_CONDITIONS = {
+  active: isNull(events.clearedAt),
+  cleared: isNotNull(events.clearedAt),
+  unacknowledged: and(isNull(events.ackAt), ne(events.level, 'info')),
+};
+
+export function listStationEvents(
+  context: ServerContext,
+  user: User,
+  stationId: string,
+  query: EventQuery,
+): Page<Event> {
+  authorizeStation(context, user, stationId, 'read');
+  return listEvents(context.database, eq(events.stationId, stationId), query);
+}
+
+/** Newest first. `scope` is a condition on `events` or `stations` that the caller has authorized. */
+export function listEvents(database: Database, scope: SQL, query: EventQuery): Page<Event> {
+  const cursor = parseCursor(query.cursor, sortKeySchema);
+  const rows = selectEvents(database)
+    .where(
+      and(
+        scope,
+        query.level && eq(events.level, query.level),
+        query.state && STATE_CONDITIONS[query.state],
+        query.unitId === undefined ? undefined : eq(events.unitId, query.unitId),
+        cursor && sql`(${events.ts}, ${events.id}) < (${cursor[0]}, ${cursor[1]})`,
+      ),
+    )
+    .orderBy(desc(events.ts), desc(events.id))
+    .limit(query.limit + 1)
+    .all();
+  const page = createPage(rows, query.limit, ({ event }) => [event.ts, event.id]);
+  return { ...page, items: page.items.map(toEvent) };
+}
+
+export function findEvent(database: Database, eventId: string): Event | undefined {
+  const row = selectEvents(database).where(eq(events.id, eventId)).get();
+  return row && toEvent(row);
+}
+
+/** A station without an active event has no entry. */
+export function getWorstActiveLevels(
+  database: Database,
+  stationIds: string[],
+): Map<string, EventLevel> {
+  const rows = database
+    .select({ stationId: events.stationId, level: events.level })
+    .from(events)
+    .where(and(inArray(events.stationId, stationIds), isNull(events.clearedAt)))
+    .all();
+  rows.sort((a, b) => EVENT_LEVELS.indexOf(a.level) - EVENT_LEVELS.indexOf(b.level));
+  return new Map(rows.map(row => [row.stationId, row.level]));
+}
+
+function selectEvents(database: Database) {
+  return database
+    .select({ event: events, stationName: stations.name, unitName: units.name })
+    .from(events)
+    .innerJoin(stations, eq(stations.id, events.stationId))
+    .leftJoin(units, eq(units.id, events.unitId));
+}
+
+function toEvent(row: { event: EventRow; stationName: string; unitName: string | null }): Event {
+  const { event, stationName, unitName } = row;
+  return {
+    id: event.id,
+    stationId: event.stationId,
+    stationName,
+    unitId: event.unitId,
+    unitName,
+    level: event.level,
+    source: event.source,
+    code: event.code,
+    parameters: event.parameters,
+    text: event.text,
+    ts: toIsoTime(event.ts),
+    active: event.clearedAt === null,
+    clearedAt: toIsoTime(event.clearedAt),
+    ackBy: event.ackBy,
+    ackAt: toIsoTime(event.ackAt),
+  };
+}

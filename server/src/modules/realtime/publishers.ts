@@ -1,0 +1,50 @@
+import type { ServerContext } from '../../context.js';
+import { findEvent } from '../events/event-queries.js';
+import { findStation } from '../stations/station-queries.js';
+import { publishStationChange } from '../stations/station-change.js';
+import type { Audience } from './realtime-hub.js';
+import { createUnitUpdate } from './unit-update.js';
+
+/** Turns domain events into messages for the app, and into lost subscriptions. */
+export function registerPublishers(context: ServerContext): void {
+  const { database, domainEvents, realtime } = context;
+
+  function refreshAccess(audience: Audience): void {
+    for (const client of realtime.listClients(audience)) client.refreshAccess();
+  }
+
+  function publishLiveValues({ id }: { id: string }): void {
+    const update = realtime.hasSubscribers(id) && createUnitUpdate(context, id);
+    if (update) realtime.publishToStation(id, update);
+  }
+
+  /** The owner hears of a station's events without subscribing to it. */
+  function getEventAudience(stationId: string): Audience {
+    return { stationId, userId: findStation(database, stationId)?.ownerId };
+  }
+
+  domainEvents.on('token.revoked', refreshAccess);
+  domainEvents.on('access.changed', refreshAccess);
+  domainEvents.on('station.deleted', refreshAccess);
+  domainEvents.on('station.changed', ({ stationId }) => {
+    const station = findStation(database, stationId);
+    if (station) publishStationChange(context, station);
+    refreshAccess({ stationId });
+  });
+
+  domainEvents.on('telemetry.live', publishLiveValues);
+  domainEvents.on('station.connectivity', publishLiveValues);
+
+  domainEvents.on('event.created', ({ id, stationId }) => {
+    const event = findEvent(database, id);
+    if (event) realtime.publish(getEventAudience(stationId), { type: 'event.new', event });
+  });
+  domainEvents.on('event.changed', ({ id, stationId }) => {
+    realtime.publish(getEventAudience(stationId), {
+      type: 'resource.changed',
+      resource: 'event',
+      stationId,
+      id,
+    });
+  });
+}

@@ -1,0 +1,56 @@
+import { z } from '@hono/zod-openapi';
+import { and, asc, eq, or, type SQL, sql } from 'drizzle-orm';
+import type { ServerContext } from '../../context.js';
+import type { Database } from '../../database/database.js';
+import { createPage, type Page, parseCursor } from '../../http/pagination.js';
+import { authorizeStation, whereStationReadable } from '../auth/authorization.js';
+import type { User } from '../auth/tables.js';
+import type { StationQuery } from './input-schemas.js';
+import type { Station } from './schemas.js';
+import { normalizeSearchText } from './search-text.js';
+import { createStationSerializer } from './station-serializer.js';
+import { type StationRow, stations } from './tables.js';
+
+const sortKeySchema = z.tuple([z.string(), z.string()]);
+
+export function findStation(database: Database, stationId: string): StationRow | undefined {
+  return database.select().from(stations).where(eq(stations.id, stationId)).get();
+}
+
+export function getStation(context: ServerContext, user: User, stationId: string): Station {
+  const station = authorizeStation(context, user, stationId, 'read');
+  return createStationSerializer(context, [station])(station);
+}
+
+/** The stations that the user may read, by name. */
+export function listStations(
+  context: ServerContext,
+  user: User,
+  query: StationQuery,
+): Page<Station> {
+  const cursor = parseCursor(query.cursor, sortKeySchema);
+  const rows = context.database
+    .select()
+    .from(stations)
+    .where(
+      and(
+        whereStationReadable(user),
+        whereStationMatches(normalizeSearchText(query.search ?? '')),
+        cursor && sql`(${stations.searchName}, ${stations.id}) > (${cursor[0]}, ${cursor[1]})`,
+      ),
+    )
+    .orderBy(asc(stations.searchName), asc(stations.id))
+    .limit(query.limit + 1)
+    .all();
+  const page = createPage(rows, query.limit, row => [row.searchName, row.id]);
+  return { ...page, items: page.items.map(createStationSerializer(context, page.items)) };
+}
+
+// `instr` has no wildcards, so "%" and "_" match only themselves.
+function whereStationMatches(searchText: string): SQL | undefined {
+  if (searchText === '') return undefined;
+  return or(
+    sql`instr(${stations.searchName}, ${searchText}) > 0`,
+    eq(stations.gatewaySerial, searchText.toUpperCase()),
+  );
+}

@@ -1,0 +1,89 @@
+import { inArray } from 'drizzle-orm';
+import type { ServerContext } from '../../context.js';
+import { toIsoTime } from '../../time/iso-time.js';
+import { getWorstActiveLevels } from '../events/event-queries.js';
+import { createLiveStation } from '../live/live-values.js';
+import { organizations } from '../organizations/tables.js';
+import { listUnits } from './equipment.js';
+import type { LiveStationValues } from './live-schemas.js';
+import { getLiveValues } from './live-values.js';
+import type { Station } from './schemas.js';
+import { type StationRow, storageSystems, type UnitRow } from './tables.js';
+
+const NO_STORAGE_VALUES = { state: null, socPct: null, powerKw: null };
+
+/** Reads what all `rows` need in four queries, however many they are, and returns their serializer. */
+export function createStationSerializer(context: ServerContext, rows: StationRow[]) {
+  const { database } = context;
+  const stationIds = rows.map(row => row.id);
+  const unitsById = indexById(listUnits(database, stationIds));
+  const worstLevels = getWorstActiveLevels(database, stationIds);
+  const storageRows = database
+    .select()
+    .from(storageSystems)
+    .where(inArray(storageSystems.stationId, stationIds))
+    .all();
+  const organizationRows = database
+    .select({ id: organizations.id, name: organizations.name })
+    .from(organizations)
+    .where(
+      inArray(
+        organizations.id,
+        rows.flatMap(row => row.serviceOrganizationId ?? []),
+      ),
+    )
+    .all();
+
+  return (row: StationRow): Station => {
+    const live = getLiveValues(
+      context,
+      context.liveStations.get(row.id) ?? createLiveStation(row.id),
+    );
+    const storage = storageRows.find(({ stationId }) => stationId === row.id);
+    return {
+      ...toSettings(row),
+      ...live,
+      serviceOrganizationName:
+        organizationRows.find(({ id }) => id === row.serviceOrganizationId)?.name ?? null,
+      worstAlarmLevel: worstLevels.get(row.id) ?? null,
+      recentOutputKw: [],
+      units: live.units.flatMap(values => {
+        const unit = unitsById.get(values.id);
+        return unit ? [toUnit(unit, values)] : [];
+      }),
+      storage: storage ? { ...storage, ...(live.storage ?? NO_STORAGE_VALUES) } : null,
+    };
+  };
+}
+
+function indexById(units: UnitRow[]): Map<string, UnitRow> {
+  return new Map(units.map(unit => [unit.id, unit]));
+}
+
+function toSettings(row: StationRow) {
+  return {
+    id: row.id,
+    ownerId: row.ownerId,
+    name: row.name,
+    gatewaySerial: row.gatewaySerial,
+    lat: row.lat,
+    lon: row.lon,
+    timeZone: row.timeZone,
+    ratedKw: row.ratedKw,
+    levelMin: row.levelMin,
+    levelMax: row.levelMax,
+    netHeadM: row.netHeadM,
+    catchmentAreaKm2: row.catchmentAreaKm2,
+    reservoirAreaM2: row.reservoirAreaM2,
+    mode: row.mode,
+    targetKw: row.targetKw,
+    unitPriority: row.unitPriority,
+    serviceOrganizationId: row.serviceOrganizationId,
+    createdAt: toIsoTime(row.createdAt),
+  };
+}
+
+function toUnit(unit: UnitRow, values: LiveStationValues['units'][number]) {
+  const { stationId, key, name, ratedKw, minKw, lastOutputPct } = unit;
+  return { ...values, stationId, key, name, ratedKw, minKw, lastOutputPct };
+}
