@@ -50,10 +50,10 @@ export function authorizeUnit(
   return row;
 }
 
-/** Returns the id of the user's organization. Its staff read it, and its dispatchers manage it. */
-export function authorizeOrganization(user: User, action: 'read' | 'manage'): string {
+/** Returns the id of the user's organization. Only its dispatchers see its codes and team. */
+export function authorizeOrganization(user: User): string {
   if (user.orgId === null) throw new ProblemError('not_found', 'The user has no organization');
-  if (action === 'manage') requireRole(user, 'dispatcher');
+  requireRole(user, 'dispatcher');
   return user.orgId;
 }
 

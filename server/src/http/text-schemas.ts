@@ -1,0 +1,33 @@
+import { z } from '@hono/zod-openapi';
+
+const MAX_CODE_UNITS_PER_CHARACTER = 16;
+
+const segmenter = new Intl.Segmenter();
+
+/** One line of text. Its length is counted in the characters that a reader sees, not UTF-16 units. */
+export function createNameSchema(maxLength: number) {
+  const lengthError = `Must have 1 to ${maxLength} characters`;
+  return z
+    .string()
+    .trim()
+    .normalize()
+    .max(maxLength * MAX_CODE_UNITS_PER_CHARACTER, { error: lengthError, abort: true })
+    .refine(name => name !== '' && [...segmenter.segment(name)].length <= maxLength, lengthError)
+    .refine(name => !/\p{Cc}/u.test(name), 'Must not contain control characters')
+    .describe(`1 to ${maxLength} characters.`);
+}
+
+export const timeZoneSchema = z
+  .string()
+  .trim()
+  .max(100)
+  .refine(isTimeZone, 'Must be an IANA time zone, such as Asia/Shanghai');
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
