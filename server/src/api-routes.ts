@@ -1,13 +1,17 @@
 import { createRouter } from './http/router.js';
+import { authRoutes } from './modules/auth/routes.js';
 import { commandRoutes } from './modules/commands/routes.js';
 import { eventRoutes } from './modules/events/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
+import { organizationRoutes } from './modules/organizations/routes.js';
 import { clientMessageSchema, serverMessageSchema } from './modules/realtime/messages.js';
 import { stationRoutes } from './modules/stations/routes.js';
 
 export const apiRoutes = createRouter();
 
 apiRoutes.route('/', healthRoutes);
+apiRoutes.route('/', authRoutes);
+apiRoutes.route('/', organizationRoutes);
 apiRoutes.route('/', stationRoutes);
 apiRoutes.route('/', eventRoutes);
 apiRoutes.route('/', commandRoutes);

@@ -5,6 +5,7 @@ import { getRequestListener } from '@hono/node-server';
 import { createApp } from './app.js';
 import { closeContext, createContext, type ServerContext, type ServerOptions } from './context.js';
 import { routeUpgrades, type UpgradeHandler } from './http/upgrade-router.js';
+import { startAuth } from './modules/auth/start-auth.js';
 import { startCommandTimeouts } from './modules/commands/command-timeouts.js';
 import { startProvisioningWatcher } from './modules/gateways/provisioning-watcher.js';
 import { REALTIME_PATH, startRealtimeEndpoint } from './modules/realtime/endpoint.js';
@@ -27,6 +28,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   // Started in this order and stopped in reverse.
   const stopTasks: StopTask[] = [
+    startAuth(context),
     startCommandTimeouts(context),
     startProvisioningWatcher(context),
     realtimeEndpoint.stop,
