@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { and, asc, eq, inArray, isNull } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import { type Database, runTransaction } from '../../database/database.js';
-import type { ConnectionStart } from '../gateways/protocol.js';
+import type { GatewayConnection } from '../gateways/gateway-connections.js';
+import type { UnitDeclaration } from '../gateways/protocol.js';
 import { stations, storageSystems, type UnitRow, units } from './tables.js';
 
-export type DeclaredEquipment = Pick<ConnectionStart, 'units' | 'storage'>;
-type DeclaredUnit = DeclaredEquipment['units'][number];
+type DeclaredEquipment = Pick<GatewayConnection, 'units' | 'storage'>;
 
 /** The stations' current units, in the order that their gateways declare them. */
 export function listUnits(database: Database, stationIds: string[]): UnitRow[] {
@@ -44,7 +44,7 @@ export function saveEquipment(
 function saveUnits(
   { database, clock }: ServerContext,
   stationId: string,
-  declaredUnits: DeclaredUnit[],
+  declaredUnits: UnitDeclaration[],
 ): boolean {
   const rows = database.select().from(units).where(eq(units.stationId, stationId)).all();
   const changedUnits = declaredUnits
@@ -67,7 +67,7 @@ function saveUnits(
   return changedUnits.length > 0 || retiredIds.length > 0;
 }
 
-function toUnitSettings(unit: DeclaredUnit, sortIndex: number) {
+function toUnitSettings(unit: UnitDeclaration, sortIndex: number) {
   return {
     key: unit.key,
     name: unit.name,
