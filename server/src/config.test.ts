@@ -1,0 +1,32 @@
+import { expect, test } from 'vitest';
+import { parseConfig, parseSenderConfig } from './config.js';
+
+test('unset and blank settings bind to loopback and trust only loopback proxies', () => {
+  expect(parseConfig({ HOST: '', PORT: ' ' })).toMatchObject({
+    host: '127.0.0.1',
+    port: 3000,
+    trustedProxies: ['127.0.0.0/8', '::1'],
+  });
+});
+
+test('TRUST_PROXY lists addresses and ranges', () => {
+  const { trustedProxies } = parseConfig({ TRUST_PROXY: '10.0.0.5, fd00::/8' });
+
+  expect(trustedProxies).toEqual(['10.0.0.5', 'fd00::/8']);
+});
+
+test.each([
+  ['PORT', '70000'],
+  ['TRUST_PROXY', 'true'],
+  ['SIGN_IN_SMS_DAILY_LIMIT', 'many'],
+])('%s=%s is refused by name', (name, value) => {
+  expect(() => parseConfig({ [name]: value })).toThrow(name);
+});
+
+test.each([
+  [{}, 'at least one of SMTP_URL and SMS_WEBHOOK_URL'],
+  [{ SMTP_URL: 'smtp://127.0.0.1:2525' }, 'MAIL_FROM: required'],
+  [{ SMS_WEBHOOK_URL: 'sms.example.com' }, 'SMS_WEBHOOK_URL: expected'],
+])('sender settings %j are refused', (environment, expectedMessage) => {
+  expect(() => parseSenderConfig(environment)).toThrow(expectedMessage);
+});
