@@ -1,34 +1,20 @@
 import { z } from '@hono/zod-openapi';
 import { pageQuerySchema } from '../../http/pagination.js';
-import { isValidTimeZone } from '../../time/time-zones.js';
+import { createNameSchema, timeZoneSchema } from '../../http/text-schemas.js';
 import { gatewaySerialSchema } from '../gateways/serial-schemas.js';
 
 const MAX_NAME_LENGTH = 40;
-
-export const stationNameSchema = z
-  .string()
-  .normalize('NFC')
-  .trim()
-  .refine(
-    name => name.length > 0 && [...name].length <= MAX_NAME_LENGTH,
-    `Expected 1 to ${MAX_NAME_LENGTH} characters`,
-  )
-  .refine(name => !/[\p{Cc}\p{Cs}]/u.test(name), 'Expected one line without control characters');
 
 const latitudeSchema = z.number().min(-90).max(90);
 const longitudeSchema = z.number().min(-180).max(180);
 const levelSchema = z.number().min(-500).max(9000);
 
 const stationSettingsSchema = z.object({
-  name: stationNameSchema,
+  name: createNameSchema(MAX_NAME_LENGTH),
   gatewaySerial: gatewaySerialSchema,
   lat: latitudeSchema,
   lon: longitudeSchema,
-  timeZone: z
-    .string()
-    .trim()
-    .max(64)
-    .refine(isValidTimeZone, 'Expected an IANA time zone, such as Asia/Shanghai')
+  timeZone: timeZoneSchema
     .optional()
     .describe('On creation, defaults to the zone at `lat` and `lon`.'),
   ratedKw: z.number().positive().max(1_000_000),
@@ -60,17 +46,14 @@ export const stationQuerySchema = pageQuerySchema.extend({
 
 export const dateRangeSchema = z.object({ from: z.iso.date(), to: z.iso.date() });
 
+/** Unlike `z.coerce`, refuses an empty parameter instead of reading it as 0. */
+function parseQueryNumber(value: unknown): unknown {
+  return typeof value === 'string' && value.trim() !== '' ? Number(value) : value;
+}
+
 export const coordinatesQuerySchema = z.object({
-  lat: z
-    .string()
-    .min(1)
-    .pipe(z.coerce.number<string>().min(-90).max(90))
-    .openapi({ type: 'number' }),
-  lon: z
-    .string()
-    .min(1)
-    .pipe(z.coerce.number<string>().min(-180).max(180))
-    .openapi({ type: 'number' }),
+  lat: z.preprocess(parseQueryNumber, latitudeSchema),
+  lon: z.preprocess(parseQueryNumber, longitudeSchema),
 });
 
 export type StationCreation = z.infer<typeof stationCreationSchema>;
