@@ -1,0 +1,57 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { fetchTimeZone } from '../../api/stations';
+import { SelectField } from '../../components/SelectField';
+import { SelectionSheet } from '../../components/SelectionSheet';
+import type { Coordinates } from './coordinates';
+import { formatTimeZoneName, listTimeZoneOptions } from './timeZoneOptions';
+import type { StationFormState } from './useStationForm';
+
+interface TimeZoneFieldProps {
+  form: StationFormState;
+  pin: Coordinates | null;
+  isEditing: boolean;
+}
+
+/**
+ * The zone at the pin is only displayed; the form value stays empty until the user picks one. The
+ * server then derives it from the saved coordinates, so a slow lookup cannot save a stale zone.
+ */
+export function TimeZoneField({ form, pin, isEditing }: TimeZoneFieldProps) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const { field } = useController({ control: form.control, name: 'timeZone' });
+  const lookup = useQuery({
+    queryKey: ['timeZone', pin],
+    queryFn: pin && field.value === '' ? () => fetchTimeZone(pin.lat, pin.lon) : skipToken,
+    gcTime: 0,
+  });
+  const timeZone = field.value || (lookup.data ?? '');
+  const options = useMemo(() => listTimeZoneOptions(t, timeZone), [t, timeZone]);
+
+  return (
+    <>
+      <SelectField
+        label={t('stationForm.timeZone.label')}
+        value={formatTimeZoneName(t, timeZone)}
+        placeholder={t('stationForm.timeZone.automatic')}
+        hint={t(isEditing ? 'stationForm.timeZone.editHint' : 'stationForm.timeZone.addHint')}
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsOpen(true);
+        }}
+      />
+      <SelectionSheet
+        visible={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={t('stationForm.timeZone.label')}
+        options={options}
+        value={timeZone}
+        onSelect={field.onChange}
+      />
+    </>
+  );
+}
