@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { describeError } from '../../api/errors';
 import { useDeleteStation } from '../../api/stations';
 import type { Station } from '../../api/types';
@@ -8,6 +9,7 @@ import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { Notice } from '../../components/Notice';
 import { TextField } from '../../components/TextField';
 import { showToast } from '../../components/Toast';
+import { spacing } from '../../theme/tokens';
 
 const normalizeName = (name: string) => name.normalize('NFKC').trim().toLowerCase();
 
@@ -43,6 +45,7 @@ export function DeleteStationButton({
   return (
     <>
       <Button
+        style={styles.button}
         variant="destructive"
         icon="trash"
         label={t('stationForm.delete.action')}
@@ -72,3 +75,5 @@ export function DeleteStationButton({
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { marginTop: spacing.lg } });

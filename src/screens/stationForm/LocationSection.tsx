@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { SectionLabel } from '../../components/SectionLabel';
-import { Text } from '../../components/Text';
 import type { LocationResult } from '../../platform/location';
 import { usePlatform } from '../../platform/PlatformContext';
 import {
@@ -14,6 +12,7 @@ import {
   parseCoordinates,
   type Coordinates,
 } from './coordinates';
+import { FormSection } from './FormSection';
 import { fieldStyles, NumberField } from './NumberField';
 import { PinMap } from './PinMap';
 import { TimeZoneField } from './TimeZoneField';
@@ -61,11 +60,7 @@ export function LocationSection({
   }
 
   return (
-    <>
-      <SectionLabel>{t('stationForm.location.title')}</SectionLabel>
-      <Text variant="caption" color="tertiary" style={fieldStyles.hint}>
-        {t('stationForm.location.hint')}
-      </Text>
+    <FormSection title={t('stationForm.location.title')} hint={t('stationForm.location.hint')}>
       <PinMap pin={pin} onPinMove={handlePinMove} />
       <Button
         variant="outline"
@@ -96,7 +91,7 @@ export function LocationSection({
         />
       </View>
       <TimeZoneField form={form} pin={pin} isEditing={isEditing} />
-    </>
+    </FormSection>
   );
 }
 

@@ -34,5 +34,4 @@ export function NumberField({ form, signed, inRow, ...props }: NumberFieldProps)
 export const fieldStyles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   column: { flex: 1 },
-  hint: { paddingHorizontal: spacing.xs },
 });

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SectionLabel } from '../../components/SectionLabel';
-import { Text } from '../../components/Text';
+import { FormSection } from './FormSection';
 import { fieldStyles, NumberField } from './NumberField';
 import type { StationFormState } from './useStationForm';
 
@@ -14,53 +13,51 @@ export function PlantSection({ form }: { form: StationFormState }) {
 
   return (
     <>
-      <SectionLabel>{t('stationForm.plant.title')}</SectionLabel>
-      <Text variant="caption" color="tertiary" style={fieldStyles.hint}>
-        {t('stationForm.plant.levelHint')}
-      </Text>
-      <View style={fieldStyles.row}>
+      <FormSection title={t('stationForm.plant.title')} hint={t('stationForm.plant.levelHint')}>
+        <View style={fieldStyles.row}>
+          <NumberField
+            form={form}
+            name="levelMin"
+            label={t('stationForm.plant.levelMin')}
+            unit="m"
+            signed
+            inRow
+            onChangeText={revalidateLevelOrder}
+          />
+          <NumberField
+            form={form}
+            name="levelMax"
+            label={t('stationForm.plant.levelMax')}
+            unit="m"
+            signed
+            inRow
+          />
+        </View>
+        <NumberField form={form} name="ratedKw" label={t('stationForm.plant.ratedKw')} unit="kW" />
+      </FormSection>
+      <FormSection title={t('stationForm.optional.title')}>
         <NumberField
           form={form}
-          name="levelMin"
-          label={t('stationForm.plant.levelMin')}
+          name="netHeadM"
+          label={t('stationForm.optional.netHeadM')}
+          hint={t('stationForm.optional.netHeadHint')}
           unit="m"
-          signed
-          inRow
-          onChangeText={revalidateLevelOrder}
         />
         <NumberField
           form={form}
-          name="levelMax"
-          label={t('stationForm.plant.levelMax')}
-          unit="m"
-          signed
-          inRow
+          name="catchmentAreaKm2"
+          label={t('stationForm.optional.catchmentAreaKm2')}
+          hint={t('stationForm.optional.catchmentHint')}
+          unit="km²"
         />
-      </View>
-      <NumberField form={form} name="ratedKw" label={t('stationForm.plant.ratedKw')} unit="kW" />
-
-      <SectionLabel>{t('stationForm.optional.title')}</SectionLabel>
-      <NumberField
-        form={form}
-        name="netHeadM"
-        label={t('stationForm.optional.netHeadM')}
-        hint={t('stationForm.optional.netHeadHint')}
-        unit="m"
-      />
-      <NumberField
-        form={form}
-        name="catchmentAreaKm2"
-        label={t('stationForm.optional.catchmentAreaKm2')}
-        hint={t('stationForm.optional.catchmentHint')}
-        unit="km²"
-      />
-      <NumberField
-        form={form}
-        name="reservoirAreaM2"
-        label={t('stationForm.optional.reservoirAreaM2')}
-        hint={t('stationForm.optional.reservoirHint')}
-        unit="m²"
-      />
+        <NumberField
+          form={form}
+          name="reservoirAreaM2"
+          label={t('stationForm.optional.reservoirAreaM2')}
+          hint={t('stationForm.optional.reservoirHint')}
+          unit="m²"
+        />
+      </FormSection>
     </>
   );
 }

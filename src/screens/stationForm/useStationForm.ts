@@ -1,5 +1,5 @@
 import { joiResolver } from '@hookform/resolvers/joi';
-import { useForm } from 'react-hook-form';
+import { useForm, type Resolver } from 'react-hook-form';
 import type { Station } from '../../api/types';
 import {
   createFormValues,
@@ -8,10 +8,13 @@ import {
   type StationInput,
 } from './stationSchema';
 
+type StationResolver = Resolver<StationFormValues, unknown, StationInput>;
+
 export function useStationForm(station?: Station) {
   return useForm<StationFormValues, unknown, StationInput>({
     defaultValues: createFormValues(station),
-    resolver: joiResolver(createStationSchema(station)),
+    // joiResolver's type does not express that the schema converts strings to numbers.
+    resolver: joiResolver(createStationSchema(station)) as unknown as StationResolver,
   });
 }
 
