@@ -1,0 +1,52 @@
+import type { TFunction } from 'i18next';
+import Joi from 'joi';
+import type { Role, Schemas } from '../../api/types';
+
+const MAX_DISPLAY_NAME_LENGTH = 40;
+const MAX_ORGANIZATION_NAME_LENGTH = 60;
+
+export const MEMBERSHIPS = ['join', 'create'] as const;
+
+export interface RegistrationValues {
+  role: Role;
+  displayName: string;
+  /** A dispatcher's choice. */
+  membership: (typeof MEMBERSHIPS)[number];
+  invitationCode: string;
+  organizationName: string;
+}
+
+/** The one organization field that the form shows for these choices. */
+export function getOrganizationField(role: Role, membership: RegistrationValues['membership']) {
+  if (role === 'operator') return null;
+  return role === 'dispatcher' && membership === 'create' ? 'organizationName' : 'invitationCode';
+}
+
+export function createRegistrationSchema(t: TFunction) {
+  const requiredText = Joi.string()
+    .trim()
+    .messages({ 'string.empty': t('common.validation.required') });
+  const createNameField = (limit: number) =>
+    requiredText.custom((name: string, helpers) =>
+      [...name].length > limit
+        ? helpers.message({ custom: t('registration.tooLong', { limit }) })
+        : name,
+    );
+
+  return Joi.object<RegistrationValues>({ displayName: createNameField(MAX_DISPLAY_NAME_LENGTH) })
+    .unknown()
+    .when(Joi.object({ role: 'dispatcher', membership: 'join' }).unknown(), {
+      then: Joi.object({ invitationCode: requiredText }),
+    })
+    .when(Joi.object({ role: 'dispatcher', membership: 'create' }).unknown(), {
+      then: Joi.object({ organizationName: createNameField(MAX_ORGANIZATION_NAME_LENGTH) }),
+    });
+}
+
+/** Omits what was typed into a field that a later choice hid. */
+export function toRegistration(values: RegistrationValues): Schemas['Registration'] {
+  const { role, displayName, membership } = values;
+  const field = getOrganizationField(role, membership);
+  const text = field && values[field].trim();
+  return field && text ? { role, displayName, [field]: text } : { role, displayName };
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BrandMark } from '../../components/BrandMark';
+import { SummaryCard } from '../../components/SummaryCard';
+import { Text } from '../../components/Text';
+import { spacing } from '../../theme/tokens';
+import { ValleyIllustration } from './ValleyIllustration';
+
+export function SignInHero() {
+  const { t } = useTranslation();
+  return (
+    <SummaryCard style={styles.card}>
+      <View style={styles.text}>
+        <View style={styles.brand}>
+          <BrandMark size={40} color="summaryAccent" />
+          <Text variant="value" color="onSummary">
+            {t('common.appName')}
+          </Text>
+        </View>
+        <Text color="onSummarySecondary">{t('signIn.tagline')}</Text>
+      </View>
+      <ValleyIllustration />
+    </SummaryCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, marginTop: spacing.md },
+  text: { gap: spacing.xs, padding: spacing.xxl, paddingBottom: spacing.sm },
+  brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});
