@@ -15,6 +15,7 @@ export type TabParamList = {
 /** The stack screens of all roles. Each role's navigator registers its own subset. */
 export type RootStackParamList = {
   SignIn: undefined;
+  SignInCode: { identifier: string; resendAt: number };
   Registration: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** Adds a station when `stationId` is absent. */

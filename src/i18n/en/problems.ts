@@ -16,4 +16,23 @@ export const problems = {
   validation_failed: 'Some details aren’t valid. Check them and try again.',
   rate_limited: 'Too many attempts. Wait a while and try again.',
   internal_error: 'The server ran into a problem. Try again in a moment.',
+
+  invalid_email: 'This doesn’t look like an e-mail address.',
+  invalid_phone: 'This number isn’t valid. Check it and the country code.',
+  email_sign_in_unavailable: 'This server doesn’t send e-mail. Sign in with your phone number.',
+  phone_sign_in_unavailable: 'This server doesn’t send text messages. Sign in with your e-mail.',
+  code_incorrect: 'That code isn’t right. Tries left: {{remainingAttempts}}.',
+  code_expired: 'This code has expired. Ask for a new one.',
+  code_attempts_exhausted: 'Too many wrong tries. Ask for a new code.',
+  code_resend_too_soon: 'You can ask for a new code in {{retryAfterS}} s.',
+  sign_in_locked: 'Too many wrong codes. Sign-in is paused for up to 24 hours.',
+  sms_limit_reached: 'The server can’t send more sign-in texts today. Try again later.',
+  code_delivery_failed: 'The code couldn’t be sent. Try again in a moment.',
+  already_registered: 'This account already has a role.',
+  already_in_organization: 'You already belong to a service company.',
+  cannot_remove_self: 'Only another dispatcher can remove you from the team.',
+  invalid_invitation_code:
+    'This invitation code isn’t valid for your role. Ask for the current one.',
+  invalid_service_code:
+    'This service code isn’t valid. Ask your service company for the current one.',
 } satisfies Record<ProblemCode | 'unreachable' | 'unexpected', string>;

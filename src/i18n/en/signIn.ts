@@ -1,1 +1,39 @@
-export const signIn = {};
+export const signIn = {
+  tagline: 'Your hydropower stations, wherever you are.',
+  title: 'Sign in',
+  subtitle: 'New here? The same code creates your account.',
+  method: 'Sign-in method',
+  sendCode: 'Send code',
+  countryCode: 'Country or region',
+  countryCodeValue: 'Country code: {{country}} +{{callingCode}}',
+  phone: {
+    tab: 'Phone',
+    label: 'Phone number',
+    required: 'Enter your phone number.',
+    help: 'A text can take a minute where the signal is weak.',
+  },
+  email: {
+    tab: 'E-mail',
+    label: 'E-mail address',
+    required: 'Enter your e-mail address.',
+    help: 'No e-mail? Look in your spam folder.',
+  },
+  code: {
+    title: 'Enter your code',
+    sentTo: 'We sent a 6-digit code to',
+    label: 'Code',
+    submit: 'Sign in',
+    resend: 'Send a new code',
+    resendIn: 'Send a new code in {{seconds}} s',
+    resent: 'A new code is on its way.',
+  },
+  server: {
+    title: 'Server',
+    explanation: 'Change this only if your supplier runs its own Headrace server.',
+    label: 'Server address',
+    save: 'Check and save',
+    useDefault: 'Use the default server',
+    invalid: 'Enter an address such as headrace.example.com.',
+    noAnswer: 'No Headrace server answered. Check the address and your connection.',
+  },
+};

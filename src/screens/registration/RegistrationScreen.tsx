@@ -16,7 +16,11 @@ import { Text } from '../../components/Text';
 import { useAuthenticationStore } from '../../store/authentication';
 import { spacing } from '../../theme/tokens';
 import { OrganizationFields } from './OrganizationFields';
-import { createRegistrationSchema, toRegistration, type RegistrationValues } from './registrationForm';
+import {
+  createRegistrationSchema,
+  toRegistration,
+  type RegistrationValues,
+} from './registrationForm';
 
 const ROLE_OPTIONS: { role: Role; icon: IconName }[] = [
   { role: 'operator', icon: 'water' },
@@ -33,7 +37,12 @@ export function RegistrationScreen() {
   const registration = useRegister();
   // No role is preselected, because the choice is permanent.
   const { control, handleSubmit, setError, clearErrors } = useForm<RegistrationValues>({
-    defaultValues: { displayName: '', membership: 'join', invitationCode: '', organizationName: '' },
+    defaultValues: {
+      displayName: '',
+      membership: 'join',
+      invitationCode: '',
+      organizationName: '',
+    },
     resolver: joiResolver(createRegistrationSchema(t)),
   });
   const { field: roleField } = useController({ control, name: 'role' });

@@ -44,7 +44,11 @@ export function ServerAddressSheet({ visible, onClose, onSaved }: ServerAddressS
       subtitle={t('signIn.server.explanation')}
       footer={
         <>
-          <Button label={t('signIn.server.save')} loading={formState.isSubmitting} onPress={submit} />
+          <Button
+            label={t('signIn.server.save')}
+            loading={formState.isSubmitting}
+            onPress={submit}
+          />
           {currentUrl !== defaultServerUrl && (
             <Button
               variant="secondary"

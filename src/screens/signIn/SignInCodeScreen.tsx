@@ -78,7 +78,12 @@ export function SignInCodeScreen({ navigation, route }: StackScreenProps<'SignIn
       )}
       <RequestErrorNotice error={codeRequest.error} onRetry={resend} />
       {codeRequest.isSuccess && <Notice tone="success" message={t('signIn.code.resent')} />}
-      <ResendButton key={resendAt} resendAt={resendAt} loading={codeRequest.isPending} onPress={resend} />
+      <ResendButton
+        key={resendAt}
+        resendAt={resendAt}
+        loading={codeRequest.isPending}
+        onPress={resend}
+      />
       <Text variant="caption" color="tertiary" align="center">
         {t(isEmail ? 'signIn.email.help' : 'signIn.phone.help')}
       </Text>

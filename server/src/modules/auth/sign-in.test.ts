@@ -83,7 +83,12 @@ describe('a sign-in code', () => {
     await requestCode(server);
     server.clock.advance(45_000);
     const { body } = await requestCode(server);
-    expect(body).toMatchObject({ status: 429, code: 'code_resend_too_soon', retryAfterS: 15 });
+    expect(body).toMatchObject({
+      status: 429,
+      code: 'code_resend_too_soon',
+      identifier: EMAIL,
+      retryAfterS: 15,
+    });
 
     server.clock.advance(15_000);
     expect((await requestCode(server)).status).toBe(202);

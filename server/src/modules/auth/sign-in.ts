@@ -87,10 +87,11 @@ function selectChannel(
   throw new ProblemError(`${kind}_sign_in_unavailable`, `This server has no ${kind} sign-in`);
 }
 
-function assertResendAllowed({ sentAt }: SignInCode, now: number): void {
+function assertResendAllowed({ identifier, sentAt }: SignInCode, now: number): void {
   const retryAfterS = Math.ceil((sentAt + RESEND_INTERVAL_MS - now) / SECOND_MS);
   if (retryAfterS <= 0) return;
   throw new ProblemError('code_resend_too_soon', `A new code can be sent in ${retryAfterS} s`, {
+    identifier,
     retryAfterS,
   });
 }
