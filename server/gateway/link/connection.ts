@@ -1,0 +1,47 @@
+import { WebSocket } from 'ws';
+import { GATEWAY_PATH, MAX_MESSAGE_BYTES } from '../../src/modules/gateways/protocol.js';
+
+export interface ConnectionListener {
+  onOpen(): void;
+  onMessage(text: string): void;
+  onPong(): void;
+  /** Called once, also when the connection never opened. */
+  onClose(reason: string): void;
+}
+
+export interface Connection {
+  send(text: string): void;
+  ping(): void;
+  close(): void;
+}
+
+/** Returns before it calls the listener. */
+export type OpenConnection = (listener: ConnectionListener) => Connection;
+
+export interface ServerAccess {
+  /** The server's base address, such as `https://hydro.example.com`. */
+  serverUrl: string;
+  serial: string;
+  secret: string;
+}
+
+export function openWebSocketConnection(
+  { serverUrl, serial, secret }: ServerAccess,
+  listener: ConnectionListener,
+): Connection {
+  const socket = new WebSocket(serverUrl.replace(/\/+$/, '') + GATEWAY_PATH, {
+    auth: `${serial}:${secret}`,
+    maxPayload: MAX_MESSAGE_BYTES,
+  });
+  let errorMessage: string | undefined;
+  socket.on('open', () => listener.onOpen());
+  socket.on('message', (data: Buffer) => listener.onMessage(data.toString()));
+  socket.on('pong', () => listener.onPong());
+  socket.on('error', error => (errorMessage = error.message));
+  socket.on('close', code => listener.onClose(errorMessage ?? `WebSocket close code ${code}`));
+  return {
+    send: text => socket.send(text),
+    ping: () => socket.ping(),
+    close: () => socket.terminate(),
+  };
+}

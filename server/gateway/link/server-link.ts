@@ -1,0 +1,141 @@
+import { randomUUID } from 'node:crypto';
+import {
+  type GatewayMessage,
+  PAIRING_WINDOW_MS,
+  PROTOCOL_VERSION,
+  type ServerMessage,
+  type ServerMessageOf,
+  serverMessageSchema,
+} from '../../src/modules/gateways/protocol.js';
+import type { GatewayContext } from '../gateway-context.js';
+import type { OpenConnection } from './connection.js';
+import { createFrameSender } from './frame-sender.js';
+import { createReconnectingConnection } from './reconnecting-connection.js';
+
+/** Per call of `flushOutbox`, so that a long outage does not flood the server on reconnect. */
+const OUTBOX_BATCH_SIZE = 20;
+
+interface ControlListener {
+  onCommand(command: ServerMessageOf<'command'>): void;
+  onConfiguration(configuration: ServerMessageOf<'configuration'>): void;
+}
+
+export type ServerLink = ReturnType<typeof createServerLink>;
+
+/** The gateway's side of the protocol: handshake, pairing, and delivery of frames and the outbox. */
+export function createServerLink(
+  context: GatewayContext,
+  openConnection: OpenConnection,
+  listener: ControlListener,
+) {
+  const { clock, logger, driver, store, serverTime } = context;
+  let isAccepted = false;
+  let sentOutboxPosition = 0;
+  /** On the monotonic clock, because pairing can open before the first time correction. */
+  let pairingDeadline = -Infinity;
+
+  const connection = createReconnectingConnection(context, openConnection, {
+    onOpen: sendConnectionStart,
+    onMessage(text) {
+      const message = parseServerMessage(text);
+      if (message) handleMessage(message);
+      else logger.warn({ text: text.slice(0, 200) }, 'Ignored an unrecognized server message');
+    },
+    onClose() {
+      isAccepted = false;
+      frameSender.pause();
+    },
+  });
+  const frameSender = createFrameSender(context, connection);
+
+  function send(message: GatewayMessage): void {
+    connection.send(JSON.stringify(message));
+  }
+
+  function getPairingExpiresAt(): number | null {
+    const remainingMs = pairingDeadline - clock.monotonicNow();
+    return remainingMs > 0 ? Math.round(serverTime.now() + remainingMs) : null;
+  }
+
+  function sendPairingStatus(): void {
+    if (isAccepted) send({ type: 'pairing.status', pairingExpiresAt: getPairingExpiresAt() });
+  }
+
+  function sendConnectionStart(): void {
+    // The pairing window follows in `pairing.status`, once the time is corrected.
+    send({
+      type: 'connection.start',
+      protocolVersion: PROTOCOL_VERSION,
+      streamId: store.state.get('streamId'),
+      units: driver.units,
+      storage: driver.storage ?? undefined,
+    });
+  }
+
+  function handleAccepted(message: ServerMessageOf<'connection.accepted'>): void {
+    serverTime.synchronize(message.serverTime);
+    if (message.lastSequence > store.frames.getLastSequence()) {
+      store.state.set('streamId', randomUUID());
+      connection.reconnect(`lastSequence ${message.lastSequence} exceeds the buffer's`);
+      return;
+    }
+    logger.info({ lastSequence: message.lastSequence }, 'Server link established');
+    isAccepted = true;
+    sentOutboxPosition = 0;
+    if (getPairingExpiresAt() !== null) sendPairingStatus();
+    frameSender.resume(message.lastSequence);
+    flushOutbox();
+  }
+
+  function handleMessage(message: ServerMessage): void {
+    switch (message.type) {
+      case 'connection.accepted':
+        return handleAccepted(message);
+      case 'telemetry.ack':
+        serverTime.synchronize(message.serverTime);
+        return frameSender.handleAck(message.sequence);
+      case 'message.ack':
+        return store.outbox.delete(message.id ?? message.commandId ?? '');
+      case 'configuration':
+        listener.onConfiguration(message);
+        return send({ type: 'configuration.ack', version: message.version });
+      case 'command':
+        return listener.onCommand(message);
+      case 'error':
+        logger.error({ serverError: message }, 'The server rejected a message');
+        if (message.firstSequence === undefined || message.lastSequence === undefined) return;
+        return frameSender.handleRejection(message.firstSequence, message.lastSequence);
+    }
+  }
+
+  /** Sends the stored events and results that this connection has not carried yet. */
+  function flushOutbox(): void {
+    if (!isAccepted) return;
+    for (const row of store.outbox.listAfter(sentOutboxPosition, OUTBOX_BATCH_SIZE)) {
+      send(row.message);
+      sentOutboxPosition = row.position;
+    }
+  }
+
+  return {
+    connect: () => connection.connect(),
+    disconnect: connection.disconnect,
+    send,
+    flushOutbox,
+    frameSender,
+    isConnected: () => isAccepted,
+    isPairingOpen: () => getPairingExpiresAt() !== null,
+    setPairingOpen(isOpen: boolean): void {
+      pairingDeadline = isOpen ? clock.monotonicNow() + PAIRING_WINDOW_MS : -Infinity;
+      sendPairingStatus();
+    },
+  };
+}
+
+function parseServerMessage(text: string): ServerMessage | undefined {
+  try {
+    return serverMessageSchema.safeParse(JSON.parse(text)).data;
+  } catch {
+    return undefined;
+  }
+}
