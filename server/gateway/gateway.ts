@@ -31,7 +31,6 @@ export interface RunningGateway {
   isConnected(): boolean;
   /** True once the server has acknowledged all backfill. */
   isLive(): boolean;
-  isPairingOpen(): boolean;
   /** An open window lets the serial be claimed for 30 minutes. */
   setPairingOpen(isOpen: boolean): void;
   /** Connects without waiting for the backoff delay. */
@@ -92,7 +91,6 @@ export function startGateway({ openConnection, ...options }: GatewayOptions): Ru
   return {
     isConnected: link.isConnected,
     isLive: link.frameSender.isLive,
-    isPairingOpen: link.isPairingOpen,
     setPairingOpen: isOpen => link.setPairingOpen(isOpen),
     reconnect: link.connect,
     stop() {

@@ -6,6 +6,7 @@
 //   PATCH /plants/:serial            PlantSwitchesInput -> PlantSummary
 //   POST  /plants/:serial/pairing    opens the pairing window -> PlantSummary
 //   POST  /accounts                  CreateAccountInput -> TestAccount
+//   POST  /replays                   a river record -> its daily totals; see replay/main.ts
 import { z } from 'zod';
 
 const unitSwitchesSchema = z.strictObject({

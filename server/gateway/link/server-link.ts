@@ -33,6 +33,8 @@ export function createServerLink(
   let sentOutboxPosition = 0;
   /** On the monotonic clock, because pairing can open before the first time correction. */
   let pairingDeadline = -Infinity;
+  /** The server identifies a window by this value, so a reconnect must not reopen a claimed one. */
+  let pairingExpiresAt: number | null = null;
 
   const connection = createReconnectingConnection(context, openConnection, {
     onOpen: sendConnectionStart,
@@ -52,13 +54,14 @@ export function createServerLink(
     connection.send(JSON.stringify(message));
   }
 
-  function getPairingExpiresAt(): number | null {
-    const remainingMs = pairingDeadline - clock.monotonicNow();
-    return remainingMs > 0 ? Math.round(serverTime.now() + remainingMs) : null;
+  function isPairingOpen(): boolean {
+    return clock.monotonicNow() < pairingDeadline;
   }
 
   function sendPairingStatus(): void {
-    if (isAccepted) send({ type: 'pairing.status', pairingExpiresAt: getPairingExpiresAt() });
+    if (!isAccepted) return;
+    pairingExpiresAt ??= Math.round(serverTime.now() + pairingDeadline - clock.monotonicNow());
+    send({ type: 'pairing.status', pairingExpiresAt: isPairingOpen() ? pairingExpiresAt : null });
   }
 
   function sendConnectionStart(): void {
@@ -82,7 +85,7 @@ export function createServerLink(
     logger.info({ lastSequence: message.lastSequence }, 'Server link established');
     isAccepted = true;
     sentOutboxPosition = 0;
-    if (getPairingExpiresAt() !== null) sendPairingStatus();
+    if (isPairingOpen()) sendPairingStatus();
     frameSender.resume(message.lastSequence);
     flushOutbox();
   }
@@ -124,9 +127,9 @@ export function createServerLink(
     flushOutbox,
     frameSender,
     isConnected: () => isAccepted,
-    isPairingOpen: () => getPairingExpiresAt() !== null,
     setPairingOpen(isOpen: boolean): void {
       pairingDeadline = isOpen ? clock.monotonicNow() + PAIRING_WINDOW_MS : -Infinity;
+      pairingExpiresAt = null;
       sendPairingStatus();
     },
   };
