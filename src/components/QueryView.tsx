@@ -7,15 +7,11 @@ import { formatDateTime, getDeviceZone } from '../format/times';
 import { useConnectionStore } from '../store/connection';
 import { useServerClock } from '../store/serverClock';
 import { sizes } from '../theme/tokens';
-import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import { Notice } from './Notice';
 
 /** The part of a React Query result, plain or infinite, that decides what a screen shows. */
-export type QueryState<Data> = Pick<
-  UseQueryResult<Data>,
-  'data' | 'error' | 'isPaused' | 'dataUpdatedAt'
-> & {
+export type QueryState<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'dataUpdatedAt'> & {
   refetch: () => Promise<unknown>;
 };
 
@@ -46,16 +42,6 @@ export function QueryPlaceholder({ query, skeleton }: Omit<QueryViewProps<unknow
   const { t } = useTranslation();
   const retry = () => void query.refetch();
   if (query.error) return <ErrorState message={describeError(query.error)} onRetry={retry} />;
-  if (query.isPaused) {
-    return (
-      <EmptyState
-        icon="wifi"
-        tone="neutral"
-        title={t('components.offlineTitle')}
-        message={t('components.offlineMessage')}
-      />
-    );
-  }
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
       {skeleton}
@@ -65,8 +51,7 @@ export function QueryPlaceholder({ query, skeleton }: Omit<QueryViewProps<unknow
 
 /** Renders nothing while the data is current. */
 export function CachedNotice({ query }: { query: QueryState<unknown> }) {
-  const isDisconnected = useConnectionStore(state => state.status === 'disconnected');
-  const isOffline = isDisconnected || query.isPaused;
+  const isOffline = useConnectionStore(state => state.status === 'disconnected');
   if (!isOffline && !query.error) return null;
   return <CachedNoticeContent query={query} isOffline={isOffline} />;
 }

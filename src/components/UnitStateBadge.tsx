@@ -12,8 +12,12 @@ const TONES: Record<Unit['state'], Tone> = {
   offline: 'neutral',
 };
 
-/** Grey unless `isLive`, since the state may have changed. */
+/** Neutral unless `isLive`, since the state may have changed. */
+export function getUnitTone(state: Unit['state'], isLive: boolean): Tone {
+  return isLive ? TONES[state] : 'neutral';
+}
+
 export function UnitStateBadge({ state, isLive }: { state: Unit['state']; isLive: boolean }) {
   const { t } = useTranslation();
-  return <Badge label={t(`common.unitStates.${state}`)} tone={isLive ? TONES[state] : 'neutral'} />;
+  return <Badge label={t(`common.unitStates.${state}`)} tone={getUnitTone(state, isLive)} />;
 }

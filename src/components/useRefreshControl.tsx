@@ -1,4 +1,3 @@
-import { onlineManager } from '@tanstack/react-query';
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
@@ -11,14 +10,9 @@ export function useRefreshControl(onRefresh?: () => Promise<unknown>) {
 
   const refresh = async () => {
     setIsRefreshing(true);
-    // A query that is or goes offline pauses, and its promise stays pending until reconnection.
-    const unsubscribe = onlineManager.subscribe(isOnline => {
-      if (!isOnline) setIsRefreshing(false);
-    });
     try {
-      if (onlineManager.isOnline()) await onRefresh();
+      await onRefresh();
     } finally {
-      unsubscribe();
       setIsRefreshing(false);
     }
   };

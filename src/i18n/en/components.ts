@@ -3,8 +3,6 @@ export const components = {
   clearSearch: 'Clear search',
   noMatches: 'Nothing matches “{{search}}”',
   loadFailed: 'Couldn’t load this',
-  offlineTitle: 'This phone is offline',
-  offlineMessage: 'Nothing is saved for this screen yet. It loads when you reconnect.',
   cachedOffline: 'No connection. Showing data from {{time}}.',
   cachedAfterError: 'Couldn’t refresh. Showing data from {{time}}.',
   loadMoreFailed: 'Couldn’t load more.',

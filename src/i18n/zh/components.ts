@@ -6,8 +6,6 @@ export const components: Translation<typeof english> = {
   clearSearch: '清除搜索',
   noMatches: '没有与“{{search}}”匹配的结果',
   loadFailed: '加载失败',
-  offlineTitle: '手机未联网',
-  offlineMessage: '此页面还没有已保存的数据，联网后会自动加载。',
   cachedOffline: '无网络连接，显示的是 {{time}} 的数据。',
   cachedAfterError: '刷新失败，显示的是 {{time}} 的数据。',
   loadMoreFailed: '无法加载更多。',

@@ -1,0 +1,70 @@
+import { G, Line } from 'react-native-svg';
+import { useTheme } from '../../theme/ThemeProvider';
+import type { ColorName } from '../../theme/tokens';
+import { ChartLabel } from './ChartLabel';
+import type { Plot } from './plot';
+
+const EDGE_MARGIN = 12;
+
+export interface LimitLine {
+  value: number;
+  label: string;
+  color?: ColorName;
+}
+
+interface ChartAxesProps {
+  plot: Plot;
+  unit: string;
+  xLabels: readonly { x: number; label: string }[];
+}
+
+export function ChartAxes({ plot, unit, xLabels }: ChartAxesProps) {
+  const { colors } = useTheme();
+  return (
+    <G>
+      <ChartLabel x={0} y={11} anchor="start">
+        {unit}
+      </ChartLabel>
+      {plot.ticks.map(({ y, label }) => (
+        <G key={label}>
+          <Line x1={plot.left} x2={plot.right} y1={y} y2={y} stroke={colors.border} />
+          <ChartLabel x={plot.left - 6} y={y + 4} anchor="end">
+            {label}
+          </ChartLabel>
+        </G>
+      ))}
+      {xLabels.map(({ x, label }) => (
+        <ChartLabel
+          key={x}
+          x={x}
+          y={plot.bottom + 18}
+          anchor={label.length > 2 && x > plot.right - EDGE_MARGIN ? 'end' : 'middle'}
+        >
+          {label}
+        </ChartLabel>
+      ))}
+    </G>
+  );
+}
+
+export function LimitLines({ plot, limits }: { plot: Plot; limits: readonly LimitLine[] }) {
+  const { colors } = useTheme();
+  return limits.map(({ value, label, color = 'critical' }) => {
+    const y = plot.scaleY(value);
+    return (
+      <G key={label}>
+        <Line
+          x1={plot.left}
+          x2={plot.right}
+          y1={y}
+          y2={y}
+          stroke={colors[color]}
+          strokeDasharray="3 4"
+        />
+        <ChartLabel x={plot.left + 2} y={y - 5} anchor="start" color={color}>
+          {label}
+        </ChartLabel>
+      </G>
+    );
+  });
+}

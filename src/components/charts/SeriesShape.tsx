@@ -1,0 +1,46 @@
+import { G, Path } from 'react-native-svg';
+import { useTheme } from '../../theme/ThemeProvider';
+import type { ColorName } from '../../theme/tokens';
+import { buildAreaPath, buildBandPath, buildLinePath, type ChartPoint, type Scales } from './paths';
+
+export interface Series {
+  /** Unique; names the series in the legend, the tooltip and the spoken summary. */
+  label: string;
+  color: ColorName;
+  /** Ordered by `x`. */
+  points: readonly ChartPoint[];
+  /** For a forecast. Start it at the last measured point so that the lines join. */
+  dashed?: boolean;
+  /** Tints the area under the line. */
+  filled?: boolean;
+}
+
+interface SeriesShapeProps {
+  series: Omit<Series, 'label'>;
+  scales: Scales;
+  /** The value down to which a filled series is tinted. */
+  baseline: number;
+}
+
+export function SeriesShape({
+  series: { points, color, dashed, filled },
+  scales,
+  baseline,
+}: SeriesShapeProps) {
+  const paint = useTheme().colors[color];
+  return (
+    <G>
+      {filled && <Path d={buildAreaPath(points, baseline, scales)} fill={paint} opacity={0.14} />}
+      <Path d={buildBandPath(points, scales)} fill={paint} opacity={0.16} />
+      <Path
+        d={buildLinePath(points, scales)}
+        fill="none"
+        stroke={paint}
+        strokeWidth={2}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+        strokeDasharray={dashed ? '4 5' : undefined}
+      />
+    </G>
+  );
+}

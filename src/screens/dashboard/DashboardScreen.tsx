@@ -1,0 +1,75 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { invalidateStation } from '../../api/stationCache';
+import { useStation } from '../../api/stations';
+import type { Station } from '../../api/types';
+import { Banner } from '../../components/Banner';
+import { FreshnessLabel } from '../../components/FreshnessLabel';
+import { IconButton } from '../../components/IconButton';
+import { getDisplayableData, QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { useFreshness } from '../../format/useFreshness';
+import type { StackScreenProps } from '../../navigation/routes';
+import { useAuthenticationStore } from '../../store/authentication';
+import { DashboardSkeleton } from './DashboardSkeleton';
+import { GenerationSummary } from './GenerationSummary';
+import { PlantDiagram } from './PlantDiagram';
+import { StorageCard } from './StorageCard';
+import { UnitGrid } from './UnitGrid';
+
+export function DashboardScreen({ navigation, route }: StackScreenProps<'Dashboard'>) {
+  const { stationId } = route.params;
+  const { t } = useTranslation();
+  const query = useStation(stationId);
+  const station = getDisplayableData(query);
+  const isOwner = useAuthenticationStore(
+    state => station !== undefined && state.user?.id === station.ownerId,
+  );
+  const openUnit = useCallback(
+    (unitId: string) => navigation.navigate('UnitDetail', { stationId, unitId }),
+    [navigation, stationId],
+  );
+  const editStation = () => navigation.navigate('StationForm', { stationId });
+  return (
+    <Screen
+      title={station?.name ?? t('dashboard.title')}
+      subtitle={station && <FreshnessLabel source={station} />}
+      onBack={navigation.goBack}
+      action={
+        isOwner && <IconButton icon="pen" label={t('dashboard.edit')} onPress={editStation} />
+      }
+      onRefresh={() => invalidateStation(stationId)}
+    >
+      <QueryView query={query} skeleton={<DashboardSkeleton />}>
+        {data => <DashboardSections station={data} onOpenUnit={openUnit} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+interface DashboardSectionsProps {
+  station: Station;
+  onOpenUnit: (unitId: string) => void;
+}
+
+function DashboardSections({ station, onOpenUnit }: DashboardSectionsProps) {
+  const { t } = useTranslation();
+  const freshness = useFreshness(station);
+  const isLive = freshness === 'live';
+  return (
+    <>
+      {freshness === 'stationOffline' && (
+        <Banner
+          icon="link-slash"
+          tone="warning"
+          title={t('dashboard.stationOffline.title')}
+          message={t('dashboard.stationOffline.message')}
+        />
+      )}
+      <GenerationSummary station={station} isLive={isLive} />
+      <UnitGrid units={station.units} isLive={isLive} onOpenUnit={onOpenUnit} />
+      <PlantDiagram station={station} isLive={isLive} />
+      {station.storage && <StorageCard storage={station.storage} isLive={isLive} />}
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Unit } from '../../api/types';
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { Icon, type IconName } from '../../components/Icon';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Readout } from '../../components/Readout';
+import { Text } from '../../components/Text';
+import { UnitStateBadge } from '../../components/UnitStateBadge';
+import { formatQuantity, formatQuantityParts, formatSpokenQuantity } from '../../format/quantities';
+import { spacing, type ColorName } from '../../theme/tokens';
+
+interface UnitTileProps {
+  unit: Unit;
+  isStationLive: boolean;
+  onOpen: (unitId: string) => void;
+}
+
+export const UnitTile = memo(function UnitTile({ unit, isStationLive, onOpen }: UnitTileProps) {
+  const { t } = useTranslation();
+  const isLive = isStationLive && unit.state !== 'offline';
+  const isLocal = unit.controlMode === 'local';
+  const label = t('dashboard.spokenUnit', {
+    name: unit.name,
+    state: t(`common.unitStates.${unit.state}`),
+    power: formatSpokenQuantity('power', unit.kw),
+    flow: formatSpokenQuantity('flow', unit.flowM3s),
+    temperature: formatSpokenQuantity('temperature', unit.tempC),
+  });
+  return (
+    <Card
+      aria-label={isLocal ? `${label} ${t('dashboard.localControl')}` : label}
+      onPress={() => onOpen(unit.id)}
+      style={styles.tile}
+    >
+      <View style={styles.row}>
+        <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
+          {unit.name}
+        </Text>
+        <UnitStateBadge state={unit.state} isLive={isLive} />
+      </View>
+      <Readout color={isLive ? 'primary' : 'tertiary'} {...formatQuantityParts('power', unit.kw)} />
+      <ProgressBar
+        fraction={unit.kw === null ? null : unit.kw / unit.ratedKw}
+        color={isLive ? 'brand' : 'tertiary'}
+      />
+      <View style={[styles.row, styles.readings]}>
+        <Reading
+          icon="droplet"
+          color={isLive ? 'water' : 'tertiary'}
+          text={formatQuantity('flow', unit.flowM3s)}
+        />
+        <Reading
+          icon="temperature-half"
+          color={isLive ? 'temperature' : 'tertiary'}
+          text={formatQuantity('temperature', unit.tempC)}
+        />
+      </View>
+      {isLocal && (
+        <Badge
+          icon="hand"
+          tone={isLive ? 'warning' : 'neutral'}
+          label={t('dashboard.localControl')}
+        />
+      )}
+    </Card>
+  );
+});
+
+function Reading({ icon, color, text }: { icon: IconName; color: ColorName; text: string }) {
+  return (
+    <View style={styles.reading}>
+      <Icon name={icon} size={11} color={color} />
+      <Text variant="caption" color="secondary">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexBasis: '40%', flexGrow: 1, gap: spacing.sm, padding: 14 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  name: { flexShrink: 1 },
+  readings: { marginTop: 2 },
+  reading: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

@@ -1,0 +1,131 @@
+import type { ViewToken } from '@shopify/flash-list';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useLiveStations } from '../../api/realtime/subscriptions';
+import { useStations } from '../../api/stations';
+import type { Station } from '../../api/types';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { useDebouncedValue } from '../../components/useDebouncedValue';
+import type { TabScreenProps } from '../../navigation/routes';
+import { useAuthenticationStore } from '../../store/authentication';
+import { useConnectionStore } from '../../store/connection';
+import { useServerClock } from '../../store/serverClock';
+import { sizes } from '../../theme/tokens';
+import { StationCard } from './StationCard';
+import { StationListSkeleton } from './StationListSkeleton';
+import { formatFleetTotals } from './stationSummary';
+
+const MAX_STATIONS_WITHOUT_SEARCH = 8;
+/** A longer list subscribes only to its visible cards, so it has no live totals. */
+const MAX_STATIONS_WITH_TOTALS = 50;
+
+export function StationListScreen({ navigation }: TabScreenProps<'Stations'>) {
+  const { t } = useTranslation();
+  const isOperator = useAuthenticationStore(state => state.user?.role === 'operator');
+  const connectionStatus = useConnectionStore(state => state.status);
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim());
+  const query = useStations(search);
+  const stations = query.data ?? [];
+
+  const [visibleIds, setVisibleIds] = useState<string[]>([]);
+  const isShortList = !query.hasNextPage && stations.length <= MAX_STATIONS_WITH_TOTALS;
+  useLiveStations(isShortList ? stations.map(station => station.id) : visibleIds);
+  const totals = useServerClock(now =>
+    isShortList && search === '' ? formatFleetTotals(stations, connectionStatus, now) : null,
+  );
+
+  const trackVisibleStations = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<Station>[] }) => {
+      setVisibleIds(viewableItems.map(token => token.key));
+    },
+    [],
+  );
+  const openStation = useCallback(
+    (stationId: string) => navigation.navigate('Dashboard', { stationId }),
+    [navigation],
+  );
+  const addStation = () => navigation.navigate('StationForm');
+
+  const renderEmptyState = () => {
+    if (search !== '') {
+      const action = { label: t('components.clearSearch'), onPress: () => setSearchText('') };
+      return (
+        <EmptyState
+          icon="magnifying-glass"
+          tone="neutral"
+          title={t('components.noMatches', { search })}
+          action={action}
+        />
+      );
+    }
+    if (!isOperator) {
+      return (
+        <EmptyState
+          icon="water"
+          title={t('stations.emptyServed.title')}
+          message={t('stations.emptyServed.message')}
+        />
+      );
+    }
+    const action = { label: t('stations.add'), icon: 'plus', onPress: addStation } as const;
+    return (
+      <EmptyState
+        icon="water"
+        title={t('stations.empty.title')}
+        message={t('stations.empty.message')}
+        action={action}
+      />
+    );
+  };
+
+  // The empty state has its own Add button.
+  const hasAddAction = isOperator && (search !== '' || query.data?.length !== 0);
+  const hasSearch =
+    stations.length > MAX_STATIONS_WITHOUT_SEARCH || searchText !== '' || search !== '';
+  return (
+    <Screen
+      title={t('stations.title')}
+      subtitle={totals}
+      action={
+        hasAddAction && (
+          <IconButton
+            icon="plus"
+            variant="primary"
+            label={t('stations.add')}
+            onPress={addStation}
+          />
+        )
+      }
+      scroll={false}
+    >
+      {hasSearch && (
+        <View style={styles.search}>
+          <SearchField
+            value={searchText}
+            onChangeText={setSearchText}
+            placeholder={t('stations.search')}
+          />
+        </View>
+      )}
+      <PagedList
+        query={query}
+        items={stations}
+        renderItem={({ item }) => <StationCard station={item} onOpen={openStation} />}
+        getItemType={station => (station.online ? 'online' : 'offline')}
+        onViewableItemsChanged={trackVisibleStations}
+        skeleton={<StationListSkeleton />}
+        empty={renderEmptyState()}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: sizes.gutter, paddingBottom: sizes.cardGap },
+});
