@@ -1,4 +1,5 @@
 import { z } from '@hono/zod-openapi';
+import { isValidTimeZone } from '../time/time-zones.js';
 
 const MAX_CODE_UNITS_PER_CHARACTER = 16;
 
@@ -21,13 +22,4 @@ export const timeZoneSchema = z
   .string()
   .trim()
   .max(100)
-  .refine(isTimeZone, 'Must be an IANA time zone, such as Asia/Shanghai');
-
-function isTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
+  .refine(isValidTimeZone, 'Must be an IANA time zone, such as Asia/Shanghai');
