@@ -1,9 +1,10 @@
-/**
- * @format
- */
-
+import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
-import App from './App';
 import { name as appName } from './app.json';
+import { App } from './src/App';
+import { nativePlatform } from './src/platform/native/nativePlatform';
 
-AppRegistry.registerComponent(appName, () => App);
+AppRegistry.registerComponent(
+  appName,
+  () => () => createElement(App, { platform: nativePlatform }),
+);

@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { hashKey, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { MINUTE_MS, SECOND_MS } from '../format/times';
 import { api } from './client';
 import { queryClient } from './queryClient';
@@ -32,7 +32,7 @@ export function isCommandOpen(command: Command): boolean {
 }
 
 /** Caches `command` unless a later status is cached already. Returns the one that is kept. */
-function storeCommand(command: Command): Command {
+export function storeCommand(command: Command): Command {
   const cached = queryClient.getQueryData<Command>(commandKeys.detail(command.id));
   if (cached && STATUS_RANKS[cached.status] >= STATUS_RANKS[command.status]) return cached;
   queryClient.setQueryData(commandKeys.detail(command.id), command);
@@ -49,6 +49,21 @@ export function applyCommandStatus(command: Command): void {
     const queryKey = stationKeys.detail(command.stationId);
     void queryClient.invalidateQueries({ queryKey, exact: true });
   }
+}
+
+/** Calls `listener` once when the command finishes, even if no screen shows it any more. */
+export function subscribeToCommandResult(commandId: string, listener: (command: Command) => void) {
+  const queryHash = hashKey(commandKeys.detail(commandId));
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (query.queryHash !== queryHash) return;
+    const command: Command | undefined = query.state.data;
+    if (type === 'removed') {
+      unsubscribe();
+    } else if (command && !isCommandOpen(command)) {
+      unsubscribe();
+      listener(command);
+    }
+  });
 }
 
 /** Undefined until a response or a message has confirmed that the command exists. */

@@ -2,6 +2,7 @@ import { common } from './en/common';
 import { components } from './en/components';
 import { dashboard } from './en/dashboard';
 import { format } from './en/format';
+import { orders } from './en/orders';
 import { problems } from './en/problems';
 import { registration } from './en/registration';
 import { settings } from './en/settings';
@@ -15,6 +16,7 @@ export const en = {
   components,
   dashboard,
   format,
+  orders,
   problems,
   registration,
   settings,

@@ -2,6 +2,7 @@ import { common } from './zh/common';
 import { components } from './zh/components';
 import { dashboard } from './zh/dashboard';
 import { format } from './zh/format';
+import { orders } from './zh/orders';
 import { problems } from './zh/problems';
 import { registration } from './zh/registration';
 import { settings } from './zh/settings';
@@ -15,6 +16,7 @@ export const zh = {
   components,
   dashboard,
   format,
+  orders,
   problems,
   registration,
   settings,

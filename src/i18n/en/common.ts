@@ -11,7 +11,8 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   signOut: 'Sign out',
-  tabs: { stations: 'Stations', settings: 'Settings' },
+  tabs: { Stations: 'Stations', Orders: 'Orders', Settings: 'Settings' },
+  accountUnavailable: 'Couldn’t load your account',
   roles: { operator: 'Station owner', technician: 'Field technician', dispatcher: 'Dispatcher' },
   unitStates: {
     stopped: 'Stopped',

@@ -1,0 +1,59 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import type { User } from '../api/types';
+import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import { RegistrationScreen } from '../screens/registration/RegistrationScreen';
+import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { LaunchView } from '../screens/startup/LaunchView';
+import { UserLoader } from '../screens/startup/UserLoader';
+import { StationFormScreen } from '../screens/stationForm/StationFormScreen';
+import { UnitDetailScreen } from '../screens/unit/UnitDetailScreen';
+import { useAuthenticationStore } from '../store/authentication';
+import { useTheme } from '../theme/ThemeProvider';
+import { ROLE_TABS } from './roleTabs';
+import { navigationRef, type RootStackParamList } from './routes';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** A screen that a role must not open is not registered for it. */
+function renderScreens(user: User | null) {
+  if (user === null) return <Stack.Screen name="SignIn" component={SignInScreen} />;
+  if (user.role === null) {
+    return <Stack.Screen name="Registration" component={RegistrationScreen} />;
+  }
+  return (
+    <>
+      <Stack.Screen name="Tabs" component={ROLE_TABS[user.role]} />
+      <Stack.Screen name="Dashboard" component={DashboardScreen} />
+      <Stack.Screen name="UnitDetail" component={UnitDetailScreen} />
+      {user.role === 'operator' && (
+        <Stack.Group>
+          <Stack.Screen name="StationForm" component={StationFormScreen} />
+        </Stack.Group>
+      )}
+    </>
+  );
+}
+
+function useNavigationTheme() {
+  const { scheme, colors } = useTheme();
+  return useMemo(() => {
+    const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: colors.page, card: colors.card } };
+  }, [scheme, colors]);
+}
+
+export function RootNavigator() {
+  const { isRestored, session, user } = useAuthenticationStore();
+  const theme = useNavigationTheme();
+  if (!isRestored) return <LaunchView />;
+  if (session && !user) return <UserLoader />;
+  return (
+    <NavigationContainer ref={navigationRef} theme={theme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {renderScreens(user)}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,42 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Role } from '../api/types';
+import { createTabIcon, TabBar } from '../components/TabBar';
+import { OrderListScreen } from '../screens/orders/OrderListScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { StationListScreen } from '../screens/stations/StationListScreen';
+import type { TabParamList } from './routes';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const TABS = {
+  Stations: { component: StationListScreen, tabBarIcon: createTabIcon('water') },
+  Orders: { component: OrderListScreen, tabBarIcon: createTabIcon('clipboard-list') },
+  Settings: { component: SettingsScreen, tabBarIcon: createTabIcon('gear') },
+} satisfies Record<keyof TabParamList, unknown>;
+
+/** The first tab is the role's landing screen. */
+function createTabNavigator(names: (keyof TabParamList)[]) {
+  return function TabNavigator() {
+    const { t } = useTranslation();
+    return (
+      <Tab.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+        {names.map(name => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={TABS[name].component as ComponentType}
+            options={{ title: t(`common.tabs.${name}`), tabBarIcon: TABS[name].tabBarIcon }}
+          />
+        ))}
+      </Tab.Navigator>
+    );
+  };
+}
+
+export const ROLE_TABS: Record<Role, ComponentType> = {
+  operator: createTabNavigator(['Stations', 'Settings']),
+  technician: createTabNavigator(['Orders', 'Settings']),
+  dispatcher: createTabNavigator(['Stations', 'Settings']),
+};

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import type { Station, Unit } from '../../api/types';
+import { Banner } from '../../components/Banner';
+import type { IconName } from '../../components/Icon';
+import { formatDateTime } from '../../format/times';
+import { useServerClock } from '../../store/serverClock';
+import type { Tone } from '../../theme/tokens';
+import { isUnitReachable, type Restriction } from './controlRules';
+
+const APPEARANCES: Record<Restriction, { icon: IconName; tone: Tone }> = {
+  stationOffline: { icon: 'link-slash', tone: 'warning' },
+  phoneOffline: { icon: 'wifi', tone: 'warning' },
+  connecting: { icon: 'rotate', tone: 'neutral' },
+  unitOffline: { icon: 'link-slash', tone: 'warning' },
+  local: { icon: 'hand', tone: 'info' },
+  fault: { icon: 'triangle-exclamation', tone: 'critical' },
+};
+
+interface RestrictionBannerProps {
+  restriction: Restriction;
+  station: Station;
+  unit: Unit;
+}
+
+export function RestrictionBanner({ restriction, station, unit }: RestrictionBannerProps) {
+  const { t } = useTranslation();
+  const lastSeenAt = isUnitReachable(restriction) ? null : unit.updatedAt;
+  const time = useServerClock(now => lastSeenAt && formatDateTime(lastSeenAt, station, now));
+  const message = t(`unit.restrictions.${restriction}.message`);
+  return (
+    <Banner
+      {...APPEARANCES[restriction]}
+      title={t(`unit.restrictions.${restriction}.title`)}
+      message={time ? `${t('unit.lastSeen', { time })} ${message}` : message}
+    />
+  );
+}

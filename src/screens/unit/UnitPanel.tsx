@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { isCommandOpen, type useCommandHistory } from '../../api/commands';
+import type { Station, Unit } from '../../api/types';
+import { Banner } from '../../components/Banner';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { useFreshness } from '../../format/useFreshness';
+import { useAuthenticationStore } from '../../store/authentication';
+import { formatCommandTitle } from './commandDisplay';
+import { CommandHistory } from './CommandHistory';
+import { CommandSheet } from './CommandSheet';
+import { getRestriction, isActionEnabled, isUnitReachable } from './controlRules';
+import { RestrictionBanner } from './RestrictionBanner';
+import { UnitControls } from './UnitControls';
+import { UnitReadings } from './UnitReadings';
+import { useCommandSheet } from './useCommandSheet';
+
+interface UnitPanelProps {
+  station: Station;
+  unit: Unit;
+  history: ReturnType<typeof useCommandHistory>;
+}
+
+export function UnitPanel({ station, unit, history }: UnitPanelProps) {
+  const { t } = useTranslation();
+  const isOwner = useAuthenticationStore(state => state.user?.id === station.ownerId);
+  const restriction = getRestriction(unit, useFreshness(station));
+  const sheet = useCommandSheet(unit.name);
+  const openCommand = history.data?.find(isCommandOpen);
+  const controlState = { unit, mode: station.mode, restriction, hasOpenCommand: !!openCommand };
+
+  return (
+    <>
+      {restriction && <RestrictionBanner restriction={restriction} station={station} unit={unit} />}
+      <UnitReadings unit={unit} isLive={isUnitReachable(restriction)} />
+      {isOwner ? (
+        <UnitControls
+          isEnabled={action => isActionEnabled(action, controlState)}
+          onSelect={sheet.openConfirmation}
+        />
+      ) : (
+        <Notice tone="neutral" icon="eye" message={t('unit.ownerOnly')} />
+      )}
+      {isOwner && !restriction && !openCommand && unit.state === 'stopped' && (
+        <Text variant="caption" color="tertiary" align="center">
+          {t('unit.needsRunning')}
+        </Text>
+      )}
+      {openCommand && (
+        <Banner
+          icon="hourglass-half"
+          tone="info"
+          title={formatCommandTitle(openCommand, unit.name)}
+          message={t('unit.progress.view')}
+          onPress={() => sheet.openProgress(openCommand)}
+        />
+      )}
+      <CommandHistory history={history} zone={station} onSelect={sheet.openProgress} />
+      {sheet.target && (
+        <CommandSheet
+          {...sheet.target}
+          visible={sheet.isVisible}
+          station={station}
+          unit={unit}
+          restriction={restriction}
+          openCommand={openCommand}
+          onClose={sheet.close}
+        />
+      )}
+    </>
+  );
+}

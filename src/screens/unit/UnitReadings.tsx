@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Unit } from '../../api/types';
+import { Card } from '../../components/Card';
+import { ArcGauge } from '../../components/charts/ArcGauge';
+import { StatRow, StatTile } from '../../components/StatTile';
+import { Text } from '../../components/Text';
+import { UnitStateBadge } from '../../components/UnitStateBadge';
+import {
+  formatNumber,
+  formatQuantity,
+  formatQuantityParts,
+  formatSpokenQuantity,
+} from '../../format/quantities';
+import { spacing } from '../../theme/tokens';
+
+export function UnitReadings({ unit, isLive }: { unit: Unit; isLive: boolean }) {
+  const { t } = useTranslation();
+  const color = isLive ? 'primary' : 'tertiary';
+  const fraction = unit.kw === null ? null : unit.kw / unit.ratedKw;
+  const percent = formatQuantity('percent', fraction && fraction * 100);
+  return (
+    <>
+      <Card style={styles.card}>
+        <View
+          accessible
+          aria-label={`${t('unit.output')}, ${formatSpokenQuantity('power', unit.kw)}`}
+        >
+          <ArcGauge fraction={fraction} color={isLive ? 'brand' : 'tertiary'}>
+            <Text variant="display" color={color}>
+              {formatNumber(unit.kw)}
+            </Text>
+            <Text variant="caption" color="secondary">
+              {fraction === null ? 'kW' : t('unit.ofRated', { percent })}
+            </Text>
+          </ArcGauge>
+        </View>
+        <UnitStateBadge state={unit.state} isLive={isLive} />
+      </Card>
+      <StatRow>
+        <StatTile
+          label={t('unit.flow')}
+          color={color}
+          {...formatQuantityParts('flow', unit.flowM3s)}
+        />
+        <StatTile
+          label={t('unit.temperature')}
+          color={color}
+          {...formatQuantityParts('temperature', unit.tempC)}
+        />
+        <StatTile
+          label={t('unit.today')}
+          color={color}
+          {...formatQuantityParts('energy', unit.todayKwh)}
+        />
+      </StatRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.xxl },
+});
