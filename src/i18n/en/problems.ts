@@ -35,4 +35,17 @@ export const problems = {
     'This invitation code isn’t valid for your role. Ask for the current one.',
   invalid_service_code:
     'This service code isn’t valid. Ask your service company for the current one.',
+
+  gateway_not_pairable:
+    'No gateway with this serial is ready to pair. Check the serial and that the gateway is online, then open pairing on it.',
+  station_name_mismatch: 'That isn’t this station’s name.',
+  station_offline: 'The station is offline. Nothing was sent.',
+  unit_offline: 'This unit isn’t reporting. Nothing was sent.',
+  unit_in_fault: 'This unit is in fault. Clear the fault at the station first.',
+  unit_in_local_control: 'This unit is under local control. Set its switch to Remote first.',
+  unit_not_running: 'Start the unit before you set its output.',
+  output_below_minimum: 'This unit needs at least {{minKw}} kW ({{minPct}} %).',
+  storage_unavailable: 'The station has no storage, or it is in fault.',
+  command_open: 'Another command for this unit is still in progress. Wait for it to finish.',
+  command_id_in_use: 'An earlier attempt already reached the server. Check the command history.',
 } satisfies Record<ProblemCode | 'unreachable' | 'unexpected', string>;

@@ -31,4 +31,16 @@ export const problems: Translation<typeof english> = {
   cannot_remove_self: '只有其他调度员才能将您移出团队。',
   invalid_invitation_code: '此邀请码对您的身份无效，请索取最新的邀请码。',
   invalid_service_code: '服务码无效，请向服务公司索取最新的服务码。',
+
+  gateway_not_pairable: '没有找到可配对的网关。请核对序列号，确认网关在线并已开启配对。',
+  station_name_mismatch: '输入的名称与电站名称不一致。',
+  station_offline: '电站离线，指令未发送。',
+  unit_offline: '该机组没有上报数据，指令未发送。',
+  unit_in_fault: '机组处于故障状态，请先在现场排除故障。',
+  unit_in_local_control: '机组处于现地控制，请先将开关切换到“远方”。',
+  unit_not_running: '请先开机，再调节出力。',
+  output_below_minimum: '该机组出力不能低于 {{minKw}} kW（{{minPct}} %）。',
+  storage_unavailable: '电站没有储能，或储能处于故障状态。',
+  command_open: '该机组还有一条指令正在执行，请等待其完成。',
+  command_id_in_use: '之前的请求已送达服务器，请查看操作记录。',
 };

@@ -25,7 +25,7 @@ export function SettingsScreen() {
         <ListRow
           icon="user"
           tone="success"
-          title={user.displayName ?? ''}
+          title={user.displayName}
           subtitle={`${t(`common.roles.${user.role}`)} · ${user.phone ?? user.email}`}
         />
         <ListRow icon="server" title={t('settings.server')} subtitle={preferences.serverUrl} />

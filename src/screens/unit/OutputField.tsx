@@ -48,11 +48,9 @@ export function OutputField({ unit, text, onChangeText }: OutputFieldProps) {
       />
       <Slider
         label={t('unit.confirmation.outputSlider')}
-        min={minPct}
-        max={100}
-        step={1}
+        minimumValue={minPct}
         value={outputPct ?? minPct}
-        onChange={value => onChangeText(String(value))}
+        onValueChange={value => onChangeText(String(value))}
       />
     </>
   );

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useCommandHistory } from '../../api/commands';
 import { useStation } from '../../api/stations';
 import { EmptyState } from '../../components/EmptyState';
-import { QueryView } from '../../components/QueryView';
+import { getDisplayableData, QueryPlaceholder } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { formatQuantity } from '../../format/quantities';
@@ -15,30 +15,27 @@ export function UnitDetailScreen({ navigation, route }: StackScreenProps<'UnitDe
   const { stationId, unitId } = route.params;
   const stationQuery = useStation(stationId);
   const history = useCommandHistory(unitId);
-  const unit = stationQuery.data?.units.find(({ id }) => id === unitId);
+  const station = getDisplayableData(stationQuery);
+  const unit = station?.units.find(({ id }) => id === unitId);
   const power = formatQuantity('power', unit?.ratedKw);
 
   return (
     <Screen
       title={unit?.name ?? t('unit.title')}
-      subtitle={unit && t('unit.subtitle', { station: stationQuery.data?.name, power })}
+      subtitle={unit && t('unit.subtitle', { station: station?.name, power })}
       onBack={navigation.goBack}
       onRefresh={() => Promise.all([stationQuery.refetch(), history.refetch()])}
     >
-      <QueryView query={stationQuery} skeleton={<UnitSkeleton />}>
-        {station =>
-          unit ? (
-            <UnitPanel station={station} unit={unit} history={history} />
-          ) : (
-            <EmptyState
-              icon="fan"
-              title={t('unit.removedTitle')}
-              message={t('unit.removedMessage')}
-              action={{ label: t('common.back'), onPress: navigation.goBack }}
-            />
-          )
-        }
-      </QueryView>
+      {!station && <QueryPlaceholder query={stationQuery} skeleton={<UnitSkeleton />} />}
+      {station && unit && <UnitPanel station={station} unit={unit} history={history} />}
+      {station && !unit && (
+        <EmptyState
+          icon="fan"
+          title={t('unit.removedTitle')}
+          message={t('unit.removedMessage')}
+          action={{ label: t('common.back'), onPress: navigation.goBack }}
+        />
+      )}
     </Screen>
   );
 }

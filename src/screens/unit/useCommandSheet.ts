@@ -22,7 +22,7 @@ export function useCommandSheet(unitName: string) {
   function announceResult(command: Command): void {
     const result = formatCommandTitle(command, unitName);
     if (visibleCommandId.current === command.id) AccessibilityInfo.announceForAccessibility(result);
-    else showToast(result);
+    else showToast(result, command.status === 'done' ? 'success' : 'critical');
   }
 
   function openSheet(nextTarget: SheetTarget): void {
