@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { describeError, isRefusal } from '../../api/errors';
-import { Notice } from '../../components/Notice';
+import { describeError, isRefusal } from '../api/errors';
+import { Notice } from './Notice';
 
 /** Shows why a request failed, with Retry unless the server refused it. */
 export function RequestErrorNotice({ error, onRetry }: { error: unknown; onRetry: () => void }) {

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import type { User } from '../api/types';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { RegistrationScreen } from '../screens/registration/RegistrationScreen';
+import { SignInCodeScreen } from '../screens/signIn/SignInCodeScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { LaunchView } from '../screens/startup/LaunchView';
 import { UserLoader } from '../screens/startup/UserLoader';
@@ -18,7 +19,14 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 /** A screen that a role must not open is not registered for it. */
 function renderScreens(user: User | null) {
-  if (user === null) return <Stack.Screen name="SignIn" component={SignInScreen} />;
+  if (user === null) {
+    return (
+      <>
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+      </>
+    );
+  }
   if (user.role === null) {
     return <Stack.Screen name="Registration" component={RegistrationScreen} />;
   }
