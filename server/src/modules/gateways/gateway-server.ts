@@ -1,0 +1,87 @@
+import type { IncomingMessage } from 'node:http';
+import { type WebSocket, WebSocketServer } from 'ws';
+import type { ServerContext } from '../../context.js';
+import { refuseUpgrade, type UpgradeHandler } from '../../http/upgrade-router.js';
+import { MINUTE_MS } from '../../time/durations.js';
+import { CLOSE_CODES, createGatewaySocket, type GatewaySocket } from './gateway-socket.js';
+import { handleMessage } from './message-handlers.js';
+import { MAX_MESSAGE_BYTES } from './protocol.js';
+import { verifyGatewaySecret } from './provisioning.js';
+import type { GatewaySession } from './session.js';
+import { closeSession, findStationSerial, moveSession, openSession } from './session-lifecycle.js';
+import { sendConfiguration } from './configuration.js';
+import type { GatewayRow } from './tables.js';
+
+/** Gateways ping every 20 s, so a socket that is idle for this long has lost its peer. */
+const IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
+
+interface GatewayLink {
+  socket: GatewaySocket;
+  /** Null until `connection.start`. */
+  session: GatewaySession | null;
+}
+
+export function startGatewayServer(context: ServerContext): { handleUpgrade: UpgradeHandler; stop: () => void } {
+  const webSocketServer = new WebSocketServer({ noServer: true, maxPayload: MAX_MESSAGE_BYTES });
+  const linksBySerial = new Map<string, GatewayLink>();
+
+  function acceptSocket(webSocket: WebSocket, gateway: GatewayRow): void {
+    const { serial } = gateway;
+    linksBySerial.get(serial)?.socket.close(CLOSE_CODES.replaced, 'Replaced by a new connection');
+    const socket = createGatewaySocket(context, webSocket, serial, {
+      onMessage(message, receivedAt) {
+        if (message.type === 'connection.start') {
+          if (link.session) closeSession(context, link.session);
+          openSession(context, socket, gateway, message, session => (link.session = session));
+        } else if (link.session) handleMessage(context, link.session, message, receivedAt);
+        else socket.sendError('not_started', `${message.type} was sent before connection.start`);
+      },
+      onClose() {
+        linksBySerial.delete(serial);
+        if (link.session) closeSession(context, link.session);
+      },
+    });
+    const link: GatewayLink = { socket, session: null };
+    linksBySerial.set(serial, link);
+  }
+
+  function findSession(serial: string | null | undefined): GatewaySession | null | undefined {
+    return serial ? linksBySerial.get(serial)?.session : null;
+  }
+
+  /** Follows a claim, a replacement, a release, a deletion or a changed setting. */
+  function syncStation({ stationId }: { stationId: string }): void {
+    const previousSession = findSession(context.gatewayConnections.getByStation(stationId)?.serial);
+    const session = findSession(findStationSerial(context.database, stationId));
+    if (previousSession !== session) {
+      if (previousSession) moveSession(context, previousSession, null);
+      if (session) moveSession(context, session, stationId);
+    } else if (session) sendConfiguration(context, session);
+  }
+
+  context.domainEvents.on('station.changed', syncStation);
+  context.domainEvents.on('station.deleted', syncStation);
+
+  return {
+    handleUpgrade(request, socket, head) {
+      const gateway = authenticateGateway(context, request);
+      if (!gateway) return refuseUpgrade(socket, 401);
+      webSocketServer.handleUpgrade(request, socket, head, webSocket => {
+        request.socket.setTimeout(IDLE_TIMEOUT_MS, () => webSocket.terminate());
+        acceptSocket(webSocket, gateway);
+      });
+    },
+    stop() {
+      for (const { socket } of linksBySerial.values()) socket.terminate();
+      // These have been replaced or refused, and are waiting for their peer's close frame.
+      for (const webSocket of webSocketServer.clients) webSocket.terminate();
+      webSocketServer.close();
+    },
+  };
+}
+
+function authenticateGateway(context: ServerContext, request: IncomingMessage): GatewayRow | undefined {
+  const [, encoded = ''] = /^Basic +(\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
+  const [, serial, secret] = /^([^:]+):(.+)$/.exec(Buffer.from(encoded, 'base64').toString()) ?? [];
+  return serial && secret ? verifyGatewaySecret(context, serial, secret) : undefined;
+}

@@ -1,0 +1,122 @@
+import { WebSocket } from 'ws';
+import type { ServerContext } from '../../context.js';
+import type { CancelTimer } from '../../time/clock.js';
+import { SECOND_MS } from '../../time/durations.js';
+import { type ErrorMessage, parseMessage } from './parse-message.js';
+import type { GatewayMessage, ServerMessage } from './protocol.js';
+
+const BUDGET_WINDOW_MS = 10 * SECOND_MS;
+export const MAX_MESSAGES_PER_WINDOW = 1000;
+export const MAX_ERRORS_PER_WINDOW = 50;
+const MAX_BYTES_PER_WINDOW = 32 * 1024 * 1024;
+/** Parsing a large invalid message costs as much as many small ones. */
+const BYTES_PER_ERROR = 64 * 1024;
+const MAX_UNSENT_BYTES = 256 * 1024;
+
+export const CLOSE_CODES = { policyViolation: 1008, internalError: 1011, replaced: 4000 } as const;
+
+export interface GatewaySocket {
+  send(message: ServerMessage): void;
+  sendError(code: string, message: string): void;
+  close(code: number, reason: string): void;
+  terminate(): void;
+}
+
+interface SocketListeners {
+  onMessage(message: GatewayMessage, receivedAt: number): void;
+  /** Called once, as soon as either side starts to close. No message follows it. */
+  onClose(): void;
+}
+
+/** Turns a WebSocket into parsed messages, and bounds the work and memory that one gateway can cause. */
+export function createGatewaySocket(
+  { clock, logger }: ServerContext,
+  webSocket: WebSocket,
+  serial: string,
+  listeners: SocketListeners,
+): GatewaySocket {
+  let isClosed = false;
+  let cancelResume: CancelTimer | null = null;
+  let windowEndsAt = 0;
+  let messageCount = 0;
+  let byteCount = 0;
+  let errorCount = 0;
+
+  function markClosed(): void {
+    if (isClosed) return;
+    isClosed = true;
+    cancelResume?.();
+    listeners.onClose();
+  }
+
+  function terminate(): void {
+    markClosed();
+    webSocket.terminate();
+  }
+
+  function close(code: number, reason: string): void {
+    markClosed();
+    webSocket.close(code, reason);
+  }
+
+  function send(message: ServerMessage): void {
+    if (webSocket.readyState !== WebSocket.OPEN) return;
+    if (webSocket.bufferedAmount > MAX_UNSENT_BYTES) return terminate();
+    webSocket.send(JSON.stringify(message));
+  }
+
+  function rejectMessage(error: ErrorMessage, byteLength = 0): void {
+    send(error);
+    errorCount += 1 + Math.floor(byteLength / BYTES_PER_ERROR);
+    if (errorCount < MAX_ERRORS_PER_WINDOW) return;
+    logger.warn({ serial, lastError: error.message }, 'Gateway sent too many invalid messages');
+    close(CLOSE_CODES.policyViolation, 'Too many invalid messages');
+  }
+
+  /** Over the budget, reading pauses until the window ends. TCP then slows the sender, and nothing is lost. */
+  function chargeBudget(byteLength: number, now: number): void {
+    if (now >= windowEndsAt) {
+      windowEndsAt = now + BUDGET_WINDOW_MS;
+      messageCount = byteCount = errorCount = 0;
+    }
+    messageCount += 1;
+    byteCount += byteLength;
+    if (messageCount < MAX_MESSAGES_PER_WINDOW && byteCount < MAX_BYTES_PER_WINDOW) return;
+    webSocket.pause();
+    cancelResume ??= clock.setTimeout(() => {
+      cancelResume = null;
+      webSocket.resume();
+    }, windowEndsAt - now);
+  }
+
+  webSocket.on('message', (data: Buffer) => {
+    if (isClosed) return terminate();
+    const receivedAt = clock.now();
+    chargeBudget(data.length, receivedAt);
+    try {
+      const message = parseMessage(data);
+      if (message.type === 'error') rejectMessage(message, data.length);
+      else listeners.onMessage(message, receivedAt);
+    } catch (error) {
+      // The message was not acked, so the gateway sends it again after reconnecting.
+      logger.error({ err: error, serial }, 'Gateway message failed');
+      close(CLOSE_CODES.internalError, 'Internal error');
+    }
+  });
+  webSocket.on('ping', data => {
+    if (isClosed || webSocket.bufferedAmount > MAX_UNSENT_BYTES) return terminate();
+    chargeBudget(data.length, clock.now());
+  });
+  webSocket.on('error', error => {
+    logger.warn({ serial, reason: error.message }, 'Gateway socket failed');
+    markClosed();
+  });
+  webSocket.on('close', markClosed);
+
+  return {
+    send,
+    sendError: (code, message) => rejectMessage({ type: 'error', code, message }),
+    close,
+    terminate,
+  };
+}

@@ -1,0 +1,23 @@
+import type { CancelTimer } from '../../time/clock.js';
+import type { GatewayConnection } from './gateway-connections.js';
+import type { PlantValues } from './protocol.js';
+
+/** The protocol state from one `connection.start` until the socket closes or starts again. */
+export interface GatewaySession extends GatewayConnection {
+  stationId: string | null;
+  readonly streamId: string;
+  isClosed: boolean;
+  pairingExpiresAt: number | null;
+  /** `pairingExpiresAt` as the gateway sent it, which identifies the window. */
+  declaredPairingExpiresAt: number | null;
+  /** Of the last frame that was stored or skipped, which may not be on disk yet. */
+  lastSequence: number;
+  /** Of the last stored frame. */
+  lastFrameTs: number;
+  cancelAckTimer: CancelTimer | null;
+  /** Kept only while unclaimed, so that a new station has live values from its first second. */
+  unclaimedFrame: { values: PlantValues; receivedAt: number } | null;
+  /** The last time that a date was wrong, while the clock warning is active. */
+  clockErrorAt: number | null;
+  sentConfigurationVersion: number | null;
+}
