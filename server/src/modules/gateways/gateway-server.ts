@@ -3,13 +3,13 @@ import { type WebSocket, WebSocketServer } from 'ws';
 import type { ServerContext } from '../../context.js';
 import { refuseUpgrade, type UpgradeHandler } from '../../http/upgrade-router.js';
 import { MINUTE_MS } from '../../time/durations.js';
+import { sendConfiguration } from './configuration.js';
 import { CLOSE_CODES, createGatewaySocket, type GatewaySocket } from './gateway-socket.js';
 import { handleMessage } from './message-handlers.js';
-import { MAX_MESSAGE_BYTES } from './protocol.js';
-import { verifyGatewaySecret } from './provisioning.js';
+import { type GatewayMessageOf, MAX_MESSAGE_BYTES } from './protocol.js';
+import { findGateway, verifyGatewaySecret } from './provisioning.js';
 import type { GatewaySession } from './session.js';
-import { closeSession, findStationSerial, moveSession, openSession } from './session-lifecycle.js';
-import { sendConfiguration } from './configuration.js';
+import { closeSession, createSession, findStationSerial, moveSession, startSession } from './session-lifecycle.js';
 import type { GatewayRow } from './tables.js';
 
 /** Gateways ping every 20 s, so a socket that is idle for this long has lost its peer. */
@@ -30,10 +30,8 @@ export function startGatewayServer(context: ServerContext): { handleUpgrade: Upg
     linksBySerial.get(serial)?.socket.close(CLOSE_CODES.replaced, 'Replaced by a new connection');
     const socket = createGatewaySocket(context, webSocket, serial, {
       onMessage(message, receivedAt) {
-        if (message.type === 'connection.start') {
-          if (link.session) closeSession(context, link.session);
-          openSession(context, socket, gateway, message, session => (link.session = session));
-        } else if (link.session) handleMessage(context, link.session, message, receivedAt);
+        if (message.type === 'connection.start') startLink(context, link, gateway, message);
+        else if (link.session) handleMessage(context, link.session, message, receivedAt);
         else socket.sendError('not_started', `${message.type} was sent before connection.start`);
       },
       onClose() {
@@ -78,6 +76,17 @@ export function startGatewayServer(context: ServerContext): { handleUpgrade: Upg
       webSocketServer.close();
     },
   };
+}
+
+/** A gateway may start again on the same socket, to change its stream or its equipment. */
+function startLink(context: ServerContext, link: GatewayLink, gateway: GatewayRow, message: GatewayMessageOf<'connection.start'>): void {
+  // The secret may have been rotated since the upgrade, while there was no session to disconnect.
+  if (findGateway(context.database, gateway.serial)?.secretHash !== gateway.secretHash) {
+    return link.socket.close(CLOSE_CODES.policyViolation, 'Credentials changed');
+  }
+  if (link.session) closeSession(context, link.session);
+  link.session = createSession(link.socket, gateway, message);
+  startSession(context, link.session, message.pairingExpiresAt ?? null);
 }
 
 function authenticateGateway(context: ServerContext, request: IncomingMessage): GatewayRow | undefined {

@@ -16,10 +16,10 @@ const MAX_UNSENT_BYTES = 256 * 1024;
 export const CLOSE_CODES = { policyViolation: 1008, internalError: 1011, replaced: 4000 } as const;
 
 export interface GatewaySocket {
-  send(message: ServerMessage): void;
-  sendError(code: string, message: string): void;
-  close(code: number, reason: string): void;
-  terminate(): void;
+  send: (message: ServerMessage) => void;
+  sendError: (code: string, message: string) => void;
+  close: (code: number, reason: string) => void;
+  terminate: () => void;
 }
 
 interface SocketListeners {
