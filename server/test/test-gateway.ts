@@ -127,8 +127,11 @@ export async function createTestStation(
   server: TestServer,
   { settings, ...gatewayOptions }: TestGatewayOptions & { settings?: Record<string, unknown> } = {},
 ) {
+  return claimTestGateway(server, await connectTestGateway(server, gatewayOptions), settings);
+}
+
+export async function claimTestGateway(server: TestServer, gateway: TestGateway, settings: Record<string, unknown> = {}) {
   const operator = server.signInOperator();
-  const gateway = await connectTestGateway(server, gatewayOptions);
   const response = await operator.post<Station>('/stations', {
     name: 'Test Station',
     gatewaySerial: gateway.serial,
