@@ -27,14 +27,14 @@ export function createSession(
     isClosed: false,
     pairingExpiresAt: null,
     declaredPairingExpiresAt: null,
-    lastSequence: 0,
-    lastFrameTs: 0,
+    receivedSequence: 0,
+    discardedSequence: 0,
     cancelAckTimer: null,
     unclaimedFrame: null,
     clockErrorAt: null,
     sentConfigurationVersion: null,
     send: socket.send,
-    disconnect: () => socket.close(CLOSE_CODES.policyViolation, 'Credentials changed'),
+    disconnect: () => socket.close(CLOSE_CODES.policyViolation, 'Disconnected by the server'),
   };
 }
 
@@ -43,7 +43,8 @@ export function startSession(context: ServerContext, session: GatewaySession, pa
   const stationId = findClaimingStationId(context.database, serial);
   setPairingWindow(context, session, pairingExpiresAt);
   assignStation(context, session, stationId);
-  session.send({ type: 'connection.accepted', serverTime: context.clock.now(), lastSequence: session.lastSequence });
+  const lastSequence = stationId ? context.telemetry.getDurableSequence(stationId, session.streamId) : 0;
+  session.send({ type: 'connection.accepted', serverTime: context.clock.now(), lastSequence });
   sendConfiguration(context, session);
   context.domainEvents.emit('gateway.connected', { serial, stationId });
   if (stationId) context.liveStations.recordContact(stationId, context.clock.now());
@@ -85,6 +86,5 @@ function assignStation(context: ServerContext, session: GatewaySession, stationI
   context.gatewayConnections.remove(session);
   session.stationId = stationId;
   context.gatewayConnections.add(session);
-  if (!stationId) return;
-  loadClockWarning(context, session, stationId);
+  if (stationId) loadClockWarning(context, session, stationId);
 }

@@ -10,10 +10,10 @@ export interface GatewaySession extends GatewayConnection {
   pairingExpiresAt: number | null;
   /** `pairingExpiresAt` as the gateway sent it, which identifies the window. */
   declaredPairingExpiresAt: number | null;
-  /** Of the last frame that was stored or skipped, which may not be on disk yet. */
-  lastSequence: number;
-  /** Of the last stored frame. */
-  lastFrameTs: number;
+  /** The highest sequence that arrived, which may not be on disk yet. */
+  receivedSequence: number;
+  /** The highest sequence that arrived while unclaimed, and so is acked without being stored. */
+  discardedSequence: number;
   cancelAckTimer: CancelTimer | null;
   /** Kept only while unclaimed, so that a new station has live values from its first second. */
   unclaimedFrame: { values: PlantValues; receivedAt: number } | null;

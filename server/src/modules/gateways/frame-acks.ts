@@ -1,0 +1,46 @@
+import type { ServerContext } from '../../context.js';
+import { SECOND_MS } from '../../time/durations.js';
+import type { GatewaySession } from './session.js';
+
+/** A frame that just misses one ack is covered by the next, well within the protocol's 60 s. */
+const ACK_DELAY_MS = 30 * SECOND_MS;
+
+/** One delayed ack covers all the live frames that the group commits have written by then. */
+export function scheduleAck(context: ServerContext, session: GatewaySession, sequence: number): void {
+  recordSequence(session, sequence);
+  if (!session.cancelAckTimer) startAckTimer(context, session);
+}
+
+export function ackAfterCommit(context: ServerContext, session: GatewaySession, sequence: number): void {
+  recordSequence(session, sequence);
+  if (!session.stationId) return void sendAck(context, session);
+  context.telemetry
+    .flush()
+    .then(() => session.isClosed || sendAck(context, session))
+    .catch((error: unknown) => {
+      context.logger.error({ err: error, serial: session.serial }, 'Backfill commit failed');
+      session.disconnect();
+    });
+}
+
+function recordSequence(session: GatewaySession, sequence: number): void {
+  session.receivedSequence = Math.max(session.receivedSequence, sequence);
+  if (!session.stationId) session.discardedSequence = session.receivedSequence;
+}
+
+function startAckTimer(context: ServerContext, session: GatewaySession): void {
+  session.cancelAckTimer = context.clock.setTimeout(() => {
+    session.cancelAckTimer = null;
+    const ackedSequence = sendAck(context, session);
+    if (ackedSequence < session.receivedSequence && !session.isClosed) startAckTimer(context, session);
+  }, ACK_DELAY_MS);
+}
+
+function sendAck({ clock, telemetry }: ServerContext, session: GatewaySession): number {
+  const { stationId, streamId } = session;
+  const sequence = stationId
+    ? Math.max(telemetry.getDurableSequence(stationId, streamId), session.discardedSequence)
+    : session.receivedSequence;
+  session.send({ type: 'telemetry.ack', sequence, serverTime: clock.now() });
+  return sequence;
+}
