@@ -7,6 +7,8 @@ import { closeContext, createContext, type ServerContext, type ServerOptions } f
 import { routeUpgrades, type UpgradeHandler } from './http/upgrade-router.js';
 import { startAuth } from './modules/auth/start-auth.js';
 import { startCommandTimeouts } from './modules/commands/command-timeouts.js';
+import { startGatewayEndpoint } from './modules/gateways/endpoint.js';
+import { GATEWAY_PATH } from './modules/gateways/protocol.js';
 import { startProvisioningWatcher } from './modules/gateways/provisioning-watcher.js';
 import { REALTIME_PATH, startRealtimeEndpoint } from './modules/realtime/endpoint.js';
 import { registerEquipmentSync } from './modules/stations/equipment.js';
@@ -24,6 +26,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const { config, logger } = context;
 
   registerEquipmentSync(context);
+  const gatewayEndpoint = startGatewayEndpoint(context);
   const realtimeEndpoint = startRealtimeEndpoint(context);
 
   // Started in this order and stopped in reverse.
@@ -32,13 +35,17 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     startCommandTimeouts(context),
     startProvisioningWatcher(context),
     realtimeEndpoint.stop,
+    gatewayEndpoint.stop,
   ];
 
   const handleRequest = getRequestListener(createApp(context).fetch);
   const httpServer = createServer((request, response) => void handleRequest(request, response));
   routeUpgrades(
     httpServer,
-    new Map<string, UpgradeHandler>([[REALTIME_PATH, realtimeEndpoint.handleUpgrade]]),
+    new Map<string, UpgradeHandler>([
+      [GATEWAY_PATH, gatewayEndpoint.handleUpgrade],
+      [REALTIME_PATH, realtimeEndpoint.handleUpgrade],
+    ]),
     logger,
   );
   httpServer.listen(config.port, config.host);

@@ -3,8 +3,14 @@ import { once } from 'node:events';
 import { expect, onTestFinished, vi } from 'vitest';
 import { WebSocket } from 'ws';
 import {
-  GATEWAY_PATH, PAIRING_WINDOW_MS, PROTOCOL_VERSION, type ServerMessage, type ServerMessageOf,
-  serverMessageSchema, type StorageDeclaration, type UnitDeclaration,
+  GATEWAY_PATH,
+  PAIRING_WINDOW_MS,
+  PROTOCOL_VERSION,
+  type ServerMessage,
+  type ServerMessageOf,
+  serverMessageSchema,
+  type StorageDeclaration,
+  type UnitDeclaration,
 } from '../src/modules/gateways/protocol.js';
 import { addGateway, type GatewayCredentials } from '../src/modules/gateways/provisioning.js';
 import type { Station } from '../src/modules/stations/schemas.js';
@@ -32,8 +38,13 @@ export function createUnitFrame(key: string, values: Record<string, unknown> = {
 }
 
 /** Opens an authenticated socket and sends nothing. Rejects when the server refuses the upgrade. */
-export async function openGatewaySocket(server: TestServer, { serial, secret }: GatewayCredentials) {
-  const webSocket = new WebSocket(server.url.replace('http', 'ws') + GATEWAY_PATH, { auth: `${serial}:${secret}` });
+export async function openGatewaySocket(
+  server: TestServer,
+  { serial, secret }: GatewayCredentials,
+) {
+  const webSocket = new WebSocket(server.url.replace('http', 'ws') + GATEWAY_PATH, {
+    auth: `${serial}:${secret}`,
+  });
   onTestFinished(() => webSocket.terminate());
   const unreadMessages: ServerMessage[] = [];
   webSocket.on('message', (data: Buffer) => {
@@ -51,8 +62,10 @@ export async function openGatewaySocket(server: TestServer, { serial, secret }: 
     await Promise.race([pong, closeCode]);
   }
 
-  const isOfType = <Type extends ServerMessage['type']>(type: Type) =>
-    (message: ServerMessage): message is ServerMessageOf<Type> => message.type === type;
+  const isOfType =
+    <Type extends ServerMessage['type']>(type: Type) =>
+    (message: ServerMessage): message is ServerMessageOf<Type> =>
+      message.type === type;
 
   return {
     webSocket,
@@ -63,7 +76,8 @@ export async function openGatewaySocket(server: TestServer, { serial, secret }: 
       webSocket.send(typeof message === 'string' ? message : JSON.stringify(message));
       await flush();
     },
-    getUnreadMessages: <Type extends ServerMessage['type']>(type: Type) => unreadMessages.filter(isOfType(type)),
+    getUnreadMessages: <Type extends ServerMessage['type']>(type: Type) =>
+      unreadMessages.filter(isOfType(type)),
     /** Waits for the oldest unread message of a type. */
     readMessage: <Type extends ServerMessage['type']>(type: Type) =>
       vi.waitFor(
@@ -93,7 +107,14 @@ export async function connectTestGateway(server: TestServer, options: TestGatewa
     pairingExpiresAt = server.clock.now() + PAIRING_WINDOW_MS,
   } = options;
   const socket = await openGatewaySocket(server, credentials);
-  await socket.send({ type: 'connection.start', protocolVersion: PROTOCOL_VERSION, streamId, pairingExpiresAt, units, storage });
+  await socket.send({
+    type: 'connection.start',
+    protocolVersion: PROTOCOL_VERSION,
+    streamId,
+    pairingExpiresAt,
+    units,
+    storage,
+  });
   const accepted = await socket.readMessage('connection.accepted');
   let sequence = accepted.lastSequence;
 
@@ -113,7 +134,8 @@ export async function connectTestGateway(server: TestServer, options: TestGatewa
     /** Pass them to `connectTestGateway` to reconnect with the same stream. */
     options: { credentials, streamId, units, storage, pairingExpiresAt },
     createFrame,
-    sendFrame: (values?: Record<string, unknown>) => socket.send({ type: 'telemetry', ...createFrame(values) }),
+    sendFrame: (values?: Record<string, unknown>) =>
+      socket.send({ type: 'telemetry', ...createFrame(values) }),
     /** Resolves with the ack. */
     async sendBackfill(frames: object[]) {
       await socket.send({ type: 'telemetry.backfill', frames });
@@ -130,7 +152,11 @@ export async function createTestStation(
   return claimTestGateway(server, await connectTestGateway(server, gatewayOptions), settings);
 }
 
-export async function claimTestGateway(server: TestServer, gateway: TestGateway, settings: Record<string, unknown> = {}) {
+export async function claimTestGateway(
+  server: TestServer,
+  gateway: TestGateway,
+  settings: Record<string, unknown> = {},
+) {
   const operator = server.signInOperator();
   const response = await operator.post<Station>('/stations', {
     name: 'Test Station',

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { connectTestGateway, createTestStation, createUnitFrame, TEST_UNITS } from '../../../test/test-gateway.js';
+import {
+  connectTestGateway,
+  createTestStation,
+  createUnitFrame,
+  TEST_UNITS,
+} from '../../../test/test-gateway.js';
 import { startTestServer } from '../../../test/test-server.js';
 import { createCommand } from './create-command.js';
 
@@ -8,7 +13,10 @@ const RUNNING = { state: 'running', kw: 400 };
 
 async function setUp(unitValues = {}, gatewayOptions = {}) {
   const server = await startTestServer();
-  const { operator, gateway, station, fetchStation } = await createTestStation(server, gatewayOptions);
+  const { operator, gateway, station, fetchStation } = await createTestStation(
+    server,
+    gatewayOptions,
+  );
   const unitId = station.units[0].id;
   const reportUnit = (values = {}, sender = gateway) =>
     sender.sendFrame({ units: [createUnitFrame('u1', values), createUnitFrame('u2')] });
@@ -16,7 +24,14 @@ async function setUp(unitValues = {}, gatewayOptions = {}) {
   const postCommand = (action, fields = {}) =>
     operator.post(`/units/${unitId}/commands`, { id: randomUUID(), action, ...fields });
   return {
-    server, operator, gateway, station, unitId, fetchStation, reportUnit, postCommand,
+    server,
+    operator,
+    gateway,
+    station,
+    unitId,
+    fetchStation,
+    reportUnit,
+    postCommand,
     openCommand: async (action, fields) => (await postCommand(action, fields)).body.id,
     fetchCommand: async id => (await operator.get(`/commands/${id}`)).body,
     fetchEvents: async () => (await operator.get(`/stations/${station.id}/events`)).body.items,
@@ -34,7 +49,12 @@ describe('status flow', () => {
 
     const id = await openCommand('start');
     expect(await gateway.readMessage('command')).toEqual({
-      type: 'command', commandId: id, action: 'start', unitKey: 'u1', valuePct: 100, expiresAt: server.clock.now() + 30_000,
+      type: 'command',
+      commandId: id,
+      action: 'start',
+      unitKey: 'u1',
+      valuePct: 100,
+      expiresAt: server.clock.now() + 30_000,
     });
     server.clock.advance(1000);
     await sendAck(id);
@@ -43,7 +63,9 @@ describe('status flow', () => {
 
     expect(statuses).toEqual(['pending', 'sent', 'acked', 'done']);
     expect(await fetchCommand(id)).toMatchObject({
-      sentAt: '2026-06-01T04:00:00.000Z', ackedAt: '2026-06-01T04:00:01.000Z', finishedAt: '2026-06-01T04:00:10.000Z',
+      sentAt: '2026-06-01T04:00:00.000Z',
+      ackedAt: '2026-06-01T04:00:01.000Z',
+      finishedAt: '2026-06-01T04:00:10.000Z',
     });
     expect(await gateway.readMessage('message.ack')).toMatchObject({ commandId: id });
   });
@@ -52,7 +74,11 @@ describe('status flow', () => {
     const { openCommand, sendResult, fetchCommand } = await setUp();
     const id = await openCommand('start');
     await sendResult(id, 'failed', 'Oil pressure low');
-    expect(await fetchCommand(id)).toMatchObject({ status: 'failed', failureCode: 'gateway_failure', resultText: 'Oil pressure low' });
+    expect(await fetchCommand(id)).toMatchObject({
+      status: 'failed',
+      failureCode: 'gateway_failure',
+      resultText: 'Oil pressure low',
+    });
   });
 
   it("ignores a reply from another station's gateway", async () => {
@@ -92,24 +118,31 @@ describe('timeouts', () => {
     server.clock.advance(120_000);
     const reconnectedGateway = await connectTestGateway(server, gateway.options);
     await reconnectedGateway.sendFrame();
-    expect(await fetchCommand(id)).toMatchObject({ status: 'timeout', finishedAt: '2026-06-01T04:00:30.000Z' });
+    expect(await fetchCommand(id)).toMatchObject({
+      status: 'timeout',
+      finishedAt: '2026-06-01T04:00:30.000Z',
+    });
     expect(reconnectedGateway.getUnreadMessages('command')).toEqual([]);
   });
 
-  it.each([5000, 120_000])('times out an open command across %i ms of downtime', async downtimeMs => {
-    const { server, gateway, openCommand, postCommand, fetchCommand, reportUnit } = await setUp();
-    const id = await openCommand('start');
-    await server.restart(downtimeMs);
-    const reconnectedGateway = await connectTestGateway(server, gateway.options);
-    server.clock.advance(25_000);
-    await reportUnit({}, reconnectedGateway);
-    expect((await fetchCommand(id)).status).toBe('timeout');
-    expect(reconnectedGateway.getUnreadMessages('command')).toEqual([]);
-    expect((await postCommand('start')).status).toBe(201);
-  });
+  it.each([5000, 120_000])(
+    'times out an open command across %i ms of downtime',
+    async downtimeMs => {
+      const { server, gateway, openCommand, postCommand, fetchCommand, reportUnit } = await setUp();
+      const id = await openCommand('start');
+      await server.restart(downtimeMs);
+      const reconnectedGateway = await connectTestGateway(server, gateway.options);
+      server.clock.advance(25_000);
+      await reportUnit({}, reconnectedGateway);
+      expect((await fetchCommand(id)).status).toBe('timeout');
+      expect(reconnectedGateway.getUnreadMessages('command')).toEqual([]);
+      expect((await postCommand('start')).status).toBe(201);
+    },
+  );
 
   it('records a late result as one event and keeps the status', async () => {
-    const { server, unitId, openCommand, sendAck, sendResult, fetchCommand, fetchEvents } = await setUp();
+    const { server, unitId, openCommand, sendAck, sendResult, fetchCommand, fetchEvents } =
+      await setUp();
     const id = await openCommand('start');
     server.clock.advance(31_000);
     await sendAck(id);
@@ -117,7 +150,11 @@ describe('timeouts', () => {
     await sendResult(id, 'done');
     expect((await fetchCommand(id)).status).toBe('timeout');
     expect(await fetchEvents()).toMatchObject([
-      { code: 'command_late_result', unitId, parameters: { commandId: id, action: 'start', status: 'done' } },
+      {
+        code: 'command_late_result',
+        unitId,
+        parameters: { commandId: id, action: 'start', status: 'done' },
+      },
     ]);
   });
 
@@ -134,7 +171,10 @@ describe('client ids and open commands', () => {
   it('makes one command from a double tap', async () => {
     const { gateway, postCommand } = await setUp();
     const id = randomUUID();
-    const responses = await Promise.all([postCommand('start', { id }), postCommand('start', { id })]);
+    const responses = await Promise.all([
+      postCommand('start', { id }),
+      postCommand('start', { id }),
+    ]);
     await gateway.flush();
     expect(responses.map(({ body }) => body.id)).toEqual([id, id]);
     expect(gateway.getUnreadMessages('command')).toHaveLength(1);
@@ -149,13 +189,21 @@ describe('client ids and open commands', () => {
   it('refuses a second command and names the open one', async () => {
     const { openCommand, postCommand } = await setUp();
     const id = await openCommand('start');
-    expect((await postCommand('stop')).body).toMatchObject({ status: 409, code: 'command_open', commandId: id, command: { action: 'start' } });
+    expect((await postCommand('stop')).body).toMatchObject({
+      status: 409,
+      code: 'command_open',
+      commandId: id,
+      command: { action: 'start' },
+    });
   });
 
   it('accepts a command for another unit meanwhile', async () => {
     const { operator, station, openCommand } = await setUp();
     await openCommand('start');
-    const response = await operator.post(`/units/${station.units[1].id}/commands`, { id: randomUUID(), action: 'start' });
+    const response = await operator.post(`/units/${station.units[1].id}/commands`, {
+      id: randomUUID(),
+      action: 'start',
+    });
     expect(response.status).toBe(201);
   });
 
@@ -229,14 +277,21 @@ describe('output', () => {
 
   it('refuses an output below minKw and names the minimum', async () => {
     const { postCommand } = await setUp(RUNNING, withMinKw);
-    expect((await postCommand('set_output', { valuePct: 39 })).body).toMatchObject({ code: 'output_below_minimum', minKw: 200, minPct: 40 });
+    expect((await postCommand('set_output', { valuePct: 39 })).body).toMatchObject({
+      code: 'output_below_minimum',
+      minKw: 200,
+      minPct: 40,
+    });
     expect((await postCommand('set_output', { valuePct: 40 })).status).toBe(201);
   });
 
   it('accepts 0 % when the unit declares no minimum', async () => {
     const { gateway, postCommand } = await setUp(RUNNING);
     await postCommand('set_output', { valuePct: 0 });
-    expect(await gateway.readMessage('command')).toMatchObject({ action: 'set_output', valuePct: 0 });
+    expect(await gateway.readMessage('command')).toMatchObject({
+      action: 'set_output',
+      valuePct: 0,
+    });
   });
 
   it('starts at the last output that was done', async () => {
@@ -261,7 +316,8 @@ describe('output', () => {
 describe('history and station commands', () => {
   it("lists a unit's commands newest first, in pages, with origin and user", async () => {
     const { operator, unitId, openCommand, sendResult } = await setUp();
-    for (const action of ['start', 'stop', 'stop']) await sendResult(await openCommand(action), 'done');
+    for (const action of ['start', 'stop', 'stop'])
+      await sendResult(await openCommand(action), 'done');
     const path = `/units/${unitId}/commands?limit=2`;
     const firstPage = (await operator.get(path)).body;
     const secondPage = (await operator.get(`${path}&cursor=${firstPage.nextCursor}`)).body;
@@ -276,7 +332,12 @@ describe('history and station commands', () => {
     const { server, operator, gateway, station } = await setUp();
     await gateway.close();
     const command = createCommand(server.context, {
-      id: randomUUID(), stationId: station.id, origin: 'user', userId: operator.user.id, action: 'set_mode', mode: 'coordinated',
+      id: randomUUID(),
+      stationId: station.id,
+      origin: 'user',
+      userId: operator.user.id,
+      action: 'set_mode',
+      mode: 'coordinated',
     });
     expect(command).toMatchObject({ status: 'done', unitId: null, mode: 'coordinated' });
   });
@@ -286,10 +347,20 @@ describe('history and station commands', () => {
     const { server, gateway, station } = await setUp({}, { storage });
     await gateway.sendFrame({ storage: { socPct: 50, powerKw: 0, state: 'idle' } });
     const setPower = powerKw =>
-      createCommand(server.context, { id: randomUUID(), stationId: station.id, origin: 'mode', userId: null, action: 'set_storage_power', powerKw });
+      createCommand(server.context, {
+        id: randomUUID(),
+        stationId: station.id,
+        origin: 'mode',
+        userId: null,
+        action: 'set_storage_power',
+        powerKw,
+      });
     expect(() => setPower(101)).toThrow('not between -150 and 100');
     setPower(-150);
-    expect(await gateway.readMessage('command')).toMatchObject({ action: 'set_storage_power', powerKw: -150 });
+    expect(await gateway.readMessage('command')).toMatchObject({
+      action: 'set_storage_power',
+      powerKw: -150,
+    });
     expect(() => setPower(0)).toThrow('still sent');
   });
 });

@@ -10,16 +10,31 @@ const CLOCK_ERROR_CODE = 'gateway_clock_error';
 const CLEAR_AFTER_MS = HOUR_MS;
 
 /** Takes over a warning that an earlier connection raised, so that this one can clear it. */
-export function loadClockWarning({ database, clock }: ServerContext, session: GatewaySession, stationId: string): void {
+export function loadClockWarning(
+  { database, clock }: ServerContext,
+  session: GatewaySession,
+  stationId: string,
+): void {
   const warning = database
     .select({ id: events.id })
     .from(events)
-    .where(and(eq(events.stationId, stationId), eq(events.conditionKey, CLOCK_ERROR_CODE), isNull(events.clearedAt)))
+    .where(
+      and(
+        eq(events.stationId, stationId),
+        eq(events.conditionKey, CLOCK_ERROR_CODE),
+        isNull(events.clearedAt),
+      ),
+    )
     .get();
   session.clockErrorAt = warning ? clock.now() : null;
 }
 
-export function recordWrongDate(context: ServerContext, session: GatewaySession, stationId: string, ts: number): void {
+export function recordWrongDate(
+  context: ServerContext,
+  session: GatewaySession,
+  stationId: string,
+  ts: number,
+): void {
   const now = context.clock.now();
   if (session.clockErrorAt === null) {
     recordEvent(context, {
@@ -35,7 +50,12 @@ export function recordWrongDate(context: ServerContext, session: GatewaySession,
   session.clockErrorAt = now;
 }
 
-export function recordCorrectDate(context: ServerContext, session: GatewaySession, stationId: string, now: number): void {
+export function recordCorrectDate(
+  context: ServerContext,
+  session: GatewaySession,
+  stationId: string,
+  now: number,
+): void {
   if (session.clockErrorAt === null || now - session.clockErrorAt < CLEAR_AFTER_MS) return;
   clearCondition(context, stationId, CLOCK_ERROR_CODE);
   session.clockErrorAt = null;

@@ -13,7 +13,10 @@ interface GatewayConfiguration {
 
 /** What the gateway enforces by itself. It is read on every connection and every `station.changed`. */
 function buildConfiguration(database: Database, stationId: string | null): GatewayConfiguration {
-  const station = stationId === null ? undefined : database.select().from(stations).where(eq(stations.id, stationId)).get();
+  const station =
+    stationId === null
+      ? undefined
+      : database.select().from(stations).where(eq(stations.id, stationId)).get();
   return {
     stopLevelM: station && station.mode !== 'manual' ? station.levelMin : null,
     lockedOutUnitKeys: [],
@@ -23,11 +26,17 @@ function buildConfiguration(database: Database, stationId: string | null): Gatew
 /** Sends the configuration unless this session already has it. Changed values get a new version. */
 export function sendConfiguration({ database }: ServerContext, session: GatewaySession): void {
   const configuration = buildConfiguration(database, session.stationId);
-  const { configurationVersion, stopLevelM, lockedOutUnitKeys } = getGatewayState(database, session.serial);
+  const { configurationVersion, stopLevelM, lockedOutUnitKeys } = getGatewayState(
+    database,
+    session.serial,
+  );
   const hasChanged = !isDeepStrictEqual(configuration, { stopLevelM, lockedOutUnitKeys });
   const version = hasChanged ? configurationVersion + 1 : configurationVersion;
   if (hasChanged) {
-    updateGatewayState(database, session.serial, { ...configuration, configurationVersion: version });
+    updateGatewayState(database, session.serial, {
+      ...configuration,
+      configurationVersion: version,
+    });
   }
   if (version === session.sentConfigurationVersion) return;
   session.sentConfigurationVersion = version;
@@ -35,7 +44,11 @@ export function sendConfiguration({ database }: ServerContext, session: GatewayS
 }
 
 /** Ignores the ack of a version that has been replaced meanwhile. */
-export function recordConfigurationAck({ database }: ServerContext, session: GatewaySession, version: number): void {
+export function recordConfigurationAck(
+  { database }: ServerContext,
+  session: GatewaySession,
+  version: number,
+): void {
   if (version !== session.sentConfigurationVersion) return;
   if (version === getGatewayState(database, session.serial).ackedConfigurationVersion) return;
   updateGatewayState(database, session.serial, { ackedConfigurationVersion: version });

@@ -11,7 +11,12 @@ type DeviceEvent = GatewayMessageOf<'device.event'>;
 
 const CONDITION_PREFIX = 'device:';
 
-export function recordDeviceEvent(context: ServerContext, stationId: string, serial: string, message: DeviceEvent): void {
+export function recordDeviceEvent(
+  context: ServerContext,
+  stationId: string,
+  serial: string,
+  message: DeviceEvent,
+): void {
   runTransaction(context.database, () => {
     const { changes } = context.database
       .insert(deviceEventReceipts)

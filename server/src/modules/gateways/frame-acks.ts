@@ -6,12 +6,20 @@ import type { GatewaySession } from './session.js';
 const ACK_DELAY_MS = 30 * SECOND_MS;
 
 /** One delayed ack covers all the live frames that the group commits have written by then. */
-export function scheduleAck(context: ServerContext, session: GatewaySession, sequence: number): void {
+export function scheduleAck(
+  context: ServerContext,
+  session: GatewaySession,
+  sequence: number,
+): void {
   recordSequence(session, sequence);
   if (!session.cancelAckTimer) startAckTimer(context, session);
 }
 
-export function ackAfterCommit(context: ServerContext, session: GatewaySession, sequence: number): void {
+export function ackAfterCommit(
+  context: ServerContext,
+  session: GatewaySession,
+  sequence: number,
+): void {
   recordSequence(session, sequence);
   if (!session.stationId) return void sendAck(context, session);
   context.telemetry
@@ -32,7 +40,8 @@ function startAckTimer(context: ServerContext, session: GatewaySession): void {
   session.cancelAckTimer = context.clock.setTimeout(() => {
     session.cancelAckTimer = null;
     const ackedSequence = sendAck(context, session);
-    if (ackedSequence < session.receivedSequence && !session.isClosed) startAckTimer(context, session);
+    if (ackedSequence < session.receivedSequence && !session.isClosed)
+      startAckTimer(context, session);
   }, ACK_DELAY_MS);
 }
 

@@ -9,7 +9,12 @@ import type { GatewaySession } from './session.js';
 type LiveFrame = GatewayMessageOf<'telemetry'>;
 
 /** The hot path: it reads no database, and changes `frame` in place instead of copying it. */
-export function ingestLiveFrame(context: ServerContext, session: GatewaySession, frame: LiveFrame, receivedAt: number): void {
+export function ingestLiveFrame(
+  context: ServerContext,
+  session: GatewaySession,
+  frame: LiveFrame,
+  receivedAt: number,
+): void {
   const { liveStations, telemetry } = context;
   const { stationId, streamId } = session;
   nullifyImplausiblePower(frame, session);
@@ -37,13 +42,24 @@ export function ingestLiveFrame(context: ServerContext, session: GatewaySession,
   liveStations.recordFrame(stationId, frame, receivedAt);
 }
 
-export function ingestBackfill(context: ServerContext, session: GatewaySession, frames: Frame[], receivedAt: number): void {
+export function ingestBackfill(
+  context: ServerContext,
+  session: GatewaySession,
+  frames: Frame[],
+  receivedAt: number,
+): void {
   for (const frame of frames) nullifyImplausiblePower(frame, session);
   if (session.stationId) storeBackfill(context, session, session.stationId, frames, receivedAt);
   ackAfterCommit(context, session, Math.max(...frames.map(frame => frame.sequence)));
 }
 
-function storeBackfill(context: ServerContext, session: GatewaySession, stationId: string, frames: Frame[], receivedAt: number): void {
+function storeBackfill(
+  context: ServerContext,
+  session: GatewaySession,
+  stationId: string,
+  frames: Frame[],
+  receivedAt: number,
+): void {
   const { telemetry } = context;
   const storedFrames: Frame[] = [];
   for (const frame of frames) {

@@ -9,13 +9,22 @@ const ORDER_TOLERANCE_MS = SECOND_MS;
 /** `delayed` is handled as backfill; `wrong_date` is live and stored at its receive time. */
 export type LiveFrameTiming = 'current' | 'delayed' | 'wrong_date';
 
-export function classifyLiveFrame(ts: number, previousTs: number | null, receivedAt: number): LiveFrameTiming {
+export function classifyLiveFrame(
+  ts: number,
+  previousTs: number | null,
+  receivedAt: number,
+): LiveFrameTiming {
   const delayMs = receivedAt - ts;
-  if (delayMs < -MAX_CLOCK_SKEW_MS || delayMs > MAX_LIVE_DELAY_MS || isOutOfOrder(ts, previousTs)) return 'wrong_date';
+  if (delayMs < -MAX_CLOCK_SKEW_MS || delayMs > MAX_LIVE_DELAY_MS || isOutOfOrder(ts, previousTs))
+    return 'wrong_date';
   return delayMs >= MAX_CLOCK_SKEW_MS ? 'delayed' : 'current';
 }
 
-export function isBackfillTimeValid(ts: number, previousTs: number | null, receivedAt: number): boolean {
+export function isBackfillTimeValid(
+  ts: number,
+  previousTs: number | null,
+  receivedAt: number,
+): boolean {
   return isPlausiblePastTime(ts, receivedAt) && !isOutOfOrder(ts, previousTs);
 }
 

@@ -16,7 +16,11 @@ export function getGatewayState(database: Database, serial: string): GatewayStat
   return state ?? { ...INITIAL_STATE, serial };
 }
 
-export function updateGatewayState(database: Database, serial: string, changes: Partial<GatewayState>): void {
+export function updateGatewayState(
+  database: Database,
+  serial: string,
+  changes: Partial<GatewayState>,
+): void {
   database
     .insert(gatewayStates)
     .values({ ...INITIAL_STATE, serial, ...changes })

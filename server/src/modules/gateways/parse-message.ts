@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { type GatewayMessage, gatewayMessageSchema, MAX_BACKFILL_BYTES, type ServerMessageOf } from './protocol.js';
+import {
+  type GatewayMessage,
+  gatewayMessageSchema,
+  MAX_BACKFILL_BYTES,
+  type ServerMessageOf,
+} from './protocol.js';
 
 export type ErrorMessage = ServerMessageOf<'error'>;
 

@@ -38,12 +38,18 @@ export function createSession(
   };
 }
 
-export function startSession(context: ServerContext, session: GatewaySession, pairingExpiresAt: number | null): void {
+export function startSession(
+  context: ServerContext,
+  session: GatewaySession,
+  pairingExpiresAt: number | null,
+): void {
   const { serial } = session;
   const stationId = findClaimingStationId(context.database, serial);
   setPairingWindow(context, session, pairingExpiresAt);
   assignStation(context, session, stationId);
-  const lastSequence = stationId ? context.telemetry.getDurableSequence(stationId, session.streamId) : 0;
+  const lastSequence = stationId
+    ? context.telemetry.getDurableSequence(stationId, session.streamId)
+    : 0;
   session.send({ type: 'connection.accepted', serverTime: context.clock.now(), lastSequence });
   sendConfiguration(context, session);
   context.domainEvents.emit('gateway.connected', { serial, stationId });
@@ -57,7 +63,11 @@ export function closeSession({ gatewayConnections }: ServerContext, session: Gat
 }
 
 /** Hands a connected gateway to the station that claimed it, or, with null, takes it from its station. */
-export function moveSession(context: ServerContext, session: GatewaySession, stationId: string | null): void {
+export function moveSession(
+  context: ServerContext,
+  session: GatewaySession,
+  stationId: string | null,
+): void {
   const { liveStations } = context;
   const { stationId: previousStationId, unclaimedFrame } = session;
   assignStation(context, session, stationId);
@@ -68,21 +78,34 @@ export function moveSession(context: ServerContext, session: GatewaySession, sta
   clearDeviceAlarms(context, stationId);
   session.unclaimedFrame = null;
   if (unclaimedFrame && context.clock.now() - unclaimedFrame.receivedAt < OFFLINE_AFTER_MS) {
- liveStations.recordFrame(stationId, unclaimedFrame.values, unclaimedFrame.receivedAt); }
+    liveStations.recordFrame(stationId, unclaimedFrame.values, unclaimedFrame.receivedAt);
+  }
   liveStations.recordContact(stationId, context.clock.now());
 }
 
 export function findStationSerial(database: Database, stationId: string): string | null {
-  const station = database.select({ serial: stations.gatewaySerial }).from(stations).where(eq(stations.id, stationId)).get();
+  const station = database
+    .select({ serial: stations.gatewaySerial })
+    .from(stations)
+    .where(eq(stations.id, stationId))
+    .get();
   return station?.serial ?? null;
 }
 
 function findClaimingStationId(database: Database, serial: string): string | null {
-  const station = database.select({ id: stations.id }).from(stations).where(eq(stations.gatewaySerial, serial)).get();
+  const station = database
+    .select({ id: stations.id })
+    .from(stations)
+    .where(eq(stations.gatewaySerial, serial))
+    .get();
   return station?.id ?? null;
 }
 
-function assignStation(context: ServerContext, session: GatewaySession, stationId: string | null): void {
+function assignStation(
+  context: ServerContext,
+  session: GatewaySession,
+  stationId: string | null,
+): void {
   context.gatewayConnections.remove(session);
   session.stationId = stationId;
   context.gatewayConnections.add(session);

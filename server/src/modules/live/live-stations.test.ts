@@ -1,5 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { claimTestGateway, connectTestGateway, createTestStation, createUnitFrame } from '../../../test/test-gateway.js';
+import {
+  claimTestGateway,
+  connectTestGateway,
+  createTestStation,
+  createUnitFrame,
+} from '../../../test/test-gateway.js';
 import { startTestServer } from '../../../test/test-server.js';
 import { createLiveSnapshots } from './live-snapshots.js';
 
@@ -17,7 +22,9 @@ describe('live values', () => {
   it('shows the last frame', async () => {
     const { fetchStation } = await setUp();
     expect(await fetchStation()).toMatchObject({
-      online: true, totalKw: 770, levelM: 102.41,
+      online: true,
+      totalKw: 770,
+      levelM: 102.41,
       units: [{ state: 'running', kw: 470, flowM3s: 2, tempC: 58 }, { kw: 300 }],
     });
   });
@@ -26,7 +33,10 @@ describe('live values', () => {
     const server = await startTestServer();
     const gateway = await connectTestGateway(server);
     await gateway.sendFrame({ units: [UNIT_1, UNIT_2] });
-    expect((await claimTestGateway(server, gateway)).station).toMatchObject({ online: true, totalKw: 770 });
+    expect((await claimTestGateway(server, gateway)).station).toMatchObject({
+      online: true,
+      totalKw: 770,
+    });
   });
 
   it('goes offline after 60 s of silence and keeps the last values', async () => {
@@ -35,7 +45,9 @@ describe('live values', () => {
     expect((await fetchStation()).online).toBe(true);
     server.clock.advance(1);
     expect(await fetchStation()).toMatchObject({
-      online: false, lastSeenAt: '2026-06-01T04:00:00.000Z', totalKw: null,
+      online: false,
+      lastSeenAt: '2026-06-01T04:00:00.000Z',
+      totalKw: null,
       units: [{ state: 'offline', kw: 470 }, { state: 'offline' }],
     });
   });
@@ -43,7 +55,9 @@ describe('live values', () => {
   it('announces each change of connectivity once', async () => {
     const { server, gateway } = await setUp();
     const onlineValues = [];
-    server.context.domainEvents.on('station.connectivity', ({ online }) => onlineValues.push(online));
+    server.context.domainEvents.on('station.connectivity', ({ online }) =>
+      onlineValues.push(online),
+    );
     server.clock.advance(600_000);
     await gateway.sendFrame();
     await gateway.sendFrame();
@@ -61,7 +75,8 @@ describe('live values', () => {
       server.clock.advance(delayMs);
     }
     expect(await fetchStation()).toMatchObject({
-      online: true, totalKw: 470,
+      online: true,
+      totalKw: 470,
       units: [{ state: 'running' }, { state: 'offline', updatedAt: '2026-06-01T04:00:00.000Z' }],
     });
     await gateway.sendFrame({ units: [UNIT_1, UNIT_2] });
@@ -74,7 +89,8 @@ describe('live values', () => {
     await gateway.sendFrame({ units: [{ ...UNIT_1, kw: 480 }, UNIT_2] });
     await server.restart(1000);
     expect(await fetchStation()).toMatchObject({
-      online: false, lastSeenAt: '2026-06-01T04:00:05.000Z',
+      online: false,
+      lastSeenAt: '2026-06-01T04:00:05.000Z',
       units: [{ state: 'offline', kw: 480 }, { kw: 300 }],
     });
   });

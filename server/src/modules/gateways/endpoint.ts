@@ -9,7 +9,13 @@ import { handleMessage } from './message-handlers.js';
 import { type GatewayMessageOf, MAX_MESSAGE_BYTES } from './protocol.js';
 import { findGateway, verifyGatewaySecret } from './provisioning.js';
 import type { GatewaySession } from './session.js';
-import { closeSession, createSession, findStationSerial, moveSession, startSession } from './session-lifecycle.js';
+import {
+  closeSession,
+  createSession,
+  findStationSerial,
+  moveSession,
+  startSession,
+} from './session-lifecycle.js';
 import type { GatewayRow } from './tables.js';
 
 /** Gateways ping every 20 s, so a socket that is idle for this long has lost its peer. */
@@ -21,7 +27,10 @@ interface GatewayLink {
   session: GatewaySession | null;
 }
 
-export function startGatewayServer(context: ServerContext): { handleUpgrade: UpgradeHandler; stop: () => void } {
+export function startGatewayEndpoint(context: ServerContext): {
+  handleUpgrade: UpgradeHandler;
+  stop: () => void;
+} {
   const webSocketServer = new WebSocketServer({ noServer: true, maxPayload: MAX_MESSAGE_BYTES });
   const linksBySerial = new Map<string, GatewayLink>();
 
@@ -79,7 +88,12 @@ export function startGatewayServer(context: ServerContext): { handleUpgrade: Upg
 }
 
 /** A gateway may start again on the same socket, to change its stream or its equipment. */
-function startLink(context: ServerContext, link: GatewayLink, gateway: GatewayRow, message: GatewayMessageOf<'connection.start'>): void {
+function startLink(
+  context: ServerContext,
+  link: GatewayLink,
+  gateway: GatewayRow,
+  message: GatewayMessageOf<'connection.start'>,
+): void {
   // The secret may have been rotated since the upgrade, while there was no session to disconnect.
   if (findGateway(context.database, gateway.serial)?.secretHash !== gateway.secretHash) {
     return link.socket.close(CLOSE_CODES.policyViolation, 'Credentials changed');
@@ -89,7 +103,10 @@ function startLink(context: ServerContext, link: GatewayLink, gateway: GatewayRo
   startSession(context, link.session, message.pairingExpiresAt ?? null);
 }
 
-function authenticateGateway(context: ServerContext, request: IncomingMessage): GatewayRow | undefined {
+function authenticateGateway(
+  context: ServerContext,
+  request: IncomingMessage,
+): GatewayRow | undefined {
   const [, encoded = ''] = /^Basic +(\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
   const [, serial, secret] = /^([^:]+):(.+)$/.exec(Buffer.from(encoded, 'base64').toString()) ?? [];
   return serial && secret ? verifyGatewaySecret(context, serial, secret) : undefined;
