@@ -93,6 +93,25 @@ CREATE INDEX `events_by_acknowledger` ON `events` (`ack_by`) WHERE "events"."ack
 CREATE INDEX `active_events_by_station` ON `events` (`station_id`,`ts`,`id`) WHERE "events"."cleared_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX `active_events_by_condition` ON `events` (`station_id`,`condition_key`) WHERE "events"."cleared_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX `events_by_deduplication_key` ON `events` (`station_id`,`deduplication_key`) WHERE "events"."deduplication_key" is not null;--> statement-breakpoint
+CREATE TABLE `device_event_receipts` (
+	`station_id` text NOT NULL,
+	`serial` text NOT NULL,
+	`id` text NOT NULL,
+	`active` integer NOT NULL,
+	PRIMARY KEY(`station_id`, `serial`, `id`, `active`),
+	FOREIGN KEY (`station_id`) REFERENCES `stations`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `gateway_states` (
+	`serial` text PRIMARY KEY NOT NULL,
+	`closed_pairing_expires_at` integer,
+	`configuration_version` integer NOT NULL,
+	`acked_configuration_version` integer NOT NULL,
+	`stop_level_m` real,
+	`locked_out_unit_keys` text NOT NULL,
+	FOREIGN KEY (`serial`) REFERENCES `gateways`(`serial`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `gateway_changes` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`serial` text NOT NULL,
