@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { z } from 'zod';
 import { listDailyGeneration } from '../../src/modules/stations/generation.js';
-import { stationNameSchema } from '../../src/modules/stations/input-schemas.js';
+import { stationCreationSchema } from '../../src/modules/stations/input-schemas.js';
 import type { RunningServer } from '../../src/server.js';
 import { DAY_MS } from '../../src/time/durations.js';
 import { getLocalDate } from '../../src/time/time-zones.js';
@@ -28,7 +28,7 @@ const REPLAY_DESIGN: PlantDesign = {
 };
 
 export const replayInputSchema = z.strictObject({
-  name: stationNameSchema,
+  name: stationCreationSchema.shape.name,
   days: z
     .array(z.object({ flowM3s: z.number().min(0), precipMm: z.number().min(0), tempC: z.number() }))
     .min(1)

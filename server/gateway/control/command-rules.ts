@@ -10,7 +10,7 @@ export type PlantDeclaration = Pick<PlantDriver, 'units' | 'storage'>;
 
 export interface CommandResult {
   status: 'done' | 'failed';
-  resultText?: string;
+  resultText?: string | null;
 }
 
 export interface CommandConditions {
