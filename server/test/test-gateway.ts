@@ -14,7 +14,7 @@ import {
 } from '../src/modules/gateways/protocol.js';
 import { addGateway, type GatewayCredentials } from '../src/modules/gateways/provisioning.js';
 import type { Station } from '../src/modules/stations/schemas.js';
-import type { TestServer } from './test-server.js';
+import type { SignedInClient, TestServer } from './test-server.js';
 
 export const TEST_UNITS: UnitDeclaration[] = [
   { key: 'u1', name: 'Unit 1', ratedKw: 500 },
@@ -144,23 +144,16 @@ export async function connectTestGateway(server: TestServer, options: TestGatewa
   };
 }
 
-/** An operator with a claimed gateway that has sent no frame yet. `settings` override the station's. */
-export async function createTestStation(
-  server: TestServer,
-  { settings, ...gatewayOptions }: TestGatewayOptions & { settings?: Record<string, unknown> } = {},
-) {
-  return claimTestGateway(server, await connectTestGateway(server, gatewayOptions), settings);
+interface TestStationOptions extends TestGatewayOptions {
+  settings?: Record<string, unknown>;
+  /** By default a new operator. */
+  operator?: SignedInClient;
 }
 
-export async function claimTestGateway(
-  server: TestServer,
-  gateway: TestGateway,
-  settings: Record<string, unknown> = {},
-) {
-  const operator = server.signInOperator();
-  const response = await operator.post<Station>('/stations', {
+export function createStationInput(gatewaySerial: string, settings: Record<string, unknown> = {}) {
+  return {
     name: 'Test Station',
-    gatewaySerial: gateway.serial,
+    gatewaySerial,
     lat: 28.1,
     lon: 119.9,
     timeZone: 'Asia/Shanghai',
@@ -168,7 +161,32 @@ export async function claimTestGateway(
     levelMin: 100,
     levelMax: 105,
     ...settings,
-  });
+  };
+}
+
+/** An operator with a claimed gateway that has sent no frame yet. `settings` override the station's. */
+export async function createTestStation(
+  server: TestServer,
+  { settings, operator, ...gatewayOptions }: TestStationOptions = {},
+) {
+  return claimTestGateway(
+    server,
+    await connectTestGateway(server, gatewayOptions),
+    settings,
+    operator,
+  );
+}
+
+export async function claimTestGateway(
+  server: TestServer,
+  gateway: TestGateway,
+  settings: Record<string, unknown> = {},
+  operator = server.signInOperator(),
+) {
+  const response = await operator.post<Station>(
+    '/stations',
+    createStationInput(gateway.serial, settings),
+  );
   expect(response.body).toHaveProperty('id');
   const station = response.body;
   const fetchStation = async () => (await operator.get<Station>(`/stations/${station.id}`)).body;
