@@ -1,6 +1,7 @@
 import { ProblemError } from '../../http/problem.js';
 import { SECOND_MS } from '../../time/durations.js';
 import type { LiveStorage, LiveUnit } from '../live/live-station.js';
+import { OFFLINE_AFTER_MS } from '../live/live-values.js';
 import type { StorageSystemRow, UnitRow } from '../stations/tables.js';
 import type { CommandRow, UNIT_ACTIONS } from './tables.js';
 
@@ -73,9 +74,11 @@ export function assertStorageAccepts(
   storage: StorageSystemRow | undefined,
   liveStorage: LiveStorage | null,
   powerKw: number,
+  now: number,
 ): void {
-  if (!storage || !liveStorage || (liveStorage.state === 'fault' && powerKw !== 0)) {
-    throw new ProblemError('storage_unavailable', 'The station has no storage, or it is in fault');
+  const isOnline = now - (liveStorage?.updatedAt ?? 0) < OFFLINE_AFTER_MS;
+  if (!storage || !isOnline || (liveStorage?.state === 'fault' && powerKw !== 0)) {
+    throw new ProblemError('storage_unavailable', 'The storage is absent, offline or in fault');
   }
   const { maxChargeKw, maxDischargeKw } = storage;
   if (!(powerKw >= -maxDischargeKw && powerKw <= maxChargeKw)) {

@@ -131,7 +131,7 @@ function resolveUnitTarget(liveStation: LiveStation, input: UnitInput): CommandT
 }
 
 function resolveStorageTarget(
-  { database }: ServerContext,
+  { database, clock }: ServerContext,
   liveStation: LiveStation,
   { stationId, powerKw }: StorageInput,
 ): CommandTarget {
@@ -140,7 +140,7 @@ function resolveStorageTarget(
     .from(storageSystems)
     .where(eq(storageSystems.stationId, stationId))
     .get();
-  assertStorageAccepts(storage, liveStation.storage, powerKw);
+  assertStorageAccepts(storage, liveStation.storage, powerKw, clock.now());
   return { unitId: null, powerKw };
 }
 

@@ -6,10 +6,20 @@ async function setUp() {
   const server = await startTestServer();
   const { operator, gateway, station } = await createTestStation(server);
   return {
-    server, operator, gateway, station,
+    server,
+    operator,
+    gateway,
+    station,
     sendEvent: fields =>
       gateway.send({
-        type: 'device.event', ts: server.clock.now(), unitKey: 'u1', level: 'critical', code: 'overspeed', text: 'Overspeed trip', active: true, ...fields,
+        type: 'device.event',
+        ts: server.clock.now(),
+        unitKey: 'u1',
+        level: 'critical',
+        code: 'overspeed',
+        text: 'Overspeed trip',
+        active: true,
+        ...fields,
       }),
     fetchEvents: async () => (await operator.get(`/stations/${station.id}/events`)).body.items,
   };
@@ -22,7 +32,13 @@ describe('device.event', () => {
     await sendEvent({ id: 'e1' });
     expect(gateway.getUnreadMessages('message.ack')).toMatchObject([{ id: 'e1' }, { id: 'e1' }]);
     expect(await fetchEvents()).toMatchObject([
-      { source: 'device', code: 'overspeed', text: 'Overspeed trip', unitId: station.units[0].id, active: true },
+      {
+        source: 'device',
+        code: 'overspeed',
+        text: 'Overspeed trip',
+        unitId: station.units[0].id,
+        active: true,
+      },
     ]);
   });
 
@@ -31,7 +47,9 @@ describe('device.event', () => {
     await sendEvent({ id: 'e1' });
     server.clock.advance(5000);
     await sendEvent({ id, active: false });
-    expect(await fetchEvents()).toMatchObject([{ active: false, clearedAt: '2026-06-01T04:00:05.000Z' }]);
+    expect(await fetchEvents()).toMatchObject([
+      { active: false, clearedAt: '2026-06-01T04:00:05.000Z' },
+    ]);
   });
 
   it("leaves another unit's event with the same code active", async () => {
@@ -39,7 +57,9 @@ describe('device.event', () => {
     await sendEvent({ id: 'e1' });
     await sendEvent({ id: 'e2', unitKey: 'u2' });
     await sendEvent({ id: 'e3', unitKey: 'u2', active: false });
-    expect((await fetchEvents()).filter(({ active }) => active)).toMatchObject([{ unitName: 'Unit 1' }]);
+    expect((await fetchEvents()).filter(({ active }) => active)).toMatchObject([
+      { unitName: 'Unit 1' },
+    ]);
   });
 
   it('does not clear a newer event with a re-sent clearing', async () => {

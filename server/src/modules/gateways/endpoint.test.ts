@@ -1,5 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { claimTestGateway, connectTestGateway, createTestStation, createUnitFrame, openGatewaySocket, TEST_UNITS } from '../../../test/test-gateway.js';
+import {
+  claimTestGateway,
+  connectTestGateway,
+  createTestStation,
+  createUnitFrame,
+  openGatewaySocket,
+  TEST_UNITS,
+} from '../../../test/test-gateway.js';
 import { startTestServer } from '../../../test/test-server.js';
 import { openDatabase } from '../../database/database.js';
 import { stations } from '../stations/tables.js';
@@ -9,7 +16,9 @@ import { addGateway, releaseGateway, rotateGatewaySecret } from './provisioning.
 const PAIRING_WINDOW_MS = 30 * 60_000;
 
 async function isPairable(server, gatewaySerial) {
-  return (await server.signInOperator().post('/stations/discovery', { gatewaySerial })).status === 200;
+  return (
+    (await server.signInOperator().post('/stations/discovery', { gatewaySerial })).status === 200
+  );
 }
 
 /** Uses a database connection of its own and no domain events, as the admin process does. */
@@ -28,7 +37,9 @@ describe('connecting', () => {
   ])('answers %s with 401 and keeps the existing connection', async (_case, changes) => {
     const server = await startTestServer();
     const gateway = await connectTestGateway(server);
-    await expect(openGatewaySocket(server, { ...gateway.options.credentials, ...changes })).rejects.toThrow('401');
+    await expect(
+      openGatewaySocket(server, { ...gateway.options.credentials, ...changes }),
+    ).rejects.toThrow('401');
     expect(await isPairable(server, gateway.serial)).toBe(true);
   });
 
@@ -51,12 +62,20 @@ describe('connecting', () => {
   it('follows changed units, and keeps the id of those that stay', async () => {
     const server = await startTestServer();
     const { gateway, station, fetchStation } = await createTestStation(server);
-    const units = [{ ...TEST_UNITS[0], ratedKw: 600 }, { key: 'u3', name: 'Unit 3', ratedKw: 250 }];
+    const units = [
+      { ...TEST_UNITS[0], ratedKw: 600 },
+      { key: 'u3', name: 'Unit 3', ratedKw: 250 },
+    ];
     const newConnection = await connectTestGateway(server, { ...gateway.options, units });
-    await newConnection.sendFrame({ units: ['u1', 'u2', 'u3'].map(key => createUnitFrame(key, { kw: 100 })) });
+    await newConnection.sendFrame({
+      units: ['u1', 'u2', 'u3'].map(key => createUnitFrame(key, { kw: 100 })),
+    });
     expect(await fetchStation()).toMatchObject({
       totalKw: 200,
-      units: [{ id: station.units[0].id, ratedKw: 600 }, { key: 'u3', kw: 100 }],
+      units: [
+        { id: station.units[0].id, ratedKw: 600 },
+        { key: 'u3', kw: 100 },
+      ],
     });
   });
 });
@@ -74,7 +93,9 @@ describe('pairing', () => {
 
   it('ends a window after 30 minutes, whatever the gateway declares', async () => {
     const server = await startTestServer();
-    const gateway = await connectTestGateway(server, { pairingExpiresAt: Date.parse('2036-01-01') });
+    const gateway = await connectTestGateway(server, {
+      pairingExpiresAt: Date.parse('2036-01-01'),
+    });
     server.clock.advance(PAIRING_WINDOW_MS);
     expect(await isPairable(server, gateway.serial)).toBe(false);
   });
@@ -94,7 +115,10 @@ describe('pairing', () => {
     await server.restart(1000);
     const newConnection = await connectTestGateway(server, gateway.options);
     expect(await isPairable(server, gateway.serial)).toBe(false);
-    await newConnection.send({ type: 'pairing.status', pairingExpiresAt: server.clock.now() + PAIRING_WINDOW_MS });
+    await newConnection.send({
+      type: 'pairing.status',
+      pairingExpiresAt: server.clock.now() + PAIRING_WINDOW_MS,
+    });
     expect(await isPairable(server, gateway.serial)).toBe(true);
   });
 });
@@ -117,7 +141,10 @@ describe('losing a station', () => {
     server.clock.advance(1000);
     await gateway.sendFrame({ levelM: 104 });
     expect(await fetchStation()).toMatchObject({ online: false, levelM: null });
-    await gateway.send({ type: 'pairing.status', pairingExpiresAt: server.clock.now() + PAIRING_WINDOW_MS });
+    await gateway.send({
+      type: 'pairing.status',
+      pairingExpiresAt: server.clock.now() + PAIRING_WINDOW_MS,
+    });
     expect((await claimTestGateway(server, gateway)).station.levelM).toBe(104);
   });
 
@@ -136,7 +163,12 @@ describe('losing a station', () => {
     const credentials = addGateway(server.context);
     const socket = await openGatewaySocket(server, credentials);
     runAdminCommand(server, rotateGatewaySecret, credentials.serial);
-    await socket.send({ type: 'connection.start', protocolVersion: 1, streamId: 's', units: TEST_UNITS });
+    await socket.send({
+      type: 'connection.start',
+      protocolVersion: 1,
+      streamId: 's',
+      units: TEST_UNITS,
+    });
     expect(await socket.closeCode).toBe(1008);
   });
 });
@@ -166,12 +198,16 @@ describe('configuration', () => {
     const { server, gateway } = await setUpAutomaticMode();
     await server.restart();
     const newConnection = await connectTestGateway(server, gateway.options);
-    expect(await newConnection.readMessage('configuration')).toMatchObject({ version: 2, stopLevelM: 100 });
+    expect(await newConnection.readMessage('configuration')).toMatchObject({
+      version: 2,
+      stopLevelM: 100,
+    });
   });
 
   it('records the ack of the current version only', async () => {
     const { server, gateway } = await setUpAutomaticMode();
-    const getAckedVersion = () => getGatewayState(server.context.database, gateway.serial).ackedConfigurationVersion;
+    const getAckedVersion = () =>
+      getGatewayState(server.context.database, gateway.serial).ackedConfigurationVersion;
     await gateway.send({ type: 'configuration.ack', version: 7 });
     expect(getAckedVersion()).toBe(1);
     await gateway.send({ type: 'configuration.ack', version: 2 });

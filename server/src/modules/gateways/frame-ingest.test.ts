@@ -1,5 +1,11 @@
 import { describe, expect, it, vi } from 'vitest';
-import { claimTestGateway, connectTestGateway, createTestStation, createUnitFrame, TEST_UNITS } from '../../../test/test-gateway.js';
+import {
+  claimTestGateway,
+  connectTestGateway,
+  createTestStation,
+  createUnitFrame,
+  TEST_UNITS,
+} from '../../../test/test-gateway.js';
 import { startTestServer } from '../../../test/test-server.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../time/durations.js';
 
@@ -16,14 +22,17 @@ async function setUp(options = {}) {
     getStoredTimes: () => getStoredTimes(server, station.id),
     fetchEvents: async () => (await operator.get(`/stations/${station.id}/events`)).body.items,
     fetchDay: async date =>
-      (await operator.get(`/stations/${station.id}/daily-generation?from=${date}&to=${date}`)).body.items[0],
+      (await operator.get(`/stations/${station.id}/daily-generation?from=${date}&to=${date}`)).body
+        .items[0],
   };
 }
 
 async function getStoredTimes({ context, clock }, stationId) {
   await context.telemetry.flush();
   const now = clock.now();
-  return context.telemetry.getRawSamples(stationId, now - 2 * DAY_MS, now + DAY_MS).map(({ ts }) => ts);
+  return context.telemetry
+    .getRawSamples(stationId, now - 2 * DAY_MS, now + DAY_MS)
+    .map(({ ts }) => ts);
 }
 
 /** One frame a minute at 100 kW, from `start` to `end` inclusive. */
@@ -31,7 +40,9 @@ function createSteadyFrames(gateway, start, end) {
   return Array.from({ length: (end - start) / MINUTE_MS + 1 }, (_, index) =>
     gateway.createFrame({
       ts: start + index * MINUTE_MS,
-      units: [createUnitFrame('u1', { state: 'running', kw: 100, energyKwh: 5000 + (index * 100) / 60 })],
+      units: [
+        createUnitFrame('u1', { state: 'running', kw: 100, energyKwh: 5000 + (index * 100) / 60 }),
+      ],
     }),
   );
 }
@@ -63,7 +74,10 @@ describe('delivery', () => {
     await gateway.sendBackfill([gateway.createFrame({ sequence: 42 })]);
     await server.restart();
     expect((await connectTestGateway(server, gateway.options)).accepted.lastSequence).toBe(42);
-    expect((await connectTestGateway(server, { ...gateway.options, streamId: 'new' })).accepted.lastSequence).toBe(0);
+    expect(
+      (await connectTestGateway(server, { ...gateway.options, streamId: 'new' })).accepted
+        .lastSequence,
+    ).toBe(0);
   });
 
   it('ignores a live frame at or below the last sequence', async () => {
@@ -94,14 +108,17 @@ describe('delivery', () => {
   });
 
   it('makes implausible measurements null and keeps the rest of the frame', async () => {
-    const { gateway, fetchStation } = await setUp({ storage: { capacityKwh: 400, maxChargeKw: 100, maxDischargeKw: 100 } });
+    const { gateway, fetchStation } = await setUp({
+      storage: { capacityKwh: 400, maxChargeKw: 100, maxDischargeKw: 100 },
+    });
     await gateway.sendFrame({
       units: [createUnitFrame('u1', { state: 'running', kw: 65_535, tempC: 'hot', flowM3s: 2 })],
       levelM: 1e9,
       storage: { socPct: 78, powerKw: -32_768, state: 'idle' },
     });
     expect(await fetchStation()).toMatchObject({
-      levelM: null, totalKw: null,
+      levelM: null,
+      totalKw: null,
       units: [{ state: 'running', kw: null, tempC: null, flowM3s: 2 }],
       storage: { socPct: 78, powerKw: null },
     });
@@ -136,7 +153,9 @@ describe('backfill', () => {
   it('skips future, too old and out-of-order frames, acks them and warns once', async () => {
     const { gateway, now, getStoredTimes, fetchEvents } = await setUp();
     const offsetsMs = [-401 * DAY_MS, -2 * HOUR_MS, -3 * HOUR_MS, -HOUR_MS, HOUR_MS];
-    const ack = await gateway.sendBackfill(offsetsMs.map(offsetMs => gateway.createFrame({ ts: now + offsetMs })));
+    const ack = await gateway.sendBackfill(
+      offsetsMs.map(offsetMs => gateway.createFrame({ ts: now + offsetMs })),
+    );
     expect(ack.sequence).toBe(5);
     expect(await getStoredTimes()).toEqual([now - 2 * HOUR_MS, now - HOUR_MS]);
     expect(await fetchEvents()).toMatchObject([{ code: 'gateway_clock_error' }]);
@@ -145,28 +164,40 @@ describe('backfill', () => {
   it.each([
     [false, true],
     [true, false],
-  ])('with a skipped frame: %s, the day is complete: %s', async (hasSkippedFrame, expectedComplete) => {
-    const { gateway, fetchDay } = await setUp();
-    const dayStart = Date.parse('2026-05-31T00:00+08:00');
-    const frames = createSteadyFrames(gateway, dayStart - MINUTE_MS, dayStart + DAY_MS + MINUTE_MS);
-    if (hasSkippedFrame) frames[700].ts -= HOUR_MS;
-    while (frames.length > 0) await gateway.sendBackfill(frames.splice(0, 500));
-    expect((await fetchDay('2026-05-31')).complete).toBe(expectedComplete);
-  });
+  ])(
+    'with a skipped frame: %s, the day is complete: %s',
+    async (hasSkippedFrame, expectedComplete) => {
+      const { gateway, fetchDay } = await setUp();
+      const dayStart = Date.parse('2026-05-31T00:00+08:00');
+      const frames = createSteadyFrames(
+        gateway,
+        dayStart - MINUTE_MS,
+        dayStart + DAY_MS + MINUTE_MS,
+      );
+      if (hasSkippedFrame) frames[700].ts -= HOUR_MS;
+      while (frames.length > 0) await gateway.sendBackfill(frames.splice(0, 500));
+      expect((await fetchDay('2026-05-31')).complete).toBe(expectedComplete);
+    },
+  );
 });
 
 describe('clocks', () => {
-  it.each(['1970-01-01', '2036-06-01'])('stores live frames dated %s at their receive time, with one warning', async date => {
-    const { server, gateway, now, fetchStation, getStoredTimes, fetchEvents } = await setUp();
-    await gateway.sendFrame({ ts: Date.parse(date) });
-    await gateway.sendFrame({ ts: Date.parse(date), sequence: undefined });
-    await server.restart(5000);
-    const newConnection = await connectTestGateway(server, gateway.options);
-    await newConnection.sendFrame({ ts: Date.parse(date) + 5000, levelM: 103 });
-    expect(await getStoredTimes()).toEqual([now, now + 5000]);
-    expect((await fetchStation()).levelM).toBe(103);
-    expect(await fetchEvents()).toMatchObject([{ code: 'gateway_clock_error', level: 'warning' }]);
-  });
+  it.each(['1970-01-01', '2036-06-01'])(
+    'stores live frames dated %s at their receive time, with one warning',
+    async date => {
+      const { server, gateway, now, fetchStation, getStoredTimes, fetchEvents } = await setUp();
+      await gateway.sendFrame({ ts: Date.parse(date) });
+      await gateway.sendFrame({ ts: Date.parse(date), sequence: undefined });
+      await server.restart(5000);
+      const newConnection = await connectTestGateway(server, gateway.options);
+      await newConnection.sendFrame({ ts: Date.parse(date) + 5000, levelM: 103 });
+      expect(await getStoredTimes()).toEqual([now, now + 5000]);
+      expect((await fetchStation()).levelM).toBe(103);
+      expect(await fetchEvents()).toMatchObject([
+        { code: 'gateway_clock_error', level: 'warning' },
+      ]);
+    },
+  );
 
   it('stores a live frame dated before the previous one at its receive time', async () => {
     const { server, gateway, now, getStoredTimes } = await setUp();

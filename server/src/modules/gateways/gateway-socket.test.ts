@@ -19,7 +19,10 @@ describe('invalid messages', () => {
   ])('answers %s with an error and goes on', async (text, code, expectedText) => {
     const { gateway, fetchStation } = await setUp();
     await gateway.send(text);
-    expect(await gateway.readMessage('error')).toMatchObject({ code, message: expect.stringContaining(expectedText) });
+    expect(await gateway.readMessage('error')).toMatchObject({
+      code,
+      message: expect.stringContaining(expectedText),
+    });
     await gateway.sendFrame({ levelM: 103 });
     expect((await fetchStation()).levelM).toBe(103);
   });
@@ -35,13 +38,20 @@ describe('invalid messages', () => {
     ['an invalid frame', 3, { ts: null }, 'invalid_message'],
     ['over 500 frames', 501, {}, 'invalid_message'],
     ['over 512 KB', 2, { note: 'x'.repeat(300_000) }, 'backfill_too_large'],
-  ])('names the range of a backfill with %s and stores none of it', async (_case, frameCount, values, code) => {
-    const { gateway } = await setUp();
-    const frames = Array.from({ length: frameCount }, () => gateway.createFrame(values));
-    await gateway.send({ type: 'telemetry.backfill', frames });
-    expect(await gateway.readMessage('error')).toMatchObject({ code, firstSequence: 1, lastSequence: frameCount });
-    expect((await gateway.sendBackfill([gateway.createFrame({ sequence: 1 })])).sequence).toBe(1);
-  });
+  ])(
+    'names the range of a backfill with %s and stores none of it',
+    async (_case, frameCount, values, code) => {
+      const { gateway } = await setUp();
+      const frames = Array.from({ length: frameCount }, () => gateway.createFrame(values));
+      await gateway.send({ type: 'telemetry.backfill', frames });
+      expect(await gateway.readMessage('error')).toMatchObject({
+        code,
+        firstSequence: 1,
+        lastSequence: frameCount,
+      });
+      expect((await gateway.sendBackfill([gateway.createFrame({ sequence: 1 })])).sequence).toBe(1);
+    },
+  );
 
   it('closes the connection for a message over 1 MB', async () => {
     const { gateway } = await setUp();
@@ -67,14 +77,22 @@ describe('flooding', () => {
     server.context.domainEvents.on('telemetry.live', () => frameCount++);
     const sentCount = MAX_MESSAGES_PER_WINDOW * 2;
     for (let index = 0; index < sentCount; index++) {
-      gateway.webSocket.send(JSON.stringify({ type: 'telemetry', ...gateway.createFrame({ sequence: null }) }));
+      gateway.webSocket.send(
+        JSON.stringify({ type: 'telemetry', ...gateway.createFrame({ sequence: null }) }),
+      );
     }
-    await vi.waitFor(() => expect(frameCount).toBeGreaterThan(MAX_MESSAGES_PER_WINDOW - 10), 10_000);
+    await vi.waitFor(
+      () => expect(frameCount).toBeGreaterThan(MAX_MESSAGES_PER_WINDOW - 10),
+      10_000,
+    );
     await fetchStation();
     expect(frameCount).toBeLessThan(sentCount);
-    await vi.waitFor(() => {
-      server.clock.advance(10_000);
-      expect(frameCount).toBe(sentCount);
-    }, { timeout: 10_000, interval: 500 });
+    await vi.waitFor(
+      () => {
+        server.clock.advance(10_000);
+        expect(frameCount).toBe(sentCount);
+      },
+      { timeout: 10_000, interval: 500 },
+    );
   });
 });

@@ -11,6 +11,8 @@ export const MAX_ERRORS_PER_WINDOW = 50;
 const MAX_BYTES_PER_WINDOW = 32 * 1024 * 1024;
 /** Parsing a large invalid message costs as much as many small ones. */
 const BYTES_PER_ERROR = 64 * 1024;
+/** The message types that cost a commit of their own each count as this many messages. */
+const COMMIT_MESSAGE_WEIGHT = 10;
 const MAX_UNSENT_BYTES = 256 * 1024;
 
 export const CLOSE_CODES = { policyViolation: 1008, internalError: 1011, replaced: 4000 } as const;
@@ -74,12 +76,12 @@ export function createGatewaySocket(
   }
 
   /** Over the budget, reading pauses until the window ends. TCP then slows the sender, and nothing is lost. */
-  function chargeBudget(byteLength: number, now: number): void {
+  function chargeBudget(weight: number, byteLength: number, now: number): void {
     if (now >= windowEndsAt) {
       windowEndsAt = now + BUDGET_WINDOW_MS;
       messageCount = byteCount = errorCount = 0;
     }
-    messageCount += 1;
+    messageCount += weight;
     byteCount += byteLength;
     if (messageCount < MAX_MESSAGES_PER_WINDOW && byteCount < MAX_BYTES_PER_WINDOW) return;
     webSocket.pause();
@@ -92,9 +94,9 @@ export function createGatewaySocket(
   webSocket.on('message', (data: Buffer) => {
     if (isClosed) return terminate();
     const receivedAt = clock.now();
-    chargeBudget(data.length, receivedAt);
     try {
       const message = parseMessage(data);
+      chargeBudget(getMessageWeight(message.type), data.length, receivedAt);
       if (message.type === 'error') rejectMessage(message, data.length);
       else listeners.onMessage(message, receivedAt);
     } catch (error) {
@@ -105,7 +107,7 @@ export function createGatewaySocket(
   });
   webSocket.on('ping', data => {
     if (isClosed || webSocket.bufferedAmount > MAX_UNSENT_BYTES) return terminate();
-    chargeBudget(data.length, clock.now());
+    chargeBudget(1, data.length, clock.now());
   });
   webSocket.on('error', error => {
     logger.warn({ serial, reason: error.message }, 'Gateway socket failed');
@@ -119,4 +121,8 @@ export function createGatewaySocket(
     close,
     terminate,
   };
+}
+
+function getMessageWeight(type: GatewayMessage['type'] | 'error'): number {
+  return type === 'device.event' || type === 'connection.start' ? COMMIT_MESSAGE_WEIGHT : 1;
 }
