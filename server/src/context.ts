@@ -9,6 +9,8 @@ import {
 } from './modules/gateways/gateway-connections.js';
 import { createLiveStations, type LiveStations } from './modules/live/live-stations.js';
 import { createRealtimeHub, type RealtimeHub } from './modules/realtime/realtime-hub.js';
+import { openTelemetryStore } from './modules/telemetry/telemetry-store.js';
+import type { TelemetryStore } from './modules/telemetry/telemetry-types.js';
 import type { Clock } from './time/clock.js';
 import { createGuardedClock } from './time/guarded-clock.js';
 
@@ -26,6 +28,7 @@ export interface ServerOptions {
 export interface ServerContext extends ServerOptions {
   database: Database;
   domainEvents: DomainEvents;
+  telemetry: TelemetryStore;
   liveStations: LiveStations;
   gatewayConnections: GatewayConnections;
   realtime: RealtimeHub;
@@ -41,6 +44,7 @@ export function createContext(options: ServerOptions): ServerContext {
     clock,
     database,
     domainEvents,
+    telemetry: openTelemetryStore(config.dataDirectory, database, clock, domainEvents),
     liveStations: createLiveStations(database, clock, domainEvents),
     gatewayConnections: createGatewayConnections(clock),
     realtime: createRealtimeHub(),
@@ -49,5 +53,6 @@ export function createContext(options: ServerOptions): ServerContext {
 
 export function closeContext(context: ServerContext): void {
   context.liveStations.close();
+  context.telemetry.close();
   context.database.$client.close();
 }
