@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { and, inArray } from 'drizzle-orm';
+import { and, inArray, sql } from 'drizzle-orm';
 import type { RawData, WebSocket } from 'ws';
 import type { ServerContext } from '../../context.js';
 import { SECOND_MS } from '../../time/durations.js';
@@ -58,10 +58,12 @@ export function handleConnection(context: ServerContext, socket: WebSocket): voi
   }
 
   function setSubscriptions(subscriber: RealtimeClient, stationIds: string[]): void {
+    // "is true" keeps the planner on the primary key, instead of scanning an organization's stations.
+    const isReadable = sql`(${whereStationReadable(subscriber.session.user)}) is true`;
     subscribedIds = context.database
       .select({ id: stations.id })
       .from(stations)
-      .where(and(inArray(stations.id, stationIds), whereStationReadable(subscriber.session.user)))
+      .where(and(inArray(stations.id, stationIds), isReadable))
       .all()
       .map(station => station.id);
     realtime.setClient(subscriber, subscribedIds);
