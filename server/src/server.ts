@@ -12,6 +12,7 @@ import { GATEWAY_PATH } from './modules/gateways/protocol.js';
 import { startProvisioningWatcher } from './modules/gateways/provisioning-watcher.js';
 import { REALTIME_PATH, startRealtimeEndpoint } from './modules/realtime/endpoint.js';
 import { registerEquipmentSync } from './modules/stations/equipment.js';
+import { finishStationDeletions } from './modules/stations/station-deletion.js';
 
 export interface RunningServer {
   url: string;
@@ -25,6 +26,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const context = createContext(options);
   const { config, logger } = context;
 
+  finishStationDeletions(context);
   registerEquipmentSync(context);
   const gatewayEndpoint = startGatewayEndpoint(context);
   const realtimeEndpoint = startRealtimeEndpoint(context);

@@ -154,6 +154,10 @@ CREATE TABLE `rate_limit_attempts` (
 --> statement-breakpoint
 CREATE INDEX `rate_limit_attempts_key` ON `rate_limit_attempts` (`limit_name`,`key`,`expires_at`);--> statement-breakpoint
 CREATE INDEX `rate_limit_attempts_expiry` ON `rate_limit_attempts` (`expires_at`);--> statement-breakpoint
+CREATE TABLE `pending_station_deletions` (
+	`station_id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `stations` (
 	`id` text PRIMARY KEY NOT NULL,
 	`owner_id` text NOT NULL,

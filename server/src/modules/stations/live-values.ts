@@ -1,12 +1,11 @@
 import type { ServerContext } from '../../context.js';
 import { toIsoTime } from '../../time/iso-time.js';
 import type { LiveStation } from '../live/live-station.js';
-import { getToday } from './generation.js';
 import type { LiveStationValues } from './live-schemas.js';
 
 /** What REST responses and `unit.update` share. It runs for every frame of a watched station. */
 export function getLiveValues(context: ServerContext, station: LiveStation): LiveStationValues {
-  const today = getToday(context, station.id);
+  const today = context.telemetry.getToday(station.id);
   const { storage } = station;
   return {
     serverTime: toIsoTime(context.clock.now()),

@@ -6,7 +6,7 @@ import {
   problemResponses,
 } from '../../http/openapi.js';
 import { createRouter } from '../../http/router.js';
-import { listDailyGeneration } from './generation.js';
+import { listDailyGeneration } from './daily-generation.js';
 import { discoverGateway } from './discovery.js';
 import {
   coordinatesQuerySchema,

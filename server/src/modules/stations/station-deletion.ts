@@ -1,11 +1,12 @@
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
+import { runTransaction } from '../../database/database.js';
 import { ProblemError } from '../../http/problem.js';
 import { authorizeStation } from '../auth/authorization.js';
 import type { User } from '../auth/tables.js';
 import { normalizeSearchText } from './search-text.js';
 import { publishStationChange } from './station-change.js';
-import { stations } from './tables.js';
+import { pendingStationDeletions, stations } from './tables.js';
 
 /** Sends no command: the units keep running, and the gateway becomes unclaimed. */
 export function deleteStation(
@@ -21,7 +22,23 @@ export function deleteStation(
       `name "${typedName}" is not the station's name`,
     );
   }
-  context.database.delete(stations).where(eq(stations.id, stationId)).run();
+  const { database } = context;
+  runTransaction(database, () => {
+    database.delete(stations).where(eq(stations.id, stationId)).run();
+    database.insert(pendingStationDeletions).values({ stationId }).run();
+  });
   publishStationChange(context, station);
   context.domainEvents.emit('station.deleted', { stationId });
+  finishStationDeletions(context);
+}
+
+/** Runs on start too, for a deletion that a crash interrupted. */
+export function finishStationDeletions({ database, telemetry }: ServerContext): void {
+  for (const { stationId } of database.select().from(pendingStationDeletions).all()) {
+    telemetry.deleteStation(stationId);
+    database
+      .delete(pendingStationDeletions)
+      .where(eq(pendingStationDeletions.stationId, stationId))
+      .run();
+  }
 }

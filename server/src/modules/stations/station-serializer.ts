@@ -46,7 +46,7 @@ export function createStationSerializer(context: ServerContext, rows: StationRow
       serviceOrganizationName:
         organizationRows.find(({ id }) => id === row.serviceOrganizationId)?.name ?? null,
       worstAlarmLevel: worstLevels.get(row.id) ?? null,
-      recentOutputKw: [],
+      recentOutputKw: context.telemetry.getRecentOutputKw(row.id),
       units: live.units.flatMap(values => {
         const unit = unitsById.get(values.id);
         return unit ? [toUnit(unit, values)] : [];

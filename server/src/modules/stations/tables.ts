@@ -79,6 +79,11 @@ export const storageSystems = sqliteTable('storage_systems', {
   maxDischargeKw: real().notNull(),
 });
 
+/** No transaction spans both database files, so a row stays here until the telemetry is deleted too. */
+export const pendingStationDeletions = sqliteTable('pending_station_deletions', {
+  stationId: text().primaryKey(),
+});
+
 export type StationRow = typeof stations.$inferSelect;
 export type UnitRow = typeof units.$inferSelect;
 export type StorageSystemRow = typeof storageSystems.$inferSelect;
