@@ -56,7 +56,7 @@ export function ChartSurface({ height, label, children }: ChartSurfaceProps) {
       accessible
       role="img"
       aria-label={label}
-      style={[styles.surface, { height }]}
+      style={{ height }}
       onLayout={onLayout}
       onStartShouldSetResponder={() => true}
       onResponderGrant={startTouch}
@@ -71,6 +71,5 @@ export function ChartSurface({ height, label, children }: ChartSurfaceProps) {
 }
 
 const styles = StyleSheet.create({
-  surface: { userSelect: 'none' },
   content: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
 });

@@ -24,7 +24,7 @@ export function PlantSchematic({ station, isLive }: { station: Station; isLive: 
   const { storage } = station;
   const layout = createPlantLayout(station.units.length, width);
   const { height } = layout;
-  if (width === 0) return <View style={{ height }} onLayout={onLayout} />;
+  if (width === 0) return <View testID="plant-schematic" style={{ height }} onLayout={onLayout} />;
 
   const joinPaths = (kind: 'waterPath' | 'powerPath', isIncluded: (unit: Unit) => boolean) =>
     station.units

@@ -1,0 +1,33 @@
+import { buildWeekBars } from './weekBars';
+
+const station = { localDate: '2027-01-02', todayKwh: 120 };
+
+test('covers seven days that end on the station date', () => {
+  expect(buildWeekBars(station, []).map(bar => bar.label)).toEqual([
+    '27 Dec',
+    '28 Dec',
+    '29 Dec',
+    '30 Dec',
+    '31 Dec',
+    '1 Jan',
+    '2 Jan',
+  ]);
+});
+
+test('uses the live total for the last bar', () => {
+  const bars = buildWeekBars(station, [{ date: '2027-01-02', kwh: 100, complete: true }]);
+  expect(bars[6].value).toBe(120);
+});
+
+test('distinguishes zero, incomplete and missing days', () => {
+  const bars = buildWeekBars(station, [
+    { date: '2026-12-27', kwh: 0, complete: true },
+    { date: '2026-12-28', kwh: 40, complete: false },
+    { date: '2026-12-29', kwh: null, complete: false },
+  ]);
+  expect(bars.slice(0, 3)).toMatchObject([
+    { value: 0, incomplete: false },
+    { value: 40, incomplete: true },
+    { value: null, incomplete: false },
+  ]);
+});
