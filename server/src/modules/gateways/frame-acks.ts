@@ -1,7 +1,6 @@
 import type { ServerContext } from '../../context.js';
 import { SECOND_MS } from '../../time/durations.js';
 import type { GatewaySession } from './session.js';
-import { telemetry } from './unstored-telemetry.js';
 
 /** A frame that just misses one ack is covered by the next, well within the protocol's 60 s. */
 const ACK_DELAY_MS = 30 * SECOND_MS;
@@ -23,7 +22,7 @@ export function ackAfterCommit(
 ): void {
   recordSequence(session, sequence);
   if (!session.stationId) return void sendAck(context, session);
-  telemetry
+  context.telemetry
     .flush()
     .then(() => session.isClosed || sendAck(context, session))
     .catch((error: unknown) => {
@@ -46,7 +45,7 @@ function startAckTimer(context: ServerContext, session: GatewaySession): void {
   }, ACK_DELAY_MS);
 }
 
-function sendAck({ clock }: ServerContext, session: GatewaySession): number {
+function sendAck({ clock, telemetry }: ServerContext, session: GatewaySession): number {
   const { stationId, streamId } = session;
   const sequence = stationId
     ? Math.max(telemetry.getDurableSequence(stationId, streamId), session.discardedSequence)

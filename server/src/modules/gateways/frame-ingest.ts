@@ -5,7 +5,6 @@ import { classifyLiveFrame, isBackfillTimeValid } from './frame-times.js';
 import { nullifyImplausiblePower } from './plausibility.js';
 import type { Frame, GatewayMessageOf } from './protocol.js';
 import type { GatewaySession } from './session.js';
-import { telemetry } from './unstored-telemetry.js';
 
 type LiveFrame = GatewayMessageOf<'telemetry'>;
 
@@ -16,7 +15,7 @@ export function ingestLiveFrame(
   frame: LiveFrame,
   receivedAt: number,
 ): void {
-  const { liveStations } = context;
+  const { liveStations, telemetry } = context;
   const { stationId, streamId } = session;
   nullifyImplausiblePower(frame, session);
   if (hasSequence(frame)) scheduleAck(context, session, frame.sequence);
@@ -61,6 +60,7 @@ function storeBackfill(
   frames: Frame[],
   receivedAt: number,
 ): void {
+  const { telemetry } = context;
   const storedFrames: Frame[] = [];
   for (const frame of frames) {
     if (isBackfillTimeValid(frame.ts, telemetry.getLastFrameTime(stationId), receivedAt)) {

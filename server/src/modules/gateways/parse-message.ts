@@ -8,6 +8,8 @@ import {
 
 export type ErrorMessage = ServerMessageOf<'error'>;
 
+// Validation is most of the cost of a frame. `strict` throws for a schema that cannot be compiled.
+const compiledMessageSchema = z.compile(gatewayMessageSchema, { strict: true });
 const sequencedSchema = z.object({ sequence: z.number() });
 const framesSchema = z.object({ frames: z.array(z.unknown()) });
 
@@ -19,7 +21,7 @@ export function parseMessage(data: Buffer): GatewayMessage | ErrorMessage {
   } catch {
     return { type: 'error', code: 'invalid_json', message: 'The message is not valid JSON' };
   }
-  const result = gatewayMessageSchema.safeParse(json);
+  const result = compiledMessageSchema.safeParse(json);
   if (!result.success) {
     const [issue] = result.error.issues;
     const message = `${issue?.path.join('.') || 'message'}: ${issue?.message}`;

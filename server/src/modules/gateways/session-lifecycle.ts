@@ -10,7 +10,6 @@ import { CLOSE_CODES, type GatewaySocket } from './gateway-socket.js';
 import { closePairingWindow, setPairingWindow } from './pairing.js';
 import type { GatewayMessageOf } from './protocol.js';
 import type { GatewaySession } from './session.js';
-import { telemetry } from './unstored-telemetry.js';
 import type { GatewayRow } from './tables.js';
 
 export function createSession(
@@ -49,7 +48,7 @@ export function startSession(
   setPairingWindow(context, session, pairingExpiresAt);
   assignStation(context, session, stationId);
   const lastSequence = stationId
-    ? telemetry.getDurableSequence(stationId, session.streamId)
+    ? context.telemetry.getDurableSequence(stationId, session.streamId)
     : 0;
   session.send({ type: 'connection.accepted', serverTime: context.clock.now(), lastSequence });
   sendConfiguration(context, session);
