@@ -5,7 +5,13 @@ import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 import { sizes, spacing } from '../theme/tokens';
 import { Notice } from './Notice';
-import { CachedNotice, getDisplayableData, QueryPlaceholder, type QueryState } from './QueryView';
+import {
+  CachedNotice,
+  getDisplayableData,
+  QueryPlaceholder,
+  type CachedNoticeProps,
+  type QueryState,
+} from './QueryView';
 import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -24,6 +30,7 @@ interface PagedListProps<Item> extends Pick<
 > {
   query: QueryState<unknown> & Partial<Pagination>;
   items: readonly Item[];
+  updatedAt?: CachedNoticeProps['updatedAt'];
   skeleton: ReactNode;
   empty: ReactElement;
   /** Scrolls with the list and shows in every state. It remounts when the list becomes empty, so keep text fields outside. */
@@ -34,6 +41,7 @@ interface PagedListProps<Item> extends Pick<
 export function PagedList<Item extends { id: string }>({
   query,
   items,
+  updatedAt,
   skeleton,
   empty,
   header,
@@ -73,7 +81,7 @@ export function PagedList<Item extends { id: string }>({
       ListHeaderComponent={
         // The empty last child turns the gap into a bottom margin only when there is content.
         <View style={styles.header}>
-          <CachedNotice query={query} />
+          <CachedNotice query={query} updatedAt={updatedAt} />
           {header}
           <View />
         </View>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { describeError, getProblem } from '../api/errors';
-import { formatDateTime, getDeviceZone } from '../format/times';
+import { formatDateTime, getDeviceZone, type Instant, type Zone } from '../format/times';
 import { useConnectionStore } from '../store/connection';
 import { useServerClock } from '../store/serverClock';
 import { sizes } from '../theme/tokens';
@@ -15,19 +15,27 @@ export type QueryState<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'da
   refetch: () => Promise<unknown>;
 };
 
-interface QueryViewProps<Data> {
+export interface CachedNoticeProps {
+  query: QueryState<unknown>;
+  /** The time of the data when live updates make it newer than the last fetch. */
+  updatedAt?: Instant | null;
+  /** The station's zone on a station's screen. The default is the phone's. */
+  zone?: Zone;
+}
+
+interface QueryViewProps<Data> extends CachedNoticeProps {
   query: QueryState<Data>;
   skeleton: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
 /** Renders the skeleton, the error with Retry, or the data under a notice when it is only cached. */
-export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>) {
+export function QueryView<Data>({ query, skeleton, children, ...notice }: QueryViewProps<Data>) {
   const data = getDisplayableData(query);
   if (data === undefined) return <QueryPlaceholder query={query} skeleton={skeleton} />;
   return (
     <>
-      <CachedNotice query={query} />
+      <CachedNotice query={query} {...notice} />
       {children(data)}
     </>
   );
@@ -50,22 +58,15 @@ export function QueryPlaceholder({ query, skeleton }: Omit<QueryViewProps<unknow
 }
 
 /** Renders nothing while the data is current. */
-export function CachedNotice({ query }: { query: QueryState<unknown> }) {
-  const isOffline = useConnectionStore(state => state.status === 'disconnected');
-  if (!isOffline && !query.error) return null;
-  return <CachedNoticeContent query={query} isOffline={isOffline} />;
-}
-
-function CachedNoticeContent({
-  query,
-  isOffline,
-}: {
-  query: QueryState<unknown>;
-  isOffline: boolean;
-}) {
+export function CachedNotice({ query, updatedAt, zone }: CachedNoticeProps) {
   const { t } = useTranslation();
-  const zone = getDeviceZone();
-  const time = useServerClock(now => formatDateTime(query.dataUpdatedAt, zone, now));
+  const isOffline = useConnectionStore(state => state.status === 'disconnected');
+  const time = useServerClock(now =>
+    isOffline || query.error
+      ? formatDateTime(updatedAt ?? query.dataUpdatedAt, zone ?? getDeviceZone(), now)
+      : null,
+  );
+  if (time === null) return null;
   if (isOffline) return <Notice icon="wifi" message={t('components.cachedOffline', { time })} />;
   return (
     <Notice

@@ -5,6 +5,8 @@ import { sizes, spacing } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+const LONG_TITLE_LENGTH = 30;
+
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: ReactNode;
@@ -16,11 +18,12 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, subtitle, onBack, action }: ScreenHeaderProps) {
   const { t } = useTranslation();
+  const backTitleVariant = title.length > LONG_TITLE_LENGTH ? 'bodyStrong' : 'title';
   return (
     <View style={styles.header}>
       {onBack && <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack} />}
       <View style={styles.text}>
-        <Text role="heading" variant={onBack ? 'title' : 'largeTitle'} numberOfLines={2}>
+        <Text role="heading" variant={onBack ? backTitleVariant : 'largeTitle'} numberOfLines={3}>
           {title}
         </Text>
         {typeof subtitle === 'string' ? (

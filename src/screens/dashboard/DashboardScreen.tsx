@@ -40,7 +40,12 @@ export function DashboardScreen({ navigation, route }: StackScreenProps<'Dashboa
       }
       onRefresh={() => invalidateStation(stationId)}
     >
-      <QueryView query={query} skeleton={<DashboardSkeleton />}>
+      <QueryView
+        query={query}
+        updatedAt={station?.lastSeenAt}
+        zone={station}
+        skeleton={<DashboardSkeleton />}
+      >
         {data => <DashboardSections station={data} onOpenUnit={openUnit} />}
       </QueryView>
     </Screen>

@@ -45,7 +45,7 @@ export function PlantDiagram({ station, isLive }: { station: Station; isLive: bo
           <Text variant="caption" color="secondary" style={styles.side}>
             {t('dashboard.diagram.minimum', { level: formatQuantity('level', levelMin) })}
           </Text>
-          <Text variant="captionStrong" color={valueColor}>
+          <Text variant="captionStrong" color={valueColor} style={styles.flow}>
             {formatQuantity('flow', flowM3s)}
           </Text>
           <Text variant="captionStrong" color={valueColor} align="right" style={styles.side}>
@@ -68,4 +68,6 @@ const styles = StyleSheet.create({
   diagram: { gap: 6 },
   row: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
   side: { flex: 1 },
+  // The units stand to the right of the card's centre.
+  flow: { marginLeft: 38 },
 });

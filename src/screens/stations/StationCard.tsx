@@ -33,9 +33,7 @@ export const StationCard = memo(function StationCard({ station, onOpen }: Statio
           <Icon name="water" color={isLive ? 'water' : 'tertiary'} />
         </View>
         <View style={styles.titles}>
-          <Text variant="heading" numberOfLines={2}>
-            {station.name}
-          </Text>
+          <Text variant="heading">{station.name}</Text>
           <FreshnessLabel source={station} />
         </View>
         {station.worstAlarmLevel && <AlarmLevelBadge level={station.worstAlarmLevel} />}

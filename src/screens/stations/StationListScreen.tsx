@@ -18,7 +18,7 @@ import { useServerClock } from '../../store/serverClock';
 import { sizes } from '../../theme/tokens';
 import { StationCard } from './StationCard';
 import { StationListSkeleton } from './StationListSkeleton';
-import { formatFleetTotals } from './stationSummary';
+import { formatFleetTotals, getLatestServerTime } from './stationSummary';
 
 const MAX_STATIONS_WITHOUT_SEARCH = 8;
 /** A longer list subscribes only to its visible cards, so it has no live totals. */
@@ -116,6 +116,7 @@ export function StationListScreen({ navigation }: TabScreenProps<'Stations'>) {
       <PagedList
         query={query}
         items={stations}
+        updatedAt={getLatestServerTime(stations)}
         renderItem={({ item }) => <StationCard station={item} onOpen={openStation} />}
         getItemType={station => (station.online ? 'online' : 'offline')}
         onViewableItemsChanged={trackVisibleStations}

@@ -10,6 +10,11 @@ export function countRunningUnits({ units }: Station) {
   return { running: units.filter(unit => unit.state === 'running').length, total: units.length };
 }
 
+export function getLatestServerTime(stations: readonly Station[]): number | null {
+  if (stations.length === 0) return null;
+  return stations.reduce((latest, station) => Math.max(latest, Date.parse(station.serverTime)), 0);
+}
+
 /** `1,168 kW now · 16,155 kWh today`, or null when no station is live. Stale output is left out. */
 export function formatFleetTotals(
   stations: readonly Station[],
