@@ -41,6 +41,8 @@ export async function startTestApp({ user = createUser(), routes = {}, services 
 
 /** Renders one screen with the route parameters `params`. Takes `startTestApp`'s options too. */
 export async function renderScreen(component, { params, ...options } = {}) {
+  // Updates arrive from real sockets and timers, which a test cannot wrap in `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   const app = await startTestApp(options);
   const { unmount } = render(
     <AppProviders platform={app.platform}>
