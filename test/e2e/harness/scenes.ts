@@ -1,11 +1,9 @@
 import { basename, join } from 'node:path';
 import type { Page } from '@playwright/test';
-import { createInstance, type TFunction } from 'i18next';
-import { en } from '../../../src/i18n/en';
-import { zh } from '../../../src/i18n/zh';
+import type { TFunction } from 'i18next';
 import { test, type Fixtures } from './fixtures';
+import { getTranslator } from './translator';
 
-const TRANSLATIONS = { en, zh };
 const THEMES = ['dark', 'light'] as const;
 const TRANSITION_MS = 400;
 
@@ -25,11 +23,7 @@ export function defineScene(title: string, runScene: (context: SceneContext) => 
       test(`${title} @${language}`, async ({ backend, operator, openPhone }, testInfo) => {
         const directory = process.env.SCREENSHOT_DIRECTORY ?? testInfo.outputDir;
         const feature = basename(testInfo.titlePath[0]!, '.scenes.ts');
-        const t = await createInstance().init({
-          lng: language,
-          resources: { [language]: { translation: TRANSLATIONS[language] } },
-          interpolation: { escapeValue: false },
-        });
+        const t = getTranslator(language);
 
         async function capture(page: Page, name: string) {
           for (const theme of THEMES) {
