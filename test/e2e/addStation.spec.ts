@@ -8,9 +8,13 @@ import { fillStationForm, getField, openAddStation, pressButton } from './statio
 
 const t = getTranslator();
 
-const listStations = async (owner: Account) => (await owner.api.get<Schemas['StationPage']>('/stations')).items;
+const listStations = async (owner: Account) =>
+  (await owner.api.get<Schemas['StationPage']>('/stations')).items;
 
-test('check 1: a new operator signs in to an empty list with an Add button', async ({ backend, openPhone }) => {
+test('check 1: a new operator signs in to an empty list with an Add button', async ({
+  backend,
+  openPhone,
+}) => {
   const email = `${randomUUID()}@example.com`;
   const page = await openPhone();
   await page.getByText(t('signIn.email.tab'), { exact: true }).click();
@@ -26,8 +30,17 @@ test('check 1: a new operator signs in to an empty list with an Add button', asy
   await expect(getField(page, 'Gateway serial')).toBeVisible();
 });
 
-test('check 2: a valid serial adds the station with its discovered units', async ({ backend, operator, openPhone }) => {
-  const plant = await backend.createPlant({ units: [{ name: 'Francis A', ratedKw: 400 }, { name: 'Pelton B', ratedKw: 230 }] });
+test('check 2: a valid serial adds the station with its discovered units', async ({
+  backend,
+  operator,
+  openPhone,
+}) => {
+  const plant = await backend.createPlant({
+    units: [
+      { name: 'Francis A', ratedKw: 400 },
+      { name: 'Pelton B', ratedKw: 230 },
+    ],
+  });
   const page = await openPhone({ account: operator });
   await openAddStation(page, t);
   await fillStationForm(page, t, ` ${plant.serial.toLowerCase()} `);
@@ -41,11 +54,21 @@ test('check 2: a valid serial adds the station with its discovered units', async
   await pressButton(page, 'Back');
   await expect(page.getByRole('button', { name: /Stone Creek/ })).toBeVisible();
   expect(await listStations(operator)).toMatchObject([
-    { gatewaySerial: plant.serial, lon: 119.64, levelMax: 103.5, ratedKw: 630, timeZone: 'Asia/Shanghai' },
+    {
+      gatewaySerial: plant.serial,
+      lon: 119.64,
+      levelMax: 103.5,
+      ratedKw: 630,
+      timeZone: 'Asia/Shanghai',
+    },
   ]);
 });
 
-test('check 3: an 11-character serial shows an error and saves nothing', async ({ backend, operator, openPhone }) => {
+test('check 3: an 11-character serial shows an error and saves nothing', async ({
+  backend,
+  operator,
+  openPhone,
+}) => {
   const plant = await backend.createPlant();
   const page = await openPhone({ account: operator });
   await openAddStation(page, t);
@@ -69,7 +92,11 @@ test('an unknown serial shows the refusal and saves nothing', async ({ operator,
   expect(await listStations(operator)).toEqual([]);
 });
 
-test('a failed save keeps the input, and a retry saves the typed capacity and picked zone', async ({ backend, operator, openPhone }) => {
+test('a failed save keeps the input, and a retry saves the typed capacity and picked zone', async ({
+  backend,
+  operator,
+  openPhone,
+}) => {
   const plant = await backend.createPlant();
   const page = await openPhone({ account: operator });
   await openAddStation(page, t);
@@ -84,7 +111,9 @@ test('a failed save keeps the input, and a retry saves the typed capacity and pi
   await restoreRequests();
   await pressButton(page, 'Save station');
 
-  await expect.poll(() => listStations(operator)).toMatchObject([{ ratedKw: 900, timeZone: 'Asia/Kathmandu' }]);
+  await expect
+    .poll(() => listStations(operator))
+    .toMatchObject([{ ratedKw: 900, timeZone: 'Asia/Kathmandu' }]);
 });
 
 test('GPS sets the coordinates and the time zone', async ({ operator, openPhone }) => {

@@ -11,6 +11,8 @@ test('the dev panel drives a simulated plant', async ({ backend, openPhone }) =>
 
   await expect
     .poll(() => backend.getPlant(serial))
-    .toMatchObject({ commandResponse: 'silent', units: [{ state: 'fault' }, { state: 'stopped' }] });
-  await page.screenshot({path:'/tmp/platform-shots/panel.png'});
+    .toMatchObject({
+      commandResponse: 'silent',
+      units: [{ state: 'fault' }, { state: 'stopped' }],
+    });
 });

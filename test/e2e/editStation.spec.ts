@@ -5,7 +5,11 @@ import { getField, openEditStation, pressButton } from './stationFormSteps';
 
 const t = getTranslator();
 
-test('saves the edited fields and keeps a change made elsewhere', async ({ backend, operator, openPhone }) => {
+test('saves the edited fields and keeps a change made elsewhere', async ({
+  backend,
+  operator,
+  openPhone,
+}) => {
   const { id, name } = await backend.createStation(operator);
   const page = await openPhone({ account: operator });
   await openEditStation(page, t, name);
@@ -18,7 +22,11 @@ test('saves the edited fields and keeps a change made elsewhere', async ({ backe
   expect(await operator.api.get(`/stations/${id}`)).toMatchObject({ netHeadM: 28.5, ratedKw: 750 });
 });
 
-test('replaces the gateway after naming the consequences', async ({ backend, operator, openPhone }) => {
+test('replaces the gateway after naming the consequences', async ({
+  backend,
+  operator,
+  openPhone,
+}) => {
   const station = await backend.createStation(operator);
   const plant = await backend.createPlant({ units: [{}] });
   const getStation = () => operator.api.get<Station>(`/stations/${station.id}`);

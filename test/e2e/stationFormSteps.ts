@@ -2,7 +2,10 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 export async function openAddStation(page: Page, t: TFunction) {
-  await page.getByRole('button', { name: t('stations.add') }).first().click();
+  await page
+    .getByRole('button', { name: t('stations.add') })
+    .first()
+    .click();
 }
 
 export async function openEditStation(page: Page, t: TFunction, name: string) {
@@ -10,9 +13,11 @@ export async function openEditStation(page: Page, t: TFunction, name: string) {
   await page.getByRole('button', { name: t('dashboard.edit') }).click();
 }
 
-export const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+export const getField = (page: Page, name: string) =>
+  page.getByRole('textbox', { name, exact: true });
 
-export const pressButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
+export const pressButton = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true }).click();
 
 export async function fillStationForm(page: Page, t: TFunction, serial: string) {
   await getField(page, t('stationForm.name.label')).fill('Stone Creek');

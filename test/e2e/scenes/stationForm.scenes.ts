@@ -1,6 +1,12 @@
 import { goOffline, holdRequests } from '../harness/network';
 import { defineScene } from '../harness/scenes';
-import { fillStationForm, getField, openAddStation, openEditStation, pressButton } from '../stationFormSteps';
+import {
+  fillStationForm,
+  getField,
+  openAddStation,
+  openEditStation,
+  pressButton,
+} from '../stationFormSteps';
 
 const FULL_HEIGHT = 1800;
 
