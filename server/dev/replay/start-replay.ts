@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { z } from 'zod';
-import { listDailyGeneration } from '../../src/modules/stations/generation.js';
+import { listDailyGeneration } from '../../src/modules/stations/daily-generation.js';
 import { stationCreationSchema } from '../../src/modules/stations/input-schemas.js';
 import type { RunningServer } from '../../src/server.js';
 import { DAY_MS } from '../../src/time/durations.js';

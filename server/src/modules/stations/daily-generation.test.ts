@@ -53,9 +53,9 @@ describe('daily generation', () => {
     await reportCounters(server, gateway, [1000, 1005]);
     const newGateway = await connectTestGateway(server);
     await operator.patch(path, { gatewaySerial: newGateway.serial });
-    // The step from 1005 to 1012 would be plausible for one counter.
+    // The minute between the gateways counts 5 kWh from power, not 7 kWh from the two counters.
     await reportCounters(server, newGateway, [1012, 1017]);
-    expect((await fetchStation()).todayKwh).toBe(10);
+    expect((await fetchStation()).todayKwh).toBe(15);
   });
 
   it.each([
