@@ -1,7 +1,7 @@
 export const signIn = {
   tagline: 'Your hydropower stations, wherever you are.',
   title: 'Sign in',
-  subtitle: 'New here? The same code creates your account.',
+  subtitle: 'New here? Signing in creates your account.',
   method: 'Sign-in method',
   sendCode: 'Send code',
   countryCode: 'Country or region',

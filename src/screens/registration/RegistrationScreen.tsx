@@ -109,6 +109,6 @@ export function RegistrationScreen() {
 }
 
 const styles = StyleSheet.create({
-  question: { gap: 2 },
+  question: { gap: 2, marginTop: spacing.sm },
   roles: { gap: spacing.sm, marginBottom: spacing.xs },
 });

@@ -4,10 +4,13 @@ import { BrandMark } from '../../components/BrandMark';
 import { SummaryCard } from '../../components/SummaryCard';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme/tokens';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { ValleyIllustration } from './ValleyIllustration';
 
 export function SignInHero() {
   const { t } = useTranslation();
+  // The card would push the field and its error under the keyboard.
+  if (useIsKeyboardVisible()) return null;
   return (
     <SummaryCard style={styles.card}>
       <View style={styles.text}>
@@ -25,7 +28,7 @@ export function SignInHero() {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, marginTop: spacing.md },
+  card: { flexGrow: 1, justifyContent: 'space-between', padding: 0, marginTop: spacing.md },
   text: { gap: spacing.xs, padding: spacing.xxl, paddingBottom: spacing.sm },
   brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -36,5 +36,5 @@ export function SignInPreferences({ onServerChange }: { onServerChange: () => vo
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginTop: 'auto' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });
