@@ -31,9 +31,7 @@ export async function startDevServer(options: DevServerOptions) {
 
   const server = await startServer(serverOptions);
   const fleet = createFleet(server);
-  const plants = await Promise.all(
-    loadPlantRecords(server.context).map(record => fleet.add(record)),
-  );
+  const plants = loadPlantRecords(server.context).map(record => fleet.add(record));
   const isHistoryLoaded = () =>
     plants.every(({ gateway, record }) => gateway.isLive() || !record.switches.linkUp);
 

@@ -53,7 +53,7 @@ export function createControlApp({ server, fleet, sentMessages, isHistoryLoaded 
 
   app.post('/plants', async c => {
     const record = provisionGenericPlant(context, await parseBody(c.req, createPlantInputSchema));
-    await fleet.add(record);
+    fleet.add(record);
     await waitForPairing(record.serial);
     return c.json(getSummary(record.serial), 201);
   });

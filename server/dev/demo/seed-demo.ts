@@ -69,7 +69,7 @@ async function seedStation(
 
 async function seedOfflineStation(server: RunningServer, historyDays: number): Promise<void> {
   const dayCount = Math.min(historyDays, MAX_OFFLINE_HISTORY_DAYS);
-  const plant = await startPlant(server, await seedStation(server, OFFLINE_DEMO_STATION, dayCount));
+  const plant = startPlant(server, await seedStation(server, OFFLINE_DEMO_STATION, dayCount));
   await waitUntil("the offline station's backfill", () => plant.gateway.isLive());
   plant.applySwitches({ linkUp: false });
   plant.stop();

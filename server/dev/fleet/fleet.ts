@@ -16,8 +16,8 @@ export function findStationBySerial({ database }: ServerContext, serial: string)
 export function createFleet(server: RunningServer) {
   const plantsBySerial = new Map<string, RunningPlant>();
   return {
-    async add(record: PlantRecord): Promise<RunningPlant> {
-      const plant = await startPlant(server, record);
+    add(record: PlantRecord): RunningPlant {
+      const plant = startPlant(server, record);
       plantsBySerial.set(record.serial, plant);
       if (!findStationBySerial(server.context, record.serial)) plant.gateway.setPairingOpen(true);
       return plant;

@@ -12,9 +12,13 @@ import { addGateway, type GatewayCredentials } from '../../src/modules/gateways/
 import { createInitialState, type PlantDesign } from '../plant/plant-model.js';
 import type { River } from '../plant/river.js';
 import { DEFAULT_SWITCHES, type Simulation } from '../plant/simulated-plant.js';
+import type { InitialHistory } from './history-frames.js';
 
 /** A simulated plant and its gateway's credentials, as saved in the data directory. */
-export interface PlantRecord extends GatewayCredentials, Simulation {}
+export interface PlantRecord extends GatewayCredentials, Simulation {
+  /** Absent until the plant first runs. */
+  history?: InitialHistory;
+}
 
 interface PlantSpecification {
   design: PlantDesign;

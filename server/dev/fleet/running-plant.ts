@@ -1,35 +1,34 @@
 import { join } from 'node:path';
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { startGateway } from '../../gateway/gateway.js';
 import { systemGatewayClock } from '../../gateway/gateway-clock.js';
 import { type GatewayStore, openGatewayStore } from '../../gateway/store/gateway-store.js';
-import type { ServerContext } from '../../src/context.js';
 import type { RunningServer } from '../../src/server.js';
 import type { PlantSwitchesInput } from '../control/schemas.js';
-import type { PlantState } from '../plant/plant-model.js';
 import { measurePlant } from '../plant/plant-values.js';
 import { createSimulatedPlant } from '../plant/simulated-plant.js';
 import { simulateHistory } from './history.js';
+import { prependHistory, runInitialHistory } from './history-frames.js';
 import { getPlantsDirectory, type PlantRecord, savePlantRecord } from './plant-record.js';
 import { createSwitchedConnection } from './switched-connection.js';
 
-const HISTORY_BATCH_SIZE = 5000;
 const SAVE_INTERVAL_MS = 5000;
 
-export type RunningPlant = Awaited<ReturnType<typeof startPlant>>;
+export type RunningPlant = ReturnType<typeof startPlant>;
 
-/** Simulates the time since the plant last ran into its gateway's buffer, then runs both live. */
-export async function startPlant({ url, context }: RunningServer, record: PlantRecord) {
+/** Runs a plant and its gateway. The time since the plant last ran is sent as backfill. */
+export function startPlant({ url, context }: RunningServer, record: PlantRecord) {
   const clock = { ...systemGatewayClock, ...context.clock };
   const store = openGatewayStore(join(getPlantsDirectory(context), `${record.serial}.sqlite`));
-  await bufferHistory(context, store, record);
+  if (record.history) bufferDowntime(store, record, clock.now());
+  record.history ??= runInitialHistory(record, clock.now());
+  savePlantRecord(context, record);
 
   const plant = createSimulatedPlant(record, clock);
   const gateway = startGateway({
     clock,
     logger: context.logger.child({ gatewaySerial: record.serial }, { level: 'error' }),
     driver: plant.driver,
-    store,
+    store: { ...store, frames: prependHistory(store.frames, record, record.history) },
     openConnection: createSwitchedConnection(url, record),
   });
   const cancelSaving = clock.setInterval(() => savePlantRecord(context, record), SAVE_INTERVAL_MS);
@@ -52,21 +51,12 @@ export async function startPlant({ url, context }: RunningServer, record: PlantR
   };
 }
 
-async function bufferHistory(context: ServerContext, store: GatewayStore, record: PlantRecord) {
-  let batch: PlantState[] = [];
-  function commitBatch(): void {
-    store.runTransaction(() => {
-      for (const state of batch) store.frames.append(state.time, measurePlant(state));
-    });
-    record.state = batch.at(-1) ?? record.state;
-    savePlantRecord(context, record);
-    batch = [];
-  }
-
-  for (const state of simulateHistory(record, context.clock.now())) {
-    if (batch.push(state) < HISTORY_BATCH_SIZE) continue;
-    commitBatch();
-    await yieldToEventLoop();
-  }
-  commitBatch();
+/** Simulates the time for which the development server was stopped. */
+function bufferDowntime(store: GatewayStore, record: PlantRecord, endTime: number): void {
+  store.runTransaction(() => {
+    for (const state of simulateHistory(record, endTime)) {
+      store.frames.append(state.time, measurePlant(state));
+      record.state = state;
+    }
+  });
 }

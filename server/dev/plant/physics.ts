@@ -68,16 +68,19 @@ function getFlowM3s(kw: number, ratedKw: number, netHeadM: number): number {
 
 /** Runs the start and stop sequences and the power ramp, assuming enough water. */
 function stepGovernor(unit: UnitState, netHeadM: number, stepS: number): UnitState {
-  const { ratedKw } = unit.declaration;
+  const { declaration, setpointKw, tempC, meterKwh } = unit;
+  const { ratedKw } = declaration;
   const remainingS = Math.max(0, unit.remainingS - stepS);
   let { state } = unit;
   if (state === 'starting' && remainingS === 0) state = 'running';
 
-  const targetKw = state === 'running' ? unit.setpointKw : 0;
+  const targetKw = state === 'running' ? setpointKw : 0;
   const maxChangeKw = ratedKw * RAMP_FRACTION_PER_S * stepS;
   const kw = clamp(targetKw, unit.kw - maxChangeKw, unit.kw + maxChangeKw);
   if (state === 'stopping' && remainingS === 0 && kw === 0) state = 'stopped';
-  return { ...unit, state, remainingS, kw, flowM3s: getFlowM3s(kw, ratedKw, netHeadM) };
+  const flowM3s = getFlowM3s(kw, ratedKw, netHeadM);
+  // Object spread in the step functions would dominate the time to simulate a year.
+  return { declaration, state, remainingS, setpointKw, kw, flowM3s, tempC, meterKwh };
 }
 
 function stepGenerator(
@@ -91,7 +94,10 @@ function stepGenerator(
   const heatingC = unit.state === 'running' ? 12 + 27 * (kw / unit.declaration.ratedKw) ** 2 : 0;
   const approach = 1 - Math.exp(-stepS / THERMAL_TIME_CONSTANT_S);
   return {
-    ...unit,
+    declaration: unit.declaration,
+    state: unit.state,
+    remainingS: unit.remainingS,
+    setpointKw: unit.setpointKw,
     kw,
     flowM3s: unit.flowM3s * waterFraction,
     tempC: unit.tempC + (hallTempC + heatingC - unit.tempC) * approach,

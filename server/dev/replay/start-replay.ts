@@ -56,7 +56,7 @@ export async function startReplay(
   const owner = findOrCreateAccount(context, DEMO_OPERATOR);
   const stationId = await claimPlant(server, owner, record, { ...REPLAY_SITE, name });
 
-  const { gateway } = await fleet.add(record);
+  const { gateway } = fleet.add(record);
   await waitUntil(`the backfill of gateway ${record.serial}`, () => gateway.isLive());
   await sleep(LIVE_SETTLING_MS);
   meterReadings.push(sumUnits(record.state, 'meterKwh'));

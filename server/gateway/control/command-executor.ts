@@ -119,6 +119,7 @@ export function createCommandExecutor(context: GatewayContext, ports: ExecutorPo
       isProtectiveStopActive: ports.isProtectiveStopActive(),
     });
     if (refusal) return reportResult(command, { status: 'failed', resultText: refusal });
+    saveLastOutput(command);
     executeCommand(command).catch(error =>
       logger.error({ err: error }, 'Command execution failed'),
     );
@@ -135,7 +136,6 @@ export function createCommandExecutor(context: GatewayContext, ports: ExecutorPo
       const { command, deadline, isWritten } = openCommand;
       const result = isWritten ? evaluateCommand(command, driver, values) : null;
       if (result) {
-        if (result.status === 'done') saveLastOutput(command);
         finishCommand(openCommand, result);
       } else if (clock.monotonicNow() >= deadline) {
         const resultText = 'The plant did not reach the requested state in time.';
