@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { connectRealtimeClient } from '../../../test/realtime-client.js';
 import {
   connectTestGateway,
   createTestStation,
@@ -68,6 +69,14 @@ describe('status flow', () => {
       finishedAt: '2026-06-01T04:00:10.000Z',
     });
     expect(await gateway.readMessage('message.ack')).toMatchObject({ commandId: id });
+  });
+
+  it("sends each status to the station's subscribers", async () => {
+    const { server, operator, station, openCommand, sendResult } = await setUp();
+    const client = await connectRealtimeClient(server, operator, [station.id]);
+    await sendResult(await openCommand('start'), 'done');
+    const messages = (await client.readMessages()).filter(({ type }) => type === 'command.status');
+    expect(messages.map(({ command }) => command.status)).toEqual(['pending', 'sent', 'done']);
   });
 
   it("keeps the gateway's reason for a failure", async () => {

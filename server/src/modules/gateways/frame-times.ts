@@ -1,8 +1,8 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../time/durations.js';
+import { MAX_BACKFILL_AGE_MS } from '../telemetry/limits.js';
 
 const MAX_CLOCK_SKEW_MS = MINUTE_MS;
 const MAX_LIVE_DELAY_MS = DAY_MS;
-const MAX_BACKFILL_AGE_MS = 400 * DAY_MS;
 /** Correcting a clock by `serverTime` steps it back by the network jitter, which is no clock error. */
 const ORDER_TOLERANCE_MS = SECOND_MS;
 
