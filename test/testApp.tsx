@@ -29,6 +29,8 @@ export async function startServices(platform) {
 
 /** The app's services, connected to a fake server. `user: null` stays signed out. */
 export async function startTestApp({ user = createUser(), routes = {}, services = {} } = {}) {
+  // Updates arrive from real sockets and timers, which a test cannot wrap in `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   const server = await startFakeServer({ 'GET /me': user, ...routes });
   const platform = createFakePlatform({ defaultServerUrl: server.url, ...services });
   const stopServices = await startServices(platform);
@@ -41,8 +43,6 @@ export async function startTestApp({ user = createUser(), routes = {}, services 
 
 /** Renders one screen with the route parameters `params`. Takes `startTestApp`'s options too. */
 export async function renderScreen(component, { params, ...options } = {}) {
-  // Updates arrive from real sockets and timers, which a test cannot wrap in `act`.
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   const app = await startTestApp(options);
   const { unmount } = render(
     <AppProviders platform={app.platform}>

@@ -32,7 +32,7 @@ export function UnitPanel({ station, unit, history }: UnitPanelProps) {
   return (
     <>
       {restriction && <RestrictionBanner restriction={restriction} station={station} unit={unit} />}
-      <UnitReadings unit={unit} isLive={isUnitReachable(restriction)} />
+      <UnitReadings station={station} unit={unit} isLive={isUnitReachable(restriction)} />
       {isOwner ? (
         <UnitControls
           isEnabled={action => isActionEnabled(action, controlState)}

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Unit } from '../../api/types';
+import type { Station, Unit } from '../../api/types';
 import { Card } from '../../components/Card';
 import { ArcGauge } from '../../components/charts/ArcGauge';
+import { FreshnessLabel } from '../../components/FreshnessLabel';
 import { StatRow, StatTile } from '../../components/StatTile';
 import { Text } from '../../components/Text';
 import { UnitStateBadge } from '../../components/UnitStateBadge';
@@ -14,7 +15,13 @@ import {
 } from '../../format/quantities';
 import { spacing } from '../../theme/tokens';
 
-export function UnitReadings({ unit, isLive }: { unit: Unit; isLive: boolean }) {
+interface UnitReadingsProps {
+  station: Station;
+  unit: Unit;
+  isLive: boolean;
+}
+
+export function UnitReadings({ station, unit, isLive }: UnitReadingsProps) {
   const { t } = useTranslation();
   const color = isLive ? 'primary' : 'tertiary';
   const fraction = unit.kw === null ? null : unit.kw / unit.ratedKw;
@@ -36,6 +43,7 @@ export function UnitReadings({ unit, isLive }: { unit: Unit; isLive: boolean }) 
           </ArcGauge>
         </View>
         <UnitStateBadge state={unit.state} isLive={isLive} />
+        {isLive && <FreshnessLabel source={{ ...station, lastSeenAt: unit.updatedAt }} />}
       </Card>
       <StatRow>
         <StatTile
