@@ -25,7 +25,8 @@ export function GenerationSummary({ station, isLive }: { station: Station; isLiv
   const energyLabel = isToday
     ? t('dashboard.generatedToday')
     : t('dashboard.generatedOn', { date: formatCalendarDate(localDate) });
-  const powerLabel = t(isLive ? 'stations.outputNow' : 'stations.lastOutput');
+  // An offline station has no total, because its units leave the sum.
+  const powerLabel = t(isLive || totalKw === null ? 'stations.outputNow' : 'stations.lastOutput');
   const secondaryColor = isLive ? 'onSummarySecondary' : 'onSummaryNeutral';
   const valueColors = {
     color: isLive ? 'onSummary' : secondaryColor,
