@@ -7,6 +7,9 @@ import type { ReplayReport } from './start-replay.js';
 
 const USAGE = 'Usage: npm run replay -- FILE --from YYYY-MM-DD --to YYYY-MM-DD [--name NAME]';
 
+/** Adding 0 turns -0 into 0. */
+const roundValue = (value: number, digitCount: number) => Number(value.toFixed(digitCount)) + 0;
+
 async function runReplay(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
@@ -31,12 +34,12 @@ async function runReplay(): Promise<void> {
     report.days.map(({ date, serverKwh, meterKwh, complete }, index) => ({
       date,
       flowM3s: days[index]?.flowM3s,
-      serverKwh,
-      meterKwh: Number(meterKwh.toFixed(2)),
+      serverKwh: serverKwh === null ? null : roundValue(serverKwh, 2),
+      meterKwh: roundValue(meterKwh, 2),
       differencePct:
         serverKwh === null || meterKwh === 0
           ? null
-          : Number((100 * (serverKwh / meterKwh - 1)).toFixed(4)),
+          : roundValue(100 * (serverKwh / meterKwh - 1), 4),
       complete,
     })),
   );
