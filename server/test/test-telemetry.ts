@@ -8,7 +8,7 @@ import { createDomainEvents } from '../src/domain-events.js';
 import { users } from '../src/modules/auth/tables.js';
 import type { Frame, UnitFrame } from '../src/modules/gateways/protocol.js';
 import { gateways } from '../src/modules/gateways/tables.js';
-import { type StationRow, stations, type UnitRow, units } from '../src/modules/stations/tables.js';
+import { type StationRow, stations, units } from '../src/modules/stations/tables.js';
 import { TELEMETRY_FILE_NAME } from '../src/modules/telemetry/telemetry-database.js';
 import { openTelemetryStore } from '../src/modules/telemetry/telemetry-store.js';
 import { createGuardedClock } from '../src/time/guarded-clock.js';
@@ -29,11 +29,7 @@ const EMPTY_UNIT_FRAME = {
 } as const;
 
 /** A real store, without the server, and one station whose 500 kW unit has the id `station-u1`. */
-export function openTestTelemetry({
-  now = '2026-06-01T12:00:00Z',
-  timeZone = 'UTC',
-  unit = {} as Partial<UnitRow>,
-} = {}) {
+export function openTestTelemetry({ now = '2026-06-01T12:00:00Z', timeZone = 'UTC' } = {}) {
   const directory = createTemporaryDirectory();
   const clock = createFakeClock(now);
   const logger = pino({ level: 'silent' });
@@ -51,8 +47,8 @@ export function openTestTelemetry({
     database.$client.close();
   });
 
-  function addUnit(key: string, stationId = STATION_ID, values: Partial<UnitRow> = {}): void {
-    const row = { id: `${stationId}-${key}`, stationId, key, name: key, ratedKw: 500, ...values };
+  function addUnit(key: string, stationId = STATION_ID): void {
+    const row = { id: `${stationId}-${key}`, stationId, key, name: key, ratedKw: 500 };
     database.insert(units).values(row).run();
     domainEvents.emit('station.changed', { stationId });
   }
@@ -63,7 +59,7 @@ export function openTestTelemetry({
       .insert(stations)
       .values({ id, name: id, ownerId: 'owner', createdAt: 0, ...site })
       .run();
-    addUnit('u1', id, unit);
+    addUnit('u1', id);
   }
 
   function createFrame(

@@ -40,19 +40,32 @@ export function readNumber(values: Float64Array | Float32Array, index: number): 
   return value === undefined || Number.isNaN(value) ? null : value;
 }
 
-export function addTotal(cells: Float64Array, index: number, amount: number | null): void {
-  if (amount !== null) cells[index] = (readNumber(cells, index) ?? 0) + amount;
+export function addTotal(cells: Float64Array, index: number, amount: number): void {
+  cells[index] = (cells[index] || 0) + amount;
 }
 
 export function addSample(cells: Float64Array, index: number, value: number | null): void {
-  if (value !== null) addStatistics(cells, index, { count: 1, sum: value, min: value, max: value });
+  if (value !== null) addStatistics(cells, index, 1, value, value, value);
 }
 
-function addStatistics(cells: Float64Array, index: number, statistics: Statistics): void {
-  addTotal(cells, index, statistics.count);
-  addTotal(cells, index + 1, statistics.sum);
-  cells[index + 2] = Math.min(readNumber(cells, index + 2) ?? Infinity, statistics.min);
-  cells[index + 3] = Math.max(readNumber(cells, index + 3) ?? -Infinity, statistics.max);
+function addStatistics(
+  cells: Float64Array,
+  index: number,
+  count: number,
+  sum: number,
+  min: number,
+  max: number,
+): void {
+  addTotal(cells, index, count);
+  addTotal(cells, index + 1, sum);
+  // Negated, so that the comparison also replaces the NaN of an empty cell.
+  if (!(readCell(cells, index + 2) <= min)) cells[index + 2] = min;
+  if (!(readCell(cells, index + 3) >= max)) cells[index + 3] = max;
+}
+
+/** Unlike `readNumber`, this allocates nothing, which the merge loops depend on. */
+function readCell(cells: Float64Array, index: number): number {
+  return cells[index] ?? NaN;
 }
 
 export function readStatistics(cells: Float64Array, index: number): Statistics | null {
@@ -60,9 +73,9 @@ export function readStatistics(cells: Float64Array, index: number): Statistics |
   if (count === null) return null;
   return {
     count,
-    sum: cells[index + 1] ?? NaN,
-    min: cells[index + 2] ?? NaN,
-    max: cells[index + 3] ?? NaN,
+    sum: readCell(cells, index + 1),
+    min: readCell(cells, index + 2),
+    max: readCell(cells, index + 3),
   };
 }
 
@@ -82,11 +95,21 @@ function mergeSection(
   end: number,
 ): void {
   for (let index = start; index < totalsStart; index += STATISTICS_CELL_COUNT) {
-    const statistics = readStatistics(cells, index);
-    if (statistics) addStatistics(target, index, statistics);
+    const count = readCell(cells, index);
+    if (Number.isNaN(count)) continue;
+    const sum = readCell(cells, index + 1);
+    addStatistics(
+      target,
+      index,
+      count,
+      sum,
+      readCell(cells, index + 2),
+      readCell(cells, index + 3),
+    );
   }
   for (let index = totalsStart; index < end; index++) {
-    addTotal(target, index, readNumber(cells, index));
+    const amount = readCell(cells, index);
+    if (!Number.isNaN(amount)) addTotal(target, index, amount);
   }
 }
 
