@@ -6,7 +6,7 @@ const findChromium = () =>
     'sh',
     [
       '-c',
-      'command -v chromium || command -v chromium-browser || command -v google-chrome || { echo "Chromium is not on PATH; set CHROMIUM_PATH" >&2; exit 1; }',
+      'command -v chromium-headless-shell || command -v chromium || command -v chromium-browser || command -v google-chrome || { echo "Chromium is not on PATH; set CHROMIUM_PATH" >&2; exit 1; }',
     ],
     { encoding: 'utf8' },
   ).trim();
