@@ -98,7 +98,7 @@ export function createCompactor(database: TelemetryDatabase, clock: Clock) {
     },
     /** Compacts under the old state, so that no log record is ever replayed under the new one. */
     replaceState(source: Source, state: SourceState): void {
-      database.runTransaction(() => saveSource(database, source, state, clock.now()));
+      database.runUnsyncedTransaction(() => saveSource(database, source, state, clock.now()));
       release(source);
       source.state = state;
       source.queuedSequence = state.sequence;

@@ -61,8 +61,25 @@ export function openTelemetryDatabase(dataDirectory: string) {
     'DELETE FROM rollups WHERE source_id = ? AND resolution = ? AND period < ? LIMIT ?',
   );
 
+  const transaction = connection.transaction((work: () => unknown) => work());
+  const runTransaction = <Result>(work: () => Result) => transaction.immediate(work) as Result;
+
+  /**
+   * For a write that no ack depends on yet and that is redone when lost. The WAL is ordered, so the
+   * next log commit makes it durable too. An fsync each would stall a fleet that connects at once.
+   */
+  function runUnsyncedTransaction<Result>(work: () => Result): Result {
+    connection.pragma('synchronous = NORMAL');
+    try {
+      return runTransaction(work);
+    } finally {
+      connection.pragma('synchronous = FULL');
+    }
+  }
+
   return {
-    runTransaction: <Result>(work: () => Result) => connection.transaction(work).immediate(),
+    runTransaction,
+    runUnsyncedTransaction,
     close: () => void connection.close(),
 
     findSourceByStation: (stationId: string) => parseSource(sourceByStation.get(stationId)),

@@ -56,7 +56,8 @@ export function openTelemetryStore(
     let row = database.findSourceByStation(stationId);
     if (!row) {
       const state = createState(settings);
-      row = { id: database.insertSource(stationId, state), state };
+      const id = database.runUnsyncedTransaction(() => database.insertSource(stationId, state));
+      row = { id, state };
     }
     const source = loadSource(row);
     if (!isDeepStrictEqual(applySettings(source.state, settings), source.state)) {
