@@ -8,6 +8,8 @@ const LABEL_KEYS: Record<string, 'chinaLabel' | 'xinjiangLabel'> = {
   'Asia/Urumqi': 'xinjiangLabel',
 };
 
+const SORTED_TIME_ZONES = [...timeZones].sort((first, second) => (first.name < second.name ? -1 : 1));
+
 export function formatTimeZoneName(t: TFunction, name: string): string {
   const labelKey = LABEL_KEYS[name];
   const readableName = name.replace(/_/g, ' ');
@@ -16,7 +18,7 @@ export function formatTimeZoneName(t: TFunction, name: string): string {
 
 /** The selected zone comes first, even when it is an alias that the list lacks. */
 export function listTimeZoneOptions(t: TFunction, selectedName: string): SelectionOption<string>[] {
-  const options = timeZones.map(zone => ({
+  const options = SORTED_TIME_ZONES.map(zone => ({
     value: zone.name,
     label: formatTimeZoneName(t, zone.name),
     description: `${zone.countryName} · ${zone.mainCities.join(', ')}`,

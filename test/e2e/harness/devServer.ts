@@ -43,7 +43,8 @@ export function startDevServer(ports: Ports, dataDirectory: string) {
   async function waitUntilReady() {
     const deadline = Date.now() + START_TIMEOUT_MS;
     while (Date.now() < deadline) {
-      if (child.exitCode !== null) throw new Error(`Dev server exited with code ${child.exitCode}`);
+      const exitStatus = child.exitCode ?? child.signalCode;
+if (exitStatus !== null) throw new Error(`Dev server exited with status ${exitStatus}`);
       const response = await fetch(`${controlUrl}/state`).catch(() => null);
       if (response?.ok) return;
       await sleep(POLL_INTERVAL_MS);

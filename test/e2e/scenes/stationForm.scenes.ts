@@ -8,7 +8,7 @@ import {
   pressButton,
 } from '../stationFormSteps';
 
-const FULL_HEIGHT = 1800;
+const FULL_HEIGHT = 1950;
 
 defineScene('add', async ({ backend, operator, openPhone, t, capture }) => {
   const plant = await backend.createPlant({ storage: true });
