@@ -1,7 +1,6 @@
 import { fileURLToPath } from 'node:url';
-import { defineConfig } from 'vite';
-import { createProxy } from './vite/proxy';
-import { createWorkletsPlugin } from './vite/workletsPlugin';
+import { defineConfig, type ProxyOptions } from 'vite';
+import { createWorkletsPlugin } from './workletsPlugin.mts';
 
 const resolvePath = (path: string) => fileURLToPath(new URL(path, import.meta.url));
 
@@ -9,6 +8,12 @@ const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.j
 const define = { __DEV__: 'true', global: 'globalThis' };
 // React Native packages publish JSX in .js files.
 const moduleTypes = { '.js': 'jsx' } as const;
+
+const createProxyRule = (prefix: string, port: string): ProxyOptions => ({
+  target: `http://127.0.0.1:${port}`,
+  ws: true,
+  rewrite: path => path.slice(prefix.length),
+});
 
 export default defineConfig({
   root: resolvePath('.'),
@@ -33,9 +38,10 @@ export default defineConfig({
   server: {
     host: '127.0.0.1',
     port: Number(process.env.PREVIEW_PORT ?? 5173),
-    proxy: createProxy(
-      `http://127.0.0.1:${process.env.PORT ?? 3000}`,
-      `http://127.0.0.1:${process.env.DEV_CONTROL_PORT ?? 3001}`,
-    ),
+    // Both servers share the preview's origin, so that neither needs CORS.
+    proxy: {
+      '/api/': createProxyRule('/api', process.env.PORT ?? '3000'),
+      '/control/': createProxyRule('/control', process.env.DEV_CONTROL_PORT ?? '3001'),
+    },
   },
 });

@@ -8,7 +8,9 @@ const LABEL_KEYS: Record<string, 'chinaLabel' | 'xinjiangLabel'> = {
   'Asia/Urumqi': 'xinjiangLabel',
 };
 
-const SORTED_TIME_ZONES = [...timeZones].sort((first, second) => (first.name < second.name ? -1 : 1));
+const SORTED_TIME_ZONES = [...timeZones].sort((first, second) =>
+  first.name < second.name ? -1 : 1,
+);
 
 export function formatTimeZoneName(t: TFunction, name: string): string {
   const labelKey = LABEL_KEYS[name];

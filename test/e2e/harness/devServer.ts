@@ -7,7 +7,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 const START_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 250;
 
-interface Ports {
+export interface Ports {
   server: number;
   control: number;
 }
@@ -44,7 +44,7 @@ export function startDevServer(ports: Ports, dataDirectory: string) {
     const deadline = Date.now() + START_TIMEOUT_MS;
     while (Date.now() < deadline) {
       const exitStatus = child.exitCode ?? child.signalCode;
-if (exitStatus !== null) throw new Error(`Dev server exited with status ${exitStatus}`);
+      if (exitStatus !== null) throw new Error(`Dev server exited with status ${exitStatus}`);
       const response = await fetch(`${controlUrl}/state`).catch(() => null);
       if (response?.ok) return;
       await sleep(POLL_INTERVAL_MS);

@@ -17,7 +17,7 @@ export default async function startServers() {
 
   try {
     await Promise.all([buildPreview(previewDirectory), devServer.waitUntilReady()]);
-    const preview = await servePreview(previewDirectory, devServer.url, devServer.controlUrl);
+    const preview = await servePreview(previewDirectory, ports);
     // Workers inherit the environment of this process.
     process.env.E2E_PREVIEW_URL = preview.url;
     process.env.E2E_SERVER_URL = devServer.url;

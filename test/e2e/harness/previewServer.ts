@@ -1,6 +1,6 @@
 import type { AddressInfo } from 'node:net';
 import { resolve } from 'node:path';
-import { createProxy } from '../../../dev/vite/proxy';
+import type { Ports } from './devServer';
 
 const configFile = resolve(__dirname, '../../../dev/vite.config.mts');
 
@@ -12,13 +12,16 @@ export async function buildPreview(outDir: string) {
   await build({ configFile, mode: 'development', logLevel: 'error', build: { outDir } });
 }
 
-export async function servePreview(outDir: string, serverUrl: string, controlUrl: string) {
+export async function servePreview(outDir: string, ports: Ports) {
+  // The configuration file reads its proxy targets from these.
+  process.env.PORT = String(ports.server);
+  process.env.DEV_CONTROL_PORT = String(ports.control);
   const { preview } = await import('vite');
   const server = await preview({
-    configFile: false,
+    configFile,
     logLevel: 'silent',
     build: { outDir },
-    preview: { host: '127.0.0.1', port: 0, proxy: createProxy(serverUrl, controlUrl) },
+    preview: { port: 0 },
   });
   const { port } = server.httpServer.address() as AddressInfo;
   return { url: `http://127.0.0.1:${port}`, stop: () => server.close() };
