@@ -31,6 +31,8 @@ export function createPhoneContext(browser: Browser, options: PhoneOptions) {
     baseURL: origin,
     viewport: { width, height },
     colorScheme: options.theme ?? 'light',
+    // A software-rendered animation loop occupies a whole core.
+    reducedMotion: 'reduce',
     locale: LOCALES[options.language ?? 'en'],
     // The server runs in UTC and the default station in Asia/Shanghai.
     timezoneId: 'America/Los_Angeles',
