@@ -33,6 +33,7 @@ export function createUnit(overrides: Partial<Unit> = {}): Unit {
     tempC: 54,
     todayKwh: 6410,
     lastOutputPct: null,
+    exclusion: null,
     updatedAt: getIsoTime(),
     ...overrides,
   };

@@ -2,6 +2,7 @@ import { createRouter } from './http/router.js';
 import { authRoutes } from './modules/auth/routes.js';
 import { commandRoutes } from './modules/commands/routes.js';
 import { eventRoutes } from './modules/events/routes.js';
+import { exclusionRoutes } from './modules/exclusions/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { organizationRoutes } from './modules/organizations/routes.js';
 import { clientMessageSchema, serverMessageSchema } from './modules/realtime/messages.js';
@@ -15,6 +16,7 @@ apiRoutes.route('/', organizationRoutes);
 apiRoutes.route('/', stationRoutes);
 apiRoutes.route('/', eventRoutes);
 apiRoutes.route('/', commandRoutes);
+apiRoutes.route('/', exclusionRoutes);
 
 // The messages of the /realtime WebSocket belong to no route, but the app needs their types.
 apiRoutes.openAPIRegistry.register('RealtimeClientMessage', clientMessageSchema);

@@ -7,6 +7,7 @@ import { closeContext, createContext, type ServerContext, type ServerOptions } f
 import { routeUpgrades, type UpgradeHandler } from './http/upgrade-router.js';
 import { startAuth } from './modules/auth/start-auth.js';
 import { startCommandTimeouts } from './modules/commands/command-timeouts.js';
+import { registerExclusionWatcher } from './modules/exclusions/exclusion-watcher.js';
 import { startGatewayEndpoint } from './modules/gateways/endpoint.js';
 import { GATEWAY_PATH } from './modules/gateways/protocol.js';
 import { startProvisioningWatcher } from './modules/gateways/provisioning-watcher.js';
@@ -28,6 +29,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   finishStationDeletions(context);
   registerEquipmentSync(context);
+  registerExclusionWatcher(context);
   const gatewayEndpoint = startGatewayEndpoint(context);
   const realtimeEndpoint = startRealtimeEndpoint(context);
 

@@ -93,6 +93,16 @@ CREATE INDEX `events_by_acknowledger` ON `events` (`ack_by`) WHERE "events"."ack
 CREATE INDEX `active_events_by_station` ON `events` (`station_id`,`ts`,`id`) WHERE "events"."cleared_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX `active_events_by_condition` ON `events` (`station_id`,`condition_key`) WHERE "events"."cleared_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX `events_by_deduplication_key` ON `events` (`station_id`,`deduplication_key`) WHERE "events"."deduplication_key" is not null;--> statement-breakpoint
+CREATE TABLE `unit_exclusions` (
+	`unit_id` text PRIMARY KEY NOT NULL,
+	`station_id` text NOT NULL,
+	`reason` text NOT NULL,
+	`excluded_at` integer NOT NULL,
+	FOREIGN KEY (`unit_id`) REFERENCES `units`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`station_id`) REFERENCES `stations`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `unit_exclusions_by_station` ON `unit_exclusions` (`station_id`);--> statement-breakpoint
 CREATE TABLE `device_event_receipts` (
 	`station_id` text NOT NULL,
 	`serial` text NOT NULL,

@@ -39,6 +39,12 @@ export const PROBLEM_STATUSES = {
   storage_unavailable: 409,
   command_open: 409,
   command_id_in_use: 409,
+  unit_awaits_resume: 409,
+  unit_controlled_by_mode: 409,
+
+  target_above_maximum: 422,
+  mode_needs_storage: 422,
+  mode_needs_level_sensor: 422,
 } as const;
 
 export type ProblemCode = keyof typeof PROBLEM_STATUSES;

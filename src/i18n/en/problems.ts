@@ -48,4 +48,10 @@ export const problems = {
   storage_unavailable: 'The station has no storage, or it is in fault.',
   command_open: 'Another command for this unit is still in progress. Wait for it to finish.',
   command_id_in_use: 'An earlier attempt already reached the server. Check the command history.',
+  unit_awaits_resume: 'This unit is left out until the owner resumes it.',
+  unit_controlled_by_mode: 'The generation mode sets this unit’s output.',
+
+  target_above_maximum: 'The most these units can deliver now is {{maxTargetKw}} kW.',
+  mode_needs_storage: 'This mode needs storage, and this station has none.',
+  mode_needs_level_sensor: 'This mode needs a water level, and this station isn’t reporting one.',
 } satisfies Record<ProblemCode | 'unreachable' | 'unexpected', string>;

@@ -43,4 +43,10 @@ export const problems: Translation<typeof english> = {
   storage_unavailable: '电站没有储能，或储能处于故障状态。',
   command_open: '该机组还有一条指令正在执行，请等待其完成。',
   command_id_in_use: '之前的请求已送达服务器，请查看操作记录。',
+  unit_awaits_resume: '该机组已退出自动运行，需业主恢复。',
+  unit_controlled_by_mode: '该机组的出力由发电模式决定。',
+
+  target_above_maximum: '当前机组最多可发 {{maxTargetKw}} kW。',
+  mode_needs_storage: '此模式需要储能，而该电站没有储能。',
+  mode_needs_level_sensor: '此模式需要水位数据，而该电站没有上报水位。',
 };

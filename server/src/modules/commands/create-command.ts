@@ -2,9 +2,10 @@ import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import { runTransaction } from '../../database/database.js';
 import { ProblemError } from '../../http/problem.js';
+import { deleteExclusion, findExclusion, saveExclusion } from '../exclusions/exclusions.js';
 import type { GatewayConnection } from '../gateways/gateway-connections.js';
 import type { LiveStation } from '../live/live-station.js';
-import { type StationRow, storageSystems, type UnitRow } from '../stations/tables.js';
+import { type StationRow, stations, storageSystems, type UnitRow } from '../stations/tables.js';
 import { findCommand, findOpenCommand, publishCommand, updateCommand } from './command-records.js';
 import {
   ACK_TIMEOUT_MS,
@@ -13,6 +14,7 @@ import {
   resolveOutputPct,
   type UnitAction,
 } from './command-rules.js';
+import { assertOriginAllowed, getExclusionChange, type OriginRequest } from './origin-rules.js';
 import type { Command } from './schemas.js';
 import { commands } from './tables.js';
 
@@ -62,6 +64,7 @@ export function createCommand(context: ServerContext, input: CommandInput): Comm
   if (input.action === 'set_mode') return recordModeChange(context, input);
 
   const { connection, liveStation } = getOnlineStation(context, input.stationId);
+  if ('unit' in input) assertOriginAllowed(getOriginRequest(context, input));
   const openCommand = findOpenCommand(context.database, input.stationId, getUnitId(input));
   if (openCommand && !(input.action === 'stop' && input.supersede)) {
     throw new ProblemError(
@@ -76,7 +79,13 @@ export function createCommand(context: ServerContext, input: CommandInput): Comm
       : resolveUnitTarget(liveStation, input);
 
   const createdAt = context.clock.now();
-  insertPendingCommand(context, input, target, createdAt, openCommand);
+  const hasExclusionChanged = runTransaction(context.database, () => {
+    insertPendingCommand(context, input, target, createdAt, openCommand);
+    return 'unit' in input && applyExclusionChange(context, input);
+  });
+  if (hasExclusionChanged) {
+    context.domainEvents.emit('station.changed', { stationId: input.stationId });
+  }
   if (openCommand) publishCommand(context, openCommand.id);
   publishCommand(context, input.id);
   const { unitId, ...parameters } = target;
@@ -107,7 +116,7 @@ function assertSameRequest(command: Command, input: CommandInput): void {
 }
 
 /** Commands are never queued, so a station whose socket has just closed is refused as well. */
-function getOnlineStation(
+export function getOnlineStation(
   context: ServerContext,
   stationId: string,
 ): { connection: GatewayConnection; liveStation: LiveStation } {
@@ -117,6 +126,27 @@ function getOnlineStation(
     throw new ProblemError('station_offline', `Station ${stationId} is offline`);
   }
   return { connection, liveStation };
+}
+
+function getOriginRequest({ database }: ServerContext, input: UnitInput): OriginRequest {
+  const station = database
+    .select({ mode: stations.mode })
+    .from(stations)
+    .where(eq(stations.id, input.stationId))
+    .get();
+  return {
+    origin: input.origin,
+    action: input.action,
+    mode: station?.mode ?? 'manual',
+    exclusionReason: findExclusion(database, input.unit.id)?.reason,
+  };
+}
+
+/** Returns whether the unit's exclusion changed. */
+function applyExclusionChange(context: ServerContext, input: UnitInput): boolean {
+  const change = getExclusionChange(getOriginRequest(context, input));
+  if (change === 'resume') return deleteExclusion(context.database, input.unit.id);
+  return change !== null && saveExclusion(context, input.unit, change);
 }
 
 function resolveUnitTarget(liveStation: LiveStation, input: UnitInput): CommandTarget {
@@ -151,30 +181,28 @@ function insertPendingCommand(
   createdAt: number,
   supersededCommand: Command | undefined,
 ): void {
-  runTransaction(database, () => {
-    if (supersededCommand) {
-      updateCommand(database, supersededCommand.id, {
-        status: 'failed',
-        failureCode: 'superseded',
-        finishedAt: createdAt,
-      });
-    }
-    database
-      .insert(commands)
-      .values({
-        id,
-        stationId,
-        unitId,
-        origin,
-        userId,
-        action,
-        valuePct,
-        powerKw,
-        status: 'pending',
-        createdAt,
-      })
-      .run();
-  });
+  if (supersededCommand) {
+    updateCommand(database, supersededCommand.id, {
+      status: 'failed',
+      failureCode: 'superseded',
+      finishedAt: createdAt,
+    });
+  }
+  database
+    .insert(commands)
+    .values({
+      id,
+      stationId,
+      unitId,
+      origin,
+      userId,
+      action,
+      valuePct,
+      powerKw,
+      status: 'pending',
+      createdAt,
+    })
+    .run();
 }
 
 /** Modes run on the server, so the record is done at once and nothing goes to the gateway. */

@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { createPageSchema } from '../../http/pagination.js';
 import { eventLevelSchema } from '../events/schemas.js';
+import { exclusionSchema } from '../exclusions/schemas.js';
 import { liveStationSchema, liveStorageSchema, liveUnitSchema } from './live-schemas.js';
 import { GENERATION_MODES } from './tables.js';
 
@@ -14,6 +15,7 @@ const unitSchema = liveUnitSchema
     ratedKw: z.number(),
     minKw: z.number(),
     lastOutputPct: z.number().nullable().describe('What Start uses; null means rated power.'),
+    exclusion: z.union([exclusionSchema, z.null()]),
   })
   .openapi('Unit');
 

@@ -2,6 +2,8 @@ import { inArray } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import { toIsoTime } from '../../time/iso-time.js';
 import { getWorstActiveLevels } from '../events/event-queries.js';
+import { listExclusions } from '../exclusions/exclusions.js';
+import type { ExclusionRow } from '../exclusions/tables.js';
 import { createLiveStation } from '../live/live-values.js';
 import { organizations } from '../organizations/tables.js';
 import { listUnits } from './equipment.js';
@@ -12,12 +14,13 @@ import { type StationRow, storageSystems, type UnitRow } from './tables.js';
 
 const NO_STORAGE_VALUES = { state: null, socPct: null, powerKw: null };
 
-/** Reads what all `rows` need in four queries, however many they are, and returns their serializer. */
+/** Reads what all `rows` need in a fixed number of queries, however many they are, and returns their serializer. */
 export function createStationSerializer(context: ServerContext, rows: StationRow[]) {
   const { database } = context;
   const stationIds = rows.map(row => row.id);
   const unitsById = indexById(listUnits(database, stationIds));
   const worstLevels = getWorstActiveLevels(database, stationIds);
+  const exclusions = listExclusions(database, stationIds);
   const storageRows = database
     .select()
     .from(storageSystems)
@@ -49,7 +52,8 @@ export function createStationSerializer(context: ServerContext, rows: StationRow
       recentOutputKw: context.telemetry.getRecentOutputKw(row.id),
       units: live.units.flatMap(values => {
         const unit = unitsById.get(values.id);
-        return unit ? [toUnit(unit, values)] : [];
+        const exclusion = exclusions.find(({ unitId }) => unitId === values.id);
+        return unit ? [{ ...toUnit(unit, values), exclusion: toExclusion(exclusion) }] : [];
       }),
       storage: storage ? { ...storage, ...(live.storage ?? NO_STORAGE_VALUES) } : null,
     };
@@ -81,6 +85,10 @@ function toSettings(row: StationRow) {
     serviceOrganizationId: row.serviceOrganizationId,
     createdAt: toIsoTime(row.createdAt),
   };
+}
+
+function toExclusion(row: ExclusionRow | undefined) {
+  return row ? { reason: row.reason, excludedAt: toIsoTime(row.excludedAt) } : null;
 }
 
 function toUnit(unit: UnitRow, values: LiveStationValues['units'][number]) {

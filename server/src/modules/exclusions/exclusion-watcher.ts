@@ -1,0 +1,50 @@
+import type { ServerContext } from '../../context.js';
+import type { Frame, UnitFrame } from '../gateways/protocol.js';
+import type { LiveStation, LiveUnit } from '../live/live-station.js';
+import { listUnits } from '../stations/equipment.js';
+import { findStation } from '../stations/station-queries.js';
+import { excludeUnit } from './exclusions.js';
+
+type UnitCondition = 'fault' | 'local_control';
+
+/** Excludes a unit that reports a fault or local control. Only the first such frame uses the database. */
+export function registerExclusionWatcher(context: ServerContext): void {
+  const { database, domainEvents } = context;
+  const recordedConditions = new WeakMap<LiveUnit, UnitCondition>();
+
+  function checkLiveUnits(station: LiveStation): void {
+    for (const unit of station.units) {
+      const condition = findUnitCondition(unit);
+      if (condition === null) recordedConditions.delete(unit);
+      else if (recordedConditions.get(unit) !== condition) {
+        recordedConditions.set(unit, condition);
+        excludeUnit(context, { id: unit.id, stationId: station.id }, condition);
+      }
+    }
+  }
+
+  /** A fault that came and went while the link was down must not end in an automatic start either. */
+  function checkBackfill({ stationId, frames }: { stationId: string; frames: Frame[] }): void {
+    const affectedFrames = frames.filter(frame => frame.units.some(findUnitCondition));
+    if (affectedFrames.length === 0) return;
+    const createdAt = findStation(database, stationId)?.createdAt ?? Infinity;
+    const readings = affectedFrames
+      .filter(({ ts }) => ts >= createdAt)
+      .flatMap(({ units }) => units);
+    for (const unit of listUnits(database, [stationId])) {
+      const condition = readings
+        .filter(({ key }) => key === unit.key)
+        .map(findUnitCondition)
+        .find(Boolean);
+      if (condition) excludeUnit(context, unit, condition);
+    }
+  }
+
+  domainEvents.on('telemetry.live', checkLiveUnits);
+  domainEvents.on('telemetry.backfill', checkBackfill);
+}
+
+function findUnitCondition(unit: LiveUnit | UnitFrame): UnitCondition | null {
+  if (unit.state === 'fault') return 'fault';
+  return unit.controlMode === 'local' && unit.state !== 'offline' ? 'local_control' : null;
+}
