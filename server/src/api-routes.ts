@@ -4,6 +4,7 @@ import { commandRoutes } from './modules/commands/routes.js';
 import { eventRoutes } from './modules/events/routes.js';
 import { exclusionRoutes } from './modules/exclusions/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
+import { notificationRoutes } from './modules/notifications/routes.js';
 import { organizationRoutes } from './modules/organizations/routes.js';
 import { clientMessageSchema, serverMessageSchema } from './modules/realtime/messages.js';
 import { stationRoutes } from './modules/stations/routes.js';
@@ -16,6 +17,7 @@ apiRoutes.route('/', organizationRoutes);
 apiRoutes.route('/', stationRoutes);
 apiRoutes.route('/', eventRoutes);
 apiRoutes.route('/', commandRoutes);
+apiRoutes.route('/', notificationRoutes);
 apiRoutes.route('/', exclusionRoutes);
 
 // The messages of the /realtime WebSocket belong to no route, but the app needs their types.

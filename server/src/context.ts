@@ -8,6 +8,8 @@ import {
   type GatewayConnections,
 } from './modules/gateways/gateway-connections.js';
 import { createLiveStations, type LiveStations } from './modules/live/live-stations.js';
+import type { PushSender } from './modules/notifications/push-sender.js';
+import { createStoredPushSender } from './modules/notifications/stored-push-sender.js';
 import { createRealtimeHub, type RealtimeHub } from './modules/realtime/realtime-hub.js';
 import { openTelemetryStore } from './modules/telemetry/telemetry-store.js';
 import type { TelemetryStore } from './modules/telemetry/telemetry-types.js';
@@ -22,6 +24,8 @@ export interface ServerOptions {
   /** Null when the channel is not configured. */
   mailSender: MailSender | null;
   smsSender: SmsSender | null;
+  /** Defaults to the stored delivery over the realtime socket. */
+  pushSender?: PushSender;
 }
 
 /** The state of one running server. Every service function takes it as its first argument. */
@@ -32,6 +36,7 @@ export interface ServerContext extends ServerOptions {
   liveStations: LiveStations;
   gatewayConnections: GatewayConnections;
   realtime: RealtimeHub;
+  pushSender: PushSender;
 }
 
 export function createContext(options: ServerOptions): ServerContext {
@@ -39,6 +44,7 @@ export function createContext(options: ServerOptions): ServerContext {
   const clock = createGuardedClock(options.clock, logger);
   const database = openDatabase(config.dataDirectory);
   const domainEvents = createDomainEvents(logger);
+  const realtime = createRealtimeHub();
   return {
     ...options,
     clock,
@@ -47,7 +53,8 @@ export function createContext(options: ServerOptions): ServerContext {
     telemetry: openTelemetryStore(config.dataDirectory, database, clock, domainEvents),
     liveStations: createLiveStations(database, clock, domainEvents),
     gatewayConnections: createGatewayConnections(clock),
-    realtime: createRealtimeHub(),
+    realtime,
+    pushSender: options.pushSender ?? createStoredPushSender(database, clock, realtime),
   };
 }
 

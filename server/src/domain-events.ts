@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import type { Session } from './modules/auth/tokens.js';
 import type { Command } from './modules/commands/schemas.js';
 import type { EventRow } from './modules/events/tables.js';
 import type { Frame } from './modules/gateways/protocol.js';
@@ -9,6 +10,8 @@ export interface DomainEventPayloads {
   /** The user may have gained or lost access to stations or orders. */
   'access.changed': { userId: string };
   'token.revoked': { tokenHash: string };
+  'push-client.connected': { session: Session; pushClientId: string };
+  'notification.confirmed': { session: Session; id: string; displayed: boolean };
   'event.created': EventRow;
   /** The event was cleared or acknowledged. */
   'event.changed': EventRow;

@@ -11,6 +11,7 @@ import { createOrganization } from '../src/modules/organizations/organizations.j
 import { startServer } from '../src/server.js';
 import { type ApiClient, createApiClient } from './api-client.js';
 import { createFakeClock } from './fake-clock.js';
+import { createFakePushSender, type RecordedPush } from './fake-push-sender.js';
 import { createTemporaryDirectory } from './temporary-directory.js';
 
 export interface TestServerOptions extends Partial<Omit<ServerOptions, 'config' | 'clock'>> {
@@ -30,6 +31,7 @@ export async function startTestServer({ startTime, config, ...overrides }: TestS
   const clock = createFakeClock(startTime);
   const sentMail: MailMessage[] = [];
   const sentSms: SmsMessage[] = [];
+  const sentPushes: RecordedPush[] = [];
   const options: ServerOptions = {
     config: {
       ...parseConfig({ PORT: '0', DATA_DIRECTORY: createTemporaryDirectory() }),
@@ -39,6 +41,7 @@ export async function startTestServer({ startTime, config, ...overrides }: TestS
     logger: pino({ level: 'error' }),
     mailSender: createRecordingSender(sentMail),
     smsSender: createRecordingSender(sentSms),
+    pushSender: createFakePushSender(sentPushes),
     ...overrides,
   };
   let server = await startServer(options);
@@ -65,6 +68,8 @@ export async function startTestServer({ startTime, config, ...overrides }: TestS
     clock,
     sentMail,
     sentSms,
+    /** Stays empty with the option `pushSender: undefined`, which selects the production sender. */
+    sentPushes,
     /** Changes on `restart`, as does `context`. */
     get url() {
       return server.url;

@@ -142,6 +142,69 @@ CREATE TABLE `live_snapshots` (
 	FOREIGN KEY (`station_id`) REFERENCES `stations`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `escalations` (
+	`event_id` text PRIMARY KEY NOT NULL,
+	`user_id` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`due_at` integer NOT NULL,
+	`sent_count` integer DEFAULT 0 NOT NULL,
+	`failure_count` integer DEFAULT 0 NOT NULL,
+	FOREIGN KEY (`event_id`) REFERENCES `events`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `escalations_by_due_time` ON `escalations` (`due_at`);--> statement-breakpoint
+CREATE INDEX `escalations_by_user` ON `escalations` (`user_id`,`due_at`);--> statement-breakpoint
+CREATE TABLE `notification_preferences` (
+	`user_id` text PRIMARY KEY NOT NULL,
+	`warnings_enabled` integer NOT NULL,
+	`orders_enabled` integer NOT NULL,
+	`chat_enabled` integer NOT NULL,
+	`news_enabled` integer NOT NULL,
+	`quiet_hours_enabled` integer NOT NULL,
+	`quiet_hours_start` text NOT NULL,
+	`quiet_hours_end` text NOT NULL,
+	`escalation_enabled` integer NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `notification_receipts` (
+	`sequence` integer NOT NULL,
+	`token_hash` text NOT NULL,
+	PRIMARY KEY(`sequence`, `token_hash`),
+	FOREIGN KEY (`sequence`) REFERENCES `notifications`(`sequence`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `notifications` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`user_id` text NOT NULL,
+	`id` text NOT NULL,
+	`group_id` text,
+	`station_id` text,
+	`level` text NOT NULL,
+	`category` text NOT NULL,
+	`title` text NOT NULL,
+	`body` text NOT NULL,
+	`target` text,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`station_id`) REFERENCES `stations`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `notifications_by_user` ON `notifications` (`user_id`,`id`);--> statement-breakpoint
+CREATE INDEX `notifications_by_group` ON `notifications` (`user_id`,`group_id`) WHERE "notifications"."group_id" is not null;--> statement-breakpoint
+CREATE INDEX `notifications_by_station` ON `notifications` (`station_id`);--> statement-breakpoint
+CREATE INDEX `notifications_by_age` ON `notifications` (`created_at`);--> statement-breakpoint
+CREATE TABLE `push_clients` (
+	`token_hash` text PRIMARY KEY NOT NULL,
+	`user_id` text NOT NULL,
+	`push_client_id` text NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`token_hash`) REFERENCES `tokens`(`token_hash`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `push_clients_by_user` ON `push_clients` (`user_id`);--> statement-breakpoint
 CREATE TABLE `organizations` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,

@@ -26,6 +26,8 @@ export const PROBLEM_STATUSES = {
   cannot_remove_self: 409,
   invalid_invitation_code: 422,
   invalid_service_code: 422,
+  stations_remain: 409,
+  quiet_hours_empty: 422,
 
   gateway_not_pairable: 422,
   station_name_mismatch: 422,

@@ -58,6 +58,11 @@ export function getLocalDate(timeMs: number, timeZone: string): string {
   return toDate(getLocalDayNumber(timeMs, timeZone));
 }
 
+/** The clock time at `timeMs`, as `HH:mm`. */
+export function getLocalTime(timeMs: number, timeZone: string): string {
+  return new Date(timeMs + getOffsetMs(timeMs, timeZone)).toISOString().slice(11, 16);
+}
+
 export function addDays(date: string, dayCount: number): string {
   return toDate(toDayNumber(date) + dayCount);
 }

@@ -36,6 +36,8 @@ export const problems = {
   invalid_service_code:
     'This service code isn’t valid. Ask your service company for the current one.',
 
+  stations_remain: 'Delete your stations first. You still have {{stationCount}}.',
+  quiet_hours_empty: 'Quiet hours must start and end at different times.',
   gateway_not_pairable:
     'No gateway with this serial is ready to pair. Check the serial and that the gateway is online, then open pairing on it.',
   station_name_mismatch: 'That isn’t this station’s name.',

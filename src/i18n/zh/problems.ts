@@ -32,6 +32,8 @@ export const problems: Translation<typeof english> = {
   invalid_invitation_code: '此邀请码对您的身份无效，请索取最新的邀请码。',
   invalid_service_code: '服务码无效，请向服务公司索取最新的服务码。',
 
+  stations_remain: '请先删除您的电站，目前还有 {{stationCount}} 座。',
+  quiet_hours_empty: '免打扰的开始时间和结束时间不能相同。',
   gateway_not_pairable: '没有找到可配对的网关。请核对序列号，确认网关在线并已开启配对。',
   station_name_mismatch: '输入的名称与电站名称不一致。',
   station_offline: '电站离线，指令未发送。',

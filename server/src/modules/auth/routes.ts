@@ -2,6 +2,7 @@ import { createRoute } from '@hono/zod-openapi';
 import { getClientAddress } from '../../http/client-address.js';
 import { describeJsonBody, describeJsonResponse, problemResponses } from '../../http/openapi.js';
 import { createRouter } from '../../http/router.js';
+import { deleteAccount } from './account-deletion.js';
 import { joinOrganization, registerUser } from './registration.js';
 import {
   codeRequestResultSchema,
@@ -121,5 +122,18 @@ authRoutes.openapi(
   c => {
     const user = joinOrganization(c.var.context, c.var.user, c.req.valid('json'));
     return c.json(toUserResponse(c.var.context, user), 200);
+  },
+);
+
+authRoutes.openapi(
+  createRoute({
+    method: 'delete',
+    path: '/me',
+    operationId: 'deleteMe',
+    responses: { 204: { description: 'The account is deleted' }, ...problemResponses },
+  }),
+  c => {
+    deleteAccount(c.var.context, c.var.user);
+    return c.body(null, 204);
   },
 );

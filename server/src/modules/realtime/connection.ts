@@ -17,7 +17,7 @@ export const CLOSE_CODES = { internalError: 1011, unauthorized: 4401, timeout: 4
 
 /** Serves one app socket until it closes. */
 export function handleConnection(context: ServerContext, socket: WebSocket): void {
-  const { clock, logger, realtime } = context;
+  const { clock, domainEvents, logger, realtime } = context;
   let client: RealtimeClient | undefined;
   let subscribedIds: string[] = [];
   const cancelTimeout = clock.setTimeout(
@@ -90,6 +90,12 @@ export function handleConnection(context: ServerContext, socket: WebSocket): voi
       subscribeToStations(client, message.stationIds);
     } else if (message.type === 'ping') {
       sendMessage({ type: 'pong', serverTime: toIsoTime(clock.now()) });
+    } else if (message.type === 'notifications.start') {
+      const { session } = client;
+      domainEvents.emit('push-client.connected', { session, pushClientId: message.pushClientId });
+    } else if (message.type === 'notification.confirm') {
+      const { id, displayed } = message;
+      domainEvents.emit('notification.confirmed', { session: client.session, id, displayed });
     } else {
       sendMessage({ type: 'error', message: 'The socket is already authenticated' });
     }

@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { commandSchema } from '../commands/schemas.js';
 import { eventSchema } from '../events/schemas.js';
+import { notificationSchema } from '../notifications/schemas.js';
 import { liveStationSchema } from '../stations/live-schemas.js';
 
 export const MAX_SUBSCRIPTIONS = 500;
@@ -16,6 +17,14 @@ export const clientMessageSchema = z
         .describe('Replaces the previous set. Stations that the user cannot read are left out.'),
     }),
     z.object({ type: z.literal('ping') }),
+    z
+      .object({ type: z.literal('notifications.start'), pushClientId: z.string().min(1).max(100) })
+      .describe('Registers this phone, and asks for every notification that it has not confirmed.'),
+    z.object({
+      type: z.literal('notification.confirm'),
+      id: z.string(),
+      displayed: z.boolean().describe('False when the system blocks it, so escalation goes ahead.'),
+    }),
   ])
   .openapi('RealtimeClientMessage');
 
@@ -41,6 +50,7 @@ export const serverMessageSchema = z
     z.object({ type: z.literal('error'), message: z.string() }),
     z.object({ type: z.literal('event.new'), event: eventSchema }),
     z.object({ type: z.literal('command.status'), command: commandSchema }),
+    z.object({ type: z.literal('notification.new'), notification: notificationSchema }),
     unitUpdateSchema,
     resourceChangedSchema,
   ])

@@ -1,0 +1,32 @@
+import type { Schemas } from '../api/types';
+
+export type AppNotification = Schemas['Notification'];
+export type NotificationTarget = Schemas['NotificationTarget'];
+
+/** Android lists these in the system settings, where the user picks each one's sound. */
+export type NotificationChannel = 'critical' | 'warning' | 'updates' | 'connection';
+
+export interface NotificationStatus {
+  permission: 'granted' | 'denied' | 'undetermined';
+  /** The user has turned the `critical` channel off in the system settings. */
+  isCriticalChannelBlocked: boolean;
+  /** `restricted` means that battery optimization can suspend the connection. */
+  backgroundConnection: 'available' | 'restricted' | 'unsupported';
+}
+
+export interface NotificationService {
+  getStatus(): Promise<NotificationStatus>;
+  /** Shows the system prompt, if the system still allows one. */
+  requestPermission(): Promise<void>;
+  openNotificationSettings(): Promise<void>;
+  openBatterySettings(): Promise<void>;
+  /** Creates the channels, or renames them. */
+  configureChannels(names: Record<NotificationChannel, string>): Promise<void>;
+  displayNotification(notification: AppNotification): Promise<void>;
+  cancelAllNotifications(): Promise<void>;
+  /** Also reports the tap that started the app. Returns an unsubscribe function. */
+  subscribeToTaps(listener: (target: NotificationTarget) => void): () => void;
+  /** Keeps the app running in the background where the system allows it. Call it in the foreground. */
+  startBackgroundConnection(text: { title: string; body: string }): Promise<void>;
+  stopBackgroundConnection(): Promise<void>;
+}
