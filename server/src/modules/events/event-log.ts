@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
-import { type EventLevel, type EventParameters, type EventRow, events } from './tables.js';
+import { runTransaction } from '../../database/database.js';
+import type { CodedEvent } from './event-codes.js';
+import { type EventLevel, type EventRow, events } from './tables.js';
 
-export interface EventInput {
+interface EventAttributes {
   stationId: string;
   unitId?: string | null;
   level: EventLevel;
   source: EventRow['source'];
-  code: string;
-  parameters?: EventParameters;
   /** English, for clients that have no translation for `code`. */
   text: string;
   /** Defaults to now. */
@@ -25,8 +25,25 @@ export interface EventInput {
   clearedAt?: number;
 }
 
-/** Returns undefined, and records nothing, for a known `deduplicationKey` or an active `conditionKey`. */
+/** A device chooses its own codes, and describes them only in `text`. */
+type DeviceEvent = { source: 'device'; code: string; parameters?: never };
+
+export type EventInput = EventAttributes & (CodedEvent | DeviceEvent);
+
+/**
+ * Returns undefined, and records nothing, for a known `deduplicationKey` or an active `conditionKey`.
+ * The listeners of `event.created` run in its transaction, so that a crash cannot store the event
+ * without its notification.
+ */
 export function recordEvent(context: ServerContext, input: EventInput): EventRow | undefined {
+  return runTransaction(context.database, () => {
+    const event = insertEvent(context, input);
+    if (event) context.domainEvents.emit('event.created', event);
+    return event;
+  });
+}
+
+function insertEvent(context: ServerContext, input: EventInput): EventRow | undefined {
   const ts = input.ts ?? context.clock.now();
   const isNeverActive = input.level === 'info' && input.conditionKey === undefined;
   const [event] = context.database
@@ -41,7 +58,6 @@ export function recordEvent(context: ServerContext, input: EventInput): EventRow
     .onConflictDoNothing()
     .returning()
     .all();
-  if (event) context.domainEvents.emit('event.created', event);
   return event;
 }
 

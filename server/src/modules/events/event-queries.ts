@@ -1,11 +1,10 @@
 import { z } from '@hono/zod-openapi';
 import { and, desc, eq, inArray, isNotNull, isNull, ne, type SQL, sql } from 'drizzle-orm';
-import type { ServerContext } from '../../context.js';
 import type { Database } from '../../database/database.js';
 import { createPage, type Page, parseCursor } from '../../http/pagination.js';
 import { toIsoTime } from '../../time/iso-time.js';
-import { authorizeStation } from '../auth/authorization.js';
-import type { User } from '../auth/tables.js';
+import { getUtcOffsetMinutes } from '../../time/time-zones.js';
+import { users } from '../auth/tables.js';
 import { stations, units } from '../stations/tables.js';
 import type { Event, EventQuery } from './schemas.js';
 import { EVENT_LEVELS, type EventLevel, type EventRow, events } from './tables.js';
@@ -17,16 +16,6 @@ const STATE_CONDITIONS = {
   cleared: isNotNull(events.clearedAt),
   unacknowledged: and(isNull(events.ackAt), ne(events.level, 'info')),
 };
-
-export function listStationEvents(
-  context: ServerContext,
-  user: User,
-  stationId: string,
-  query: EventQuery,
-): Page<Event> {
-  authorizeStation(context, user, stationId, 'read');
-  return listEvents(context.database, eq(events.stationId, stationId), query);
-}
 
 /** Newest first. `scope` is a condition on `events` or `stations` that the caller has authorized. */
 export function listEvents(database: Database, scope: SQL, query: EventQuery): Page<Event> {
@@ -69,18 +58,31 @@ export function getWorstActiveLevels(
 
 function selectEvents(database: Database) {
   return database
-    .select({ event: events, stationName: stations.name, unitName: units.name })
+    .select({
+      event: events,
+      stationName: stations.name,
+      timeZone: stations.timeZone,
+      unitName: units.name,
+      ackByName: users.displayName,
+    })
     .from(events)
     .innerJoin(stations, eq(stations.id, events.stationId))
-    .leftJoin(units, eq(units.id, events.unitId));
+    .leftJoin(units, eq(units.id, events.unitId))
+    .leftJoin(users, eq(users.id, events.ackBy));
 }
 
-function toEvent(row: { event: EventRow; stationName: string; unitName: string | null }): Event {
-  const { event, stationName, unitName } = row;
+type JoinedEventRow = { event: EventRow } & Pick<
+  Event,
+  'stationName' | 'timeZone' | 'unitName' | 'ackByName'
+>;
+
+function toEvent({ event, stationName, timeZone, unitName, ackByName }: JoinedEventRow): Event {
   return {
     id: event.id,
     stationId: event.stationId,
     stationName,
+    timeZone,
+    utcOffsetMinutes: getUtcOffsetMinutes(event.ts, timeZone),
     unitId: event.unitId,
     unitName,
     level: event.level,
@@ -92,6 +94,7 @@ function toEvent(row: { event: EventRow; stationName: string; unitName: string |
     active: event.clearedAt === null,
     clearedAt: toIsoTime(event.clearedAt),
     ackBy: event.ackBy,
+    ackByName,
     ackAt: toIsoTime(event.ackAt),
   };
 }

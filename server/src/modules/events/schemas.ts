@@ -9,6 +9,8 @@ export const eventSchema = z
     id: z.string(),
     stationId: z.string(),
     stationName: z.string(),
+    timeZone: z.string(),
+    utcOffsetMinutes: z.number().describe("The station's offset at `ts`."),
     unitId: z.string().nullable(),
     unitName: z.string().nullable(),
     level: eventLevelSchema,
@@ -20,6 +22,7 @@ export const eventSchema = z
     active: z.boolean(),
     clearedAt: z.iso.datetime().nullable(),
     ackBy: z.string().nullable(),
+    ackByName: z.string().nullable(),
     ackAt: z.iso.datetime().nullable(),
   })
   .openapi('Event');
@@ -32,5 +35,19 @@ export const eventQuerySchema = pageQuerySchema.extend({
   state: z.enum(['active', 'cleared', 'unacknowledged']).optional(),
 });
 
+export const alarmSummaryQuerySchema = z.object({
+  stationId: z.string().optional().describe('By default, every station that the user can read.'),
+});
+
+export const alarmSummarySchema = z
+  .object({
+    stationCount: z.int(),
+    criticalCount: z.int(),
+    warningCount: z.int(),
+    infoCount: z.int(),
+  })
+  .openapi('AlarmSummary');
+
+export type AlarmSummary = z.infer<typeof alarmSummarySchema>;
 export type Event = z.infer<typeof eventSchema>;
 export type EventQuery = z.infer<typeof eventQuerySchema>;

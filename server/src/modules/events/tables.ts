@@ -35,6 +35,7 @@ export const events = sqliteTable(
   table => [
     index('events_by_station').on(table.stationId, table.ts, table.id),
     index('events_by_station_and_level').on(table.stationId, table.level, table.ts, table.id),
+    index('events_by_condition').on(table.stationId, table.conditionKey, table.ts),
     index('events_by_unit').on(table.unitId, table.ts, table.id),
     index('events_by_acknowledger')
       .on(table.ackBy)

@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../api/types';
+import { LineChart } from '../components/charts/LineChart';
+import { ChipGroup } from '../components/ChipGroup';
+import { Text } from '../components/Text';
+import { formatTime, formatTimeWithSeconds, type Zone } from '../format/times';
+import type { EventDescription } from './eventDescription';
+import { formatMetricValue, getMetricUnit, METRICS, type ReadingMetric } from './metrics';
+import { createPoints, createTimeTicks, selectSeries } from './readingsChartData';
+
+const UNIT_COLORS = ['temperature', 'info', 'storage', 'success', 'water', 'warning'] as const;
+
+interface ReadingsChartProps {
+  readings: Schemas['ReadingsAround'];
+  zone: Zone;
+  unitId: string | null;
+  /** From `describeEvent`: the metric to show first, and its limit line. */
+  chart?: EventDescription['chart'];
+}
+
+/** The readings around an event, one metric at a time. Place it in a `Card`. */
+export function ReadingsChart({ readings, zone, unitId, chart }: ReadingsChartProps) {
+  const { t } = useTranslation();
+  const [selectedMetric, setSelectedMetric] = useState<ReadingMetric>();
+  const firstMetric = chart?.metric ?? 'kw';
+  const metrics = [...new Set([firstMetric, ...readings.series.map(item => item.metric)])].filter(
+    name => selectSeries(readings, name, unitId).length > 0,
+  );
+  const metric = selectedMetric ?? metrics[0];
+  if (metric === undefined) return <Text color="secondary">{t('events.chart.empty')}</Text>;
+
+  const series = selectSeries(readings, metric, unitId);
+  const limit = metric === chart?.metric ? chart.limit : undefined;
+  const formatValue = (value: number) => formatMetricValue(metric, value);
+  const ticks = createTimeTicks(
+    Date.parse(readings.times[0] ?? readings.ts),
+    Date.parse(readings.times[readings.times.length - 1] ?? readings.ts),
+    zone.utcOffsetMinutes,
+  );
+  return (
+    <>
+      <ChipGroup
+        label={t('events.chart.measurement')}
+        options={metrics.map(value => ({ value, label: t(`events.metrics.${value}`) }))}
+        value={metric}
+        onChange={setSelectedMetric}
+      />
+      <LineChart
+        series={series.map(({ unitName, values }, index) => ({
+          label: unitName ?? t('events.chart.total'),
+          color: series.length > 1 ? (UNIT_COLORS[index] ?? 'neutral') : METRICS[metric].tone,
+          points: createPoints(readings, values),
+          filled: series.length === 1,
+        }))}
+        unit={getMetricUnit(metric)}
+        formatValue={formatValue}
+        formatX={x => formatTimeWithSeconds(x, zone)}
+        xTicks={ticks.map(x => ({ x, label: formatTime(x, zone) }))}
+        limits={
+          limit === undefined
+            ? []
+            : [{ value: limit, label: t('events.chart.limit', { value: formatValue(limit) }) }]
+        }
+        height={200}
+      />
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import type { StationEvent } from '../api/events';
+import type { IconName } from '../components/Icon';
+import type { ReadingMetric } from './metrics';
+
+/** An event in the user's words. */
+export interface EventDescription {
+  icon: IconName;
+  title: string;
+  /** One line with the values, without the station's name. */
+  message?: string;
+  cause?: string;
+  /** What to check, one item per line. */
+  checks?: string;
+  /** The measurement that explains the event. */
+  chart?: { metric: ReadingMetric; limit?: number };
+}
+
+/** By event code. */
+export type EventDescribers = Record<string, (event: StationEvent) => EventDescription>;
+
+export function getNumberParameter(event: StationEvent, name: string): number | undefined {
+  const value = event.parameters[name];
+  return typeof value === 'number' ? value : undefined;
+}
+
+export function getTextParameter(event: StationEvent, name: string): string | undefined {
+  const value = event.parameters[name];
+  return typeof value === 'string' ? value : undefined;
+}

@@ -1,0 +1,56 @@
+import type { StationEvent } from '../api/events';
+import { formatDuration, SECOND_MS } from '../format/times';
+import { i18n } from '../i18n/i18n';
+import {
+  getNumberParameter,
+  getTextParameter,
+  type EventDescribers,
+  type EventDescription,
+} from './eventDescription';
+
+const UNIT_ACTIONS = ['start', 'stop', 'set_output'] as const;
+
+function describeClockError(event: StationEvent): EventDescription {
+  const offsetS = getNumberParameter(event, 'offsetS') ?? 0;
+  const duration = formatDuration(Math.abs(offsetS) * SECOND_MS);
+  return {
+    ...i18n.t('events.clockError', { returnObjects: true }),
+    icon: 'clock',
+    message: i18n.t(offsetS > 0 ? 'events.clockAhead' : 'events.clockBehind', { duration }),
+  };
+}
+
+function describeLateResult(event: StationEvent): EventDescription {
+  const action = UNIT_ACTIONS.find(name => name === event.parameters.action) ?? 'other';
+  const status = event.parameters.status === 'done' ? 'done' : 'failed';
+  const details = [event.unitName, getTextParameter(event, 'resultText')];
+  return {
+    ...i18n.t(`events.lateResult.${status}`, {
+      returnObjects: true,
+      command: i18n.t(`events.lateResult.actions.${action}`),
+    }),
+    icon: 'clock-rotate-left',
+    message: details.filter(Boolean).join(' · '),
+    chart: { metric: 'kw' },
+  };
+}
+
+/** What the server records about a gateway. */
+export const GATEWAY_EVENTS: EventDescribers = {
+  gateway_clock_error: describeClockError,
+  command_late_result: describeLateResult,
+};
+
+/** The device events of Headrace's own gateway program. */
+export const GATEWAY_PROGRAM_EVENTS: EventDescribers = {
+  gateway_low_level_stop: () => ({
+    ...i18n.t('events.lowLevelStop', { returnObjects: true }),
+    icon: 'water',
+    chart: { metric: 'level' },
+  }),
+  gateway_level_unknown_stop: () => ({
+    ...i18n.t('events.levelUnknownStop', { returnObjects: true }),
+    icon: 'water',
+    chart: { metric: 'level' },
+  }),
+};

@@ -1,0 +1,50 @@
+import type { Schemas } from '../api/types';
+import type { IconName } from '../components/Icon';
+import { formatNumber, formatQuantityParts, type QuantityKind } from '../format/quantities';
+import { i18n } from '../i18n/i18n';
+import type { Tone } from '../theme/tokens';
+
+export type ReadingMetric = Schemas['ReadingSeries']['metric'];
+export type AlarmMetric = ReadingMetric | 'rain_mm';
+
+interface MetricStyle {
+  kind: QuantityKind;
+  icon: IconName;
+  tone: Tone;
+  maxFractionDigits: number;
+}
+
+export const METRICS: Record<AlarmMetric, MetricStyle> = {
+  temp: {
+    kind: 'temperature',
+    icon: 'temperature-high',
+    tone: 'temperature',
+    maxFractionDigits: 1,
+  },
+  kw: { kind: 'power', icon: 'bolt', tone: 'success', maxFractionDigits: 1 },
+  flow: { kind: 'flow', icon: 'droplet', tone: 'water', maxFractionDigits: 2 },
+  level: { kind: 'level', icon: 'water', tone: 'water', maxFractionDigits: 2 },
+  soc: { kind: 'percent', icon: 'battery-half', tone: 'storage', maxFractionDigits: 1 },
+  rain_mm: { kind: 'rain', icon: 'cloud-showers-heavy', tone: 'info', maxFractionDigits: 1 },
+};
+
+export function isAlarmMetric(name: string | undefined): name is AlarmMetric {
+  return name !== undefined && Object.keys(METRICS).includes(name);
+}
+
+export function getMetricUnit(metric: AlarmMetric): string {
+  return formatQuantityParts(METRICS[metric].kind, 0).unit;
+}
+
+/** Keeps the fraction that a readout rounds away, so that 70.1 does not read as its limit of 70. */
+export function formatMetricValue(metric: AlarmMetric, value: number | undefined): string {
+  const digits = formatNumber(value, METRICS[metric].maxFractionDigits);
+  return `${metric === 'level' ? digits : digits.replace(/\.?0+$/, '')} ${getMetricUnit(metric)}`;
+}
+
+/** A rule's duration without rounding: `10 s`, `90 s`, `5 min` or `2 h`. */
+export function formatRuleDuration(durationS: number): string {
+  if (durationS % 3600 === 0) return i18n.t('format.duration.hours', { count: durationS / 3600 });
+  if (durationS % 60 === 0) return i18n.t('format.duration.minutes', { count: durationS / 60 });
+  return i18n.t('format.duration.seconds', { count: durationS });
+}

@@ -1,0 +1,39 @@
+import type { Schemas } from '../api/types';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../format/times';
+import type { ReadingMetric } from './metrics';
+
+type Readings = Schemas['ReadingsAround'];
+
+const MAX_TICK_COUNT = 4;
+const TICK_INTERVALS_MS = [
+  ...[1, 2, 5, 10, 15, 30].map(minutes => minutes * MINUTE_MS),
+  ...[1, 2, 3, 6, 12].map(hours => hours * HOUR_MS),
+];
+
+/** The unit's own series; else the station's; else, as for temperature, one for each unit. */
+export function selectSeries({ series }: Readings, metric: ReadingMetric, unitId: string | null) {
+  const candidates = series.filter(item => item.metric === metric);
+  const match = candidates.find(item => item.unitId === unitId);
+  if (match) return [match];
+  return candidates.filter(item => unitId === null || item.unitId === null);
+}
+
+/** Inserts a null point wherever readings are missing, so that the line breaks there. */
+export function createPoints({ times, maxGapS }: Readings, values: (number | null)[]) {
+  const positions = times.map(time => Date.parse(time));
+  return positions.flatMap((x, index) => {
+    const previousX = positions[index - 1] ?? x;
+    const point = { x, y: values[index] ?? null };
+    return x - previousX > maxGapS * 1000 ? [{ x: (x + previousX) / 2, y: null }, point] : [point];
+  });
+}
+
+/** Round local times from `start` to `end`; `start` alone when there is none. */
+export function createTimeTicks(start: number, end: number, utcOffsetMinutes: number): number[] {
+  const intervalMs = TICK_INTERVALS_MS.find(ms => (end - start) / ms < MAX_TICK_COUNT) ?? DAY_MS;
+  const offsetMs = utcOffsetMinutes * MINUTE_MS;
+  const ticks = [];
+  const firstTick = Math.ceil((start + offsetMs) / intervalMs) * intervalMs - offsetMs;
+  for (let tick = firstTick; tick <= end; tick += intervalMs) ticks.push(tick);
+  return ticks.length > 0 ? ticks : [start];
+}

@@ -1,0 +1,182 @@
+export const events = {
+  station: 'The station',
+  value: '{{value}}, limit {{limit}}',
+  valueForDuration: '{{value}} for {{duration}}, limit {{limit}}',
+  noDataSince: 'No data since {{time}}',
+  noDataYet: 'No data yet',
+  clockAhead: '{{duration}} ahead',
+  clockBehind: '{{duration}} behind',
+  fleetOutageCause:
+    'Many stations went offline together, so the fault is probably in the network or at the server, not at your station.',
+  metrics: {
+    temp: 'Temperature',
+    kw: 'Output',
+    flow: 'Water flow',
+    level: 'Water level',
+    soc: 'Storage charge',
+    rain_mm: 'Hourly rain',
+  },
+  chart: {
+    limit: 'limit {{value}}',
+    total: 'Station',
+    measurement: 'Measurement',
+    empty: 'No readings were recorded around this time.',
+  },
+  rule: {
+    temp: {
+      gt: {
+        title: '{{subject}} is running hot',
+        cause: 'Too little cooling water, low or old bearing oil, or a long time at full load.',
+        checks:
+          'Cooling water flow and its filter\nBearing oil level and colour\nUnusual noise or vibration\nLower the output if it keeps rising',
+      },
+      lt: {
+        title: '{{subject}} is cold',
+        cause: 'The unit has stood still in cold weather, or its sensor is faulty.',
+        checks:
+          'Powerhouse heating\nIce in the cooling water pipes\nThe temperature sensor and its cable',
+      },
+    },
+    kw: {
+      gt: {
+        title: '{{subject}} has high output',
+        cause: 'The output is set too high, or a high water level gives more power than usual.',
+        checks:
+          'The set output and the generation mode\nGenerator temperature\nGuide vane position',
+      },
+      lt: {
+        title: '{{subject}} has low output',
+        cause: 'A unit has stopped, the intake is blocked, or there is too little water.',
+        checks:
+          'Whether a schedule or mode stopped a unit\nLeaves, branches or ice on the trash rack\nThe water level\nThe grid connection',
+      },
+    },
+    flow: {
+      gt: {
+        title: '{{subject}} has high water flow',
+        cause: 'The guide vanes are too far open, or the penstock is leaking.',
+        checks:
+          'Whether the output rose with the flow\nLeaks along the penstock\nGuide vane position',
+      },
+      lt: {
+        title: '{{subject}} has low water flow',
+        cause: 'A unit has stopped, the intake is blocked, or a valve is partly closed.',
+        checks:
+          'Leaves, branches or ice on the trash rack\nThe intake gate and main valve\nThe water level',
+      },
+    },
+    level: {
+      gt: {
+        title: 'Water level is high',
+        cause: 'More water is flowing in than the units use.',
+        checks: 'Whether a stopped unit can be started\nThe spillway and gates\nThe rain forecast',
+      },
+      lt: {
+        title: 'Water level is low',
+        cause: 'The units use more water than is flowing in.',
+        checks: 'Whether to lower the output\nOpen gates or leaks\nBlockages upstream',
+      },
+    },
+    soc: {
+      gt: {
+        title: 'Storage charge is high',
+        cause: 'The storage has been charging without discharging.',
+        checks: 'The generation mode and its target\nBattery temperature',
+      },
+      lt: {
+        title: 'Storage charge is low',
+        cause: 'The storage has been covering a shortfall, or it is not charging.',
+        checks:
+          'Whether the target is above what the water allows\nFaults on the storage inverter\nThe storage breaker',
+      },
+    },
+    rain_mm: {
+      gt: {
+        title: 'Heavy rain at the station',
+        cause: 'The rain gauge passed your limit within one hour. The river may rise quickly.',
+        checks:
+          'The water level and how fast it is rising\nThe spillway and trash rack\nThe access road before anyone travels',
+      },
+      lt: {
+        title: 'Little rain at the station',
+        cause: 'It is dry, or the rain gauge is blocked.',
+        checks: 'Leaves or insects in the rain gauge\nThe water level',
+      },
+    },
+  },
+  levelNearMaximum: {
+    title: 'Water is close to the maximum',
+    cause:
+      'More water is flowing in than the units use, and the level is within 0.3 m of its maximum.',
+    checks: 'Whether a stopped unit can be started\nThe spillway and gates\nThe rain forecast',
+  },
+  levelAtMaximum: {
+    title: 'Water is at the maximum',
+    cause: 'A flood, stopped units, or a blocked spillway or intake.',
+    checks:
+      'Follow your flood plan, and warn people downstream\nThat the spillway and gates are clear\nWhether a stopped unit can be started\nStay off the dam while water runs over it',
+  },
+  levelAtMinimum: {
+    title: 'Water is at the minimum',
+    cause:
+      'The units have used more water than is flowing in. They can draw in air and be damaged.',
+    checks:
+      'Stop any unit that is still running\nOpen gates or leaks\nThe level sensor, if the drop was sudden',
+  },
+  unitFault: {
+    title: '{{subject}} has a fault',
+    message: 'Its controller reported a fault',
+    cause:
+      'The unit’s protection tripped, often after a grid disturbance, overcurrent, overspeed or overheating.',
+    checks:
+      'The fault code on the control panel\nGrid voltage and the breaker\nBearings and cooling water\nReset it on site only once the cause is known',
+  },
+  stationOffline: {
+    title: 'Station is offline',
+    cause:
+      'The gateway has lost its power or its internet connection. The units may still be running.',
+    checks:
+      'Power cuts in the area\nThe gateway’s power supply\nThe router, antenna and SIM card credit',
+  },
+  clockError: {
+    title: 'The gateway’s clock is wrong',
+    cause: 'The gateway lost its time, often after a power cut with an empty clock battery.',
+    checks: 'The gateway’s date and time\nIts clock battery',
+  },
+  lateResult: {
+    actions: {
+      start: 'Start',
+      stop: 'Stop',
+      set_output: 'Output change',
+      other: 'A command',
+    },
+    done: {
+      title: '{{command}} was carried out late',
+      cause: 'The station answered after the command had timed out. It did carry it out.',
+      checks: 'That the unit is now doing what you want\nThe station’s internet connection',
+    },
+    failed: {
+      title: '{{command}} was not carried out',
+      cause: 'The station answered after the command had timed out, and reported that it failed.',
+      checks: 'The unit’s state before you try again\nThe station’s internet connection',
+    },
+  },
+  lowLevelStop: {
+    title: 'Units stopped at low water',
+    message: 'Stopped by the gateway',
+    cause:
+      'The connection was down and the water fell to the stop level, so the gateway stopped the units.',
+    checks: 'The water level\nThe station’s internet connection',
+  },
+  levelUnknownStop: {
+    title: 'Units stopped without a level reading',
+    message: 'Stopped by the gateway',
+    cause:
+      'The connection was down and the level sensor gave no reading for 15 minutes, so the gateway stopped the units.',
+    checks: 'The level sensor and its cable\nThe station’s internet connection',
+  },
+  device: {
+    cause: 'The station’s own controller reported this.',
+    checks: 'The message on the control panel\nWhat the controller’s manual says about it',
+  },
+};

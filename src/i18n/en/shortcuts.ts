@@ -1,0 +1,7 @@
+export const shortcuts = {
+  mode: 'Mode',
+  schedules: 'Schedules',
+  history: 'History',
+  alarms: 'Alarms',
+  repair: 'Repair',
+};

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Station } from '../../api/types';
+import { Icon, type IconName } from '../../components/Icon';
+import { PressableScale } from '../../components/PressableScale';
+import { Text } from '../../components/Text';
+import type { en } from '../../i18n/en';
+import type { StackScreenProps } from '../../navigation/routes';
+import { useAuthenticationStore } from '../../store/authentication';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { radii, sizes, spacing } from '../../theme/tokens';
+
+type Navigation = StackScreenProps<'Dashboard'>['navigation'];
+
+interface Shortcut {
+  name: keyof typeof en.shortcuts;
+  icon: IconName;
+  isOwnerOnly?: boolean;
+  openScreen: (navigation: Navigation, stationId: string) => void;
+}
+
+const SHORTCUTS: Shortcut[] = [
+  {
+    name: 'alarms',
+    icon: 'bell',
+    openScreen: (navigation, stationId) => navigation.navigate('StationAlarms', { stationId }),
+  },
+];
+
+export function ShortcutRow({ station }: { station: Station }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation<Navigation>();
+  const isOwner = useAuthenticationStore(state => state.user?.id === station.ownerId);
+  return (
+    <View style={styles.row}>
+      {SHORTCUTS.filter(({ isOwnerOnly }) => isOwner || !isOwnerOnly).map(shortcut => (
+        <PressableScale
+          key={shortcut.name}
+          aria-label={t(`shortcuts.${shortcut.name}`)}
+          onPress={() => shortcut.openScreen(navigation, station.id)}
+          style={styles.shortcut}
+        >
+          <View style={styles.circle}>
+            <Icon name={shortcut.icon} color="success" />
+          </View>
+          <Text variant="caption" color="secondary" align="center" numberOfLines={1}>
+            {t(`shortcuts.${shortcut.name}`)}
+          </Text>
+        </PressableScale>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', paddingVertical: spacing.xs },
+  shortcut: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: spacing.xs },
+  circle: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.muted,
+  },
+}));
