@@ -1,11 +1,13 @@
 import { common } from './en/common';
 import { components } from './en/components';
 import { dashboard } from './en/dashboard';
+import { events } from './en/events';
 import { format } from './en/format';
 import { orders } from './en/orders';
 import { problems } from './en/problems';
 import { registration } from './en/registration';
 import { settings } from './en/settings';
+import { shortcuts } from './en/shortcuts';
 import { signIn } from './en/signIn';
 import { stationForm } from './en/stationForm';
 import { stations } from './en/stations';
@@ -15,11 +17,13 @@ export const en = {
   common,
   components,
   dashboard,
+  events,
   format,
   orders,
   problems,
   registration,
   settings,
+  shortcuts,
   signIn,
   stationForm,
   stations,

@@ -1,11 +1,13 @@
 import { common } from './zh/common';
 import { components } from './zh/components';
 import { dashboard } from './zh/dashboard';
+import { events } from './zh/events';
 import { format } from './zh/format';
 import { orders } from './zh/orders';
 import { problems } from './zh/problems';
 import { registration } from './zh/registration';
 import { settings } from './zh/settings';
+import { shortcuts } from './zh/shortcuts';
 import { signIn } from './zh/signIn';
 import { stationForm } from './zh/stationForm';
 import { stations } from './zh/stations';
@@ -15,11 +17,13 @@ export const zh = {
   common,
   components,
   dashboard,
+  events,
   format,
   orders,
   problems,
   registration,
   settings,
+  shortcuts,
   signIn,
   stationForm,
   stations,

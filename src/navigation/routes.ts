@@ -22,6 +22,11 @@ export type RootStackParamList = {
   /** Adds a station when `stationId` is absent. */
   StationForm: { stationId?: string } | undefined;
   Dashboard: { stationId: string };
+  StationAlarms: { stationId: string };
+  AlarmDetail: { eventId: string };
+  AlarmRules: { stationId: string };
+  /** Adds a rule when `ruleId` is absent. */
+  AlarmRuleForm: { stationId: string; ruleId?: string; template?: string };
   UnitDetail: { stationId: string; unitId: string };
 };
 

@@ -88,6 +88,7 @@ CREATE TABLE `events` (
 --> statement-breakpoint
 CREATE INDEX `events_by_station` ON `events` (`station_id`,`ts`,`id`);--> statement-breakpoint
 CREATE INDEX `events_by_station_and_level` ON `events` (`station_id`,`level`,`ts`,`id`);--> statement-breakpoint
+CREATE INDEX `events_by_condition` ON `events` (`station_id`,`condition_key`,`ts`);--> statement-breakpoint
 CREATE INDEX `events_by_unit` ON `events` (`unit_id`,`ts`,`id`);--> statement-breakpoint
 CREATE INDEX `events_by_acknowledger` ON `events` (`ack_by`) WHERE "events"."ack_by" is not null;--> statement-breakpoint
 CREATE INDEX `active_events_by_station` ON `events` (`station_id`,`ts`,`id`) WHERE "events"."cleared_at" is null;--> statement-breakpoint

@@ -14,6 +14,7 @@ import { useAuthenticationStore } from '../../store/authentication';
 import { DashboardSkeleton } from './DashboardSkeleton';
 import { GenerationSummary } from './GenerationSummary';
 import { PlantDiagram } from './PlantDiagram';
+import { ShortcutRow } from './ShortcutRow';
 import { StorageCard } from './StorageCard';
 import { UnitGrid } from './UnitGrid';
 
@@ -72,6 +73,7 @@ function DashboardSections({ station, onOpenUnit }: DashboardSectionsProps) {
         />
       )}
       <GenerationSummary station={station} isLive={isLive} />
+      <ShortcutRow station={station} />
       <UnitGrid units={station.units} isLive={isLive} onOpenUnit={onOpenUnit} />
       <PlantDiagram station={station} isLive={isLive} />
       {station.storage && <StorageCard storage={station.storage} isLive={isLive} />}
