@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { FakeDatePicker } from './FakeDatePicker';
 
 /** In-memory platform services. `setOnline` plays the phone's network status. */
 export function createFakePlatform(overrides = {}) {
@@ -27,6 +28,7 @@ export function createFakePlatform(overrides = {}) {
     },
     location: { getCurrentPosition: async () => ({ status: 'denied' }) },
     WebView: View,
+    DatePicker: FakeDatePicker,
     items,
     secrets,
     setOnline(value) {

@@ -1,4 +1,5 @@
 import type { PlatformServices } from '../../src/platform/platformServices';
+import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserKeychain } from './browserKeychain';
 import { browserLocation } from './browserLocation';
 import { browserNetworkStatus } from './browserNetworkStatus';
@@ -11,4 +12,5 @@ export const browserPlatform: PlatformServices = {
   network: browserNetworkStatus,
   location: browserLocation,
   WebView: BrowserWebView,
+  DatePicker: BrowserDatePicker,
 };

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { DatePickerProps } from './datePicker';
 import type { Keychain } from './keychain';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { LocationService } from './location';
@@ -14,4 +15,5 @@ export interface PlatformServices {
   network: NetworkStatus;
   location: LocationService;
   WebView: ComponentType<WebViewProps>;
+  DatePicker: ComponentType<DatePickerProps>;
 }

@@ -1,5 +1,6 @@
 import appConfig from '../../../app.json';
 import type { PlatformServices } from '../platformServices';
+import { NativeDatePicker } from './NativeDatePicker';
 import { nativeKeychain } from './nativeKeychain';
 import { nativeLocation } from './nativeLocation';
 import { nativeNetworkStatus } from './nativeNetworkStatus';
@@ -13,4 +14,5 @@ export const nativePlatform: PlatformServices = {
   network: nativeNetworkStatus,
   location: nativeLocation,
   WebView: NativeWebView,
+  DatePicker: NativeDatePicker,
 };
