@@ -6,6 +6,7 @@ import { format } from './en/format';
 import { orders } from './en/orders';
 import { problems } from './en/problems';
 import { registration } from './en/registration';
+import { serviceCode } from './en/serviceCode';
 import { settings } from './en/settings';
 import { shortcuts } from './en/shortcuts';
 import { signIn } from './en/signIn';
@@ -22,6 +23,7 @@ export const en = {
   orders,
   problems,
   registration,
+  serviceCode,
   settings,
   shortcuts,
   signIn,

@@ -6,6 +6,7 @@ import { format } from './zh/format';
 import { orders } from './zh/orders';
 import { problems } from './zh/problems';
 import { registration } from './zh/registration';
+import { serviceCode } from './zh/serviceCode';
 import { settings } from './zh/settings';
 import { shortcuts } from './zh/shortcuts';
 import { signIn } from './zh/signIn';
@@ -22,6 +23,7 @@ export const zh = {
   orders,
   problems,
   registration,
+  serviceCode,
   settings,
   shortcuts,
   signIn,
