@@ -58,8 +58,9 @@ body,
 }
 
 #map .leaflet-control-attribution {
-  margin-right: 12px;
-  background: none;
+  padding: 0 16px 0 8px;
+  border-top-left-radius: 8px;
+  background: var(--land);
   color: var(--label);
   font-size: 9px;
 }

@@ -27,7 +27,7 @@ const LandLayer = L.GridLayer.extend({
     const mask = MAP_DATA.tiles[`${z}/${x}/${y}`];
     if (mask) {
       tile.className = 'land';
-      tile.style.webkitMaskImage = `url(data:image/png;base64,${mask})`;
+      tile.style.webkitMaskImage = `url(data:image/webp;base64,${mask})`;
     }
     return tile;
   },
