@@ -27,6 +27,7 @@ export function createFakePlatform(overrides = {}) {
       },
     },
     location: { getCurrentPosition: async () => ({ status: 'denied' }) },
+    textSharing: { copyText: jest.fn(async () => {}), shareText: jest.fn(async () => {}) },
     WebView: View,
     DatePicker: FakeDatePicker,
     items,

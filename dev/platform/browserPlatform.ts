@@ -3,6 +3,7 @@ import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserKeychain } from './browserKeychain';
 import { browserLocation } from './browserLocation';
 import { browserNetworkStatus } from './browserNetworkStatus';
+import { browserTextSharing } from './browserTextSharing';
 import { BrowserWebView } from './BrowserWebView';
 
 export const browserPlatform: PlatformServices = {
@@ -11,6 +12,7 @@ export const browserPlatform: PlatformServices = {
   keychain: browserKeychain,
   network: browserNetworkStatus,
   location: browserLocation,
+  textSharing: browserTextSharing,
   WebView: BrowserWebView,
   DatePicker: BrowserDatePicker,
 };

@@ -12,6 +12,7 @@ import { shortcuts } from './en/shortcuts';
 import { signIn } from './en/signIn';
 import { stationForm } from './en/stationForm';
 import { stations } from './en/stations';
+import { team } from './en/team';
 import { unit } from './en/unit';
 
 export const en = {
@@ -29,5 +30,6 @@ export const en = {
   signIn,
   stationForm,
   stations,
+  team,
   unit,
 };

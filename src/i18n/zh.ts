@@ -12,6 +12,7 @@ import { shortcuts } from './zh/shortcuts';
 import { signIn } from './zh/signIn';
 import { stationForm } from './zh/stationForm';
 import { stations } from './zh/stations';
+import { team } from './zh/team';
 import { unit } from './zh/unit';
 
 export const zh = {
@@ -29,5 +30,6 @@ export const zh = {
   signIn,
   stationForm,
   stations,
+  team,
   unit,
 };

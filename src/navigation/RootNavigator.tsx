@@ -9,6 +9,7 @@ import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { LaunchView } from '../screens/startup/LaunchView';
 import { UserLoader } from '../screens/startup/UserLoader';
 import { StationFormScreen } from '../screens/stationForm/StationFormScreen';
+import { TeamScreen } from '../screens/team/TeamScreen';
 import { UnitDetailScreen } from '../screens/unit/UnitDetailScreen';
 import { useAuthenticationStore } from '../store/authentication';
 import { useTheme } from '../theme/ThemeProvider';
@@ -35,6 +36,11 @@ function renderScreens(user: User | null) {
       <Stack.Screen name="Tabs" component={ROLE_TABS[user.role]} />
       <Stack.Screen name="Dashboard" component={DashboardScreen} />
       <Stack.Screen name="UnitDetail" component={UnitDetailScreen} />
+      {user.role === 'dispatcher' && (
+        <Stack.Group>
+          <Stack.Screen name="Team" component={TeamScreen} />
+        </Stack.Group>
+      )}
       {user.role === 'operator' && (
         <Stack.Group>
           <Stack.Screen name="StationForm" component={StationFormScreen} />

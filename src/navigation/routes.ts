@@ -27,6 +27,17 @@ export type RootStackParamList = {
   AlarmRules: { stationId: string };
   /** Adds a rule when `ruleId` is absent. */
   AlarmRuleForm: { stationId: string; ruleId?: string; template?: string };
+  RepairRequestForm: {
+    stationId: string;
+    unitId?: string | null;
+    eventId?: string;
+    kind: 'repair' | 'diagnosis';
+  };
+  RequestList: undefined;
+  RequestDetail: { requestId: string };
+  /** Creates an order without a request when `requestId` is absent. */
+  OrderForm: { stationId?: string; requestId?: string } | undefined;
+  Team: { section?: 'staff' | 'codes' } | undefined;
   UnitDetail: { stationId: string; unitId: string };
 };
 

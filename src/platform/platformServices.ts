@@ -4,6 +4,7 @@ import type { Keychain } from './keychain';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { LocationService } from './location';
 import type { NetworkStatus } from './networkStatus';
+import type { TextSharing } from './textSharing';
 import type { WebViewProps } from './webView';
 
 /** Everything that needs native code. The entry point passes an implementation to `<App>`. */
@@ -14,6 +15,7 @@ export interface PlatformServices {
   keychain: Keychain;
   network: NetworkStatus;
   location: LocationService;
+  textSharing: TextSharing;
   WebView: ComponentType<WebViewProps>;
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -5,6 +5,7 @@ import { nativeKeychain } from './nativeKeychain';
 import { nativeLocation } from './nativeLocation';
 import { nativeNetworkStatus } from './nativeNetworkStatus';
 import { nativeStorage } from './nativeStorage';
+import { nativeTextSharing } from './nativeTextSharing';
 import { NativeWebView } from './NativeWebView';
 
 export const nativePlatform: PlatformServices = {
@@ -13,6 +14,7 @@ export const nativePlatform: PlatformServices = {
   keychain: nativeKeychain,
   network: nativeNetworkStatus,
   location: nativeLocation,
+  textSharing: nativeTextSharing,
   WebView: NativeWebView,
   DatePicker: NativeDatePicker,
 };

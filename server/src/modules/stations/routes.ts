@@ -45,7 +45,10 @@ stationRoutes.openapi(
     operationId: 'listStations',
     request: { query: stationQuerySchema },
     responses: {
-      200: describeJsonResponse(stationPageSchema, 'The stations that the user may read, by name'),
+      200: describeJsonResponse(
+        stationPageSchema,
+        'The stations that the user may read: worst alarm first for a dispatcher, otherwise by name',
+      ),
       ...problemResponses,
     },
   }),

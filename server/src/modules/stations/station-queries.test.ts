@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { startTestServer } from '../../../test/test-server.js';
 import { createTestStation } from '../../../test/test-gateway.js';
+import { recordEvent } from '../events/event-log.js';
 import { addGateway } from '../gateways/provisioning.js';
 
 async function setUpStations(names) {
@@ -40,6 +41,37 @@ describe('GET /stations', () => {
       'Élan',
       'Weir',
     ]);
+  });
+
+  it.each([1, 2, 100])('pages by worst alarm for a dispatcher, %i at a time', async limit => {
+    const { server, operator, organizationId } = await setUpStations(['A', 'B', 'C', 'D', 'E']);
+    const otherStation = await createTestStation(server, { settings: { name: 'Other' } });
+    const [first, second, , fourth, fifth] = (await operator.get('/stations')).body.items;
+    const recordAlarm = (stationId, level, clearedAt?) =>
+      recordEvent(server.context, {
+        stationId,
+        level,
+        clearedAt,
+        source: 'device',
+        code: 'E1',
+        text: '',
+      });
+    recordAlarm(first.id, 'critical', server.context.clock.now());
+    recordAlarm(second.id, 'warning');
+    recordAlarm(fourth.id, 'warning');
+    recordAlarm(fifth.id, 'warning');
+    recordAlarm(fifth.id, 'critical');
+    recordAlarm(otherStation.station.id, 'critical');
+
+    const dispatcher = server.signInDispatcher(organizationId);
+    const names = [];
+    let cursorParameter = '';
+    do {
+      const { body } = await dispatcher.get(`/stations?limit=${limit}${cursorParameter}`);
+      names.push(...body.items.map(station => station.name));
+      cursorParameter = body.nextCursor && `&cursor=${body.nextCursor}`;
+    } while (cursorParameter);
+    expect(names).toEqual(['E', 'B', 'D', 'A', 'C']);
   });
 
   it.each([
