@@ -1,0 +1,46 @@
+import { QueryObserver } from '@tanstack/react-query';
+import { orderKeys, type WorkOrder } from '../api/orderCache';
+import { assignedOrdersQuery } from '../api/orders';
+import { queryClient } from '../api/queryClient';
+import { loadPhotoUri } from './photoFiles';
+import { createUserStore } from './userStore';
+
+/** A technician's open orders. Unlike the query cache, this copy has no size or age limit. */
+export const orderStore = createUserStore<{ orders?: WorkOrder[]; updatedAt?: number }>(
+  'assignedOrders',
+  1,
+  {},
+);
+
+export function listSavedPhotoKeys(): string[] {
+  const { orders = [] } = orderStore.useStore.getState();
+  return orders.flatMap(order => [...(order.request?.photoKeys ?? []), ...order.photoKeys]);
+}
+
+async function downloadPhotos(signal: AbortSignal): Promise<void> {
+  for (const key of listSavedPhotoKeys()) {
+    // A failed download is repeated after the next fetch of the orders.
+    if (!signal.aborted) await loadPhotoUri(key, 'full').catch(() => undefined);
+  }
+}
+
+/** Keeps the open orders and their photos on the phone, whichever screen shows. Returns a stop function. */
+export function startOrderSync(): () => void {
+  const controller = new AbortController();
+  const { orders, updatedAt } = orderStore.useStore.getState();
+  if (orders) queryClient.setQueryData(orderKeys.assigned, orders, { updatedAt });
+
+  const observer = new QueryObserver(queryClient, {
+    ...assignedOrdersQuery,
+    notifyOnChangeProps: ['data', 'dataUpdatedAt'],
+  });
+  const unsubscribe = observer.subscribe(({ data, dataUpdatedAt }) => {
+    if (!data) return;
+    orderStore.write({ orders: data, updatedAt: dataUpdatedAt });
+    void downloadPhotos(controller.signal);
+  });
+  return () => {
+    controller.abort();
+    unsubscribe();
+  };
+}

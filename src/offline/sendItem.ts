@@ -1,0 +1,57 @@
+import { isAxiosError } from 'axios';
+import { api } from '../api/client';
+import { describeError, isRefusal } from '../api/errors';
+import { storeOrder } from '../api/orderCache';
+import { queryClient } from '../api/queryClient';
+import { i18n } from '../i18n/i18n';
+import { removeItem, updateItem } from './offlineQueue';
+import { MissingPhotoError, uploadPhoto } from './photoFiles';
+import { listPhotoKeys, type QueueItem } from './queueItems';
+
+/** An expired token, a timeout and a rate limit are no judgement on the item. */
+const TEMPORARY_STATUSES = [401, 408, 429];
+
+/** Undefined when a later attempt can succeed. */
+function describeRefusal(error: unknown): string | undefined {
+  if (error instanceof MissingPhotoError) return i18n.t('queue.photoMissing');
+  const status = (isAxiosError(error) && error.response?.status) || 0;
+  if (isRefusal(error) && !TEMPORARY_STATUSES.includes(status)) return describeError(error);
+  // A reverse proxy's own size limit.
+  return status === 413 ? i18n.t('queue.tooLarge') : undefined;
+}
+
+async function submitItem(item: QueueItem, signal: AbortSignal): Promise<void> {
+  if (item.kind === 'repairRequest') {
+    await api.post('/repair-requests', { body: item.body, signal });
+    removeItem(item.body.id);
+    void queryClient.invalidateQueries({ queryKey: ['repair-request'] });
+    return;
+  }
+  const options = { path: { id: item.orderId }, body: item.body, signal };
+  const { order, flag } = await api.post('/work-orders/{id}/updates', options);
+  // Stored first, so that the update is on the phone at every moment, in one place or the other.
+  storeOrder(item.orderId, order);
+  if (flag) updateItem(item.body.id, current => ({ ...current, flag }));
+  else removeItem(item.body.id);
+}
+
+/** Uploads the item's photos, then submits it. Records a refusal; rejects on a temporary failure. */
+export async function sendItem(item: QueueItem, signal: AbortSignal): Promise<void> {
+  const pendingKeys = listPhotoKeys(item).filter(key => !item.uploadedPhotoKeys.includes(key));
+  try {
+    for (const key of [...pendingKeys]) {
+      await uploadPhoto(key, signal);
+      pendingKeys.shift();
+      updateItem(item.body.id, current => ({
+        ...current,
+        uploadedPhotoKeys: [...current.uploadedPhotoKeys, key],
+      }));
+    }
+    await submitItem(item, signal);
+  } catch (error) {
+    const reason = describeRefusal(error);
+    if (reason === undefined) throw error;
+    const refusal = { reason, photoKey: pendingKeys[0] };
+    updateItem(item.body.id, current => ({ ...current, refusal }));
+  }
+}
