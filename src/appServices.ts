@@ -3,12 +3,15 @@ import { AppState } from 'react-native';
 import { queryClient } from './api/queryClient';
 import { startQueryPersistence } from './api/queryPersistence';
 import { startLiveUpdates } from './api/realtime/liveUpdates';
+import type { User } from './api/types';
+import { startOfflineServices } from './offline/offlineServices';
 import type { PlatformServices } from './platform/platformServices';
 import { restoreSession, useAuthenticationStore, type Session } from './store/authentication';
 import { loadPreferences } from './store/preferences';
 
-function startUserServices(platform: PlatformServices, session: Session, userId: string) {
-  const persistence = startQueryPersistence(platform.storage, userId);
+function startUserServices(platform: PlatformServices, session: Session, user: User) {
+  const persistence = startQueryPersistence(platform.storage, user.id);
+  const stopOfflineServices = startOfflineServices(platform, session, user);
   const realtime = startLiveUpdates(session);
   const unsubscribeFocus = focusManager.subscribe(isFocused => {
     if (isFocused) realtime.checkConnection();
@@ -26,6 +29,7 @@ function startUserServices(platform: PlatformServices, session: Session, userId:
       unsubscribeFocus();
       unsubscribeOnline();
       realtime.stop();
+      stopOfflineServices();
       persistence.stop();
     },
   };
@@ -46,7 +50,7 @@ export function startAppServices(platform: PlatformServices): () => void {
       userServices.eraseCache();
       userServices = undefined;
     }
-    if (session && user?.role) userServices ??= startUserServices(platform, session, user.id);
+    if (session && user?.role) userServices ??= startUserServices(platform, session, user);
   });
 
   loadPreferences(platform);

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { FakeDatePicker } from './FakeDatePicker';
+import { createFakePhotos } from './fakePhotos';
 
 /** In-memory platform services. `setOnline` plays the phone's network status. */
 export function createFakePlatform(overrides = {}) {
@@ -28,6 +29,7 @@ export function createFakePlatform(overrides = {}) {
     },
     location: { getCurrentPosition: async () => ({ status: 'denied' }) },
     textSharing: { copyText: jest.fn(async () => {}), shareText: jest.fn(async () => {}) },
+    photos: createFakePhotos(),
     WebView: View,
     DatePicker: FakeDatePicker,
     items,

@@ -4,6 +4,7 @@ import { browserKeychain } from './browserKeychain';
 import { browserLocation } from './browserLocation';
 import { browserNetworkStatus } from './browserNetworkStatus';
 import { browserTextSharing } from './browserTextSharing';
+import { browserPhotos } from './browserPhotos';
 import { BrowserWebView } from './BrowserWebView';
 
 export const browserPlatform: PlatformServices = {
@@ -13,6 +14,7 @@ export const browserPlatform: PlatformServices = {
   network: browserNetworkStatus,
   location: browserLocation,
   textSharing: browserTextSharing,
+  photos: browserPhotos,
   WebView: BrowserWebView,
   DatePicker: BrowserDatePicker,
 };

@@ -1,10 +1,11 @@
-import axios, { isAxiosError } from 'axios';
+import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
 import { endSession, useAuthenticationStore } from '../store/authentication';
 import { usePreferencesStore } from '../store/preferences';
 import type { Method, PathWith, RequestArguments, ResponseBody } from './operationTypes';
 import type { paths } from './schema';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+const UPLOAD_TIMEOUT_MS = 300_000;
 
 interface UntypedOptions {
   path?: Record<string, string>;
@@ -17,7 +18,12 @@ function expandPath(template: string, parameters: Record<string, string> = {}): 
   return template.replace(/{(\w+)}/g, (_, name) => encodeURIComponent(String(parameters[name])));
 }
 
-async function sendRequest(method: Method, template: string, options: UntypedOptions = {}) {
+async function sendRequest(
+  method: Method,
+  template: string,
+  options: UntypedOptions = {},
+  overrides?: AxiosRequestConfig,
+) {
   const { session } = useAuthenticationStore.getState();
   try {
     const response = await axios.request({
@@ -34,6 +40,7 @@ async function sendRequest(method: Method, template: string, options: UntypedOpt
       // A captive portal's HTML page with status 200 must fail instead of entering the cache.
       responseType: 'json',
       transitional: { silentJSONParsing: false },
+      ...overrides,
     });
     return response.data;
   } catch (error) {
@@ -51,6 +58,23 @@ function createMethod<M extends Method>(method: M) {
     path: Path,
     ...[options]: RequestArguments<paths[Path][M]>
   ): Promise<ResponseBody<paths[Path][M]>> => sendRequest(method, path, options as UntypedOptions);
+}
+
+/** `body` comes from `PhotoService.createUploadBody`. The server detects the image format itself. */
+export async function uploadFile(path: string, body: unknown, signal: AbortSignal): Promise<void> {
+  await sendRequest(
+    'put',
+    path,
+    { body, signal },
+    {
+      timeout: UPLOAD_TIMEOUT_MS,
+      // The default transform would serialize React Native's `{ uri }` body as JSON.
+      transformRequest: (data, headers) => {
+        headers.setContentType('image/jpeg');
+        return data;
+      },
+    },
+  );
 }
 
 /** The REST API. Parameters, body and result are inferred from the generated schema. */

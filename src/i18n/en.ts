@@ -4,7 +4,9 @@ import { dashboard } from './en/dashboard';
 import { events } from './en/events';
 import { format } from './en/format';
 import { orders } from './en/orders';
+import { photos } from './en/photos';
 import { problems } from './en/problems';
+import { queue } from './en/queue';
 import { registration } from './en/registration';
 import { serviceCode } from './en/serviceCode';
 import { settings } from './en/settings';
@@ -22,7 +24,9 @@ export const en = {
   events,
   format,
   orders,
+  photos,
   problems,
+  queue,
   registration,
   serviceCode,
   settings,

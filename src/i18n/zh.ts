@@ -4,7 +4,9 @@ import { dashboard } from './zh/dashboard';
 import { events } from './zh/events';
 import { format } from './zh/format';
 import { orders } from './zh/orders';
+import { photos } from './zh/photos';
 import { problems } from './zh/problems';
+import { queue } from './zh/queue';
 import { registration } from './zh/registration';
 import { serviceCode } from './zh/serviceCode';
 import { settings } from './zh/settings';
@@ -22,7 +24,9 @@ export const zh = {
   events,
   format,
   orders,
+  photos,
   problems,
+  queue,
   registration,
   serviceCode,
   settings,

@@ -5,6 +5,7 @@ import type { KeyValueStorage } from './keyValueStorage';
 import type { LocationService } from './location';
 import type { NetworkStatus } from './networkStatus';
 import type { TextSharing } from './textSharing';
+import type { PhotoService } from './photos';
 import type { WebViewProps } from './webView';
 
 /** Everything that needs native code. The entry point passes an implementation to `<App>`. */
@@ -16,6 +17,7 @@ export interface PlatformServices {
   network: NetworkStatus;
   location: LocationService;
   textSharing: TextSharing;
+  photos: PhotoService;
   WebView: ComponentType<WebViewProps>;
   DatePicker: ComponentType<DatePickerProps>;
 }

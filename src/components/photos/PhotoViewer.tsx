@@ -72,7 +72,7 @@ export function PhotoViewer({ photoKeys, photoKey, onChange, onRemove }: PhotoVi
 function FullPhoto(props: { photoKey: string; label: string; isZoomed: boolean }) {
   const { t } = useTranslation();
   const uri = usePhotoUri(props.photoKey, 'full');
-  const [width, onLayout] = useLayoutWidth();
+  const { width, onLayout } = useLayoutWidth();
   const [aspectRatio, setAspectRatio] = useState(1);
   if (uri === undefined) {
     return <ActivityIndicator aria-label={t('common.loading')} style={styles.fill} />;

@@ -1,7 +1,8 @@
 export const orders = {
   title: 'My orders',
   emptyTitle: 'No orders assigned',
-  emptyMessage: 'Work that your dispatcher assigns to you appears here, ready for use without signal.',
+  emptyMessage:
+    'Work that your dispatcher assigns to you appears here, ready for use without signal.',
   join: {
     title: 'Join your service team',
     message: 'Enter the invitation code from your dispatcher to receive work orders.',

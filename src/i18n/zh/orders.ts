@@ -5,7 +5,11 @@ export const orders: Translation<typeof english> = {
   title: '我的工单',
   emptyTitle: '暂无工单',
   emptyMessage: '调度员派给您的工单会显示在这里，没有信号也能使用。',
-  join: { title: '加入服务团队', message: '输入调度员提供的邀请码，即可接收工单。', action: '加入团队' },
+  join: {
+    title: '加入服务团队',
+    message: '输入调度员提供的邀请码，即可接收工单。',
+    action: '加入团队',
+  },
   summary: {
     label: '待办',
     unit_other: '张工单',
@@ -13,7 +17,13 @@ export const orders: Translation<typeof english> = {
   },
   groups: { overdue: '已逾期', today: '今天', later: '之后', done: '已结束' },
   types: { repair: '维修', patrol: '巡查', inspection: '检查' },
-  statuses: { assigned: '已派单', en_route: '在途中', on_site: '已到场', completed: '已完成', cancelled: '已取消' },
+  statuses: {
+    assigned: '已派单',
+    en_route: '在途中',
+    on_site: '已到场',
+    completed: '已完成',
+    cancelled: '已取消',
+  },
   due: { overdue: '应于{{date}}完成', today: '今天到期', later: '{{date}}到期' },
   unsent: '尚未发送',
   detailTitle: '工单',

@@ -11,7 +11,13 @@ export const queue: Translation<typeof english> = {
     refused_other: '{{count}} 条更新未被接受，仍保存在本机。',
     flagged_other: '有工单已取消或改派，您的 {{count}} 条更新已保留给调度员。',
   },
-  states: { waiting: '等待中', sending: '发送中', blocked: '已暂停', refused: '未接受', flagged: '已保留' },
+  states: {
+    waiting: '等待中',
+    sending: '发送中',
+    blocked: '已暂停',
+    refused: '未接受',
+    flagged: '已保留',
+  },
   flags: {
     cancelled: '工单此前已取消，调度员可以看到这条记录。',
     reassigned: '工单此前已不再由您负责，调度员可以看到这条记录。',

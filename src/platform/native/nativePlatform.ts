@@ -4,6 +4,7 @@ import { NativeDatePicker } from './NativeDatePicker';
 import { nativeKeychain } from './nativeKeychain';
 import { nativeLocation } from './nativeLocation';
 import { nativeNetworkStatus } from './nativeNetworkStatus';
+import { nativePhotos } from './nativePhotos';
 import { nativeStorage } from './nativeStorage';
 import { nativeTextSharing } from './nativeTextSharing';
 import { NativeWebView } from './NativeWebView';
@@ -15,6 +16,7 @@ export const nativePlatform: PlatformServices = {
   network: nativeNetworkStatus,
   location: nativeLocation,
   textSharing: nativeTextSharing,
+  photos: nativePhotos,
   WebView: NativeWebView,
   DatePicker: NativeDatePicker,
 };

@@ -11,7 +11,7 @@ export function OrderListScreen() {
       <EmptyState
         icon="clipboard-list"
         title={t('orders.emptyTitle')}
-        message={t(hasOrganization ? 'orders.emptyMessage' : 'orders.noOrganization')}
+        message={t(hasOrganization ? 'orders.emptyMessage' : 'orders.join.message')}
       />
     </Screen>
   );
