@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
-import { runTransaction } from '../../database/database.js';
-import type { CodedEvent } from './event-codes.js';
+import { type CodedEvent, isBackfilledEvent } from './event-codes.js';
 import { type EventLevel, type EventRow, events } from './tables.js';
 
 interface EventAttributes {
@@ -30,34 +29,25 @@ type DeviceEvent = { source: 'device'; code: string; parameters?: never };
 
 export type EventInput = EventAttributes & (CodedEvent | DeviceEvent);
 
-/**
- * Returns undefined, and records nothing, for a known `deduplicationKey` or an active `conditionKey`.
- * The listeners of `event.created` run in its transaction, so that a crash cannot store the event
- * without its notification.
- */
+/** Returns undefined, and records nothing, for a known `deduplicationKey` or an active `conditionKey`. */
 export function recordEvent(context: ServerContext, input: EventInput): EventRow | undefined {
-  return runTransaction(context.database, () => {
-    const event = insertEvent(context, input);
-    if (event) context.domainEvents.emit('event.created', event);
-    return event;
-  });
-}
-
-function insertEvent(context: ServerContext, input: EventInput): EventRow | undefined {
   const ts = input.ts ?? context.clock.now();
   const isNeverActive = input.level === 'info' && input.conditionKey === undefined;
+  const parameters = input.parameters ?? {};
   const [event] = context.database
     .insert(events)
     .values({
       ...input,
       id: randomUUID(),
       ts,
-      parameters: input.parameters ?? {},
+      parameters,
+      notificationPending: input.level !== 'info' && !isBackfilledEvent({ parameters }),
       clearedAt: input.clearedAt ?? (isNeverActive ? ts : null),
     })
     .onConflictDoNothing()
     .returning()
     .all();
+  if (event) context.domainEvents.emit('event.created', event);
   return event;
 }
 
