@@ -1,4 +1,5 @@
 import { createRouter } from './http/router.js';
+import { alarmRuleRoutes } from './modules/alarms/routes.js';
 import { authRoutes } from './modules/auth/routes.js';
 import { commandRoutes } from './modules/commands/routes.js';
 import { eventRoutes } from './modules/events/routes.js';
@@ -16,6 +17,7 @@ apiRoutes.route('/', authRoutes);
 apiRoutes.route('/', organizationRoutes);
 apiRoutes.route('/', stationRoutes);
 apiRoutes.route('/', eventRoutes);
+apiRoutes.route('/', alarmRuleRoutes);
 apiRoutes.route('/', commandRoutes);
 apiRoutes.route('/', notificationRoutes);
 apiRoutes.route('/', exclusionRoutes);

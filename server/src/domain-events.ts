@@ -17,6 +17,7 @@ export interface DomainEventPayloads {
   'event.changed': EventRow;
   /** The station was created, or its settings, gateway, units or storage changed. */
   'station.changed': { stationId: string };
+  'alarm-rules.changed': { stationId: string };
   'station.deleted': { stationId: string };
   /** The station, or one of its units, went offline; or the station came back online. */
   'station.connectivity': LiveStation;

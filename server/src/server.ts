@@ -5,6 +5,7 @@ import { getRequestListener } from '@hono/node-server';
 import { createApp } from './app.js';
 import { closeContext, createContext, type ServerContext, type ServerOptions } from './context.js';
 import { routeUpgrades, type UpgradeHandler } from './http/upgrade-router.js';
+import { startAlarms } from './modules/alarms/start-alarms.js';
 import { startAuth } from './modules/auth/start-auth.js';
 import { startCommandTimeouts } from './modules/commands/command-timeouts.js';
 import { registerExclusionWatcher } from './modules/exclusions/exclusion-watcher.js';
@@ -36,6 +37,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   // Started in this order and stopped in reverse.
   const stopTasks: StopTask[] = [
     startAuth(context),
+    startAlarms(context),
     startCommandTimeouts(context),
     startProvisioningWatcher(context),
     realtimeEndpoint.stop,

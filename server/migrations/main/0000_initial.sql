@@ -1,3 +1,21 @@
+CREATE TABLE `alarm_rules` (
+	`id` text PRIMARY KEY NOT NULL,
+	`station_id` text NOT NULL,
+	`unit_id` text,
+	`metric` text NOT NULL,
+	`op` text NOT NULL,
+	`threshold` real NOT NULL,
+	`duration_s` integer NOT NULL,
+	`level` text NOT NULL,
+	`deadband` real,
+	`revision` integer DEFAULT 1 NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`station_id`) REFERENCES `stations`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`unit_id`) REFERENCES `units`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `alarm_rules_by_station` ON `alarm_rules` (`station_id`,`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `alarm_rules_by_unit` ON `alarm_rules` (`unit_id`);--> statement-breakpoint
 CREATE TABLE `server_keys` (
 	`name` text PRIMARY KEY NOT NULL,
 	`value` blob NOT NULL
@@ -81,6 +99,7 @@ CREATE TABLE `events` (
 	`cleared_at` integer,
 	`ack_by` text,
 	`ack_at` integer,
+	`notification_pending` integer DEFAULT false NOT NULL,
 	FOREIGN KEY (`station_id`) REFERENCES `stations`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`unit_id`) REFERENCES `units`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`ack_by`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE set null
@@ -91,6 +110,7 @@ CREATE INDEX `events_by_station_and_level` ON `events` (`station_id`,`level`,`ts
 CREATE INDEX `events_by_condition` ON `events` (`station_id`,`condition_key`,`ts`);--> statement-breakpoint
 CREATE INDEX `events_by_unit` ON `events` (`unit_id`,`ts`,`id`);--> statement-breakpoint
 CREATE INDEX `events_by_acknowledger` ON `events` (`ack_by`) WHERE "events"."ack_by" is not null;--> statement-breakpoint
+CREATE INDEX `events_with_pending_notification` ON `events` (`ts`) WHERE "events"."notification_pending" = 1;--> statement-breakpoint
 CREATE INDEX `active_events_by_station` ON `events` (`station_id`,`ts`,`id`) WHERE "events"."cleared_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX `active_events_by_condition` ON `events` (`station_id`,`condition_key`) WHERE "events"."cleared_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX `events_by_deduplication_key` ON `events` (`station_id`,`deduplication_key`) WHERE "events"."deduplication_key" is not null;--> statement-breakpoint

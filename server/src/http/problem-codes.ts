@@ -31,6 +31,7 @@ export const PROBLEM_STATUSES = {
 
   gateway_not_pairable: 422,
   station_name_mismatch: 422,
+  alarm_rule_limit_reached: 422,
 
   station_offline: 409,
   unit_offline: 409,

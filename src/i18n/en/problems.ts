@@ -41,6 +41,7 @@ export const problems = {
   gateway_not_pairable:
     'No gateway with this serial is ready to pair. Check the serial and that the gateway is online, then open pairing on it.',
   station_name_mismatch: 'That isn’t this station’s name.',
+  alarm_rule_limit_reached: 'A station can have {{limit}} rules. Delete one first.',
   station_offline: 'The station is offline. Nothing was sent.',
   unit_offline: 'This unit isn’t reporting. Nothing was sent.',
   unit_in_fault: 'This unit is in fault. Clear the fault at the station first.',

@@ -36,6 +36,7 @@ export const problems: Translation<typeof english> = {
   quiet_hours_empty: '免打扰的开始时间和结束时间不能相同。',
   gateway_not_pairable: '没有找到可配对的网关。请核对序列号，确认网关在线并已开启配对。',
   station_name_mismatch: '输入的名称与电站名称不一致。',
+  alarm_rule_limit_reached: '每个电站最多 {{limit}} 条规则，请先删除一条。',
   station_offline: '电站离线，指令未发送。',
   unit_offline: '该机组没有上报数据，指令未发送。',
   unit_in_fault: '机组处于故障状态，请先在现场排除故障。',

@@ -17,7 +17,7 @@ import {
 import type { Source, UnitState } from './source.js';
 
 /** Above the heaviest rain on record. */
-const RAIN_LIMITS: CounterLimits = { maxRatePerHour: 500, step: 5, modulus: null };
+export const RAIN_LIMITS: CounterLimits = { maxRatePerHour: 500, step: 5, modulus: null };
 
 /** Adds one log record to its source. A commit and a replay both go through here. */
 export function accumulateRecord(source: Source, record: Float64Array, now: number): void {
