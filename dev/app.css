@@ -1,4 +1,5 @@
 @import './fonts.css';
+@import './notification.css';
 
 html,
 body,

@@ -1,10 +1,13 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { startLocaleSync } from './api/account';
 import { queryClient } from './api/queryClient';
 import { startQueryPersistence } from './api/queryPersistence';
 import { startLiveUpdates } from './api/realtime/liveUpdates';
 import type { User } from './api/types';
 import { startOfflineServices } from './offline/offlineServices';
+import { createNotificationInbox } from './notifications/notificationInbox';
+import { startSystemIntegration } from './notifications/systemIntegration';
 import type { PlatformServices } from './platform/platformServices';
 import { restoreSession, useAuthenticationStore, type Session } from './store/authentication';
 import { loadPreferences } from './store/preferences';
@@ -12,7 +15,10 @@ import { loadPreferences } from './store/preferences';
 function startUserServices(platform: PlatformServices, session: Session, user: User) {
   const persistence = startQueryPersistence(platform.storage, user.id);
   const stopOfflineServices = startOfflineServices(platform, session, user);
-  const realtime = startLiveUpdates(session);
+  const stopSystemIntegration = startSystemIntegration(platform.notifications);
+  const stopLocaleSync = startLocaleSync();
+  const inbox = createNotificationInbox(platform, message => realtime.sendMessage(message));
+  const realtime = startLiveUpdates(session, inbox.handleMessage);
   const unsubscribeFocus = focusManager.subscribe(isFocused => {
     if (isFocused) realtime.checkConnection();
   });
@@ -24,11 +30,14 @@ function startUserServices(platform: PlatformServices, session: Session, user: U
     eraseCache() {
       persistence.erase();
       queryClient.clear();
+      inbox.erase();
     },
     stop() {
       unsubscribeFocus();
       unsubscribeOnline();
       realtime.stop();
+      stopLocaleSync();
+      stopSystemIntegration();
       stopOfflineServices();
       persistence.stop();
     },
@@ -60,5 +69,19 @@ export function startAppServices(platform: PlatformServices): () => void {
     unsubscribeAuthentication();
     appStateSubscription.remove();
     userServices?.stop();
+  };
+}
+
+let retainCount = 0;
+let stopAppServices: (() => void) | undefined;
+
+/**
+ * Runs the services until every caller has released them. On Android the foreground service keeps
+ * them running after the screen is destroyed.
+ */
+export function retainAppServices(platform: PlatformServices): () => void {
+  if (retainCount++ === 0) stopAppServices = startAppServices(platform);
+  return () => {
+    if (--retainCount === 0) stopAppServices?.();
   };
 }

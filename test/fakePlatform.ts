@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { createFakeNotifications } from './fakeNotifications';
 import { FakeDatePicker } from './FakeDatePicker';
 import { createFakePhotos } from './fakePhotos';
 
@@ -30,6 +31,7 @@ export function createFakePlatform(overrides = {}) {
     location: { getCurrentPosition: async () => ({ status: 'denied' }) },
     textSharing: { copyText: jest.fn(async () => {}), shareText: jest.fn(async () => {}) },
     photos: createFakePhotos(),
+    notifications: createFakeNotifications(),
     WebView: View,
     DatePicker: FakeDatePicker,
     items,

@@ -5,6 +5,7 @@ import { browserLocation } from './browserLocation';
 import { browserNetworkStatus } from './browserNetworkStatus';
 import { browserTextSharing } from './browserTextSharing';
 import { browserPhotos } from './browserPhotos';
+import { browserNotifications } from './browserNotifications';
 import { BrowserWebView } from './BrowserWebView';
 
 export const browserPlatform: PlatformServices = {
@@ -13,6 +14,7 @@ export const browserPlatform: PlatformServices = {
   keychain: browserKeychain,
   network: browserNetworkStatus,
   location: browserLocation,
+  notifications: browserNotifications,
   textSharing: browserTextSharing,
   photos: browserPhotos,
   WebView: BrowserWebView,

@@ -7,7 +7,14 @@ const IOS_USAGE_KEYS = [
   'NSLocationWhenInUseUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
-const ANDROID_PERMISSIONS = ['INTERNET', 'ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION'];
+const ANDROID_PERMISSIONS = [
+  'INTERNET',
+  'ACCESS_COARSE_LOCATION',
+  'ACCESS_FINE_LOCATION',
+  'POST_NOTIFICATIONS',
+  'FOREGROUND_SERVICE',
+  'FOREGROUND_SERVICE_SPECIAL_USE',
+];
 
 interface AutolinkingConfiguration {
   dependencies: Record<string, { platforms: Record<'android' | 'ios', object | null> }>;
@@ -45,10 +52,27 @@ function checkAndroid(): void {
   }
 }
 
-/** Checks permissions, fonts and autolinking, and returns a summary line. */
+function checkForegroundService(): void {
+  assertFileMatches(
+    'android/app/src/main/AndroidManifest.xml',
+    /"app\.notifee\.core\.ForegroundService"[^>]*Type="specialUse"[^>]*tools:replace="android:foregroundServiceType"[^>]*>\s*<property[^>]*PROPERTY_SPECIAL_USE_FGS_SUBTYPE/,
+  );
+  assertFileMatches('index.js', /^registerNotificationTasks\(/m);
+  const resourcePaths = readdirSync('android/app/src/main/res', {
+    recursive: true,
+    encoding: 'utf8',
+  });
+  assert.ok(
+    resourcePaths.some(path => path.includes('ic_notification.')),
+    'android/app/src/main/res has no ic_notification drawable',
+  );
+}
+
+/** Checks permissions, the foreground service, fonts and autolinking, and returns a summary line. */
 export function checkConfiguration(): string {
   checkIos();
   checkAndroid();
+  checkForegroundService();
   const { dependencies } = JSON.parse(
     runNode('node_modules/react-native/cli.js', ['config']),
   ) as AutolinkingConfiguration;

@@ -12,6 +12,7 @@ import { registerExclusionWatcher } from './modules/exclusions/exclusion-watcher
 import { startGatewayEndpoint } from './modules/gateways/endpoint.js';
 import { GATEWAY_PATH } from './modules/gateways/protocol.js';
 import { startProvisioningWatcher } from './modules/gateways/provisioning-watcher.js';
+import { startNotifications } from './modules/notifications/start-notifications.js';
 import { REALTIME_PATH, startRealtimeEndpoint } from './modules/realtime/endpoint.js';
 import { registerEquipmentSync } from './modules/stations/equipment.js';
 import { finishStationDeletions } from './modules/stations/station-deletion.js';
@@ -28,6 +29,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const context = createContext(options);
   const { config, logger } = context;
 
+  // First, so that no event of a later startup step goes without its notification.
+  const stopNotifications = startNotifications(context);
   finishStationDeletions(context);
   registerEquipmentSync(context);
   registerExclusionWatcher(context);
@@ -36,6 +39,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   // Started in this order and stopped in reverse.
   const stopTasks: StopTask[] = [
+    stopNotifications,
     startAuth(context),
     startAlarms(context),
     startCommandTimeouts(context),

@@ -3,6 +3,7 @@ import { components } from './en/components';
 import { dashboard } from './en/dashboard';
 import { events } from './en/events';
 import { format } from './en/format';
+import { notifications } from './en/notifications';
 import { orders } from './en/orders';
 import { photos } from './en/photos';
 import { problems } from './en/problems';
@@ -23,6 +24,7 @@ export const en = {
   dashboard,
   events,
   format,
+  notifications,
   orders,
   photos,
   problems,

@@ -3,6 +3,7 @@ import { components } from './zh/components';
 import { dashboard } from './zh/dashboard';
 import { events } from './zh/events';
 import { format } from './zh/format';
+import { notifications } from './zh/notifications';
 import { orders } from './zh/orders';
 import { photos } from './zh/photos';
 import { problems } from './zh/problems';
@@ -23,6 +24,7 @@ export const zh = {
   dashboard,
   events,
   format,
+  notifications,
   orders,
   photos,
   problems,

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import type { User } from '../api/types';
+import { NotificationHost } from '../notifications/NotificationHost';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { RegistrationScreen } from '../screens/registration/RegistrationScreen';
 import { SignInCodeScreen } from '../screens/signIn/SignInCodeScreen';
@@ -68,6 +69,7 @@ export function RootNavigator() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {renderScreens(user)}
       </Stack.Navigator>
+      {user?.role && <NotificationHost role={user.role} />}
     </NavigationContainer>
   );
 }

@@ -1,7 +1,7 @@
 import type { Schemas } from '../api/types';
 
 export type AppNotification = Schemas['Notification'];
-export type NotificationTarget = Schemas['NotificationTarget'];
+export type NotificationTarget = NonNullable<AppNotification['target']>;
 
 /** Android lists these in the system settings, where the user picks each one's sound. */
 export type NotificationChannel = 'critical' | 'warning' | 'updates' | 'connection';

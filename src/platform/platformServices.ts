@@ -4,6 +4,7 @@ import type { Keychain } from './keychain';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { LocationService } from './location';
 import type { NetworkStatus } from './networkStatus';
+import type { NotificationService } from './notifications';
 import type { TextSharing } from './textSharing';
 import type { PhotoService } from './photos';
 import type { WebViewProps } from './webView';
@@ -16,6 +17,7 @@ export interface PlatformServices {
   keychain: Keychain;
   network: NetworkStatus;
   location: LocationService;
+  notifications: NotificationService;
   textSharing: TextSharing;
   photos: PhotoService;
   WebView: ComponentType<WebViewProps>;

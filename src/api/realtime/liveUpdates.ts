@@ -2,14 +2,17 @@ import type { Session } from '../../store/authentication';
 import { refreshUser } from '../session';
 import { clearLatestUpdates } from '../stationCache';
 import { dispatchMessage } from './messageHandlers';
-import { startRealtimeClient, type RealtimeClient } from './realtimeClient';
+import { startRealtimeClient, type RealtimeClient, type ServerMessage } from './realtimeClient';
 import { getSubscribedStationIds, useSubscriptionStore } from './subscriptions';
 
 /** Merges the changes of one render or scroll step into one `subscribe` message. */
 const SUBSCRIBE_DELAY_MS = 50;
 
-/** Connects the realtime client to the subscriptions and the query cache. */
-export function startLiveUpdates(session: Session): RealtimeClient {
+/** Connects the realtime client to the subscriptions, the query cache and `onMessage`. */
+export function startLiveUpdates(
+  session: Session,
+  onMessage: (message: ServerMessage) => void,
+): RealtimeClient {
   let subscribeTimer: ReturnType<typeof setTimeout> | undefined;
   // A failure needs no handling: a 401 has ended the session, and the next connection tries again.
   const verifySession = () => void refreshUser().catch(() => undefined);
@@ -21,6 +24,7 @@ export function startLiveUpdates(session: Session): RealtimeClient {
         sendSubscriptions();
         verifySession();
       }
+      onMessage(message);
       dispatchMessage(message);
     },
     onRejection: verifySession,

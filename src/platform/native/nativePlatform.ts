@@ -5,6 +5,7 @@ import { nativeKeychain } from './nativeKeychain';
 import { nativeLocation } from './nativeLocation';
 import { nativeNetworkStatus } from './nativeNetworkStatus';
 import { nativePhotos } from './nativePhotos';
+import { nativeNotifications } from './nativeNotifications';
 import { nativeStorage } from './nativeStorage';
 import { nativeTextSharing } from './nativeTextSharing';
 import { NativeWebView } from './NativeWebView';
@@ -15,6 +16,7 @@ export const nativePlatform: PlatformServices = {
   keychain: nativeKeychain,
   network: nativeNetworkStatus,
   location: nativeLocation,
+  notifications: nativeNotifications,
   textSharing: nativeTextSharing,
   photos: nativePhotos,
   WebView: NativeWebView,

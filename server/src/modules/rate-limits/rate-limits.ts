@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, lte } from 'drizzle-orm';
+import { and, count, desc, eq, gt, lte } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import type { ProblemCode } from '../../http/problem-codes.js';
 import { ProblemError } from '../../http/problem.js';
@@ -16,26 +16,41 @@ export interface RateLimit {
 
 /** Throws a problem with `retryAfterS` when `key` has no attempt left. */
 export function assertWithinLimit(context: ServerContext, limit: RateLimit, key: string): void {
-  const now = context.clock.now();
-  const blockingAttempt = context.database
-    .select({ expiresAt: rateLimitAttempts.expiresAt })
-    .from(rateLimitAttempts)
-    .where(
-      and(
-        eq(rateLimitAttempts.limitName, limit.name),
-        eq(rateLimitAttempts.key, key),
-        gt(rateLimitAttempts.expiresAt, now),
-      ),
-    )
-    .orderBy(desc(rateLimitAttempts.expiresAt))
-    .limit(1)
-    .offset(limit.maxAttempts - 1)
-    .get();
-  if (!blockingAttempt) return;
+  const blockedUntil = findBlockedUntil(context, limit, key);
+  if (blockedUntil === undefined) return;
   throw new ProblemError(
     limit.problemCode ?? 'rate_limited',
     `Limit ${limit.name} allows ${limit.maxAttempts} attempts in ${limit.windowMs / SECOND_MS} s`,
-    { retryAfterS: Math.ceil((blockingAttempt.expiresAt - now) / SECOND_MS) },
+    { retryAfterS: Math.ceil((blockedUntil - context.clock.now()) / SECOND_MS) },
+  );
+}
+
+/** The time of the next allowed attempt, or undefined when `key` has one left. */
+export function findBlockedUntil(
+  context: ServerContext,
+  limit: RateLimit,
+  key: string,
+): number | undefined {
+  return context.database
+    .select({ expiresAt: rateLimitAttempts.expiresAt })
+    .from(rateLimitAttempts)
+    .where(whereInWindow(context, limit, key))
+    .orderBy(desc(rateLimitAttempts.expiresAt))
+    .limit(1)
+    .offset(limit.maxAttempts - 1)
+    .get()?.expiresAt;
+}
+
+export function countAttempts(context: ServerContext, limit: RateLimit, key: string): number {
+  const query = context.database.select({ value: count() }).from(rateLimitAttempts);
+  return query.where(whereInWindow(context, limit, key)).get()?.value ?? 0;
+}
+
+function whereInWindow({ clock }: ServerContext, limit: RateLimit, key: string) {
+  return and(
+    eq(rateLimitAttempts.limitName, limit.name),
+    eq(rateLimitAttempts.key, key),
+    gt(rateLimitAttempts.expiresAt, clock.now()),
   );
 }
 

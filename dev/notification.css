@@ -1,0 +1,28 @@
+/* The system's notification banner. */
+.notification {
+  position: fixed;
+  z-index: 100000;
+  inset: 8px 8px auto;
+  display: grid;
+  gap: 2px;
+  padding: 12px 16px;
+  border: 0;
+  border-left: 6px solid #60a5fa;
+  border-radius: 18px;
+  background: #2b3140;
+  color: #fafafa;
+  box-shadow: 0 8px 24px #0006;
+  font:
+    14px/1.35 system-ui,
+    sans-serif;
+  text-align: left;
+  cursor: pointer;
+}
+
+.notification[data-level='warning'] {
+  border-color: #fbbf24;
+}
+
+.notification[data-level='critical'] {
+  border-color: #f87171;
+}

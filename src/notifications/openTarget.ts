@@ -1,0 +1,19 @@
+import { navigationRef } from '../navigation/routes';
+import type { NotificationTarget } from '../platform/notifications';
+
+/** Opens the screen of a tapped notification. The navigator must be mounted. */
+export function openTarget(target: NotificationTarget): void {
+  switch (target.screen) {
+    case 'alarm':
+      return navigationRef.navigate('AlarmDetail', { eventId: target.eventId });
+    case 'station':
+      return navigationRef.navigate('Dashboard', { stationId: target.stationId });
+    case 'unit':
+      return navigationRef.navigate('UnitDetail', {
+        stationId: target.stationId,
+        unitId: target.unitId,
+      });
+    case 'settings':
+      return navigationRef.navigate('Tabs', { screen: 'Settings' });
+  }
+}
