@@ -1,0 +1,58 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { api } from './client';
+import { queryClient } from './queryClient';
+import type { Schemas } from './types';
+
+export type AlarmRule = Schemas['AlarmRule'];
+export type AlarmRuleInput = Schemas['AlarmRuleInput'];
+
+const getRulesKey = (stationId: string) => ['alarmRule', stationId] as const;
+
+/** A station has at most two pages of rules, so all are loaded. */
+async function fetchAlarmRules(stationId: string, signal: AbortSignal): Promise<AlarmRule[]> {
+  const rules: AlarmRule[] = [];
+  let cursor: string | undefined;
+  do {
+    const options = { path: { id: stationId }, query: { cursor }, signal };
+    const page = await api.get('/stations/{id}/alarm-rules', options);
+    rules.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return rules;
+}
+
+function patchRules(stationId: string, patch: (rules: AlarmRule[]) => AlarmRule[]): void {
+  const queryKey = getRulesKey(stationId);
+  queryClient.setQueryData<AlarmRule[]>(queryKey, rules => rules && patch(rules));
+  void queryClient.invalidateQueries({ queryKey });
+}
+
+export function useAlarmRules(stationId: string) {
+  return useQuery({
+    queryKey: getRulesKey(stationId),
+    queryFn: ({ signal }) => fetchAlarmRules(stationId, signal),
+  });
+}
+
+/** Creates a rule when `ruleId` is undefined. */
+export function useSaveAlarmRule(stationId: string, ruleId: string | undefined) {
+  return useMutation({
+    mutationFn: (body: AlarmRuleInput) =>
+      ruleId === undefined
+        ? api.post('/stations/{id}/alarm-rules', { path: { id: stationId }, body })
+        : api.put('/alarm-rules/{id}', { path: { id: ruleId }, body }),
+    onSuccess: saved =>
+      patchRules(stationId, rules =>
+        rules.some(({ id }) => id === saved.id)
+          ? rules.map(rule => (rule.id === saved.id ? saved : rule))
+          : [...rules, saved],
+      ),
+  });
+}
+
+export function useDeleteAlarmRule({ id, stationId }: AlarmRule) {
+  return useMutation({
+    mutationFn: () => api.delete('/alarm-rules/{id}', { path: { id } }),
+    onSuccess: () => patchRules(stationId, rules => rules.filter(rule => rule.id !== id)),
+  });
+}

@@ -1,0 +1,98 @@
+import { useController, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import type { AlarmRuleInput } from '../../api/alarmRules';
+import type { Station } from '../../api/types';
+import { ChipField } from '../../components/ChipField';
+import { Field } from '../../components/Field';
+import { FormTextField } from '../../components/FormTextField';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { getMetricUnit } from '../../events/metrics';
+import { spacing } from '../../theme/tokens';
+import { NO_UNIT, THRESHOLD_RANGES, type RuleFormValues } from './ruleForm';
+import { isUnitMetric } from './ruleSentence';
+
+const METRIC_NAMES = ['temp', 'kw', 'flow', 'level', 'soc', 'rain_mm'] as const;
+const OPERATORS = ['gt', 'lt'] as const;
+const LEVELS = ['info', 'warning', 'critical'] as const;
+// The iOS decimal pad has no minus key.
+const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+interface RuleFieldsProps {
+  form: UseFormReturn<RuleFormValues, unknown, AlarmRuleInput>;
+  station: Station;
+}
+
+export function RuleFields({ form: { control }, station }: RuleFieldsProps) {
+  const { t } = useTranslation();
+  const metric = useController({ control, name: 'metric' }).field;
+  const unit = useController({ control, name: 'unitId' }).field;
+  const operator = useController({ control, name: 'op' }).field;
+  const level = useController({ control, name: 'level' }).field;
+  const noUnitLabel = t(`alarmRules.form.${metric.value === 'temp' ? 'anyUnit' : 'wholeStation'}`);
+  return (
+    <>
+      <ChipField
+        label={t('alarmRules.form.metric')}
+        options={METRIC_NAMES.filter(name => name !== 'soc' || station.storage).map(value => ({
+          value,
+          label: t(`events.metrics.${value}`),
+        }))}
+        value={metric.value}
+        onChange={metric.onChange}
+      />
+      {isUnitMetric(metric.value) && (
+        <ChipField
+          label={t('alarmRules.form.unit')}
+          options={[
+            { value: NO_UNIT, label: noUnitLabel },
+            ...station.units.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+          value={unit.value}
+          onChange={unit.onChange}
+        />
+      )}
+      <SegmentedControl
+        label={t('alarmRules.form.op')}
+        options={OPERATORS.map(value => ({ value, label: t(`alarmRules.form.ops.${value}`) }))}
+        value={operator.value}
+        onChange={operator.onChange}
+      />
+      <View style={styles.row}>
+        <FormTextField
+          control={control}
+          name="threshold"
+          label={t('alarmRules.form.threshold')}
+          unit={getMetricUnit(metric.value)}
+          keyboardType={THRESHOLD_RANGES[metric.value].min < 0 ? SIGNED_KEYBOARD : 'decimal-pad'}
+          containerStyle={styles.column}
+        />
+        <FormTextField
+          control={control}
+          name="durationS"
+          label={t('alarmRules.form.duration')}
+          unit={t('alarmRules.form.seconds')}
+          hint={t('alarmRules.form.durationHint')}
+          keyboardType="number-pad"
+          containerStyle={styles.column}
+        />
+      </View>
+      <Field
+        label={t('alarmRules.form.level')}
+        hint={t(`alarmRules.form.levelHints.${level.value}`)}
+      >
+        <SegmentedControl
+          label={t('alarmRules.form.level')}
+          options={LEVELS.map(value => ({ value, label: t(`components.alarmLevels.${value}`) }))}
+          value={level.value}
+          onChange={level.onChange}
+        />
+      </Field>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  column: { flex: 1 },
+});

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useAlarmSummary, useEvents, type EventLevel } from '../../api/events';
+import type { Station } from '../../api/types';
+import { Banner } from '../../components/Banner';
+import { describeEvent } from '../../events/describeEvent';
+import { formatAge } from '../../format/times';
+import { useServerClock } from '../../store/serverClock';
+import { countActiveEvents } from './alarmDisplay';
+
+/** The newest active event of the worst level. With several, it opens their list. */
+export function ActiveAlarmBanner({ station }: { station: Station }) {
+  const level = station.worstAlarmLevel;
+  return level && <WorstAlarmBanner stationId={station.id} level={level} />;
+}
+
+function WorstAlarmBanner({ stationId, level }: { stationId: string; level: EventLevel }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const event = useEvents({ stationId, level, state: 'active' }).data?.[0];
+  const otherCount = countActiveEvents(useAlarmSummary(stationId).data) - 1;
+  const age = useServerClock(now => event && formatAge(event.ts, now));
+  const openList = () => navigation.navigate('StationAlarms', { stationId });
+  if (!event) {
+    return (
+      <Banner
+        icon="bell"
+        tone={level}
+        title={t(`components.alarmLevels.${level}`)}
+        onPress={openList}
+      />
+    );
+  }
+  const { icon, title, message } = describeEvent(event);
+  const details = [message, age].filter(Boolean).join(' · ');
+  return (
+    <Banner
+      icon={icon}
+      tone={level}
+      title={title}
+      message={
+        otherCount > 0 ? `${details}\n${t('alarms.moreActive', { count: otherCount })}` : details
+      }
+      onPress={
+        otherCount > 0 ? openList : () => navigation.navigate('AlarmDetail', { eventId: event.id })
+      }
+    />
+  );
+}

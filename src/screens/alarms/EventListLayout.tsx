@@ -1,0 +1,151 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { invalidateEvents, useAlarmSummary, useEvents, type EventFilter } from '../../api/events';
+import type { Station } from '../../api/types';
+import { ChipGroup } from '../../components/ChipGroup';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import type { ScreenHeaderProps } from '../../components/ScreenHeader';
+import { Skeleton } from '../../components/Skeleton';
+import { i18n } from '../../i18n/i18n';
+import { applyPreset, countActiveEvents, FILTER_PRESETS, findPreset } from './alarmDisplay';
+import { AlarmSummaryCard } from './AlarmSummaryCard';
+import { EventCard } from './EventCard';
+import { EventFilterSheet } from './EventFilterSheet';
+
+interface EventListLayoutProps extends Omit<ScreenHeaderProps, 'action'> {
+  /** Absent for every station of the user. */
+  stationId?: string;
+  /** The stations and units that the filter offers. */
+  stations: readonly Station[];
+  /** Before the filter button. */
+  action?: ReactNode;
+}
+
+export function EventListLayout({ stationId, stations, action, ...header }: EventListLayoutProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const defaultFilter: EventFilter = { stationId, state: 'active' };
+  const [filter, setFilter] = useState(defaultFilter);
+  const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const query = useEvents(filter);
+  const summary = useAlarmSummary(stationId).data;
+  const activeCount = countActiveEvents(summary);
+  const hiddenFilters = describeHiddenFilters(filter, stations);
+  const openEvent = useCallback(
+    (eventId: string) => navigation.navigate('AlarmDetail', { eventId }),
+    [navigation],
+  );
+
+  const listHeader = (
+    <>
+      {summary && <AlarmSummaryCard summary={summary} showsStationCount={!stationId} />}
+      <ChipGroup
+        label={t('alarms.presets.label')}
+        options={FILTER_PRESETS.map(value => ({
+          value,
+          label: `${t(`alarms.presets.${value}`)}${value === 'active' && activeCount ? ` ${activeCount}` : ''}`,
+        }))}
+        value={findPreset(filter) ?? null}
+        onChange={preset => setFilter(applyPreset(filter, preset))}
+      />
+      {hiddenFilters !== '' && (
+        <Notice
+          tone="info"
+          icon="filter"
+          message={t('alarms.filter.applied', { filters: hiddenFilters })}
+          action={{ label: t('alarms.filter.reset'), onPress: () => setFilter(defaultFilter) }}
+        />
+      )}
+    </>
+  );
+
+  const openFilter = () => setIsFilterOpen(true);
+  return (
+    <Screen
+      {...header}
+      scroll={false}
+      action={
+        <>
+          {action}
+          <IconButton icon="filter" label={t('alarms.filter.title')} onPress={openFilter} />
+        </>
+      }
+    >
+      <PagedList
+        query={{ ...query, refetch: invalidateEvents }}
+        items={query.data ?? []}
+        header={listHeader}
+        skeleton={[0, 1, 2].map(index => (
+          <Skeleton key={index} height={120} />
+        ))}
+        empty={
+          <EmptyEventList
+            preset={hiddenFilters === '' ? findPreset(filter) : undefined}
+            onShowAll={() => setFilter({ stationId })}
+          />
+        }
+        renderItem={({ item }) => (
+          <EventCard event={item} showsStation={!stationId} onOpen={openEvent} />
+        )}
+      />
+      <EventFilterSheet
+        visible={isFilterOpen}
+        onClose={() => setIsFilterOpen(false)}
+        stations={stations}
+        filter={filter}
+        onChange={setFilter}
+      />
+    </Screen>
+  );
+}
+
+/** The conditions that no selected chip shows. */
+function describeHiddenFilters(filter: EventFilter, stations: readonly Station[]): string {
+  const { stationId, unitId, level, state } = filter;
+  const hasPreset = findPreset(filter) !== undefined;
+  return [
+    stations.length > 1 && stations.find(({ id }) => id === stationId)?.name,
+    stations.flatMap(({ units }) => units).find(({ id }) => id === unitId)?.name,
+    !hasPreset && level && i18n.t(`components.alarmLevels.${level}`),
+    !hasPreset && state && i18n.t(`alarms.filter.states.${state}`),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function EmptyEventList({ preset, onShowAll }: { preset?: string; onShowAll: () => void }) {
+  const { t } = useTranslation();
+  if (preset === 'all') {
+    return (
+      <EmptyState
+        icon="bell"
+        title={t('alarms.empty.allTitle')}
+        message={t('alarms.empty.allMessage')}
+      />
+    );
+  }
+  const action = { label: t('alarms.empty.showAll'), onPress: onShowAll };
+  if (preset !== 'active') {
+    return (
+      <EmptyState
+        icon="filter"
+        tone="neutral"
+        title={t('alarms.empty.filteredTitle')}
+        action={action}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="circle-check"
+      title={t('alarms.empty.activeTitle')}
+      message={t('alarms.empty.activeMessage')}
+      action={action}
+    />
+  );
+}
