@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
-import { type CodedEvent, isBackfilledEvent } from './event-codes.js';
+import { runTransaction } from '../../database/database.js';
+import type { CodedEvent } from './event-codes.js';
 import { type EventLevel, type EventRow, events } from './tables.js';
 
 interface EventAttributes {
@@ -29,25 +30,34 @@ type DeviceEvent = { source: 'device'; code: string; parameters?: never };
 
 export type EventInput = EventAttributes & (CodedEvent | DeviceEvent);
 
-/** Returns undefined, and records nothing, for a known `deduplicationKey` or an active `conditionKey`. */
+/**
+ * Returns undefined, and records nothing, for a known `deduplicationKey` or an active `conditionKey`.
+ * The listeners of `event.created` run in its transaction, so that a crash cannot store the event
+ * without its notification.
+ */
 export function recordEvent(context: ServerContext, input: EventInput): EventRow | undefined {
+  return runTransaction(context.database, () => {
+    const event = insertEvent(context, input);
+    if (event) context.domainEvents.emit('event.created', event);
+    return event;
+  });
+}
+
+function insertEvent(context: ServerContext, input: EventInput): EventRow | undefined {
   const ts = input.ts ?? context.clock.now();
   const isNeverActive = input.level === 'info' && input.conditionKey === undefined;
-  const parameters = input.parameters ?? {};
   const [event] = context.database
     .insert(events)
     .values({
       ...input,
       id: randomUUID(),
       ts,
-      parameters,
-      notificationPending: input.level !== 'info' && !isBackfilledEvent({ parameters }),
+      parameters: input.parameters ?? {},
       clearedAt: input.clearedAt ?? (isNeverActive ? ts : null),
     })
     .onConflictDoNothing()
     .returning()
     .all();
-  if (event) context.domainEvents.emit('event.created', event);
   return event;
 }
 

@@ -31,8 +31,6 @@ export const events = sqliteTable(
     clearedAt: integer(),
     ackBy: text().references(() => users.id, { onDelete: 'set null' }),
     ackAt: integer(),
-    /** Set with the insert and reset by the notifier, so that a crash between the two loses nothing. */
-    notificationPending: integer({ mode: 'boolean' }).notNull().default(false),
   },
   table => [
     index('events_by_station').on(table.stationId, table.ts, table.id),
@@ -42,9 +40,6 @@ export const events = sqliteTable(
     index('events_by_acknowledger')
       .on(table.ackBy)
       .where(sql`${table.ackBy} is not null`),
-    index('events_with_pending_notification')
-      .on(table.ts)
-      .where(sql`${table.notificationPending} = 1`),
     index('active_events_by_station')
       .on(table.stationId, table.ts, table.id)
       .where(sql`${table.clearedAt} is null`),
