@@ -54,8 +54,9 @@ export function useEvents(filter: EventFilter) {
   });
 }
 
-export function useAlarmSummary(stationId?: string) {
+export function useAlarmSummary(stationId?: string, enabled = true) {
   return useQuery({
+    enabled,
     queryKey: eventKeys.summary(stationId),
     queryFn: ({ signal }) => api.get('/alarm-summary', { query: { stationId }, signal }),
   });

@@ -18,7 +18,7 @@ export function createTabIcon(name: IconName) {
   };
 }
 
-/** Reads each tab's `title`, `tabBarIcon` and `tabBarBadge` options. */
+/** Reads each tab's `title`, icon, badge and accessibility label options. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -33,6 +33,8 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
           title = route.name,
           tabBarIcon,
           tabBarBadge: badge,
+          tabBarBadgeStyle,
+          tabBarAccessibilityLabel,
         } = descriptors[route.key]?.options ?? {};
         const focused = index === state.index;
         const color = focused ? 'success' : 'tertiary';
@@ -49,15 +51,18 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             key={route.key}
             role="tab"
             aria-selected={focused}
-            aria-label={badge ? t('components.tabWithBadge', { label: title, badge }) : title}
+            aria-label={
+              tabBarAccessibilityLabel ??
+              (badge ? t('components.tabWithBadge', { label: title, badge }) : title)
+            }
             onPress={selectTab}
             style={styles.tab}
           >
             <View style={[styles.pill, focused && styles.focusedPill]}>
               {tabBarIcon?.({ focused, color: colors[color], size: ICON_SIZE })}
               {badge ? (
-                <View style={styles.badge}>
-                  <Text variant="label" color="onStop" align="center">
+                <View style={[styles.badge, tabBarBadgeStyle]}>
+                  <Text variant="label" color="card" align="center">
                     {Number(badge) > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badge}
                   </Text>
                 </View>
@@ -103,6 +108,6 @@ const useStyles = createThemedStyles(({ colors, tints }) => ({
     paddingHorizontal: spacing.xs,
     paddingVertical: 2,
     borderRadius: radii.full,
-    backgroundColor: colors.stop,
+    backgroundColor: colors.critical,
   },
 }));

@@ -1,3 +1,5 @@
+import { alarmRules } from './en/alarmRules';
+import { alarms } from './en/alarms';
 import { common } from './en/common';
 import { components } from './en/components';
 import { dashboard } from './en/dashboard';
@@ -19,6 +21,8 @@ import { team } from './en/team';
 import { unit } from './en/unit';
 
 export const en = {
+  alarmRules,
+  alarms,
   common,
   components,
   dashboard,

@@ -1,3 +1,5 @@
+import { alarmRules } from './zh/alarmRules';
+import { alarms } from './zh/alarms';
 import { common } from './zh/common';
 import { components } from './zh/components';
 import { dashboard } from './zh/dashboard';
@@ -19,6 +21,8 @@ import { team } from './zh/team';
 import { unit } from './zh/unit';
 
 export const zh = {
+  alarmRules,
+  alarms,
   common,
   components,
   dashboard,

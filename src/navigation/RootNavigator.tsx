@@ -2,6 +2,10 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import type { User } from '../api/types';
+import { AlarmRuleFormScreen } from '../screens/alarmRules/AlarmRuleFormScreen';
+import { AlarmRulesScreen } from '../screens/alarmRules/AlarmRulesScreen';
+import { AlarmDetailScreen } from '../screens/alarms/AlarmDetailScreen';
+import { StationAlarmsScreen } from '../screens/alarms/StationAlarmsScreen';
 import { NotificationHost } from '../notifications/NotificationHost';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { RegistrationScreen } from '../screens/registration/RegistrationScreen';
@@ -37,6 +41,9 @@ function renderScreens(user: User | null) {
       <Stack.Screen name="Tabs" component={ROLE_TABS[user.role]} />
       <Stack.Screen name="Dashboard" component={DashboardScreen} />
       <Stack.Screen name="UnitDetail" component={UnitDetailScreen} />
+      <Stack.Screen name="StationAlarms" component={StationAlarmsScreen} />
+      <Stack.Screen name="AlarmDetail" component={AlarmDetailScreen} />
+      <Stack.Screen name="AlarmRules" component={AlarmRulesScreen} />
       {user.role === 'dispatcher' && (
         <Stack.Group>
           <Stack.Screen name="Team" component={TeamScreen} />
@@ -45,6 +52,7 @@ function renderScreens(user: User | null) {
       {user.role === 'operator' && (
         <Stack.Group>
           <Stack.Screen name="StationForm" component={StationFormScreen} />
+          <Stack.Screen name="AlarmRuleForm" component={AlarmRuleFormScreen} />
         </Stack.Group>
       )}
     </>

@@ -3,6 +3,8 @@ import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Role } from '../api/types';
 import { createTabIcon, TabBar } from '../components/TabBar';
+import { AlarmsScreen } from '../screens/alarms/AlarmsScreen';
+import { useAlarmTabOptions } from '../screens/alarms/useAlarmTabOptions';
 import { OrderListScreen } from '../screens/orders/OrderListScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { StationListScreen } from '../screens/stations/StationListScreen';
@@ -12,6 +14,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 const TABS = {
   Stations: { component: StationListScreen, tabBarIcon: createTabIcon('water') },
+  Alarms: { component: AlarmsScreen, tabBarIcon: createTabIcon('bell') },
   Orders: { component: OrderListScreen, tabBarIcon: createTabIcon('clipboard-list') },
   Settings: { component: SettingsScreen, tabBarIcon: createTabIcon('gear') },
 } satisfies Record<keyof TabParamList, unknown>;
@@ -20,6 +23,7 @@ const TABS = {
 function createTabNavigator(names: (keyof TabParamList)[]) {
   return function TabNavigator() {
     const { t } = useTranslation();
+    const alarmOptions = useAlarmTabOptions(names.includes('Alarms'));
     return (
       <Tab.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
         {names.map(name => (
@@ -27,7 +31,11 @@ function createTabNavigator(names: (keyof TabParamList)[]) {
             key={name}
             name={name}
             component={TABS[name].component as ComponentType}
-            options={{ title: t(`common.tabs.${name}`), tabBarIcon: TABS[name].tabBarIcon }}
+            options={{
+              title: t(`common.tabs.${name}`),
+              tabBarIcon: TABS[name].tabBarIcon,
+              ...(name === 'Alarms' && alarmOptions),
+            }}
           />
         ))}
       </Tab.Navigator>
@@ -36,7 +44,7 @@ function createTabNavigator(names: (keyof TabParamList)[]) {
 }
 
 export const ROLE_TABS: Record<Role, ComponentType> = {
-  operator: createTabNavigator(['Stations', 'Settings']),
+  operator: createTabNavigator(['Stations', 'Alarms', 'Settings']),
   technician: createTabNavigator(['Orders', 'Settings']),
   dispatcher: createTabNavigator(['Stations', 'Settings']),
 };

@@ -9,6 +9,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 /** The tabs of all roles. Each role's navigator registers its own subset. */
 export type TabParamList = {
   Stations: undefined;
+  Alarms: undefined;
   Orders: undefined;
   Settings: undefined;
 };

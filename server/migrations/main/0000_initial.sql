@@ -99,7 +99,6 @@ CREATE TABLE `events` (
 	`cleared_at` integer,
 	`ack_by` text,
 	`ack_at` integer,
-	`notification_pending` integer DEFAULT false NOT NULL,
 	FOREIGN KEY (`station_id`) REFERENCES `stations`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`unit_id`) REFERENCES `units`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`ack_by`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE set null
@@ -110,7 +109,6 @@ CREATE INDEX `events_by_station_and_level` ON `events` (`station_id`,`level`,`ts
 CREATE INDEX `events_by_condition` ON `events` (`station_id`,`condition_key`,`ts`);--> statement-breakpoint
 CREATE INDEX `events_by_unit` ON `events` (`unit_id`,`ts`,`id`);--> statement-breakpoint
 CREATE INDEX `events_by_acknowledger` ON `events` (`ack_by`) WHERE "events"."ack_by" is not null;--> statement-breakpoint
-CREATE INDEX `events_with_pending_notification` ON `events` (`ts`) WHERE "events"."notification_pending" = 1;--> statement-breakpoint
 CREATE INDEX `active_events_by_station` ON `events` (`station_id`,`ts`,`id`) WHERE "events"."cleared_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX `active_events_by_condition` ON `events` (`station_id`,`condition_key`) WHERE "events"."cleared_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX `events_by_deduplication_key` ON `events` (`station_id`,`deduplication_key`) WHERE "events"."deduplication_key" is not null;--> statement-breakpoint

@@ -1,11 +1,12 @@
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { AlarmRuleInput } from '../../api/alarmRules';
 import type { Station } from '../../api/types';
 import { ChipField } from '../../components/ChipField';
 import { Field } from '../../components/Field';
 import { FormTextField } from '../../components/FormTextField';
+import { SIGNED_KEYBOARD } from '../../components/keyboardTypes';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { getMetricUnit } from '../../events/metrics';
 import { spacing } from '../../theme/tokens';
@@ -15,8 +16,6 @@ import { isUnitMetric } from './ruleSentence';
 const METRIC_NAMES = ['temp', 'kw', 'flow', 'level', 'soc', 'rain_mm'] as const;
 const OPERATORS = ['gt', 'lt'] as const;
 const LEVELS = ['info', 'warning', 'critical'] as const;
-// The iOS decimal pad has no minus key.
-const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 interface RuleFieldsProps {
   form: UseFormReturn<RuleFormValues, unknown, AlarmRuleInput>;

@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { useFreshness } from '../../format/useFreshness';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useAuthenticationStore } from '../../store/authentication';
+import { ActiveAlarmBanner } from '../alarms/ActiveAlarmBanner';
 import { DashboardSkeleton } from './DashboardSkeleton';
 import { GenerationSummary } from './GenerationSummary';
 import { PlantDiagram } from './PlantDiagram';
@@ -72,6 +73,7 @@ function DashboardSections({ station, onOpenUnit }: DashboardSectionsProps) {
           message={t('dashboard.stationOffline.message')}
         />
       )}
+      <ActiveAlarmBanner station={station} />
       <GenerationSummary station={station} isLive={isLive} />
       <ShortcutRow station={station} />
       <UnitGrid units={station.units} isLive={isLive} onOpenUnit={onOpenUnit} />

@@ -1,11 +1,9 @@
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { FormTextField } from '../../components/FormTextField';
+import { SIGNED_KEYBOARD } from '../../components/keyboardTypes';
 import { spacing } from '../../theme/tokens';
 import type { StationFormValues } from './stationSchema';
 import type { StationFormState } from './useStationForm';
-
-// The iOS decimal pad has no minus key.
-const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 interface NumberFieldProps {
   form: StationFormState;
