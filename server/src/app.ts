@@ -1,4 +1,5 @@
 import { Hono } from 'hono';
+import { except } from 'hono/combine';
 import { apiRoutes } from './api-routes.js';
 import type { ServerContext } from './context.js';
 import { limitBodySize, MAX_JSON_BODY_BYTES } from './http/body-limit.js';
@@ -16,7 +17,8 @@ export function createApp(context: ServerContext) {
     c.res.headers.set('X-Content-Type-Options', 'nosniff');
   });
   app.use(requireAuthentication);
-  app.use(limitBodySize(MAX_JSON_BODY_BYTES));
+  // The photo upload has a limit of its own.
+  app.use(except('/photos/:id', limitBodySize(MAX_JSON_BODY_BYTES)));
   app.route('/', apiRoutes);
   app.notFound(c =>
     createProblemResponse(

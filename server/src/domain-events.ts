@@ -4,6 +4,7 @@ import type { Command } from './modules/commands/schemas.js';
 import type { EventRow } from './modules/events/tables.js';
 import type { Frame } from './modules/gateways/protocol.js';
 import type { LiveStation } from './modules/live/live-station.js';
+import type { OrderChangeEvent } from './modules/work-orders/order-records.js';
 
 /** What a module announces to the modules that depend on it. Emit after the transaction commits. */
 export interface DomainEventPayloads {
@@ -29,6 +30,13 @@ export interface DomainEventPayloads {
   'gateway.connected': { serial: string; stationId: string | null };
   /** The command was created or changed its status. */
   'command.changed': Command;
+  /** Not emitted for what an order does to its request; `work-order.changed` covers that. */
+  'repair-request.changed': {
+    requestId: string;
+    change: 'created' | 'amended' | 'diagnosed' | 'closed' | 'transferred';
+    actorId?: string;
+  };
+  'work-order.changed': OrderChangeEvent;
 }
 
 type EventName = keyof DomainEventPayloads;

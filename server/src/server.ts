@@ -8,6 +8,7 @@ import { routeUpgrades, type UpgradeHandler } from './http/upgrade-router.js';
 import { startAlarms } from './modules/alarms/start-alarms.js';
 import { startAuth } from './modules/auth/start-auth.js';
 import { startCommandTimeouts } from './modules/commands/command-timeouts.js';
+import { startDispatch } from './modules/dispatch/start-dispatch.js';
 import { registerExclusionWatcher } from './modules/exclusions/exclusion-watcher.js';
 import { startGatewayEndpoint } from './modules/gateways/endpoint.js';
 import { GATEWAY_PATH } from './modules/gateways/protocol.js';
@@ -44,6 +45,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     startAlarms(context),
     startCommandTimeouts(context),
     startProvisioningWatcher(context),
+    startDispatch(context),
     realtimeEndpoint.stop,
     gatewayEndpoint.stop,
   ];

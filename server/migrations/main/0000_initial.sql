@@ -238,6 +238,24 @@ CREATE UNIQUE INDEX `organizations_dispatcher_code` ON `organizations` (`dispatc
 CREATE UNIQUE INDEX `organizations_technician_code` ON `organizations` (`technician_invitation_code`);--> statement-breakpoint
 CREATE UNIQUE INDEX `organizations_service_code` ON `organizations` (`service_code`);--> statement-breakpoint
 CREATE UNIQUE INDEX `organizations_default` ON `organizations` (`is_default`) WHERE is_default = 1;--> statement-breakpoint
+CREATE TABLE `photos` (
+	`id` text PRIMARY KEY NOT NULL,
+	`uploader_id` text,
+	`request_id` text,
+	`order_id` text,
+	`width` integer NOT NULL,
+	`height` integer NOT NULL,
+	`uploaded_at` integer NOT NULL,
+	`attached_at` integer,
+	FOREIGN KEY (`uploader_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`request_id`) REFERENCES `repair_requests`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`order_id`) REFERENCES `work_orders`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `photos_by_uploader` ON `photos` (`uploader_id`);--> statement-breakpoint
+CREATE INDEX `photos_by_request` ON `photos` (`request_id`);--> statement-breakpoint
+CREATE INDEX `photos_by_order` ON `photos` (`order_id`);--> statement-breakpoint
+CREATE INDEX `unattached_photos` ON `photos` (`request_id`,`order_id`,`uploaded_at`) WHERE "photos"."request_id" is null and "photos"."order_id" is null;--> statement-breakpoint
 CREATE TABLE `rate_limit_attempts` (
 	`limit_name` text NOT NULL,
 	`key` text NOT NULL,
@@ -246,6 +264,54 @@ CREATE TABLE `rate_limit_attempts` (
 --> statement-breakpoint
 CREATE INDEX `rate_limit_attempts_key` ON `rate_limit_attempts` (`limit_name`,`key`,`expires_at`);--> statement-breakpoint
 CREATE INDEX `rate_limit_attempts_expiry` ON `rate_limit_attempts` (`expires_at`);--> statement-breakpoint
+CREATE TABLE `repair_requests` (
+	`id` text PRIMARY KEY NOT NULL,
+	`station_id` text NOT NULL,
+	`organization_id` text NOT NULL,
+	`unit_id` text,
+	`event_id` text,
+	`kind` text NOT NULL,
+	`status` text NOT NULL,
+	`severity` text,
+	`note` text NOT NULL,
+	`photo_keys` text NOT NULL,
+	`diagnosis` text,
+	`failed_items` text DEFAULT '[]' NOT NULL,
+	`created_at` integer NOT NULL,
+	`closed_at` integer,
+	FOREIGN KEY (`station_id`) REFERENCES `stations`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`organization_id`) REFERENCES `organizations`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`unit_id`) REFERENCES `units`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`event_id`) REFERENCES `events`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `repair_requests_by_station` ON `repair_requests` (`station_id`,`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `repair_requests_by_organization` ON `repair_requests` (`organization_id`,`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `repair_requests_by_status` ON `repair_requests` (`organization_id`,`status`,`created_at`,`id`,`severity`);--> statement-breakpoint
+CREATE INDEX `repair_requests_by_unit` ON `repair_requests` (`unit_id`);--> statement-breakpoint
+CREATE INDEX `repair_requests_by_event` ON `repair_requests` (`event_id`);--> statement-breakpoint
+CREATE UNIQUE INDEX `open_repair_request_by_event` ON `repair_requests` (`event_id`) WHERE "repair_requests"."closed_at" is null;--> statement-breakpoint
+CREATE TABLE `request_readings` (
+	`request_id` text PRIMARY KEY NOT NULL,
+	`readings` text NOT NULL,
+	FOREIGN KEY (`request_id`) REFERENCES `repair_requests`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `request_timeline_entries` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`request_id` text NOT NULL,
+	`client_id` text,
+	`type` text NOT NULL,
+	`order_id` text,
+	`person_id` text,
+	`ts` integer NOT NULL,
+	FOREIGN KEY (`request_id`) REFERENCES `repair_requests`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`person_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `request_timeline_entries_clientId_unique` ON `request_timeline_entries` (`client_id`);--> statement-breakpoint
+CREATE INDEX `timeline_entries_by_request` ON `request_timeline_entries` (`request_id`);--> statement-breakpoint
+CREATE INDEX `timeline_entries_by_person` ON `request_timeline_entries` (`person_id`);--> statement-breakpoint
 CREATE TABLE `pending_station_deletions` (
 	`station_id` text PRIMARY KEY NOT NULL
 );
@@ -303,4 +369,60 @@ CREATE TABLE `units` (
 	FOREIGN KEY (`station_id`) REFERENCES `stations`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE UNIQUE INDEX `units_by_station_and_key` ON `units` (`station_id`,`key`);
+CREATE UNIQUE INDEX `units_by_station_and_key` ON `units` (`station_id`,`key`);--> statement-breakpoint
+CREATE TABLE `work_order_assignments` (
+	`technician_id` text NOT NULL,
+	`order_id` text NOT NULL,
+	PRIMARY KEY(`technician_id`, `order_id`),
+	FOREIGN KEY (`technician_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`order_id`) REFERENCES `work_orders`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `work_order_assignments_by_order` ON `work_order_assignments` (`order_id`);--> statement-breakpoint
+CREATE TABLE `work_order_updates` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`client_id` text NOT NULL,
+	`order_id` text NOT NULL,
+	`technician_id` text,
+	`flag` text,
+	`content` text NOT NULL,
+	`received_at` integer NOT NULL,
+	FOREIGN KEY (`order_id`) REFERENCES `work_orders`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`technician_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `work_order_updates_clientId_unique` ON `work_order_updates` (`client_id`);--> statement-breakpoint
+CREATE INDEX `work_order_updates_by_order` ON `work_order_updates` (`order_id`,`flag`);--> statement-breakpoint
+CREATE INDEX `work_order_updates_by_technician` ON `work_order_updates` (`technician_id`);--> statement-breakpoint
+CREATE TABLE `work_orders` (
+	`id` text PRIMARY KEY NOT NULL,
+	`station_id` text NOT NULL,
+	`organization_id` text NOT NULL,
+	`request_id` text,
+	`unit_id` text,
+	`technician_id` text,
+	`type` text NOT NULL,
+	`status` text NOT NULL,
+	`severity` text,
+	`due_date` text NOT NULL,
+	`overdue_at` integer NOT NULL,
+	`created_at` integer NOT NULL,
+	`closed_at` integer,
+	`diagnosis` text,
+	`cancellation_cause` text,
+	`cancellation_note` text DEFAULT '' NOT NULL,
+	`follow_up_request_id` text,
+	`report` text NOT NULL,
+	FOREIGN KEY (`station_id`) REFERENCES `stations`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`organization_id`) REFERENCES `organizations`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`request_id`) REFERENCES `repair_requests`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`unit_id`) REFERENCES `units`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`technician_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `work_orders_by_station` ON `work_orders` (`station_id`,`closed_at`,`id`);--> statement-breakpoint
+CREATE INDEX `work_orders_by_technician` ON `work_orders` (`technician_id`,`closed_at`,`id`);--> statement-breakpoint
+CREATE INDEX `work_orders_by_organization` ON `work_orders` (`organization_id`,`closed_at`,`id`);--> statement-breakpoint
+CREATE INDEX `open_work_orders` ON `work_orders` (`organization_id`,`closed_at`,`created_at`,`id`,`overdue_at`,`severity`,`technician_id`,`due_date`) WHERE "work_orders"."closed_at" is null;--> statement-breakpoint
+CREATE INDEX `work_orders_by_request` ON `work_orders` (`request_id`);--> statement-breakpoint
+CREATE INDEX `work_orders_by_unit` ON `work_orders` (`unit_id`);

@@ -48,6 +48,21 @@ export const PROBLEM_STATUSES = {
   target_above_maximum: 422,
   mode_needs_storage: 422,
   mode_needs_level_sensor: 422,
+
+  client_id_in_use: 409,
+  service_organization_required: 409,
+  photo_invalid: 415,
+  photo_too_many_pixels: 413,
+  photo_not_uploaded: 422,
+  too_many_photos: 422,
+  request_full: 409,
+  request_closed: 409,
+  request_has_open_order: 409,
+  station_has_open_order: 409,
+  technician_not_in_organization: 422,
+  order_closed: 409,
+  order_transition_invalid: 409,
+  checklist_incomplete: 422,
 } as const;
 
 export type ProblemCode = keyof typeof PROBLEM_STATUSES;

@@ -57,4 +57,22 @@ export const problems = {
   target_above_maximum: 'The most these units can deliver now is {{maxTargetKw}} kW.',
   mode_needs_storage: 'This mode needs storage, and this station has none.',
   mode_needs_level_sensor: 'This mode needs a water level, and this station isn’t reporting one.',
+
+  client_id_in_use: 'This was already sent as something else. Discard it and try again.',
+  service_organization_required:
+    'This station has no service company yet. Enter a service code first.',
+  photo_invalid: 'This photo is damaged, or isn’t a JPEG, PNG or WebP image.',
+  photo_too_many_pixels: 'This photo is larger than {{maxMegapixels}} megapixels.',
+  photo_not_uploaded: 'A photo hasn’t reached the server. Add it again.',
+  too_many_photos: 'An order can hold {{maxPhotos}} photos at most.',
+  request_full: 'This alarm’s open request has no room for more text or photos.',
+  request_closed: 'This request is already closed.',
+  request_has_open_order:
+    'This request has an open work order. It must be completed or cancelled first.',
+  station_has_open_order:
+    'This station has an open work order. Ask your service company to complete or cancel it first.',
+  technician_not_in_organization: 'This technician isn’t on your team. Choose another.',
+  order_closed: 'This order is already completed or cancelled.',
+  order_transition_invalid: 'This step doesn’t fit the order’s current status.',
+  checklist_incomplete: 'Answer every check first. Checks left: {{unansweredCount}}.',
 } satisfies Record<ProblemCode | 'unreachable' | 'unexpected', string>;

@@ -14,6 +14,9 @@ export function deleteAccount({ database, domainEvents }: ServerContext, user: U
       stationCount,
     });
   }
+  // Leaving the organization first returns a technician's open orders to its dispatchers.
+  database.update(users).set({ orgId: null }).where(eq(users.id, user.id)).run();
+  domainEvents.emit('access.changed', { userId: user.id });
   database.delete(users).where(eq(users.id, user.id)).run();
   domainEvents.emit('access.changed', { userId: user.id });
 }

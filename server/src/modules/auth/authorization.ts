@@ -1,11 +1,15 @@
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import { ProblemError } from '../../http/problem.js';
 import { type StationRow, stations, type UnitRow, units } from '../stations/tables.js';
+import { workOrders } from '../work-orders/tables.js';
 import type { Role, User } from './tables.js';
 
-/** `manage` changes a station's settings and `control` commands its equipment. Both are the owner's alone. */
-export type StationAction = 'read' | 'manage' | 'control';
+/**
+ * `manage` changes a station's settings and `control` commands its equipment. Both are the owner's
+ * alone. A technician with an open order may `lock` a unit out too.
+ */
+export type StationAction = 'read' | 'manage' | 'control' | 'lock';
 
 /** The single definition of read access, as a condition on the `stations` table. */
 export function whereStationReadable(user: User): SQL {
@@ -13,7 +17,19 @@ export function whereStationReadable(user: User): SQL {
   if (user.role === 'dispatcher' && user.orgId !== null) {
     return eq(stations.serviceOrganizationId, user.orgId);
   }
+  if (user.role === 'technician') {
+    const openOrders = sql`select ${workOrders.stationId}, ${workOrders.organizationId} from ${workOrders}
+      where ${whereOrderAssigned(user)} and ${isNull(workOrders.closedAt)}`;
+    return sql`(${stations.id}, ${stations.serviceOrganizationId}) in (${openOrders})`;
+  }
   return sql`0`;
+}
+
+/** A technician's own orders, as a condition on `work_orders`. Leaving the organization ends them. */
+export function whereOrderAssigned({ id, orgId }: User): SQL {
+  if (orgId === null) return sql`0`;
+  // The unary plus keeps the planner on the technician's index, not the whole organization's.
+  return sql`(${eq(workOrders.technicianId, id)} and +${workOrders.organizationId} = ${orgId})`;
 }
 
 export function canReadStation(context: ServerContext, user: User, stationId: string): boolean {
@@ -57,9 +73,12 @@ export function authorizeOrganization(user: User): string {
   return user.orgId;
 }
 
-export function requireRole(user: User, role: Role): void {
-  if (user.role !== role) {
-    throw new ProblemError('forbidden', `This action needs the role ${role}, not ${user.role}`);
+export function requireRole(user: User, ...roles: Role[]): void {
+  if (user.role === null || !roles.includes(user.role)) {
+    throw new ProblemError(
+      'forbidden',
+      `This action needs the role ${roles.join(' or ')}, not ${user.role}`,
+    );
   }
 }
 
@@ -72,6 +91,7 @@ function findReadableStation({ database }: ServerContext, user: User, stationId:
 }
 
 function assertActionAllowed(user: User, station: StationRow, action: StationAction): void {
+  if (action === 'lock' && user.role === 'technician') return;
   if (action !== 'read' && station.ownerId !== user.id) {
     throw new ProblemError('forbidden', `Only the owner may ${action} station ${station.id}`);
   }

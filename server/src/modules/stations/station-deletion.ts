@@ -1,9 +1,10 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import { runTransaction } from '../../database/database.js';
 import { ProblemError } from '../../http/problem.js';
 import { authorizeStation } from '../auth/authorization.js';
 import type { User } from '../auth/tables.js';
+import { workOrders } from '../work-orders/tables.js';
 import { normalizeSearchText } from './search-text.js';
 import { publishStationChange } from './station-change.js';
 import { pendingStationDeletions, stations } from './tables.js';
@@ -22,6 +23,7 @@ export function deleteStation(
       `name "${typedName}" is not the station's name`,
     );
   }
+  assertNoOpenOrder(context, stationId);
   const { database } = context;
   runTransaction(database, () => {
     database.delete(stations).where(eq(stations.id, stationId)).run();
@@ -30,6 +32,17 @@ export function deleteStation(
   publishStationChange(context, station);
   context.domainEvents.emit('station.deleted', { stationId });
   finishStationDeletions(context);
+}
+
+function assertNoOpenOrder({ database }: ServerContext, stationId: string): void {
+  const order = database
+    .select({ id: workOrders.id })
+    .from(workOrders)
+    .where(and(eq(workOrders.stationId, stationId), isNull(workOrders.closedAt)))
+    .get();
+  if (order) {
+    throw new ProblemError('station_has_open_order', `Work order ${order.id} is still open`);
+  }
 }
 
 /** Runs on start too, for a deletion that a crash interrupted. */

@@ -1,0 +1,21 @@
+import { z } from '@hono/zod-openapi';
+
+/** Lower-cased, because it names files and iOS writes UUIDs in upper case. */
+export const clientIdSchema = z.uuid().toLowerCase();
+
+export const photoParametersSchema = z.object({ id: clientIdSchema });
+
+export const photoQuerySchema = z.object({ size: z.enum(['full', 'thumbnail']).default('full') });
+
+export const photoSchema = z
+  .object({
+    key: z.string().describe('The id of the upload. Requests and orders list it in `photoKeys`.'),
+    width: z.int(),
+    height: z.int(),
+  })
+  .openapi('Photo');
+
+export const imageContent = { schema: z.string().openapi({ format: 'binary' }) };
+
+export type Photo = z.infer<typeof photoSchema>;
+export type PhotoSize = z.infer<typeof photoQuerySchema>['size'];

@@ -1,0 +1,64 @@
+import type { ServerContext } from '../../context.js';
+import { runTransaction } from '../../database/database.js';
+import { ProblemError } from '../../http/problem.js';
+import { requireRole } from '../auth/authorization.js';
+import { authorizeRequest } from '../auth/service-authorization.js';
+import type { User } from '../auth/tables.js';
+import { getRequest } from './request-queries.js';
+import { hasOpenOrder, saveRequest } from './request-records.js';
+import type { DiagnosisNote, RequestDetail } from './schemas.js';
+import type { RequestRow } from './tables.js';
+import { addTimelineEntry } from './timeline.js';
+
+export function diagnoseRequest(
+  context: ServerContext,
+  user: User,
+  requestId: string,
+  { diagnosis, close = false }: DiagnosisNote,
+): RequestDetail {
+  const request = authorizeRequest(context, user, requestId);
+  requireRole(user, 'dispatcher');
+  const isNewNote = diagnosis !== request.diagnosis;
+  const isClosing = close && request.status !== 'closed';
+  runTransaction(context.database, () => {
+    saveDiagnosis(context, user, request, diagnosis);
+    if (isClosing) closeWithoutOrder(context, user, requestId);
+  });
+  if (isNewNote || isClosing) {
+    const change = isNewNote ? 'diagnosed' : 'closed';
+    context.domainEvents.emit('repair-request.changed', { requestId, change, actorId: user.id });
+  }
+  return getRequest(context, user, requestId);
+}
+
+/** The owner withdraws the request, or a dispatcher decides that it needs no visit. */
+export function closeRequest(context: ServerContext, user: User, requestId: string): RequestDetail {
+  if (authorizeRequest(context, user, requestId).status !== 'closed') {
+    runTransaction(context.database, () => closeWithoutOrder(context, user, requestId));
+    context.domainEvents.emit('repair-request.changed', {
+      requestId,
+      change: 'closed',
+      actorId: user.id,
+    });
+  }
+  return getRequest(context, user, requestId);
+}
+
+export function saveDiagnosis(
+  context: ServerContext,
+  user: User,
+  request: RequestRow,
+  diagnosis: string,
+): void {
+  if (diagnosis === '' || diagnosis === request.diagnosis) return;
+  saveRequest(context.database, request.id, { diagnosis });
+  addTimelineEntry(context, { requestId: request.id, type: 'diagnosed', personId: user.id });
+}
+
+function closeWithoutOrder(context: ServerContext, user: User, requestId: string): void {
+  if (hasOpenOrder(context, requestId)) {
+    throw new ProblemError('request_has_open_order', `Request ${requestId} has an open work order`);
+  }
+  saveRequest(context.database, requestId, { status: 'closed', closedAt: context.clock.now() });
+  addTimelineEntry(context, { requestId, type: 'closed', personId: user.id });
+}

@@ -1,0 +1,114 @@
+import { and, asc, eq, inArray, isNotNull } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
+import type { ServerContext } from '../../context.js';
+import type { Database } from '../../database/database.js';
+import { toIsoTime } from '../../time/iso-time.js';
+import { users } from '../auth/tables.js';
+import { loadRequests } from '../repairs/request-records.js';
+import { stations, units } from '../stations/tables.js';
+import { applyUpdate, createEmptyReport, isOverdue } from './order-rules.js';
+import type { FlaggedWork, WorkOrder } from './schemas.js';
+import { type OrderRow, orderUpdates, workOrders } from './tables.js';
+
+const owners = alias(users, 'owners');
+
+/** Reads the orders in four queries, in the order of `orderIds`. The caller has authorized them. */
+export function loadOrders({ database, clock }: ServerContext, orderIds: string[]): WorkOrder[] {
+  const rows = selectOrders(database, orderIds);
+  const requests = loadRequests(
+    database,
+    rows.flatMap(({ order }) => order.requestId ?? []),
+  );
+  const flaggedUpdates = selectFlaggedUpdates(database, orderIds);
+
+  return rows.map(({ order, owner, serviceOrganizationId, ...related }) => {
+    // A previous organization's technician must not follow what becomes of the request.
+    const isServed = order.organizationId === serviceOrganizationId;
+    const request = (isServed && order.requestId && requests.get(order.requestId)) || null;
+    const updates = flaggedUpdates.filter(update => update.orderId === order.id);
+    return {
+      ...toOrderFields(order),
+      ...related,
+      owner: order.closedAt === null ? owner : null,
+      request,
+      diagnosis: request ? request.diagnosis : order.diagnosis,
+      overdue: isOverdue(order, clock.now()),
+      flaggedWork: groupFlaggedWork(order, updates),
+    };
+  });
+}
+
+function selectOrders(database: Database, orderIds: string[]) {
+  const { name, lat, lon, timeZone } = stations;
+  return database
+    .select({
+      order: workOrders,
+      station: { name, lat, lon, timeZone },
+      owner: { displayName: owners.displayName, phone: owners.phone, email: owners.email },
+      serviceOrganizationId: stations.serviceOrganizationId,
+      unitName: units.name,
+      technician: { id: users.id, displayName: users.displayName },
+    })
+    .from(workOrders)
+    .innerJoin(stations, eq(stations.id, workOrders.stationId))
+    .innerJoin(owners, eq(owners.id, stations.ownerId))
+    .leftJoin(units, eq(units.id, workOrders.unitId))
+    .leftJoin(users, eq(users.id, workOrders.technicianId))
+    .where(inArray(workOrders.id, orderIds))
+    .all()
+    .sort((a, b) => orderIds.indexOf(a.order.id) - orderIds.indexOf(b.order.id));
+}
+
+function selectFlaggedUpdates(database: Database, orderIds: string[]) {
+  const { orderId, flag, content } = orderUpdates;
+  return database
+    .select({
+      orderId,
+      flag,
+      content,
+      technician: { id: users.id, displayName: users.displayName },
+    })
+    .from(orderUpdates)
+    .leftJoin(users, eq(users.id, orderUpdates.technicianId))
+    .where(and(inArray(orderId, orderIds), isNotNull(flag)))
+    .orderBy(asc(orderUpdates.sequence))
+    .all();
+}
+
+/** One report for each technician and flag. */
+function groupFlaggedWork(
+  order: OrderRow,
+  updates: ReturnType<typeof selectFlaggedUpdates>,
+): FlaggedWork[] {
+  const workByKey = new Map<string, FlaggedWork>();
+  for (const { flag, technician, content } of updates) {
+    if (flag === null) continue;
+    const key = `${flag}:${technician?.id}`;
+    const report = workByKey.get(key) ?? createEmptyReport(order.type);
+    workByKey.set(key, { ...applyUpdate(report, content), flag, technician });
+  }
+  return [...workByKey.values()];
+}
+
+function toOrderFields(order: OrderRow) {
+  return {
+    ...order.report,
+    id: order.id,
+    type: order.type,
+    status: order.status,
+    severity: order.severity,
+    stationId: order.stationId,
+    unitId: order.unitId,
+    requestId: order.requestId,
+    technicianId: order.technicianId,
+    dueDate: order.dueDate,
+    overdueAt: toIsoTime(order.overdueAt),
+    createdAt: toIsoTime(order.createdAt),
+    closedAt: toIsoTime(order.closedAt),
+    cancellation: order.cancellationCause && {
+      cause: order.cancellationCause,
+      note: order.cancellationNote,
+    },
+    followUpRequestId: order.followUpRequestId,
+  };
+}
