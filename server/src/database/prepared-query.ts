@@ -1,0 +1,13 @@
+import type { Database } from './database.js';
+
+/** Prepares a query once per database. Building and compiling one costs far more than running it. */
+export function definePreparedQuery<Query>(
+  prepareQuery: (database: Database) => Query,
+): (database: Database) => Query {
+  const queriesByDatabase = new WeakMap<Database, Query>();
+  return database => {
+    const query = queriesByDatabase.get(database) ?? prepareQuery(database);
+    queriesByDatabase.set(database, query);
+    return query;
+  };
+}
