@@ -82,14 +82,13 @@ function attemptRun(context: ServerContext, run: DueRun): RunResult {
 function applyAction(context: ServerContext, { schedule, unit, station }: DueRun): RunResult {
   const { stationId, action, valuePct } = schedule;
   const { levelM } = getOnlineStation(context, stationId).liveStation;
-  // The mode has its own low-level stop, and the unit must be available to it once the level rises.
+  if (action === 'start' && levelM !== null && levelM <= station.levelMin) {
+    return { status: 'failed', reason: 'level_low' };
+  }
   if (action === 'start' && station.mode !== 'manual') {
     assertStartNotExcluded(findExclusion(context.database, unit.id)?.reason);
     deleteExclusion(context.database, unit.id);
     return { status: 'returned_to_mode' };
-  }
-  if (action === 'start' && levelM !== null && levelM <= station.levelMin) {
-    return { status: 'failed', reason: 'level_low' };
   }
   const command = storeCommand(context, {
     id: randomUUID(),

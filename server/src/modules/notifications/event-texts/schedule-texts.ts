@@ -21,7 +21,10 @@ const REASON_TEXTS: Record<string, LocalizedText> = {
   output_below_minimum: { en: 'The output is below the unit’s minimum.', zh: '出力低于机组下限。' },
   command_open: { en: 'Another command was in progress.', zh: '另一条指令正在执行。' },
   command_failed: { en: 'The station couldn’t carry it out.', zh: '电站未能执行。' },
-  command_timeout: { en: 'The station didn’t answer. Check the unit.', zh: '电站无响应，请检查机组。' },
+  command_timeout: {
+    en: 'The station didn’t answer. Check the unit.',
+    zh: '电站无响应，请检查机组。',
+  },
   superseded: { en: 'A Stop replaced it.', zh: '已被停机指令取代。' },
   internal_error: { en: 'The server ran into a problem.', zh: '服务器出现问题。' },
 } satisfies Record<RunFailureReason, LocalizedText>;

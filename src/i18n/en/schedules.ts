@@ -1,0 +1,155 @@
+export const schedules = {
+  title: 'Schedules',
+  add: 'Add schedule',
+  addFirst: 'Create a schedule',
+  emptyTitle: 'No schedules yet',
+  emptyMessage:
+    'Start, stop or adjust a unit at set times, such as for peak prices. Schedules run even when your phone is off.',
+  emptyReadOnly: 'The owner hasn’t set any timed tasks for this station.',
+  nextRun: 'Next run',
+  timeAtStation: 'It is {{time}} at the station',
+  stationTime: 'Station time ({{zone}})',
+  offline: 'The station is offline. A schedule that comes up now will fail.',
+  inMode:
+    'An automatic mode is on. Stop takes a unit out of it, Start hands the unit back, and output changes are skipped.',
+  off: 'Off',
+  next: 'Next: {{time}}',
+  last: 'Last: {{time}} · {{result}}',
+  noNextRun: 'Switched off',
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  yesterday: 'Yesterday',
+  weekdayAndDate: '{{weekday}} {{date}}',
+  daySets: { everyDay: 'Every day', weekdays: 'Weekdays', weekends: 'Weekends' },
+  daySeparator: ', ',
+  tasks: {
+    start: 'Start {{unit}}',
+    startAtOutput: 'Start {{unit}} at {{percent}}',
+    stop: 'Stop {{unit}}',
+    set_output: 'Set {{unit}} to {{percent}}',
+  },
+  conflict:
+    'This clashes with “{{task}}” at {{time}} ({{days}}). Pick another time or day, or switch that one off.',
+  results: {
+    sent: 'In progress',
+    done: 'Done',
+    returned_to_mode: 'Handed back to the mode',
+    skipped: 'Skipped, the mode sets the output',
+  },
+  form: {
+    addTitle: 'New schedule',
+    editTitle: 'Edit schedule',
+    unit: 'Unit',
+    unitRequired: 'Choose a unit.',
+    action: 'Action',
+    time: 'Time',
+    days: 'Repeat on',
+    daysRequired: 'Choose at least one day.',
+    enabled: 'Schedule on',
+    enabledHint: 'Switch it off to pause it.',
+    saved: 'Schedule saved',
+    effects: {
+      manual: {
+        start: 'Starts at its last output, unless the water is at its minimum.',
+        stop: 'Stops the unit.',
+        set_output: 'The unit must be running at that time.',
+      },
+      automatic: {
+        start: 'Hands the unit back to the automatic mode, which decides when it runs.',
+        stop: 'Stops the unit and keeps it out of the automatic mode until its next scheduled Start.',
+        set_output: 'Skipped while an automatic mode sets the output.',
+      },
+    },
+  },
+  delete: {
+    action: 'Delete schedule',
+    title: 'Delete this schedule?',
+    message: 'The unit carries on as it is now.',
+    done: 'Schedule deleted',
+  },
+  events: {
+    actions: { start: 'start', stop: 'stop', set_output: 'output change' },
+    failed: 'The {{time}} {{action}} of {{unit}} failed',
+    skipped: 'The {{time}} {{action}} of {{unit}} was skipped',
+    skippedCause: 'An automatic mode was setting this unit’s output.',
+    skippedChecks: 'Switch to Manual if schedules should set the output',
+  },
+  failures: {
+    missed: {
+      summary: 'Missed, the server was down',
+      cause: 'The server was down for over 2 minutes. A late run is never made.',
+      checks: 'Whether to send the command yourself now',
+    },
+    level_low: {
+      summary: 'Not started, water too low',
+      cause: 'The water was at or below its minimum level.',
+      checks: 'The water level\nStart the unit once it has risen',
+    },
+    station_offline: {
+      summary: 'Not sent, station offline',
+      cause: 'The station was offline. The command won’t be sent later.',
+      checks: 'The gateway’s power and internet connection\nThe unit, once the station is back',
+    },
+    unit_offline: {
+      summary: 'Not sent, unit not reporting',
+      cause: 'The station was online, but had no values from this unit.',
+      checks: 'The unit’s controller and its cable to the gateway',
+    },
+    unit_in_fault: {
+      summary: 'Not sent, unit in fault',
+      cause: 'The unit’s protection had tripped.',
+      checks: 'The fault code on the control panel\nResume the unit once the fault is cleared',
+    },
+    unit_in_local_control: {
+      summary: 'Not sent, unit under local control',
+      cause: 'The switch at the station was on Local.',
+      checks: 'Whether someone is working on the unit\nThe Local/Remote switch',
+    },
+    unit_locked_out: {
+      summary: 'Not sent, unit locked out',
+      cause: 'Someone has locked this unit out to work on it.',
+      checks: 'Who holds the lock, on the unit’s screen',
+    },
+    unit_not_running: {
+      summary: 'Not sent, unit not running',
+      cause: 'Only a running unit can change its output.',
+      checks: 'Whether a Start is scheduled before this one',
+    },
+    unit_awaits_resume: {
+      summary: 'Not started, waiting for Resume',
+      cause:
+        'After a fault, local control, a lockout or your own command, a unit waits for you, so that it never starts by surprise.',
+      checks: 'That it is safe to run\nTap Resume on the unit’s screen',
+    },
+    output_below_minimum: {
+      summary: 'Not sent, output too low',
+      cause: 'The output is below the unit’s minimum.',
+      checks: 'The output in this schedule',
+    },
+    command_open: {
+      summary: 'Not sent, another command was running',
+      cause: 'The unit hadn’t finished its previous command.',
+      checks: 'The unit’s command history\nThe gap between its schedules',
+    },
+    command_failed: {
+      summary: 'The station couldn’t carry it out',
+      cause: 'The station received the command and reported that it failed.',
+      checks: 'The reason in the unit’s command history',
+    },
+    command_timeout: {
+      summary: 'No answer, outcome unknown',
+      cause: 'The station didn’t answer in time. It may or may not have acted.',
+      checks: 'What the unit is doing now\nThe station’s internet connection',
+    },
+    superseded: {
+      summary: 'Replaced by a Stop',
+      cause: 'A Stop was sent before this command finished.',
+      checks: 'The unit’s command history',
+    },
+    internal_error: {
+      summary: 'Not sent, server problem',
+      cause: 'The server ran into a problem.',
+      checks: 'Whether to send the command yourself now\nTell support if it happens again',
+    },
+  },
+};
