@@ -11,6 +11,7 @@ import { organizationRoutes } from './modules/organizations/routes.js';
 import { photoRoutes } from './modules/photos/routes.js';
 import { clientMessageSchema, serverMessageSchema } from './modules/realtime/messages.js';
 import { repairRoutes } from './modules/repairs/routes.js';
+import { scheduleRoutes } from './modules/schedules/routes.js';
 import { stationRoutes } from './modules/stations/routes.js';
 import { workOrderRoutes } from './modules/work-orders/routes.js';
 
@@ -23,6 +24,7 @@ apiRoutes.route('/', stationRoutes);
 apiRoutes.route('/', eventRoutes);
 apiRoutes.route('/', alarmRuleRoutes);
 apiRoutes.route('/', commandRoutes);
+apiRoutes.route('/', scheduleRoutes);
 apiRoutes.route('/', notificationRoutes);
 apiRoutes.route('/', exclusionRoutes);
 apiRoutes.route('/', photoRoutes);

@@ -15,6 +15,8 @@ import { GATEWAY_PATH } from './modules/gateways/protocol.js';
 import { startProvisioningWatcher } from './modules/gateways/provisioning-watcher.js';
 import { startNotifications } from './modules/notifications/start-notifications.js';
 import { REALTIME_PATH, startRealtimeEndpoint } from './modules/realtime/endpoint.js';
+import { startScheduleRunner } from './modules/schedules/runner.js';
+import { registerScheduleWatcher } from './modules/schedules/schedule-watcher.js';
 import { registerEquipmentSync } from './modules/stations/equipment.js';
 import { finishStationDeletions } from './modules/stations/station-deletion.js';
 
@@ -35,6 +37,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   finishStationDeletions(context);
   registerEquipmentSync(context);
   registerExclusionWatcher(context);
+  registerScheduleWatcher(context);
   const gatewayEndpoint = startGatewayEndpoint(context);
   const realtimeEndpoint = startRealtimeEndpoint(context);
 
@@ -48,6 +51,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     startDispatch(context),
     realtimeEndpoint.stop,
     gatewayEndpoint.stop,
+    startScheduleRunner(context),
   ];
 
   const handleRequest = getRequestListener(createApp(context).fetch);

@@ -3,12 +3,14 @@ import { i18n } from '../i18n/i18n';
 import { ALARM_EVENTS } from './alarmEvents';
 import type { EventDescription } from './eventDescription';
 import { GATEWAY_EVENTS, GATEWAY_PROGRAM_EVENTS } from './gatewayEvents';
+import { SCHEDULE_EVENTS } from './scheduleEvents';
 
 /** A feature that records events keeps its describers in a file of its own, and adds them here. */
 const SERVER_DESCRIBERS = new Map(
   Object.entries({
     ...ALARM_EVENTS,
     ...GATEWAY_EVENTS,
+    ...SCHEDULE_EVENTS,
   }),
 );
 

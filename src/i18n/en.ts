@@ -12,6 +12,7 @@ import { problems } from './en/problems';
 import { queue } from './en/queue';
 import { registration } from './en/registration';
 import { serviceCode } from './en/serviceCode';
+import { schedules } from './en/schedules';
 import { settings } from './en/settings';
 import { shortcuts } from './en/shortcuts';
 import { signIn } from './en/signIn';
@@ -35,6 +36,7 @@ export const en = {
   queue,
   registration,
   serviceCode,
+  schedules,
   settings,
   shortcuts,
   signIn,

@@ -12,6 +12,7 @@ import { problems } from './zh/problems';
 import { queue } from './zh/queue';
 import { registration } from './zh/registration';
 import { serviceCode } from './zh/serviceCode';
+import { schedules } from './zh/schedules';
 import { settings } from './zh/settings';
 import { shortcuts } from './zh/shortcuts';
 import { signIn } from './zh/signIn';
@@ -35,6 +36,7 @@ export const zh = {
   queue,
   registration,
   serviceCode,
+  schedules,
   settings,
   shortcuts,
   signIn,

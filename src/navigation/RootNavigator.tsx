@@ -9,6 +9,8 @@ import { StationAlarmsScreen } from '../screens/alarms/StationAlarmsScreen';
 import { NotificationHost } from '../notifications/NotificationHost';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { RegistrationScreen } from '../screens/registration/RegistrationScreen';
+import { ScheduleFormScreen } from '../screens/schedules/ScheduleFormScreen';
+import { ScheduleListScreen } from '../screens/schedules/ScheduleListScreen';
 import { SignInCodeScreen } from '../screens/signIn/SignInCodeScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { LaunchView } from '../screens/startup/LaunchView';
@@ -40,6 +42,7 @@ function renderScreens(user: User | null) {
     <>
       <Stack.Screen name="Tabs" component={ROLE_TABS[user.role]} />
       <Stack.Screen name="Dashboard" component={DashboardScreen} />
+      <Stack.Screen name="Schedules" component={ScheduleListScreen} />
       <Stack.Screen name="UnitDetail" component={UnitDetailScreen} />
       <Stack.Screen name="StationAlarms" component={StationAlarmsScreen} />
       <Stack.Screen name="AlarmDetail" component={AlarmDetailScreen} />
@@ -51,6 +54,7 @@ function renderScreens(user: User | null) {
       )}
       {user.role === 'operator' && (
         <Stack.Group>
+          <Stack.Screen name="ScheduleForm" component={ScheduleFormScreen} />
           <Stack.Screen name="StationForm" component={StationFormScreen} />
           <Stack.Screen name="AlarmRuleForm" component={AlarmRuleFormScreen} />
         </Stack.Group>

@@ -39,6 +39,9 @@ export type RootStackParamList = {
   /** Creates an order without a request when `requestId` is absent. */
   OrderForm: { stationId?: string; requestId?: string } | undefined;
   Team: { section?: 'staff' | 'codes' } | undefined;
+  Schedules: { stationId: string };
+  /** Adds a schedule when `scheduleId` is absent. */
+  ScheduleForm: { stationId: string; scheduleId?: string };
   UnitDetail: { stationId: string; unitId: string };
 };
 

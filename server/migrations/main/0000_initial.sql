@@ -312,6 +312,30 @@ CREATE TABLE `request_timeline_entries` (
 CREATE UNIQUE INDEX `request_timeline_entries_clientId_unique` ON `request_timeline_entries` (`client_id`);--> statement-breakpoint
 CREATE INDEX `timeline_entries_by_request` ON `request_timeline_entries` (`request_id`);--> statement-breakpoint
 CREATE INDEX `timeline_entries_by_person` ON `request_timeline_entries` (`person_id`);--> statement-breakpoint
+CREATE TABLE `schedules` (
+	`id` text PRIMARY KEY NOT NULL,
+	`station_id` text NOT NULL,
+	`unit_id` text NOT NULL,
+	`action` text NOT NULL,
+	`value_pct` real,
+	`time` text NOT NULL,
+	`days` text NOT NULL,
+	`enabled` integer NOT NULL,
+	`time_zone` text NOT NULL,
+	`next_run_at` integer,
+	`last_run_at` integer,
+	`last_status` text,
+	`last_failure_reason` text,
+	`last_command_id` text,
+	FOREIGN KEY (`station_id`) REFERENCES `stations`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`unit_id`) REFERENCES `units`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`last_command_id`) REFERENCES `commands`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `schedules_by_station` ON `schedules` (`station_id`,`time`,`id`);--> statement-breakpoint
+CREATE INDEX `schedules_by_unit` ON `schedules` (`unit_id`,`time`);--> statement-breakpoint
+CREATE INDEX `schedules_by_next_run` ON `schedules` (`next_run_at`,`time`);--> statement-breakpoint
+CREATE INDEX `schedules_by_last_command` ON `schedules` (`last_command_id`);--> statement-breakpoint
 CREATE TABLE `pending_station_deletions` (
 	`station_id` text PRIMARY KEY NOT NULL
 );

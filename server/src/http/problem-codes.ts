@@ -44,6 +44,9 @@ export const PROBLEM_STATUSES = {
   command_id_in_use: 409,
   unit_awaits_resume: 409,
   unit_controlled_by_mode: 409,
+  unit_locked_out: 409,
+  schedule_conflict: 409,
+  schedule_limit_reached: 409,
 
   target_above_maximum: 422,
   mode_needs_storage: 422,

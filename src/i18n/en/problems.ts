@@ -52,6 +52,9 @@ export const problems = {
   command_open: 'Another command for this unit is still in progress. Wait for it to finish.',
   command_id_in_use: 'An earlier attempt already reached the server. Check the command history.',
   unit_awaits_resume: 'This unit is left out until the owner resumes it.',
+  unit_locked_out: 'This unit is locked out. Every lock must be released first.',
+  schedule_conflict: 'This unit already has a schedule at that time.',
+  schedule_limit_reached: 'A station can have {{maxScheduleCount}} schedules. Delete one first.',
   unit_controlled_by_mode: 'The generation mode sets this unit’s output.',
 
   target_above_maximum: 'The most these units can deliver now is {{maxTargetKw}} kW.',

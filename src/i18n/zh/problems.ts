@@ -47,6 +47,9 @@ export const problems: Translation<typeof english> = {
   command_open: '该机组还有一条指令正在执行，请等待其完成。',
   command_id_in_use: '之前的请求已送达服务器，请查看操作记录。',
   unit_awaits_resume: '该机组已退出自动运行，需业主恢复。',
+  unit_locked_out: '该机组已上锁，须先解除所有的锁。',
+  schedule_conflict: '该机组在这个时间已有定时任务。',
+  schedule_limit_reached: '每座电站最多 {{maxScheduleCount}} 个定时任务，请先删除一个。',
   unit_controlled_by_mode: '该机组的出力由发电模式决定。',
 
   target_above_maximum: '当前机组最多可发 {{maxTargetKw}} kW。',

@@ -22,6 +22,11 @@ interface Shortcut {
 
 const SHORTCUTS: Shortcut[] = [
   {
+    name: 'schedules',
+    icon: 'clock',
+    openScreen: (navigation, stationId) => navigation.navigate('Schedules', { stationId }),
+  },
+  {
     name: 'alarms',
     icon: 'bell',
     openScreen: (navigation, stationId) => navigation.navigate('StationAlarms', { stationId }),

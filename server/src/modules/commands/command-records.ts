@@ -1,7 +1,8 @@
-import { and, desc, eq, isNull, lt, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNull, lt, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ServerContext } from '../../context.js';
 import type { Database } from '../../database/database.js';
+import { definePreparedQuery } from '../../database/prepared-query.js';
 import { createPage, type Page, type PageQuery, parseCursor } from '../../http/pagination.js';
 import { toIsoTime } from '../../time/iso-time.js';
 import { users } from '../auth/tables.js';
@@ -9,12 +10,65 @@ import { ACK_TIMEOUT_MS } from './command-rules.js';
 import type { Command } from './schemas.js';
 import { type CommandRow, commands } from './tables.js';
 
+type PendingCommand = Pick<
+  CommandRow,
+  | 'id'
+  | 'stationId'
+  | 'unitId'
+  | 'origin'
+  | 'userId'
+  | 'action'
+  | 'valuePct'
+  | 'powerKw'
+  | 'createdAt'
+>;
+
+const getQueries = definePreparedQuery(database => {
+  const hasId = eq(commands.id, sql.placeholder('id'));
+  const isOpen = and(
+    eq(commands.stationId, sql.placeholder('stationId')),
+    sql`${commands.unitId} is ${sql.placeholder('unitId')}`,
+    isNull(commands.finishedAt),
+  );
+  return {
+    selectById: selectCommands(database, hasId).prepare(),
+    selectOpen: selectCommands(database, isOpen).prepare(),
+    insertPending: database
+      .insert(commands)
+      .values({
+        id: sql.placeholder('id'),
+        stationId: sql.placeholder('stationId'),
+        unitId: sql.placeholder('unitId'),
+        origin: sql.placeholder('origin'),
+        userId: sql.placeholder('userId'),
+        action: sql.placeholder('action'),
+        valuePct: sql.placeholder('valuePct'),
+        powerKw: sql.placeholder('powerKw'),
+        createdAt: sql.placeholder('createdAt'),
+        status: 'pending',
+      })
+      .prepare(),
+    markSent: database
+      .update(commands)
+      .set({ status: 'sent', sentAt: sql`${sql.placeholder('sentAt')}` })
+      .where(and(hasId, isNull(commands.finishedAt)))
+      .prepare(),
+  };
+});
+
 export function findCommandRow(database: Database, id: string): CommandRow | undefined {
-  return database.select().from(commands).where(eq(commands.id, id)).get();
+  return getQueries(database).selectById.get({ id })?.row;
 }
 
 export function findCommand(database: Database, id: string): Command | undefined {
-  return selectCommands(database, eq(commands.id, id), 1).map(toCommand)[0];
+  const result = getQueries(database).selectById.get({ id });
+  return result && toCommand(result);
+}
+
+export function getStoredCommand(database: Database, id: string): Command {
+  const command = findCommand(database, id);
+  if (!command) throw new Error(`Command ${id} does not exist`);
+  return command;
 }
 
 /** With a null `unitId`, the open command of the station's storage. */
@@ -23,18 +77,16 @@ export function findOpenCommand(
   stationId: string,
   unitId: string | null,
 ): Command | undefined {
-  const row = database
-    .select({ id: commands.id })
-    .from(commands)
-    .where(
-      and(
-        eq(commands.stationId, stationId),
-        unitId === null ? isNull(commands.unitId) : eq(commands.unitId, unitId),
-        isNull(commands.finishedAt),
-      ),
-    )
-    .get();
-  return row && findCommand(database, row.id);
+  const result = getQueries(database).selectOpen.get({ stationId, unitId });
+  return result && toCommand(result);
+}
+
+export function insertPendingCommand(database: Database, command: PendingCommand): void {
+  getQueries(database).insertPending.run(command);
+}
+
+export function markCommandSent(database: Database, id: string, sentAt: number): void {
+  getQueries(database).markSent.run({ id, sentAt });
 }
 
 export function listCommandsOfUnit(
@@ -47,7 +99,10 @@ export function listCommandsOfUnit(
     eq(commands.unitId, unitId),
     beforeSequence === undefined ? undefined : lt(commands.sequence, beforeSequence),
   );
-  const rows = selectCommands(database, condition, limit + 1);
+  const rows = selectCommands(database, condition)
+    .orderBy(desc(commands.sequence))
+    .limit(limit + 1)
+    .all();
   const page = createPage(rows, limit, ({ row }) => row.sequence);
   return { ...page, items: page.items.map(toCommand) };
 }
@@ -58,22 +113,18 @@ export function updateCommand(database: Database, id: string, changes: Partial<C
 
 /** Tells other modules and the station's subscribers. Call it after the change is committed. */
 export function publishCommand(context: ServerContext, id: string): Command {
-  const command = findCommand(context.database, id);
-  if (!command) throw new Error(`Command ${id} does not exist`);
+  const command = getStoredCommand(context.database, id);
   context.realtime.publishToStation(command.stationId, { type: 'command.status', command });
   context.domainEvents.emit('command.changed', command);
   return command;
 }
 
-function selectCommands(database: Database, condition: SQL | undefined, limit: number) {
+function selectCommands(database: Database, condition: SQL | undefined) {
   return database
     .select({ row: commands, userName: users.displayName })
     .from(commands)
     .leftJoin(users, eq(users.id, commands.userId))
-    .where(condition)
-    .orderBy(desc(commands.sequence))
-    .limit(limit)
-    .all();
+    .where(condition);
 }
 
 function toCommand({ row, userName }: { row: CommandRow; userName: string | null }): Command {

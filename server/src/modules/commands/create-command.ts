@@ -1,12 +1,20 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import { runTransaction } from '../../database/database.js';
+import { definePreparedQuery } from '../../database/prepared-query.js';
 import { ProblemError } from '../../http/problem.js';
 import { deleteExclusion, findExclusion, saveExclusion } from '../exclusions/exclusions.js';
 import type { GatewayConnection } from '../gateways/gateway-connections.js';
 import type { LiveStation } from '../live/live-station.js';
 import { type StationRow, stations, storageSystems, type UnitRow } from '../stations/tables.js';
-import { findCommand, findOpenCommand, publishCommand, updateCommand } from './command-records.js';
+import {
+  findCommand,
+  findOpenCommand,
+  getStoredCommand,
+  insertPendingCommand,
+  publishCommand,
+  updateCommand,
+} from './command-records.js';
 import {
   ACK_TIMEOUT_MS,
   assertStorageAccepts,
@@ -16,6 +24,7 @@ import {
 } from './command-rules.js';
 import { assertOriginAllowed, getExclusionChange, type OriginRequest } from './origin-rules.js';
 import type { Command } from './schemas.js';
+import { sendCommands, type StoredCommand } from './send-commands.js';
 import { commands } from './tables.js';
 
 interface CommonInput {
@@ -54,7 +63,15 @@ interface CommandTarget {
   powerKw?: number;
 }
 
-/** Creates every command, whatever its origin. The caller has authorized it. */
+const getStationModeQuery = definePreparedQuery(database =>
+  database
+    .select({ mode: stations.mode })
+    .from(stations)
+    .where(eq(stations.id, sql.placeholder('stationId')))
+    .prepare(),
+);
+
+/** Stores and sends one command, whatever its origin. The caller has authorized it. */
 export function createCommand(context: ServerContext, input: CommandInput): Command {
   const existingCommand = findCommand(context.database, input.id);
   if (existingCommand) {
@@ -62,10 +79,25 @@ export function createCommand(context: ServerContext, input: CommandInput): Comm
     return existingCommand;
   }
   if (input.action === 'set_mode') return recordModeChange(context, input);
+  const command = runTransaction(context.database, () => storeCommand(context, input));
+  sendCommands(context, [command]);
+  return getStoredCommand(context.database, input.id);
+}
 
-  const { connection, liveStation } = getOnlineStation(context, input.stationId);
-  if ('unit' in input) assertOriginAllowed(getOriginRequest(context, input));
-  const openCommand = findOpenCommand(context.database, input.stationId, getUnitId(input));
+/**
+ * Checks and stores every command for a gateway. Call it in a transaction, which many commands can
+ * share, and pass the results to `sendCommands` directly after the commit.
+ */
+export function storeCommand(
+  context: ServerContext,
+  input: UnitInput | StorageInput,
+): StoredCommand {
+  const { database, clock } = context;
+  const { id, stationId, origin, userId, action } = input;
+  const { connection, liveStation } = getOnlineStation(context, stationId);
+  const originRequest = 'unit' in input ? getOriginRequest(context, input) : undefined;
+  if (originRequest) assertOriginAllowed(originRequest);
+  const openCommand = findOpenCommand(database, stationId, getUnitId(input));
   if (openCommand && !(input.action === 'stop' && input.supersede)) {
     throw new ProblemError(
       'command_open',
@@ -73,31 +105,43 @@ export function createCommand(context: ServerContext, input: CommandInput): Comm
       { commandId: openCommand.id, command: openCommand },
     );
   }
-  const target =
+  const { unitId, ...parameters } =
     input.action === 'set_storage_power'
       ? resolveStorageTarget(context, liveStation, input)
       : resolveUnitTarget(liveStation, input);
 
-  const createdAt = context.clock.now();
-  const hasExclusionChanged = runTransaction(context.database, () => {
-    insertPendingCommand(context, input, target, createdAt, openCommand);
-    return 'unit' in input && applyExclusionChange(context, input);
-  });
-  if (hasExclusionChanged) {
-    context.domainEvents.emit('station.changed', { stationId: input.stationId });
+  const createdAt = clock.now();
+  if (openCommand) {
+    updateCommand(database, openCommand.id, {
+      status: 'failed',
+      failureCode: 'superseded',
+      finishedAt: createdAt,
+    });
   }
-  if (openCommand) publishCommand(context, openCommand.id);
-  publishCommand(context, input.id);
-  const { unitId, ...parameters } = target;
-  connection.send({
-    type: 'command',
-    commandId: input.id,
-    action: input.action,
-    ...parameters,
-    expiresAt: createdAt + ACK_TIMEOUT_MS,
+  const { valuePct = null, powerKw = null } = parameters;
+  insertPendingCommand(database, {
+    id,
+    stationId,
+    unitId,
+    origin,
+    userId,
+    action,
+    valuePct,
+    powerKw,
+    createdAt,
   });
-  updateCommand(context.database, input.id, { status: 'sent', sentAt: context.clock.now() });
-  return publishCommand(context, input.id);
+  const expiresAt = createdAt + ACK_TIMEOUT_MS;
+  return {
+    id,
+    stationId,
+    connection,
+    message: { type: 'command', commandId: id, action, ...parameters, expiresAt },
+    supersededId: openCommand?.id,
+    hasExclusionChanged:
+      'unit' in input &&
+      !!originRequest &&
+      applyExclusionChange(context, input.unit, originRequest),
+  };
 }
 
 function getUnitId(input: CommandInput): string | null {
@@ -129,11 +173,7 @@ export function getOnlineStation(
 }
 
 function getOriginRequest({ database }: ServerContext, input: UnitInput): OriginRequest {
-  const station = database
-    .select({ mode: stations.mode })
-    .from(stations)
-    .where(eq(stations.id, input.stationId))
-    .get();
+  const station = getStationModeQuery(database).get({ stationId: input.stationId });
   return {
     origin: input.origin,
     action: input.action,
@@ -143,10 +183,16 @@ function getOriginRequest({ database }: ServerContext, input: UnitInput): Origin
 }
 
 /** Returns whether the unit's exclusion changed. */
-function applyExclusionChange(context: ServerContext, input: UnitInput): boolean {
-  const change = getExclusionChange(getOriginRequest(context, input));
-  if (change === 'resume') return deleteExclusion(context.database, input.unit.id);
-  return change !== null && saveExclusion(context, input.unit, change);
+function applyExclusionChange(
+  context: ServerContext,
+  unit: UnitRow,
+  request: OriginRequest,
+): boolean {
+  const change = getExclusionChange(request);
+  if (change === 'resume') {
+    return request.exclusionReason !== undefined && deleteExclusion(context.database, unit.id);
+  }
+  return change !== null && saveExclusion(context, unit, change);
 }
 
 function resolveUnitTarget(liveStation: LiveStation, input: UnitInput): CommandTarget {
@@ -172,37 +218,6 @@ function resolveStorageTarget(
     .get();
   assertStorageAccepts(storage, liveStation.storage, powerKw, clock.now());
   return { unitId: null, powerKw };
-}
-
-function insertPendingCommand(
-  { database }: ServerContext,
-  { id, stationId, origin, userId, action }: CommandInput,
-  { unitId, valuePct, powerKw }: CommandTarget,
-  createdAt: number,
-  supersededCommand: Command | undefined,
-): void {
-  if (supersededCommand) {
-    updateCommand(database, supersededCommand.id, {
-      status: 'failed',
-      failureCode: 'superseded',
-      finishedAt: createdAt,
-    });
-  }
-  database
-    .insert(commands)
-    .values({
-      id,
-      stationId,
-      unitId,
-      origin,
-      userId,
-      action,
-      valuePct,
-      powerKw,
-      status: 'pending',
-      createdAt,
-    })
-    .run();
 }
 
 /** Modes run on the server, so the record is done at once and nothing goes to the gateway. */

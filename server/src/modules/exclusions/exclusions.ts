@@ -1,6 +1,7 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import type { Database } from '../../database/database.js';
+import { definePreparedQuery } from '../../database/prepared-query.js';
 import type { UnitRow } from '../stations/tables.js';
 import {
   EXCLUSION_REASONS,
@@ -11,8 +12,16 @@ import {
 
 type UnitReference = Pick<UnitRow, 'id' | 'stationId'>;
 
+const getExclusionQuery = definePreparedQuery(database =>
+  database
+    .select()
+    .from(unitExclusions)
+    .where(eq(unitExclusions.unitId, sql.placeholder('unitId')))
+    .prepare(),
+);
+
 export function findExclusion(database: Database, unitId: string): ExclusionRow | undefined {
-  return database.select().from(unitExclusions).where(eq(unitExclusions.unitId, unitId)).get();
+  return getExclusionQuery(database).get({ unitId });
 }
 
 export function listExclusions(database: Database, stationIds: string[]): ExclusionRow[] {

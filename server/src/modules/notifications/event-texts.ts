@@ -3,6 +3,7 @@ import type { Event } from '../events/schemas.js';
 import { alarmTexts } from './event-texts/alarm-texts.js';
 import type { EventTextMap } from './event-texts/event-text-map.js';
 import { GATEWAY_PROGRAM_TEXTS, gatewayTexts } from './event-texts/gateway-texts.js';
+import { scheduleTexts } from './event-texts/schedule-texts.js';
 import type { LocalizedText } from './localized-text.js';
 
 /** Each feature that records a warning or critical event lists its texts here. */

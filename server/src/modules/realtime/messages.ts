@@ -35,7 +35,7 @@ const unitUpdateSchema = liveStationSchema
 const resourceChangedSchema = z
   .object({
     type: z.literal('resource.changed'),
-    resource: z.enum(['station', 'event', 'repair-request', 'work-order']),
+    resource: z.enum(['station', 'event', 'schedule', 'repair-request', 'work-order']),
     stationId: z.string().optional(),
     id: z.string().optional(),
   })

@@ -3,7 +3,7 @@ import type { ServerContext } from '../../context.js';
 import { runTransaction } from '../../database/database.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
 import { MINUTE_MS, SECOND_MS } from '../../time/durations.js';
-import { sendCommands } from '../commands/create-command.js';
+import { sendCommands } from '../commands/send-commands.js';
 import { stations, units } from '../stations/tables.js';
 import { type DueRun, storeRun } from './run-schedule.js';
 import { publishScheduleChange } from './schedule-records.js';

@@ -1,0 +1,32 @@
+import type { ServerContext } from '../../context.js';
+import { runTransaction } from '../../database/database.js';
+import type { GatewayConnection } from '../gateways/gateway-connections.js';
+import type { ServerMessageOf } from '../gateways/protocol.js';
+import { markCommandSent, publishCommand } from './command-records.js';
+
+/** A command that is stored and not yet sent. */
+export interface StoredCommand {
+  id: string;
+  stationId: string;
+  connection: GatewayConnection;
+  message: ServerMessageOf<'command'>;
+  supersededId: string | undefined;
+  hasExclusionChanged: boolean;
+}
+
+/** Call it directly after the commit that stored the commands. Their new statuses share one commit. */
+export function sendCommands(context: ServerContext, storedCommands: StoredCommand[]): void {
+  const { database, clock, domainEvents } = context;
+  const sentIds: string[] = [];
+  for (const command of storedCommands) {
+    const { id, stationId, supersededId } = command;
+    if (command.hasExclusionChanged) domainEvents.emit('station.changed', { stationId });
+    if (supersededId) publishCommand(context, supersededId);
+    // A later Stop of the same batch may have superseded it.
+    if (publishCommand(context, id).finishedAt !== null) continue;
+    command.connection.send(command.message);
+    sentIds.push(id);
+  }
+  runTransaction(database, () => sentIds.forEach(id => markCommandSent(database, id, clock.now())));
+  for (const id of sentIds) publishCommand(context, id);
+}
