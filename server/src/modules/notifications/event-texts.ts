@@ -10,6 +10,7 @@ import type { LocalizedText } from './localized-text.js';
 const TEXTS_BY_CODE: EventTextMap = {
   ...alarmTexts,
   ...gatewayTexts,
+  ...scheduleTexts,
 };
 
 export function getEventTitle({ stationName, unitName }: Event): string {

@@ -1,14 +1,15 @@
+import type { UnitAction } from '../../commands/command-rules.js';
 import type { RunFailureReason } from '../../schedules/tables.js';
 import type { LocalizedText } from '../localized-text.js';
 import type { EventTextMap } from './event-text-map.js';
 
-const ACTION_NAMES: Record<string, LocalizedText> = {
+const ACTION_NAMES: Record<UnitAction, LocalizedText> = {
   start: { en: 'start', zh: '开机' },
   stop: { en: 'stop', zh: '停机' },
   set_output: { en: 'output change', zh: '调节出力' },
 };
 
-const REASON_TEXTS: Record<string, LocalizedText> = {
+const REASON_TEXTS: Record<RunFailureReason, LocalizedText> = {
   missed: { en: 'The server was down at that time.', zh: '当时服务器未运行。' },
   level_low: { en: 'The water is at its minimum level.', zh: '水位已降至最低水位。' },
   station_offline: { en: 'The station was offline.', zh: '电站离线。' },
@@ -27,15 +28,15 @@ const REASON_TEXTS: Record<string, LocalizedText> = {
   },
   superseded: { en: 'A Stop replaced it.', zh: '已被停机指令取代。' },
   internal_error: { en: 'The server ran into a problem.', zh: '服务器出现问题。' },
-} satisfies Record<RunFailureReason, LocalizedText>;
+};
 
 export const scheduleTexts: EventTextMap = {
   schedule_failed: ({ action, time, reason }) => {
-    const name = ACTION_NAMES[String(action)];
-    const reasonText = REASON_TEXTS[String(reason)];
+    const name = ACTION_NAMES[action];
+    const reasonText = REASON_TEXTS[reason];
     return {
-      en: `The ${time} ${name?.en} failed. ${reasonText?.en}`,
-      zh: `${time} 的定时${name?.zh}失败。${reasonText?.zh}`,
+      en: `The ${time} ${name.en} failed. ${reasonText.en}`,
+      zh: `${time} 的定时${name.zh}失败。${reasonText.zh}`,
     };
   },
 };
