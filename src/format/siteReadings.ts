@@ -13,6 +13,8 @@ export const SITE_READING_UNITS: Record<SiteReadingCode, string> = {
   energy_meter_kwh: 'kWh',
 };
 
+export const SITE_READING_CODES = Object.keys(SITE_READING_UNITS) as SiteReadingCode[];
+
 /** Not rounded: the technician chose the precision. */
 export function formatSiteReading(code: SiteReadingCode, value: number | null): string {
   return value === null ? MISSING_VALUE : `${value} ${SITE_READING_UNITS[code]}`;

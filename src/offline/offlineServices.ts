@@ -1,7 +1,7 @@
 import type { User } from '../api/types';
 import type { PlatformServices } from '../platform/platformServices';
 import { useAuthenticationStore, type Session } from '../store/authentication';
-import { draftStore } from './noteDrafts';
+import { draftStore } from './orderDrafts';
 import { getQueueItems, queueStore } from './offlineQueue';
 import { openPhotoFiles, prunePhotoFiles } from './photoFiles';
 import { listPhotoKeys } from './queueItems';

@@ -2,6 +2,7 @@ import { QueryObserver } from '@tanstack/react-query';
 import { orderKeys, type WorkOrder } from '../api/orderCache';
 import { assignedOrdersQuery } from '../api/orders';
 import { queryClient } from '../api/queryClient';
+import { submitDraft } from './orderDrafts';
 import { loadPhotoUri } from './photoFiles';
 import { createUserStore } from './userStore';
 
@@ -36,6 +37,9 @@ export function startOrderSync(): () => void {
   });
   const unsubscribe = observer.subscribe(({ data, dataUpdatedAt }) => {
     if (!data) return;
+    // Text typed for an order that was cancelled or reassigned meanwhile still reaches the server.
+    const previousOrders = orderStore.useStore.getState().orders ?? [];
+    previousOrders.filter(({ id }) => !data.some(order => order.id === id)).forEach(submitDraft);
     orderStore.write({ orders: data, updatedAt: dataUpdatedAt });
     void downloadPhotos(controller.signal);
   });

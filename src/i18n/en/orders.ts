@@ -34,6 +34,8 @@ export const orders = {
   request: 'Reported by the owner',
   followUp: 'Failed at the last visit',
   directions: 'Directions',
+  openInMaps: 'Open in maps',
+  showReadings: 'Readings around the alarm',
   liveValues: 'Live values',
   technician: 'Technician',
   noTechnician: 'Nobody assigned',

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { isOrderOpen, type WorkOrder } from '../../api/orderCache';
+import { Banner } from '../../components/Banner';
+import { Notice } from '../../components/Notice';
+import { useQueueActivity } from '../../offline/offlineQueue';
+import { ArrivalCard } from './ArrivalCard';
+import { ChecklistCard } from './ChecklistCard';
+import { FlaggedWork } from './FlaggedWork';
+import { OrderBriefing } from './OrderBriefing';
+import { getOrderZone } from './orderDisplay';
+import { OrderSteps } from './OrderSteps';
+import { SiteWork } from './SiteWork';
+import { StationLinks } from './StationLinks';
+import { WorkReport } from './WorkReport';
+
+export function OrderSections({ order, onEditNote }: { order: WorkOrder; onEditNote: () => void }) {
+  const { t } = useTranslation();
+  const isLocating = useQueueActivity(activity => activity.heldIds.length > 0);
+  const zone = getOrderZone(order);
+  const { cancellation } = order;
+
+  if (!isOrderOpen(order)) {
+    return (
+      <>
+        <OrderSteps status={order.status} />
+        {cancellation && (
+          <Banner
+            icon="ban"
+            tone="critical"
+            title={t('orders.cancelled')}
+            message={cancellation.note || t(`orders.cancellationCauses.${cancellation.cause}`)}
+          />
+        )}
+        {order.followUpRequestId && <Notice tone="info" message={t('orders.followUpOpened')} />}
+        <WorkReport report={order} zone={zone} />
+        <OrderBriefing order={order} />
+        <FlaggedWork order={order} />
+      </>
+    );
+  }
+  return (
+    <>
+      <OrderSteps status={order.status} />
+      <OrderBriefing order={order} />
+      {order.status === 'on_site' ? (
+        <>
+          <SiteWork order={order} onEditNote={onEditNote} />
+          <ArrivalCard arrival={order} zone={zone} isLocating={isLocating} />
+          <StationLinks order={order} />
+        </>
+      ) : (
+        <>
+          <StationLinks order={order} />
+          <ChecklistCard checklist={order.checklist} hint={t('orders.checklistLocked')} />
+        </>
+      )}
+      <FlaggedWork order={order} />
+    </>
+  );
+}
