@@ -8,6 +8,7 @@ import { AlarmDetailScreen } from '../screens/alarms/AlarmDetailScreen';
 import { StationAlarmsScreen } from '../screens/alarms/StationAlarmsScreen';
 import { NotificationHost } from '../notifications/NotificationHost';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import { OrderDetailScreen } from '../screens/orders/OrderDetailScreen';
 import { RegistrationScreen } from '../screens/registration/RegistrationScreen';
 import { ScheduleFormScreen } from '../screens/schedules/ScheduleFormScreen';
 import { ScheduleListScreen } from '../screens/schedules/ScheduleListScreen';
@@ -51,6 +52,9 @@ function renderScreens(user: User | null) {
         <Stack.Group>
           <Stack.Screen name="Team" component={TeamScreen} />
         </Stack.Group>
+      )}
+      {user.role === 'technician' && (
+        <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
       )}
       {user.role === 'operator' && (
         <Stack.Group>

@@ -36,6 +36,7 @@ export type RootStackParamList = {
   };
   RequestList: undefined;
   RequestDetail: { requestId: string };
+  OrderDetail: { orderId: string };
   /** Creates an order without a request when `requestId` is absent. */
   OrderForm: { stationId?: string; requestId?: string } | undefined;
   Team: { section?: 'staff' | 'codes' } | undefined;
