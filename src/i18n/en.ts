@@ -1,5 +1,6 @@
 import { alarmRules } from './en/alarmRules';
 import { alarms } from './en/alarms';
+import { board } from './en/board';
 import { common } from './en/common';
 import { components } from './en/components';
 import { dashboard } from './en/dashboard';
@@ -11,6 +12,7 @@ import { photos } from './en/photos';
 import { problems } from './en/problems';
 import { queue } from './en/queue';
 import { registration } from './en/registration';
+import { requests } from './en/requests';
 import { serviceCode } from './en/serviceCode';
 import { schedules } from './en/schedules';
 import { settings } from './en/settings';
@@ -24,6 +26,7 @@ import { unit } from './en/unit';
 export const en = {
   alarmRules,
   alarms,
+  board,
   common,
   components,
   dashboard,
@@ -35,6 +38,7 @@ export const en = {
   problems,
   queue,
   registration,
+  requests,
   serviceCode,
   schedules,
   settings,

@@ -1,5 +1,6 @@
 import { alarmRules } from './zh/alarmRules';
 import { alarms } from './zh/alarms';
+import { board } from './zh/board';
 import { common } from './zh/common';
 import { components } from './zh/components';
 import { dashboard } from './zh/dashboard';
@@ -11,6 +12,7 @@ import { photos } from './zh/photos';
 import { problems } from './zh/problems';
 import { queue } from './zh/queue';
 import { registration } from './zh/registration';
+import { requests } from './zh/requests';
 import { serviceCode } from './zh/serviceCode';
 import { schedules } from './zh/schedules';
 import { settings } from './zh/settings';
@@ -24,6 +26,7 @@ import { unit } from './zh/unit';
 export const zh = {
   alarmRules,
   alarms,
+  board,
   common,
   components,
   dashboard,
@@ -35,6 +38,7 @@ export const zh = {
   problems,
   queue,
   registration,
+  requests,
   serviceCode,
   schedules,
   settings,

@@ -7,9 +7,16 @@ import { AlarmRulesScreen } from '../screens/alarmRules/AlarmRulesScreen';
 import { AlarmDetailScreen } from '../screens/alarms/AlarmDetailScreen';
 import { StationAlarmsScreen } from '../screens/alarms/StationAlarmsScreen';
 import { NotificationHost } from '../notifications/NotificationHost';
+import { OrderChangeScreen } from '../screens/board/OrderChangeScreen';
+import { OrderFormScreen } from '../screens/board/OrderFormScreen';
+import { OrderOverviewScreen } from '../screens/board/OrderOverviewScreen';
+import { StationChoiceScreen } from '../screens/board/StationChoiceScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { OrderDetailScreen } from '../screens/orders/OrderDetailScreen';
 import { RegistrationScreen } from '../screens/registration/RegistrationScreen';
+import { RepairRequestFormScreen } from '../screens/requests/RepairRequestFormScreen';
+import { RequestDetailScreen } from '../screens/requests/RequestDetailScreen';
+import { RequestListScreen } from '../screens/requests/RequestListScreen';
 import { ScheduleFormScreen } from '../screens/schedules/ScheduleFormScreen';
 import { ScheduleListScreen } from '../screens/schedules/ScheduleListScreen';
 import { SignInCodeScreen } from '../screens/signIn/SignInCodeScreen';
@@ -51,6 +58,15 @@ function renderScreens(user: User | null) {
       {user.role === 'dispatcher' && (
         <Stack.Group>
           <Stack.Screen name="Team" component={TeamScreen} />
+          <Stack.Screen name="OrderStationChoice" component={StationChoiceScreen} />
+          <Stack.Screen name="OrderForm" component={OrderFormScreen} />
+          <Stack.Screen name="OrderChange" component={OrderChangeScreen} />
+        </Stack.Group>
+      )}
+      {user.role !== 'technician' && (
+        <Stack.Group>
+          <Stack.Screen name="RequestDetail" component={RequestDetailScreen} />
+          <Stack.Screen name="OrderDetail" component={OrderOverviewScreen} />
         </Stack.Group>
       )}
       {user.role === 'technician' && (
@@ -60,6 +76,8 @@ function renderScreens(user: User | null) {
         <Stack.Group>
           <Stack.Screen name="ScheduleForm" component={ScheduleFormScreen} />
           <Stack.Screen name="StationForm" component={StationFormScreen} />
+          <Stack.Screen name="RepairRequestForm" component={RepairRequestFormScreen} />
+          <Stack.Screen name="RequestList" component={RequestListScreen} />
           <Stack.Screen name="AlarmRuleForm" component={AlarmRuleFormScreen} />
         </Stack.Group>
       )}

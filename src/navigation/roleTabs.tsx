@@ -5,6 +5,7 @@ import type { Role } from '../api/types';
 import { createTabIcon, TabBar } from '../components/TabBar';
 import { AlarmsScreen } from '../screens/alarms/AlarmsScreen';
 import { useAlarmTabOptions } from '../screens/alarms/useAlarmTabOptions';
+import { BoardScreen } from '../screens/board/BoardScreen';
 import { OrderListScreen } from '../screens/orders/OrderListScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { StationListScreen } from '../screens/stations/StationListScreen';
@@ -13,6 +14,7 @@ import type { TabParamList } from './routes';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 const TABS = {
+  Board: { component: BoardScreen, tabBarIcon: createTabIcon('table-list') },
   Stations: { component: StationListScreen, tabBarIcon: createTabIcon('water') },
   Alarms: { component: AlarmsScreen, tabBarIcon: createTabIcon('bell') },
   Orders: { component: OrderListScreen, tabBarIcon: createTabIcon('clipboard-list') },
@@ -46,5 +48,5 @@ function createTabNavigator(names: (keyof TabParamList)[]) {
 export const ROLE_TABS: Record<Role, ComponentType> = {
   operator: createTabNavigator(['Stations', 'Alarms', 'Settings']),
   technician: createTabNavigator(['Orders', 'Settings']),
-  dispatcher: createTabNavigator(['Stations', 'Settings']),
+  dispatcher: createTabNavigator(['Board', 'Stations', 'Settings']),
 };

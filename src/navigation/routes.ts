@@ -8,6 +8,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 /** The tabs of all roles. Each role's navigator registers its own subset. */
 export type TabParamList = {
+  Board: undefined;
   Stations: undefined;
   Alarms: undefined;
   Orders: undefined;
@@ -38,7 +39,9 @@ export type RootStackParamList = {
   RequestDetail: { requestId: string };
   OrderDetail: { orderId: string };
   /** Creates an order without a request when `requestId` is absent. */
-  OrderForm: { stationId?: string; requestId?: string } | undefined;
+  OrderForm: { stationId: string; requestId?: string };
+  OrderStationChoice: undefined;
+  OrderChange: { orderId: string };
   Team: { section?: 'staff' | 'codes' } | undefined;
   Schedules: { stationId: string };
   /** Adds a schedule when `scheduleId` is absent. */

@@ -13,6 +13,10 @@ export function openTarget(target: NotificationTarget): void {
         stationId: target.stationId,
         unitId: target.unitId,
       });
+    case 'request':
+      return navigationRef.navigate('RequestDetail', { requestId: target.requestId });
+    case 'order':
+      return navigationRef.navigate('OrderDetail', { orderId: target.orderId });
     case 'settings':
       return navigationRef.navigate('Tabs', { screen: 'Settings' });
   }

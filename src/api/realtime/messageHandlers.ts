@@ -1,5 +1,6 @@
 import { applyCommandStatus } from '../commands';
 import { queryClient } from '../queryClient';
+import { invalidateFieldService } from '../repairRequests';
 import { applyUnitUpdate, invalidateStation } from '../stationCache';
 import type { ServerMessage } from './realtimeClient';
 
@@ -8,6 +9,8 @@ type MessageOf<Type extends MessageType> = Extract<ServerMessage, { type: Type }
 
 /** Every query key starts with the name of its resource. */
 function invalidateResource({ resource, stationId }: MessageOf<'resource.changed'>): void {
+  if (resource === 'repair-request' || resource === 'work-order')
+    return void invalidateFieldService();
   // A station includes its worst alarm level, so events change it too.
   if (resource === 'station' || resource === 'event') void invalidateStation(stationId);
   if (resource === 'station') return;

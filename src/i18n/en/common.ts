@@ -11,7 +11,13 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   signOut: 'Sign out',
-  tabs: { Stations: 'Stations', Alarms: 'Alarms', Orders: 'Orders', Settings: 'Settings' },
+  tabs: {
+    Board: 'Board',
+    Stations: 'Stations',
+    Alarms: 'Alarms',
+    Orders: 'Orders',
+    Settings: 'Settings',
+  },
   accountUnavailable: 'Couldn’t load your account',
   roles: { operator: 'Station owner', technician: 'Field technician', dispatcher: 'Dispatcher' },
   unitStates: {

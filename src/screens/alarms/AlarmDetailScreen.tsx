@@ -5,6 +5,7 @@ import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { describeEvent } from '../../events/describeEvent';
 import type { StackScreenProps } from '../../navigation/routes';
+import { AlarmRequestActions } from '../requests/AlarmRequestActions';
 import { AcknowledgeButton, useCanAcknowledge } from './AcknowledgeButton';
 import { AlarmAdvice } from './AlarmAdvice';
 import { AlarmLinks } from './AlarmLinks';
@@ -43,6 +44,7 @@ function AlarmSections({ event }: { event: StationEvent }) {
   return (
     <>
       <AlarmOverview event={event} description={description} />
+      <AlarmRequestActions event={event} />
       <AlarmReadings event={event} chart={description.chart} />
       <AlarmAdvice description={description} />
       <AlarmLinks event={event} />

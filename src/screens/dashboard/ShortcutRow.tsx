@@ -31,6 +31,13 @@ const SHORTCUTS: Shortcut[] = [
     icon: 'bell',
     openScreen: (navigation, stationId) => navigation.navigate('StationAlarms', { stationId }),
   },
+  {
+    name: 'repair',
+    icon: 'wrench',
+    isOwnerOnly: true,
+    openScreen: (navigation, stationId) =>
+      navigation.navigate('RepairRequestForm', { stationId, kind: 'repair' }),
+  },
 ];
 
 export function ShortcutRow({ station }: { station: Station }) {

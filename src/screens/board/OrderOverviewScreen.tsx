@@ -1,0 +1,117 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useWorkloads } from '../../api/dispatch';
+import { isOrderOpen, type WorkOrder } from '../../api/orderCache';
+import { refetchOrders, useOrder } from '../../api/orders';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { getDisplayableData, QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import type { StackScreenProps } from '../../navigation/routes';
+import { useAuthenticationStore } from '../../store/authentication';
+import { FlaggedWork } from '../orders/FlaggedWork';
+import { openLink } from '../orders/openLink';
+import { OrderBriefing } from '../orders/OrderBriefing';
+import { formatOrderTitle, getOrderZone } from '../orders/orderDisplay';
+import { OrderSteps } from '../orders/OrderSteps';
+import { WorkReport } from '../orders/WorkReport';
+import { FollowUpLink } from '../requests/FollowUpLink';
+import { OrderStatusRow } from '../requests/OrderStatusRow';
+import { CancelOrderButton } from './CancelOrderButton';
+
+/** An order for those who do not work on it. A dispatcher can change and cancel it; the owner reads it. */
+export function OrderOverviewScreen({ navigation, route }: StackScreenProps<'OrderDetail'>) {
+  const { orderId } = route.params;
+  const { t } = useTranslation();
+  const query = useOrder(orderId);
+  const order = getDisplayableData(query);
+  const isDispatcher = useAuthenticationStore(state => state.user?.role === 'dispatcher');
+  const canChange = isDispatcher && order !== undefined && isOrderOpen(order);
+  return (
+    <Screen
+      title={order ? formatOrderTitle(order) : t('orders.detailTitle')}
+      subtitle={order?.station.name}
+      onBack={navigation.goBack}
+      onRefresh={refetchOrders}
+      action={canChange && <CallTechnicianButton technicianId={order.technicianId} />}
+      footer={
+        canChange && (
+          <Button
+            variant={order.overdue || order.technician === null ? 'primary' : 'secondary'}
+            icon="right-left"
+            label={t('board.order.change')}
+            onPress={() => navigation.navigate('OrderChange', { orderId })}
+          />
+        )
+      }
+    >
+      <QueryView
+        query={query}
+        skeleton={[78, 66, 220].map(height => (
+          <Skeleton key={height} height={height} />
+        ))}
+      >
+        {data => data && <OverviewSections order={data} />}
+      </QueryView>
+      {isDispatcher && order && <CancelOrderButton order={order} />}
+    </Screen>
+  );
+}
+
+function OverviewSections({ order }: { order: WorkOrder }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { cancellation, requestId, stationId } = order;
+  return (
+    <>
+      <OrderSteps status={order.status} />
+      {cancellation && (
+        <Banner
+          icon="ban"
+          tone="critical"
+          title={t('orders.cancelled')}
+          message={cancellation.note || t(`orders.cancellationCauses.${cancellation.cause}`)}
+        />
+      )}
+      <Card>
+        <OrderStatusRow order={order} />
+      </Card>
+      {order.followUpRequestId && <FollowUpLink requestId={order.followUpRequestId} />}
+      <WorkReport report={order} zone={getOrderZone(order)} />
+      <FlaggedWork order={order} />
+      <OrderBriefing order={order} />
+      <ListGroup>
+        {requestId && (
+          <ListRow
+            icon="list-check"
+            title={t('board.order.request')}
+            onPress={() => navigation.navigate('RequestDetail', { requestId })}
+          />
+        )}
+        <ListRow
+          icon="water"
+          title={t('requests.openStation')}
+          onPress={() => navigation.navigate('Dashboard', { stationId })}
+        />
+      </ListGroup>
+    </>
+  );
+}
+
+function CallTechnicianButton({ technicianId }: { technicianId: string | null }) {
+  const { t } = useTranslation();
+  const technician = useWorkloads().data?.find(({ id }) => id === technicianId);
+  if (!technician?.phone) return null;
+  return (
+    <IconButton
+      icon="phone"
+      label={t('orders.call', { name: technician.displayName })}
+      onPress={() => openLink(`tel:${technician.phone}`)}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { Text } from '../../components/Text';
+import { formatAge, MINUTE_MS } from '../../format/times';
+import { useServerClock } from '../../store/serverClock';
+
+/** "3 min ago". Only this label re-renders on clock ticks. */
+export function AgeLabel({ instant }: { instant: string }) {
+  const { t } = useTranslation();
+  const age = useServerClock(now =>
+    now - Date.parse(instant) < MINUTE_MS ? t('format.justNow') : formatAge(instant, now),
+  );
+  return (
+    <Text variant="caption" color="secondary">
+      {age}
+    </Text>
+  );
+}

@@ -1,0 +1,117 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useRequest, type RequestDetail } from '../../api/repairRequests';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
+import { getDisplayableData, QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import type { StackScreenProps } from '../../navigation/routes';
+import { useAuthenticationStore } from '../../store/authentication';
+import { spacing } from '../../theme/tokens';
+import { openLink } from '../orders/openLink';
+import { AgeLabel } from './AgeLabel';
+import { DiagnosisSheet } from './DiagnosisSheet';
+import { getRequestZone, getStatusBadge, joinLabels } from './requestDisplay';
+import { DispatcherSections, OwnerSections } from './RequestSections';
+
+export function RequestDetailScreen({ navigation, route }: StackScreenProps<'RequestDetail'>) {
+  const { t } = useTranslation();
+  const query = useRequest(route.params.requestId);
+  const request = getDisplayableData(query);
+  const isDispatcher = useAuthenticationStore(state => state.user?.role === 'dispatcher');
+  const [isDiagnosing, setIsDiagnosing] = useState(false);
+  const owner = isDispatcher ? request?.owner : undefined;
+  const Sections = isDispatcher ? DispatcherSections : OwnerSections;
+  return (
+    <Screen
+      title={t(request ? `requests.kinds.${request.kind}` : 'requests.detailTitle')}
+      subtitle={request && joinLabels(request.stationName, request.unitName, owner?.displayName)}
+      onBack={navigation.goBack}
+      onRefresh={query.refetch}
+      action={
+        owner?.phone && (
+          <IconButton
+            icon="phone"
+            label={t('orders.call', { name: owner.displayName })}
+            onPress={() => openLink(`tel:${owner.phone}`)}
+          />
+        )
+      }
+      footer={
+        isDispatcher &&
+        request &&
+        request.status !== 'closed' && (
+          <DispatcherActions request={request} onDiagnose={() => setIsDiagnosing(true)} />
+        )
+      }
+    >
+      <QueryView
+        query={query}
+        zone={request && getRequestZone(request)}
+        skeleton={[24, 72, 110, 280].map(height => (
+          <Skeleton key={height} height={height} />
+        ))}
+      >
+        {data => (
+          <>
+            <View style={styles.row}>
+              <Badge {...getStatusBadge(data)} />
+              <AgeLabel instant={data.createdAt} />
+            </View>
+            <Sections request={data} />
+          </>
+        )}
+      </QueryView>
+      {isDispatcher && request && (
+        <DiagnosisSheet
+          key={request.id}
+          request={request}
+          visible={isDiagnosing}
+          onClose={() => setIsDiagnosing(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+interface DispatcherActionsProps {
+  request: RequestDetail;
+  onDiagnose: () => void;
+}
+
+function DispatcherActions({ request, onDiagnose }: DispatcherActionsProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: requestId, stationId, status, kind } = request;
+  const getVariant = (primaryKind: typeof kind) =>
+    status === 'open' && kind === primaryKind ? 'primary' : 'secondary';
+  return (
+    <View style={styles.row}>
+      <Button
+        size="small"
+        variant={getVariant('diagnosis')}
+        icon="stethoscope"
+        label={t(request.diagnosis ? 'requests.diagnosis.edit' : 'requests.diagnosis.add')}
+        onPress={onDiagnose}
+        style={styles.action}
+      />
+      <Button
+        size="small"
+        variant={getVariant('repair')}
+        icon="helmet-safety"
+        label={t(status === 'open' ? 'board.createOrder' : 'board.addOrder')}
+        onPress={() => navigation.navigate('OrderForm', { stationId, requestId })}
+        style={styles.action}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  action: { flex: 1, alignSelf: 'stretch', paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,141 @@
+import { useNavigation } from '@react-navigation/native';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isOrderOpen } from '../../api/orderCache';
+import type { RequestDetail } from '../../api/repairRequests';
+import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { PhotoGrid } from '../../components/photos/PhotoGrid';
+import { SectionLabel } from '../../components/SectionLabel';
+import { describeEvent } from '../../events/describeEvent';
+import { ReadingsChart } from '../../events/ReadingsChart';
+import { NoteCard } from '../orders/NoteCard';
+import { ORDER_TYPE_ICONS } from '../orders/orderDisplay';
+import { WorkReport } from '../orders/WorkReport';
+import { CloseRequestButton } from './CloseRequestButton';
+import { FollowUpLink } from './FollowUpLink';
+import { LiveStationCard } from './LiveStationCard';
+import { OrderStatusRow } from './OrderStatusRow';
+import { RequestAlarm } from './RequestAlarm';
+import { getRequestZone, joinLabels } from './requestDisplay';
+import { RequestTimeline } from './RequestTimeline';
+
+interface RequestProps {
+  request: RequestDetail;
+}
+
+/** For the owner: the answer and the progress come first. */
+export function OwnerSections({ request }: RequestProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Cause request={request} />
+      <Response request={request} />
+      <RequestTimeline request={request} zone={getRequestZone(request)} />
+      <Reports request={request} />
+      <Submission request={request} title={t('requests.yourNote')} />
+      <CloseRequestButton request={request} isDispatcher={false} />
+    </>
+  );
+}
+
+/** For the dispatcher: the evidence comes before the history. */
+export function DispatcherSections({ request }: RequestProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Cause request={request} />
+      <Submission request={request} title={t('orders.request')} />
+      <Response request={request} />
+      <Readings request={request} />
+      <LiveStationCard stationId={request.stationId} />
+      <RequestTimeline request={request} zone={getRequestZone(request)} />
+      <Reports request={request} />
+      <CloseRequestButton request={request} isDispatcher />
+    </>
+  );
+}
+
+function Cause({ request: { event, failedItems } }: RequestProps) {
+  const { t } = useTranslation();
+  if (event) return <RequestAlarm event={event} isLink />;
+  if (failedItems.length === 0) return null;
+  return (
+    <Banner
+      icon="list-check"
+      tone="warning"
+      title={t('orders.followUp')}
+      message={failedItems.map(item => t(`orders.checks.${item}`)).join('\n')}
+    />
+  );
+}
+
+function Submission({ request: { note, photoKeys }, title }: RequestProps & { title: string }) {
+  if (note === '' && photoKeys.length === 0) return null;
+  return (
+    <NoteCard icon="comment" title={title} text={note}>
+      <PhotoGrid photoKeys={photoKeys} />
+    </NoteCard>
+  );
+}
+
+function Response({ request: { diagnosis, orders } }: RequestProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      {diagnosis ? (
+        <NoteCard icon="stethoscope" tone="info" title={t('orders.diagnosis')} text={diagnosis} />
+      ) : null}
+      {orders.filter(isOrderOpen).map(order => (
+        <Card
+          key={order.id}
+          onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
+        >
+          <ListRow
+            icon={ORDER_TYPE_ICONS[order.type]}
+            tone="success"
+            title={joinLabels(t('orders.detailTitle'), t(`orders.types.${order.type}`))}
+            trailing={<Icon name="chevron-right" size={12} color="tertiary" />}
+          />
+          <OrderStatusRow order={order} />
+        </Card>
+      ))}
+    </>
+  );
+}
+
+function Readings({ request }: RequestProps) {
+  const { t } = useTranslation();
+  if (!request.readings) return null;
+  return (
+    <Card>
+      <SectionLabel>
+        {t(request.event ? 'requests.readings' : 'requests.readingsWithoutAlarm')}
+      </SectionLabel>
+      <ReadingsChart
+        readings={request.readings}
+        zone={getRequestZone(request)}
+        unitId={request.unitId}
+        chart={request.event ? describeEvent(request.event).chart : undefined}
+      />
+    </Card>
+  );
+}
+
+function Reports({ request }: RequestProps) {
+  const { t } = useTranslation();
+  return request.orders
+    .filter(order => order.status === 'completed')
+    .map(order => (
+      <Fragment key={order.id}>
+        <SectionLabel>
+          {joinLabels(t('requests.report'), order.technician?.displayName)}
+        </SectionLabel>
+        <WorkReport report={order} zone={getRequestZone(request)} />
+        {order.followUpRequestId && <FollowUpLink requestId={order.followUpRequestId} />}
+      </Fragment>
+    ));
+}
