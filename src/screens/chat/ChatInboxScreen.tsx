@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useChats, type ChatFilter } from '../../api/chats';
+import { EmptyState } from '../../components/EmptyState';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Skeleton } from '../../components/Skeleton';
+import { useAuthenticationStore } from '../../store/authentication';
+import { ChatCard } from './ChatCard';
+import { NoOrganizationState } from './NoOrganizationState';
+
+const FILTERS = ['all', 'unread'] as const;
+
+export function ChatInboxScreen() {
+  const { t } = useTranslation();
+  const hasOrganization = useAuthenticationStore(state => Boolean(state.user?.orgId));
+  const [filter, setFilter] = useState<ChatFilter>('all');
+  const query = useChats(filter);
+  if (!hasOrganization) {
+    return (
+      <Screen title={t('common.tabs.Chats')}>
+        <NoOrganizationState />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={t('common.tabs.Chats')} scroll={false}>
+      <PagedList
+        query={query}
+        items={query.data ?? []}
+        renderItem={({ item }) => <ChatCard chat={item} />}
+        header={
+          <SegmentedControl
+            label={t('chat.inbox.filter')}
+            options={FILTERS.map(value => ({ value, label: t(`chat.inbox.${value}.label`) }))}
+            value={filter}
+            onChange={setFilter}
+          />
+        }
+        skeleton={[0, 1, 2, 3].map(key => (
+          <Skeleton key={key} height={120} />
+        ))}
+        empty={
+          <EmptyState
+            icon={filter === 'all' ? 'comments' : 'circle-check'}
+            title={t(`chat.inbox.${filter}.emptyTitle`)}
+            message={t(`chat.inbox.${filter}.emptyMessage`)}
+          />
+        }
+      />
+    </Screen>
+  );
+}

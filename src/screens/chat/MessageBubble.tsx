@@ -1,0 +1,101 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { formatTime, type Zone } from '../../format/times';
+import { removeUnsentMessage, retryMessage } from '../../offline/chatOutbox';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { radii, spacing } from '../../theme/tokens';
+import type { TimelineItem } from './chatTimeline';
+
+const STATUS_ICONS = {
+  sending: 'clock',
+  sent: 'check',
+  read: 'check-double',
+  failed: 'circle-exclamation',
+  refused: 'circle-exclamation',
+} as const;
+
+export function MessageBubble({ item, zone }: { item: TimelineItem; zone: Zone }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { id, status, isOutgoing } = item;
+  const hasFailed = status === 'failed' || status === 'refused';
+  const isStoredOutgoing = isOutgoing && !hasFailed && status !== 'sending';
+  const statusColor = hasFailed ? 'critical' : 'tertiary';
+  return (
+    <View style={[styles.message, isOutgoing ? styles.outgoing : styles.incoming]}>
+      {item.senderName ? (
+        <Text variant="captionStrong" color="secondary" numberOfLines={1} style={styles.caption}>
+          {item.senderName}
+        </Text>
+      ) : null}
+      <View
+        style={[
+          styles.bubble,
+          isOutgoing ? styles.outgoingBubble : styles.incomingBubble,
+          isStoredOutgoing && styles.storedBubble,
+          hasFailed && styles.failedBubble,
+        ]}
+      >
+        <Text selectable color={isStoredOutgoing ? 'onBrand' : 'primary'} style={styles.text}>
+          {item.text}
+        </Text>
+        <Text variant="label" color={isStoredOutgoing ? 'onBrand' : 'secondary'}>
+          {formatTime(item.createdAt, zone)}
+        </Text>
+      </View>
+      {status && (
+        <View aria-live={hasFailed ? 'polite' : 'off'} style={[styles.status, styles.caption]}>
+          <Icon name={STATUS_ICONS[status]} size={11} color={statusColor} />
+          <Text variant="caption" color={statusColor} style={styles.statusText}>
+            {t(`chat.status.${status}`, { reason: item.refusalText })}
+          </Text>
+        </View>
+      )}
+      {hasFailed && (
+        <View style={styles.actions}>
+          <Button
+            size="small"
+            variant="destructive"
+            label={t('common.delete')}
+            onPress={() => removeUnsentMessage(id)}
+          />
+          <Button
+            size="small"
+            variant="outline"
+            icon="rotate-right"
+            label={t('chat.sendAgain')}
+            onPress={() => retryMessage(id)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, tints }) => ({
+  message: { maxWidth: '86%', gap: spacing.xs, paddingVertical: spacing.xs },
+  incoming: { alignSelf: 'flex-start', alignItems: 'flex-start' },
+  outgoing: { alignSelf: 'flex-end', alignItems: 'flex-end' },
+  bubble: {
+    maxWidth: '100%',
+    alignItems: 'flex-end',
+    gap: 2,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  incomingBubble: { backgroundColor: colors.card, borderBottomLeftRadius: spacing.xs },
+  outgoingBubble: { backgroundColor: tints.success, borderBottomRightRadius: spacing.xs },
+  storedBubble: { backgroundColor: colors.brand, borderColor: colors.brand },
+  failedBubble: { backgroundColor: tints.critical, borderColor: tints.critical },
+  text: { alignSelf: 'stretch' },
+  caption: { paddingHorizontal: spacing.xs },
+  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
+  statusText: { flexShrink: 1 },
+  actions: { flexDirection: 'row', gap: spacing.sm },
+}));

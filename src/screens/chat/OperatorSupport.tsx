@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useChats } from '../../api/chats';
+import { useStations } from '../../api/stations';
+import { Banner } from '../../components/Banner';
+import { EmptyState } from '../../components/EmptyState';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { SectionLabel } from '../../components/SectionLabel';
+import { Skeleton } from '../../components/Skeleton';
+import { spacing } from '../../theme/tokens';
+import { ChatCard } from './ChatCard';
+import { useServiceCodeSheet } from './useServiceCodeSheet';
+
+export function OperatorSupport() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const chats = useChats();
+  const stations = useStations();
+  const { serviceCodeSheet, askForServiceCode } = useServiceCodeSheet();
+  const unservedStation = stations.data?.find(station => station.serviceOrganizationId === null);
+  const hasNoStations = stations.data?.length === 0;
+  return (
+    <Screen
+      title={t('common.tabs.Support')}
+      onRefresh={() => Promise.all([chats.refetch(), stations.refetch()])}
+    >
+      <SectionLabel style={styles.label}>{t('chat.support.chat')}</SectionLabel>
+      <QueryView query={chats} skeleton={<Skeleton height={120} />}>
+        {items => items.map(chat => <ChatCard key={chat.id} chat={chat} />)}
+      </QueryView>
+      {unservedStation && (
+        <Banner
+          icon="link"
+          tone="info"
+          title={t('chat.support.unserved', { name: unservedStation.name })}
+          message={t('chat.support.unservedMessage')}
+          onPress={() => askForServiceCode(unservedStation)}
+        />
+      )}
+      {hasNoStations && chats.data?.length === 0 && (
+        <EmptyState
+          icon="headset"
+          title={t('chat.support.noStations')}
+          message={t('chat.support.noStationsMessage')}
+          action={{
+            label: t('stations.add'),
+            icon: 'plus',
+            onPress: () => navigation.navigate('StationForm'),
+          }}
+        />
+      )}
+      {!hasNoStations && (
+        <>
+          <SectionLabel style={styles.label}>{t('chat.support.service')}</SectionLabel>
+          <ListGroup>
+            <ListRow
+              icon="screwdriver-wrench"
+              tone="warning"
+              title={t('chat.support.requests')}
+              subtitle={t('chat.support.requestsDetail')}
+              onPress={() => navigation.navigate('RequestList')}
+            />
+            <ListRow
+              icon="building"
+              tone="info"
+              title={t('chat.companies.title')}
+              subtitle={t('chat.companies.detail')}
+              onPress={() => navigation.navigate('ServiceOrganizations')}
+            />
+          </ListGroup>
+        </>
+      )}
+      {serviceCodeSheet}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
+});
