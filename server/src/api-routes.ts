@@ -1,11 +1,13 @@
 import { createRouter } from './http/router.js';
 import { alarmRuleRoutes } from './modules/alarms/routes.js';
 import { authRoutes } from './modules/auth/routes.js';
+import { chatRoutes } from './modules/chat/routes.js';
 import { commandRoutes } from './modules/commands/routes.js';
 import { dispatchRoutes } from './modules/dispatch/routes.js';
 import { eventRoutes } from './modules/events/routes.js';
 import { exclusionRoutes } from './modules/exclusions/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
+import { newsRoutes } from './modules/news/routes.js';
 import { notificationRoutes } from './modules/notifications/routes.js';
 import { organizationRoutes } from './modules/organizations/routes.js';
 import { photoRoutes } from './modules/photos/routes.js';
@@ -31,6 +33,8 @@ apiRoutes.route('/', photoRoutes);
 apiRoutes.route('/', repairRoutes);
 apiRoutes.route('/', workOrderRoutes);
 apiRoutes.route('/', dispatchRoutes);
+apiRoutes.route('/', chatRoutes);
+apiRoutes.route('/', newsRoutes);
 
 // The messages of the /realtime WebSocket belong to no route, but the app needs their types.
 apiRoutes.openAPIRegistry.register('RealtimeClientMessage', clientMessageSchema);

@@ -30,6 +30,8 @@ export interface DomainEventPayloads {
   'gateway.connected': { serial: string; stationId: string | null };
   /** The command was created or changed its status. */
   'command.changed': Command;
+  /** The news item was published, edited or withdrawn. */
+  'news.changed': { newsId: string };
   /** Not emitted for what an order does to its request; `work-order.changed` covers that. */
   'repair-request.changed': {
     requestId: string;

@@ -13,6 +13,7 @@ import { registerExclusionWatcher } from './modules/exclusions/exclusion-watcher
 import { startGatewayEndpoint } from './modules/gateways/endpoint.js';
 import { GATEWAY_PATH } from './modules/gateways/protocol.js';
 import { startProvisioningWatcher } from './modules/gateways/provisioning-watcher.js';
+import { startNewsDelivery } from './modules/news/news-delivery.js';
 import { startNotifications } from './modules/notifications/start-notifications.js';
 import { REALTIME_PATH, startRealtimeEndpoint } from './modules/realtime/endpoint.js';
 import { startScheduleRunner } from './modules/schedules/runner.js';
@@ -49,6 +50,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     startCommandTimeouts(context),
     startProvisioningWatcher(context),
     startDispatch(context),
+    startNewsDelivery(context),
     realtimeEndpoint.stop,
     gatewayEndpoint.stop,
     startScheduleRunner(context),

@@ -1,5 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
+import { invalidateChats } from './chats';
 import { api } from './client';
+import { invalidateNewsList } from './news';
 import { storeSavedStation } from './stations';
 
 export function useChangeServiceOrganization(stationId: string) {
@@ -9,6 +11,10 @@ export function useChangeServiceOrganization(stationId: string) {
         path: { id: stationId },
         body: { serviceCode },
       }),
-    onSuccess: storeSavedStation,
+    onSuccess: station => {
+      storeSavedStation(station);
+      invalidateChats();
+      invalidateNewsList();
+    },
   });
 }

@@ -98,7 +98,7 @@ function Separator() {
   return <View style={styles.separator} />;
 }
 
-function NextPageStatus({ pagination }: { pagination: Partial<Pagination> }) {
+export function NextPageStatus({ pagination }: { pagination: Partial<Pagination> }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   if (pagination.isFetchingNextPage) {

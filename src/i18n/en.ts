@@ -1,11 +1,13 @@
 import { alarmRules } from './en/alarmRules';
 import { alarms } from './en/alarms';
 import { board } from './en/board';
+import { chat } from './en/chat';
 import { common } from './en/common';
 import { components } from './en/components';
 import { dashboard } from './en/dashboard';
 import { events } from './en/events';
 import { format } from './en/format';
+import { news } from './en/news';
 import { notifications } from './en/notifications';
 import { orders } from './en/orders';
 import { photos } from './en/photos';
@@ -27,11 +29,13 @@ export const en = {
   alarmRules,
   alarms,
   board,
+  chat,
   common,
   components,
   dashboard,
   events,
   format,
+  news,
   notifications,
   orders,
   photos,

@@ -1,11 +1,13 @@
 import { alarmRules } from './zh/alarmRules';
 import { alarms } from './zh/alarms';
 import { board } from './zh/board';
+import { chat } from './zh/chat';
 import { common } from './zh/common';
 import { components } from './zh/components';
 import { dashboard } from './zh/dashboard';
 import { events } from './zh/events';
 import { format } from './zh/format';
+import { news } from './zh/news';
 import { notifications } from './zh/notifications';
 import { orders } from './zh/orders';
 import { photos } from './zh/photos';
@@ -27,11 +29,13 @@ export const zh = {
   alarmRules,
   alarms,
   board,
+  chat,
   common,
   components,
   dashboard,
   events,
   format,
+  news,
   notifications,
   orders,
   photos,

@@ -11,7 +11,11 @@ import { OrderChangeScreen } from '../screens/board/OrderChangeScreen';
 import { OrderFormScreen } from '../screens/board/OrderFormScreen';
 import { OrderOverviewScreen } from '../screens/board/OrderOverviewScreen';
 import { StationChoiceScreen } from '../screens/board/StationChoiceScreen';
+import { ChatScreen } from '../screens/chat/ChatScreen';
+import { ServiceOrganizationsScreen } from '../screens/chat/ServiceOrganizationsScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import { NewsDetailScreen } from '../screens/news/NewsDetailScreen';
+import { NewsEditorScreen } from '../screens/news/NewsEditorScreen';
 import { OrderDetailScreen } from '../screens/orders/OrderDetailScreen';
 import { RegistrationScreen } from '../screens/registration/RegistrationScreen';
 import { RepairRequestFormScreen } from '../screens/requests/RepairRequestFormScreen';
@@ -55,9 +59,12 @@ function renderScreens(user: User | null) {
       <Stack.Screen name="StationAlarms" component={StationAlarmsScreen} />
       <Stack.Screen name="AlarmDetail" component={AlarmDetailScreen} />
       <Stack.Screen name="AlarmRules" component={AlarmRulesScreen} />
+      <Stack.Screen name="Chat" component={ChatScreen} />
+      <Stack.Screen name="NewsDetail" component={NewsDetailScreen} />
       {user.role === 'dispatcher' && (
         <Stack.Group>
           <Stack.Screen name="Team" component={TeamScreen} />
+          <Stack.Screen name="NewsEditor" component={NewsEditorScreen} />
           <Stack.Screen name="OrderStationChoice" component={StationChoiceScreen} />
           <Stack.Screen name="OrderForm" component={OrderFormScreen} />
           <Stack.Screen name="OrderChange" component={OrderChangeScreen} />
@@ -76,6 +83,7 @@ function renderScreens(user: User | null) {
         <Stack.Group>
           <Stack.Screen name="ScheduleForm" component={ScheduleFormScreen} />
           <Stack.Screen name="StationForm" component={StationFormScreen} />
+          <Stack.Screen name="ServiceOrganizations" component={ServiceOrganizationsScreen} />
           <Stack.Screen name="RepairRequestForm" component={RepairRequestFormScreen} />
           <Stack.Screen name="RequestList" component={RequestListScreen} />
           <Stack.Screen name="AlarmRuleForm" component={AlarmRuleFormScreen} />

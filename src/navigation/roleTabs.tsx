@@ -1,11 +1,15 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUnreadMessageCount } from '../api/chats';
 import type { Role } from '../api/types';
 import { createTabIcon, TabBar } from '../components/TabBar';
 import { AlarmsScreen } from '../screens/alarms/AlarmsScreen';
 import { useAlarmTabOptions } from '../screens/alarms/useAlarmTabOptions';
 import { BoardScreen } from '../screens/board/BoardScreen';
+import { ChatInboxScreen } from '../screens/chat/ChatInboxScreen';
+import { SupportScreen } from '../screens/chat/SupportScreen';
+import { NewsListScreen } from '../screens/news/NewsListScreen';
 import { OrderListScreen } from '../screens/orders/OrderListScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { StationListScreen } from '../screens/stations/StationListScreen';
@@ -18,6 +22,9 @@ const TABS = {
   Stations: { component: StationListScreen, tabBarIcon: createTabIcon('water') },
   Alarms: { component: AlarmsScreen, tabBarIcon: createTabIcon('bell') },
   Orders: { component: OrderListScreen, tabBarIcon: createTabIcon('clipboard-list') },
+  Support: { component: SupportScreen, tabBarIcon: createTabIcon('comments') },
+  Chats: { component: ChatInboxScreen, tabBarIcon: createTabIcon('comments') },
+  News: { component: NewsListScreen, tabBarIcon: createTabIcon('newspaper') },
   Settings: { component: SettingsScreen, tabBarIcon: createTabIcon('gear') },
 } satisfies Record<keyof TabParamList, unknown>;
 
@@ -26,6 +33,7 @@ function createTabNavigator(names: (keyof TabParamList)[]) {
   return function TabNavigator() {
     const { t } = useTranslation();
     const alarmOptions = useAlarmTabOptions(names.includes('Alarms'));
+    const chatOptions = { tabBarBadge: useUnreadMessageCount() };
     return (
       <Tab.Navigator tabBar={props => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
         {names.map(name => (
@@ -37,6 +45,7 @@ function createTabNavigator(names: (keyof TabParamList)[]) {
               title: t(`common.tabs.${name}`),
               tabBarIcon: TABS[name].tabBarIcon,
               ...(name === 'Alarms' && alarmOptions),
+              ...((name === 'Support' || name === 'Chats') && chatOptions),
             }}
           />
         ))}
@@ -46,7 +55,7 @@ function createTabNavigator(names: (keyof TabParamList)[]) {
 }
 
 export const ROLE_TABS: Record<Role, ComponentType> = {
-  operator: createTabNavigator(['Stations', 'Alarms', 'Settings']),
-  technician: createTabNavigator(['Orders', 'Settings']),
-  dispatcher: createTabNavigator(['Board', 'Stations', 'Settings']),
+  operator: createTabNavigator(['Stations', 'Alarms', 'Support', 'News', 'Settings']),
+  technician: createTabNavigator(['Orders', 'Support', 'News', 'Settings']),
+  dispatcher: createTabNavigator(['Board', 'Stations', 'Chats', 'News', 'Settings']),
 };

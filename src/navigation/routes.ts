@@ -12,6 +12,9 @@ export type TabParamList = {
   Stations: undefined;
   Alarms: undefined;
   Orders: undefined;
+  Support: undefined;
+  Chats: undefined;
+  News: undefined;
   Settings: undefined;
 };
 
@@ -46,6 +49,11 @@ export type RootStackParamList = {
   Schedules: { stationId: string };
   /** Adds a schedule when `scheduleId` is absent. */
   ScheduleForm: { stationId: string; scheduleId?: string };
+  Chat: { chatId: string };
+  ServiceOrganizations: undefined;
+  NewsDetail: { newsId: string };
+  /** Publishes a new item when `newsId` is absent. */
+  NewsEditor: { newsId?: string } | undefined;
   UnitDetail: { stationId: string; unitId: string };
 };
 

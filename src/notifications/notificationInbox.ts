@@ -2,6 +2,7 @@ import uuid from 'react-native-uuid';
 import type { ClientMessage, ServerMessage } from '../api/realtime/realtimeClient';
 import type { AppNotification } from '../platform/notifications';
 import type { PlatformServices } from '../platform/platformServices';
+import { useVisibleChatStore } from '../store/visibleChat';
 
 const PUSH_CLIENT_ID_KEY = 'pushClientId';
 const DISPLAYED_IDS_KEY = 'displayedNotificationIds';
@@ -24,6 +25,9 @@ export function createNotificationInbox(
 
   /** Returns false when the system would hide the notification. */
   async function displayOnce(notification: AppNotification): Promise<boolean> {
+    const { target } = notification;
+    const visibleChatId = useVisibleChatStore.getState().chatId;
+    if (target?.screen === 'chat' && target.chatId === visibleChatId) return true;
     const { permission, isCriticalChannelBlocked } = await notifications.getStatus();
     const isBlocked = notification.level === 'critical' && isCriticalChannelBlocked;
     if (permission !== 'granted' || isBlocked || isErased) return false;

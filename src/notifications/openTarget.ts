@@ -17,6 +17,10 @@ export function openTarget(target: NotificationTarget): void {
       return navigationRef.navigate('RequestDetail', { requestId: target.requestId });
     case 'order':
       return navigationRef.navigate('OrderDetail', { orderId: target.orderId });
+    case 'chat':
+      return navigationRef.navigate('Chat', { chatId: target.chatId });
+    case 'news':
+      return navigationRef.navigate('NewsDetail', { newsId: target.newsId });
     case 'settings':
       return navigationRef.navigate('Tabs', { screen: 'Settings' });
   }

@@ -1,6 +1,7 @@
 import type { User } from '../api/types';
 import type { PlatformServices } from '../platform/platformServices';
 import { useAuthenticationStore, type Session } from '../store/authentication';
+import { chatDraftStore, chatOutboxStore, startChatSender } from './chatOutbox';
 import { draftStore } from './orderDrafts';
 import { getQueueItems, queueStore } from './offlineQueue';
 import { openPhotoFiles, prunePhotoFiles } from './photoFiles';
@@ -8,7 +9,7 @@ import { listPhotoKeys } from './queueItems';
 import { startQueueSender } from './queueSender';
 import { listSavedPhotoKeys, orderStore, startOrderSync } from './savedOrders';
 
-const STORES = [queueStore, draftStore, orderStore];
+const STORES = [queueStore, draftStore, orderStore, chatOutboxStore, chatDraftStore];
 
 function prunePhotos(orderPhotoKeys: string[]): void {
   const retainedKeys = [...getQueueItems().flatMap(listPhotoKeys), ...orderPhotoKeys];
@@ -23,8 +24,10 @@ export function startOfflineServices(platform: PlatformServices, session: Sessio
   prunePhotos(listSavedPhotoKeys());
   const stopOrderSync = user.role === 'technician' ? startOrderSync() : undefined;
   const stopSender = startQueueSender();
+  const stopChatSender = startChatSender();
 
   return () => {
+    stopChatSender();
     stopSender();
     stopOrderSync?.();
     // The end of a session erases what the server can supply again, and keeps unsent work.

@@ -56,6 +56,37 @@ CREATE TABLE `users` (
 CREATE UNIQUE INDEX `users_phone_unique` ON `users` (`phone`);--> statement-breakpoint
 CREATE UNIQUE INDEX `users_email_unique` ON `users` (`email`);--> statement-breakpoint
 CREATE INDEX `users_organization` ON `users` (`org_id`,`display_name`,`id`);--> statement-breakpoint
+CREATE TABLE `chat_messages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`chat_id` text NOT NULL,
+	`sequence` integer NOT NULL,
+	`side` text NOT NULL,
+	`sender_id` text,
+	`text` text NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`chat_id`) REFERENCES `chats`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`sender_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `chat_messages_by_chat` ON `chat_messages` (`chat_id`,`sequence`);--> statement-breakpoint
+CREATE INDEX `chat_messages_by_sender` ON `chat_messages` (`sender_id`);--> statement-breakpoint
+CREATE TABLE `chats` (
+	`id` text PRIMARY KEY NOT NULL,
+	`user_id` text NOT NULL,
+	`organization_id` text NOT NULL,
+	`last_sequence` integer DEFAULT 0 NOT NULL,
+	`last_message_at` integer DEFAULT 0 NOT NULL,
+	`user_read_sequence` integer DEFAULT 0 NOT NULL,
+	`user_unread_count` integer DEFAULT 0 NOT NULL,
+	`organization_read_sequence` integer DEFAULT 0 NOT NULL,
+	`organization_unread_count` integer DEFAULT 0 NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`organization_id`) REFERENCES `organizations`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `chats_by_user` ON `chats` (`user_id`,`organization_id`);--> statement-breakpoint
+CREATE INDEX `chats_by_organization` ON `chats` (`organization_id`,`last_message_at`,`id`);--> statement-breakpoint
+CREATE INDEX `chats_unread_by_organization` ON `chats` (`organization_id`,`last_message_at`,`id`,`organization_unread_count`) WHERE organization_unread_count > 0;--> statement-breakpoint
 CREATE TABLE `commands` (
 	`sequence` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,
@@ -161,6 +192,29 @@ CREATE TABLE `live_snapshots` (
 	FOREIGN KEY (`station_id`) REFERENCES `stations`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `news_deliveries` (
+	`sequence` integer PRIMARY KEY NOT NULL,
+	`news_id` text NOT NULL,
+	`should_notify` integer NOT NULL,
+	`last_user_id` text DEFAULT '' NOT NULL,
+	FOREIGN KEY (`news_id`) REFERENCES `news_items`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `news_items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`organization_id` text NOT NULL,
+	`author_id` text,
+	`published_at` integer NOT NULL,
+	`edited_at` integer,
+	`withdrawn_at` integer,
+	`title` text NOT NULL,
+	`body` text NOT NULL,
+	FOREIGN KEY (`organization_id`) REFERENCES `organizations`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`author_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `news_by_organization` ON `news_items` (`organization_id`,`published_at`,`id`);--> statement-breakpoint
+CREATE INDEX `news_by_author` ON `news_items` (`author_id`);--> statement-breakpoint
 CREATE TABLE `escalations` (
 	`event_id` text PRIMARY KEY NOT NULL,
 	`user_id` text NOT NULL,
@@ -367,6 +421,7 @@ CREATE TABLE `stations` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `stations_gatewaySerial_unique` ON `stations` (`gateway_serial`);--> statement-breakpoint
 CREATE INDEX `stations_by_owner` ON `stations` (`owner_id`,`search_name`,`id`);--> statement-breakpoint
+CREATE INDEX `stations_by_customer` ON `stations` (`service_organization_id`,`owner_id`,`search_name`);--> statement-breakpoint
 CREATE INDEX `stations_by_organization` ON `stations` (`service_organization_id`,`search_name`,`id`);--> statement-breakpoint
 CREATE TABLE `storage_systems` (
 	`id` text PRIMARY KEY NOT NULL,

@@ -53,6 +53,7 @@ export const PROBLEM_STATUSES = {
   mode_needs_level_sensor: 422,
 
   client_id_in_use: 409,
+  chat_closed: 409,
   service_organization_required: 409,
   photo_invalid: 415,
   photo_too_many_pixels: 413,

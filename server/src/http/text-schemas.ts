@@ -20,18 +20,22 @@ export function createNameSchema(maxLength: number) {
 }
 
 /** Plain text of any number of lines, which may be empty. */
-export const noteSchema = z
-  .string()
-  .overwrite(text => text.replace(/\r\n?/g, '\n'))
-  .trim()
-  .refine(isWithinNoteLimit, `Must have at most ${MAX_NOTE_LENGTH} characters`)
-  .describe(`At most ${MAX_NOTE_LENGTH} characters.`);
+export function createTextSchema(maxLength: number) {
+  return z
+    .string()
+    .overwrite(text => text.replace(/\r\n?/g, '\n'))
+    .trim()
+    .refine(text => isWithinLength(text, maxLength), `Must have at most ${maxLength} characters`)
+    .describe(`At most ${maxLength} characters.`);
+}
 
-function isWithinNoteLimit(text: string): boolean {
-  if (text.length <= MAX_NOTE_LENGTH) return true;
-  if (text.length > MAX_NOTE_LENGTH * MAX_CODE_UNITS_PER_CHARACTER) return false;
+export const noteSchema = createTextSchema(MAX_NOTE_LENGTH);
+
+function isWithinLength(text: string, maxLength: number): boolean {
+  if (text.length <= maxLength) return true;
+  if (text.length > maxLength * MAX_CODE_UNITS_PER_CHARACTER) return false;
   const characters = segmenter.segment(text)[Symbol.iterator]();
-  for (let count = 0; count <= MAX_NOTE_LENGTH; count++) {
+  for (let count = 0; count <= maxLength; count++) {
     if (characters.next().done) return true;
   }
   return false;

@@ -1,3 +1,4 @@
+import { applyChatMessage } from '../chats';
 import { applyCommandStatus } from '../commands';
 import { queryClient } from '../queryClient';
 import { invalidateFieldService } from '../repairRequests';
@@ -25,6 +26,7 @@ const MESSAGE_HANDLERS: { [Type in MessageType]?: (message: MessageOf<Type>) => 
   'command.status': ({ command }) => applyCommandStatus(command),
   'event.new': ({ event }) =>
     invalidateResource({ type: 'resource.changed', resource: 'event', stationId: event.stationId }),
+  'chat.message': ({ message }) => void applyChatMessage(message),
   'resource.changed': invalidateResource,
 };
 

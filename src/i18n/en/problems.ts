@@ -61,6 +61,7 @@ export const problems = {
   mode_needs_storage: 'This mode needs storage, and this station has none.',
   mode_needs_level_sensor: 'This mode needs a water level, and this station isn’t reporting one.',
 
+  chat_closed: 'This chat is read-only now.',
   client_id_in_use: 'This was already sent as something else. Discard it and try again.',
   service_organization_required:
     'This station has no service company yet. Enter a service code first.',

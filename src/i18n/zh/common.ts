@@ -14,7 +14,16 @@ export const common: Translation<typeof english> = {
   retry: '重试',
   save: '保存',
   signOut: '退出登录',
-  tabs: { Board: '调度台', Stations: '电站', Alarms: '告警', Orders: '工单', Settings: '设置' },
+  tabs: {
+    Board: '调度台',
+    Stations: '电站',
+    Alarms: '告警',
+    Orders: '工单',
+    Support: '客服',
+    Chats: '对话',
+    News: '资讯',
+    Settings: '设置',
+  },
   accountUnavailable: '无法加载账号信息',
   roles: { operator: '电站业主', technician: '现场技术员', dispatcher: '调度员' },
   unitStates: {

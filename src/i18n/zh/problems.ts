@@ -56,6 +56,7 @@ export const problems: Translation<typeof english> = {
   mode_needs_storage: '此模式需要储能，而该电站没有储能。',
   mode_needs_level_sensor: '此模式需要水位数据，而该电站没有上报水位。',
 
+  chat_closed: '该对话现在仅可查看。',
   client_id_in_use: '此内容已作为其他记录发送过，请放弃后重试。',
   service_organization_required: '该电站还没有服务公司，请先输入服务码。',
   photo_invalid: '照片已损坏，或不是 JPEG、PNG、WebP 格式。',

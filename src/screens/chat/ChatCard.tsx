@@ -59,7 +59,10 @@ export function ChatCard({ chat }: { chat: Chat }) {
       onPress={() => navigation.navigate('Chat', { chatId: chat.id })}
     >
       <View style={styles.row}>
-        <IconSquare {...AVATARS[chat.userId === viewerId ? 'organization' : chat.userRole]} size={44} />
+        <IconSquare
+          {...AVATARS[chat.userId === viewerId ? 'organization' : chat.userRole]}
+          size={44}
+        />
         <View style={styles.text}>
           <Text variant="heading" numberOfLines={1}>
             {peer.name}

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useChats } from '../../api/chats';
+import { invalidateChats, useChats } from '../../api/chats';
 import { useStations } from '../../api/stations';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
@@ -23,6 +23,8 @@ export function OperatorSupport() {
   const { serviceCodeSheet, askForServiceCode } = useServiceCodeSheet();
   const unservedStation = stations.data?.find(station => station.serviceOrganizationId === null);
   const hasNoStations = stations.data?.length === 0;
+  // A station that was added or deleted on another tab changes the organizations.
+  useFocusEffect(invalidateChats);
   return (
     <Screen
       title={t('common.tabs.Support')}

@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useNews } from '../../api/news';
+import { invalidateNewsList, useNews } from '../../api/news';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { PagedList } from '../../components/PagedList';
@@ -16,6 +17,8 @@ export function NewsListScreen({ navigation }: TabScreenProps<'News'>) {
     ({ user }) => user?.role === 'dispatcher' && user.orgId !== null,
   );
   const query = useNews();
+  // A station that was added or deleted on another tab changes the publishers.
+  useFocusEffect(invalidateNewsList);
   const writeAction = {
     icon: 'pen',
     label: t('news.write'),

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { BrandMark } from '../../components/BrandMark';
 import { SummaryCard } from '../../components/SummaryCard';
 import { Text } from '../../components/Text';
+import { useIsKeyboardVisible } from '../../components/useIsKeyboardVisible';
 import { spacing } from '../../theme/tokens';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { ValleyIllustration } from './ValleyIllustration';
 
 export function SignInHero() {

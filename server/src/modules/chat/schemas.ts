@@ -1,9 +1,8 @@
 import { z } from '@hono/zod-openapi';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
-import { createTextSchema } from '../../http/text-schemas.js';
+import { noteSchema } from '../../http/text-schemas.js';
+import { clientIdSchema } from '../photos/schemas.js';
 import { CHAT_SIDES } from './tables.js';
-
-const MAX_MESSAGE_LENGTH = 4000;
 
 const chatSideSchema = z.enum(CHAT_SIDES).openapi('ChatSide');
 
@@ -28,9 +27,13 @@ export const chatSchema = z
     userId: z.string(),
     userName: z.string(),
     userRole: z.enum(['operator', 'technician']),
-    stationCount: z.int().describe("The number of the user's stations that the organization serves."),
+    stationCount: z
+      .int()
+      .describe("The number of the user's stations that the organization serves."),
     firstStationName: z.string().nullable(),
-    isOpen: z.boolean().describe('False once the organization no longer serves or employs the user.'),
+    isOpen: z
+      .boolean()
+      .describe('False once the organization no longer serves or employs the user.'),
     unreadCount: z.int().describe("The messages that the caller's side has not read."),
     peerReadSequence: z.int().describe('The last message that the other side has read.'),
     lastMessage: z
@@ -48,8 +51,8 @@ export const chatQuerySchema = pageQuerySchema.extend({
 
 export const chatMessageCreationSchema = z
   .object({
-    id: z.uuid().describe('Chosen by the client. A repeated id returns the stored message.'),
-    text: createTextSchema(MAX_MESSAGE_LENGTH).refine(text => text !== '', 'Must not be empty'),
+    id: clientIdSchema.describe('Chosen by the client. A repeated id returns the stored message.'),
+    text: noteSchema.refine(text => text !== '', 'Must not be empty'),
   })
   .openapi('ChatMessageCreation');
 

@@ -46,7 +46,7 @@ export function sendMessage(
 function findRepeatedMessage({ database }: ServerContext, user: User, chatId: string, id: string) {
   const message = database.select().from(chatMessages).where(eq(chatMessages.id, id)).get();
   if (message && (message.chatId !== chatId || message.senderId !== user.id)) {
-    throw new ProblemError('id_in_use', `id ${id} belongs to another message`);
+    throw new ProblemError('client_id_in_use', `id ${id} belongs to another message`);
   }
   return message;
 }

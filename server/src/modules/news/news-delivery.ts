@@ -60,7 +60,8 @@ function deliverBatch(context: ServerContext): boolean {
   runTransaction(database, () => {
     if (shouldNotify) notifyReaders(context, item, userIds);
     const lastUserId = userIds[batchSize - 1];
-    if (lastUserId) database.update(newsDeliveries).set({ lastUserId }).where(isCurrentDelivery).run();
+    if (lastUserId)
+      database.update(newsDeliveries).set({ lastUserId }).where(isCurrentDelivery).run();
     else database.delete(newsDeliveries).where(isCurrentDelivery).run();
   });
   for (const userId of userIds) {
@@ -94,12 +95,22 @@ function listReaderIds(
   const isRemaining = gt(users.id, lastUserId);
   if (organization.isDefault) {
     const everyone = selectUsers.where(and(isNotNull(users.role), isRemaining));
-    return everyone.orderBy(users.id).limit(limit).all().map(user => user.id);
+    return everyone
+      .orderBy(users.id)
+      .limit(limit)
+      .all()
+      .map(user => user.id);
   }
   const staff = selectUsers.where(and(eq(users.orgId, organization.id), isRemaining));
   const customers = database
     .select({ id: stations.ownerId })
     .from(stations)
-    .where(and(eq(stations.serviceOrganizationId, organization.id), gt(stations.ownerId, lastUserId)));
-  return union(staff, customers).orderBy(users.id).limit(limit).all().map(user => user.id);
+    .where(
+      and(eq(stations.serviceOrganizationId, organization.id), gt(stations.ownerId, lastUserId)),
+    );
+  return union(staff, customers)
+    .orderBy(users.id)
+    .limit(limit)
+    .all()
+    .map(user => user.id);
 }

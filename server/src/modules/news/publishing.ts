@@ -22,7 +22,7 @@ export function publishNews(context: ServerContext, user: User, input: NewsCreat
   const organizationId = authorizeOrganization(user);
   const storedItem = database.select().from(newsItems).where(eq(newsItems.id, id)).get();
   if (storedItem && storedItem.organizationId !== organizationId) {
-    throw new ProblemError('id_in_use', `id ${id} belongs to another news item`);
+    throw new ProblemError('client_id_in_use', `id ${id} belongs to another news item`);
   }
   // The first response was lost, and the author may have changed the text before retrying.
   if (storedItem) return editNews(context, user, id, content);

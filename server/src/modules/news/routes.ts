@@ -9,7 +9,12 @@ import { pageQuerySchema } from '../../http/pagination.js';
 import { createRouter } from '../../http/router.js';
 import { getNewsItem, listNews } from './news-queries.js';
 import { editNews, publishNews, withdrawNews } from './publishing.js';
-import { newsContentSchema, newsCreationSchema, newsItemSchema, newsPageSchema } from './schemas.js';
+import {
+  newsContentSchema,
+  newsCreationSchema,
+  newsItemSchema,
+  newsPageSchema,
+} from './schemas.js';
 
 export const newsRoutes = createRouter();
 

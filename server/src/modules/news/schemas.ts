@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { createPageSchema } from '../../http/pagination.js';
 import { createNameSchema, createTextSchema } from '../../http/text-schemas.js';
+import { clientIdSchema } from '../photos/schemas.js';
 
 const MAX_TITLE_LENGTH = 120;
 const MAX_BODY_LENGTH = 10_000;
@@ -29,7 +30,9 @@ export const newsContentSchema = z.object(contentShape).openapi('NewsContent');
 
 export const newsCreationSchema = z
   .object({
-    id: z.uuid().optional().describe('A repeated id updates that item and notifies nobody again.'),
+    id: clientIdSchema
+      .optional()
+      .describe('A repeated id updates that item and notifies nobody again.'),
     ...contentShape,
   })
   .openapi('NewsCreation');

@@ -17,7 +17,10 @@ export const newsItems = sqliteTable(
     title: text().notNull(),
     body: text().notNull(),
   },
-  table => [index('news_by_organization').on(table.organizationId, table.publishedAt, table.id), index('news_by_author').on(table.authorId)],
+  table => [
+    index('news_by_organization').on(table.organizationId, table.publishedAt, table.id),
+    index('news_by_author').on(table.authorId),
+  ],
 );
 
 /** A change that has not yet been announced to every reader. */

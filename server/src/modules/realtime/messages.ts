@@ -1,4 +1,5 @@
 import { z } from '@hono/zod-openapi';
+import { chatMessageSchema } from '../chat/schemas.js';
 import { commandSchema } from '../commands/schemas.js';
 import { eventSchema } from '../events/schemas.js';
 import { notificationSchema } from '../notifications/schemas.js';
@@ -35,7 +36,15 @@ const unitUpdateSchema = liveStationSchema
 const resourceChangedSchema = z
   .object({
     type: z.literal('resource.changed'),
-    resource: z.enum(['station', 'event', 'schedule', 'repair-request', 'work-order']),
+    resource: z.enum([
+      'station',
+      'event',
+      'schedule',
+      'repair-request',
+      'work-order',
+      'chat',
+      'news',
+    ]),
     stationId: z.string().optional(),
     id: z.string().optional(),
   })
@@ -51,6 +60,7 @@ export const serverMessageSchema = z
     z.object({ type: z.literal('event.new'), event: eventSchema }),
     z.object({ type: z.literal('command.status'), command: commandSchema }),
     z.object({ type: z.literal('notification.new'), notification: notificationSchema }),
+    z.object({ type: z.literal('chat.message'), message: chatMessageSchema }),
     unitUpdateSchema,
     resourceChangedSchema,
   ])

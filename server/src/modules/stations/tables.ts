@@ -41,6 +41,7 @@ export const stations = sqliteTable(
   },
   table => [
     index('stations_by_owner').on(table.ownerId, table.searchName, table.id),
+    index('stations_by_customer').on(table.serviceOrganizationId, table.ownerId, table.searchName),
     index('stations_by_organization').on(table.serviceOrganizationId, table.searchName, table.id),
   ],
 );
