@@ -14,7 +14,6 @@ export function createOrder(overrides: Partial<WorkOrder> = {}): WorkOrder {
     unitName: null,
     requestId: null,
     request: null,
-    requestReadings: null,
     diagnosis: null,
     technicianId: 'user-1',
     technician: { id: 'user-1', displayName: 'Technician' },

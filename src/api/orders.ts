@@ -1,6 +1,6 @@
 import { queryOptions, useInfiniteQuery, useQuery, type InfiniteData } from '@tanstack/react-query';
 import { MINUTE_MS } from '../format/times';
-import { setUser, useAuthenticationStore } from '../store/authentication';
+import { useAuthenticationStore } from '../store/authentication';
 import { api } from './client';
 import { orderKeys, type WorkOrder } from './orderCache';
 import { queryClient } from './queryClient';
@@ -66,8 +66,4 @@ export function useOrder(orderId: string) {
     initialDataUpdatedAt: () => queryClient.getQueryState(orderKeys.closed)?.dataUpdatedAt,
   });
   return assigned.data ? assigned : detail;
-}
-
-export async function joinOrganization(invitationCode: string): Promise<void> {
-  setUser(await api.post('/me/organization', { body: { invitationCode } }));
 }

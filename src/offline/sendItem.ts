@@ -23,9 +23,9 @@ function describeRefusal(error: unknown): string | undefined {
 async function submitItem(item: QueueItem, signal: AbortSignal): Promise<void> {
   if (item.kind === 'repairRequest') {
     await api.post('/repair-requests', { body: item.body, signal });
-    removeItem(item.body.id);
-    void queryClient.invalidateQueries({ queryKey: ['repair-request'] });
-    return;
+    // Refetched first, so that the request is in a list at every moment.
+    await queryClient.invalidateQueries({ queryKey: ['repair-request'] });
+    return removeItem(item.body.id);
   }
   const options = { path: { id: item.orderId }, body: item.body, signal };
   const { order, flag } = await api.post('/work-orders/{id}/updates', options);

@@ -35,7 +35,6 @@ export const orders = {
   followUp: 'Failed at the last visit',
   directions: 'Directions',
   openInMaps: 'Open in maps',
-  showReadings: 'Readings around the alarm',
   liveValues: 'Live values',
   technician: 'Technician',
   noTechnician: 'Nobody assigned',

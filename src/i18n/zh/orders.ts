@@ -36,7 +36,6 @@ export const orders: Translation<typeof english> = {
   followUp: '上次未通过的项目',
   directions: '导航',
   openInMaps: '在地图中打开',
-  showReadings: '告警前后的读数',
   liveValues: '实时数据',
   technician: '技术员',
   noTechnician: '尚未指派',

@@ -1,7 +1,7 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useJoinOrganization } from '../../api/account';
 import { describeError } from '../../api/errors';
-import { joinOrganization } from '../../api/orders';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { NoteCard } from './NoteCard';
@@ -9,6 +9,7 @@ import { NoteCard } from './NoteCard';
 export function JoinOrganizationForm() {
   const { t } = useTranslation();
   const { control, handleSubmit, setError, formState } = useForm({ defaultValues: { code: '' } });
+  const { mutateAsync: joinOrganization } = useJoinOrganization();
   const showError = (message: string) => setError('code', { message });
 
   const submitCode = handleSubmit(async ({ code }) => {

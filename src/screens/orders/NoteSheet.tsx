@@ -4,10 +4,9 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
+import { isNoteTooLong, MAX_NOTE_LENGTH } from '../../format/noteField';
 import { enqueueOrderUpdate } from '../../offline/offlineQueue';
 import { saveDraft, submitDraft, useNoteDraft } from '../../offline/orderDrafts';
-
-const MAX_NOTE_LENGTH = 4000;
 
 interface NoteSheetProps {
   order: WorkOrder;
@@ -21,7 +20,7 @@ interface NoteSheetProps {
 export function NoteSheet({ order, isCompleting, visible, onClose }: NoteSheetProps) {
   const { t } = useTranslation();
   const notes = useNoteDraft(order.id) ?? order.notes;
-  const isTooLong = [...notes.trim()].length > MAX_NOTE_LENGTH;
+  const isTooLong = isNoteTooLong(notes);
   const failedCount = order.checklist.filter(entry => entry.ok === false).length;
 
   function saveNote() {

@@ -1,15 +1,11 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { WorkOrder } from '../../api/orderCache';
 import type { Schemas } from '../../api/types';
-import { Button } from '../../components/Button';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { describeEvent } from '../../events/describeEvent';
-import { ReadingsChart } from '../../events/ReadingsChart';
 import { NoteCard } from './NoteCard';
-import { getOrderZone } from './orderDisplay';
 
-/** Why the order exists: the diagnosis, the alarm with its readings, and the owner's note and photos. */
+/** Why the order exists: the diagnosis, the alarm, and the owner's note and photos. */
 export function OrderBriefing({ order }: { order: WorkOrder }) {
   const { t } = useTranslation();
   const { request, diagnosis } = order;
@@ -23,7 +19,7 @@ export function OrderBriefing({ order }: { order: WorkOrder }) {
           text={diagnosis}
         />
       ) : null}
-      {request?.event && <AlarmCard order={order} event={request.event} />}
+      {request?.event && <AlarmCard event={request.event} />}
       {request && request.failedItems.length > 0 && (
         <NoteCard
           icon="circle-xmark"
@@ -41,29 +37,7 @@ export function OrderBriefing({ order }: { order: WorkOrder }) {
   );
 }
 
-function AlarmCard({ order, event }: { order: WorkOrder; event: Schemas['Event'] }) {
-  const { t } = useTranslation();
-  const [isChartShown, setIsChartShown] = useState(false);
-  const { icon, title, message, chart } = describeEvent(event);
-  return (
-    <NoteCard icon={icon} tone={event.level} title={title} text={message}>
-      {order.requestReadings &&
-        (isChartShown ? (
-          <ReadingsChart
-            readings={order.requestReadings}
-            zone={getOrderZone(order)}
-            unitId={order.unitId}
-            chart={chart}
-          />
-        ) : (
-          <Button
-            size="small"
-            variant="outline"
-            icon="chart-line"
-            label={t('orders.showReadings')}
-            onPress={() => setIsChartShown(true)}
-          />
-        ))}
-    </NoteCard>
-  );
+function AlarmCard({ event }: { event: Schemas['Event'] }) {
+  const { icon, title, message } = describeEvent(event);
+  return <NoteCard icon={icon} tone={event.level} title={title} text={message} />;
 }
