@@ -1,5 +1,8 @@
 import { focusManager, useMutation } from '@tanstack/react-query';
 import { getDeviceZone } from '../format/times';
+import { chatDraftStore, chatOutboxStore } from '../offline/chatOutbox';
+import { queueStore } from '../offline/offlineQueue';
+import { draftStore } from '../offline/orderDrafts';
 import { endSession, setUser, useAuthenticationStore } from '../store/authentication';
 import { usePreferencesStore } from '../store/preferences';
 import { api } from './client';
@@ -57,6 +60,17 @@ export function useJoinOrganization() {
   });
 }
 
+async function deleteAccount(): Promise<void> {
+  const { session } = useAuthenticationStore.getState();
+  await api.delete('/me');
+  // The closed socket can have ended the session already.
+  if (useAuthenticationStore.getState().session !== session) return;
+  // Sign-out keeps unsent work, which a deleted account can never send.
+  queueStore.write({ items: [] });
+  [queueStore, draftStore, chatOutboxStore, chatDraftStore].forEach(store => store.erase());
+  await endSession();
+}
+
 export function useDeleteAccount() {
-  return useMutation({ mutationFn: () => api.delete('/me'), onSuccess: endSession });
+  return useMutation({ mutationFn: deleteAccount });
 }

@@ -11,6 +11,7 @@ import { news } from './en/news';
 import { notifications } from './en/notifications';
 import { orders } from './en/orders';
 import { photos } from './en/photos';
+import { privacy } from './en/privacy';
 import { problems } from './en/problems';
 import { queue } from './en/queue';
 import { registration } from './en/registration';
@@ -39,6 +40,7 @@ export const en = {
   notifications,
   orders,
   photos,
+  privacy,
   problems,
   queue,
   registration,

@@ -11,6 +11,7 @@ import { news } from './zh/news';
 import { notifications } from './zh/notifications';
 import { orders } from './zh/orders';
 import { photos } from './zh/photos';
+import { privacy } from './zh/privacy';
 import { problems } from './zh/problems';
 import { queue } from './zh/queue';
 import { registration } from './zh/registration';
@@ -39,6 +40,7 @@ export const zh = {
   notifications,
   orders,
   photos,
+  privacy,
   problems,
   queue,
   registration,

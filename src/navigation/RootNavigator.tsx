@@ -23,6 +23,9 @@ import { RequestDetailScreen } from '../screens/requests/RequestDetailScreen';
 import { RequestListScreen } from '../screens/requests/RequestListScreen';
 import { ScheduleFormScreen } from '../screens/schedules/ScheduleFormScreen';
 import { ScheduleListScreen } from '../screens/schedules/ScheduleListScreen';
+import { CreditsScreen } from '../screens/settings/CreditsScreen';
+import { NotificationSettingsScreen } from '../screens/settings/NotificationSettingsScreen';
+import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { SignInCodeScreen } from '../screens/signIn/SignInCodeScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { LaunchView } from '../screens/startup/LaunchView';
@@ -53,6 +56,9 @@ function renderScreens(user: User | null) {
   return (
     <>
       <Stack.Screen name="Tabs" component={ROLE_TABS[user.role]} />
+      <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="Credits" component={CreditsScreen} />
       <Stack.Screen name="Dashboard" component={DashboardScreen} />
       <Stack.Screen name="Schedules" component={ScheduleListScreen} />
       <Stack.Screen name="UnitDetail" component={UnitDetailScreen} />
@@ -82,8 +88,8 @@ function renderScreens(user: User | null) {
       {user.role === 'operator' && (
         <Stack.Group>
           <Stack.Screen name="ScheduleForm" component={ScheduleFormScreen} />
-          <Stack.Screen name="StationForm" component={StationFormScreen} />
           <Stack.Screen name="ServiceOrganizations" component={ServiceOrganizationsScreen} />
+          <Stack.Screen name="StationForm" component={StationFormScreen} />
           <Stack.Screen name="RepairRequestForm" component={RepairRequestFormScreen} />
           <Stack.Screen name="RequestList" component={RequestListScreen} />
           <Stack.Screen name="AlarmRuleForm" component={AlarmRuleFormScreen} />

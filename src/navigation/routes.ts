@@ -26,6 +26,9 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** Adds a station when `stationId` is absent. */
   StationForm: { stationId?: string } | undefined;
+  NotificationSettings: undefined;
+  Privacy: undefined;
+  Credits: undefined;
   Dashboard: { stationId: string };
   StationAlarms: { stationId: string };
   AlarmDetail: { eventId: string };

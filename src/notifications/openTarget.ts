@@ -22,6 +22,6 @@ export function openTarget(target: NotificationTarget): void {
     case 'news':
       return navigationRef.navigate('NewsDetail', { newsId: target.newsId });
     case 'settings':
-      return navigationRef.navigate('Tabs', { screen: 'Settings' });
+      return navigationRef.navigate('NotificationSettings');
   }
 }

@@ -22,24 +22,30 @@ export function getOrganizationField(role: Role, membership: RegistrationValues[
   return role === 'dispatcher' && membership === 'create' ? 'organizationName' : 'invitationCode';
 }
 
-export function createRegistrationSchema(t: TFunction) {
-  const requiredText = Joi.string()
+export function createRequiredText(t: TFunction) {
+  return Joi.string()
     .trim()
     .messages({ 'string.empty': t('common.validation.required') });
-  const createNameField = (limit: number) =>
-    requiredText.custom((name: string, helpers) =>
-      [...name].length > limit
-        ? helpers.message({ custom: t('registration.tooLong', { limit }) })
-        : name,
-    );
+}
 
-  return Joi.object<RegistrationValues>({ displayName: createNameField(MAX_DISPLAY_NAME_LENGTH) })
+function createNameField(t: TFunction, limit: number) {
+  return createRequiredText(t).custom((name: string, helpers) =>
+    [...name].length > limit
+      ? helpers.message({ custom: t('registration.tooLong', { limit }) })
+      : name,
+  );
+}
+
+export const createDisplayNameField = (t: TFunction) => createNameField(t, MAX_DISPLAY_NAME_LENGTH);
+
+export function createRegistrationSchema(t: TFunction) {
+  return Joi.object<RegistrationValues>({ displayName: createDisplayNameField(t) })
     .unknown()
     .when(Joi.object({ role: 'dispatcher', membership: 'join' }).unknown(), {
-      then: Joi.object({ invitationCode: requiredText }),
+      then: Joi.object({ invitationCode: createRequiredText(t) }),
     })
     .when(Joi.object({ role: 'dispatcher', membership: 'create' }).unknown(), {
-      then: Joi.object({ organizationName: createNameField(MAX_ORGANIZATION_NAME_LENGTH) }),
+      then: Joi.object({ organizationName: createNameField(t, MAX_ORGANIZATION_NAME_LENGTH) }),
     });
 }
 

@@ -1,34 +1,37 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { signOut } from '../../api/session';
-import { Button } from '../../components/Button';
-import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { LANGUAGE_NAMES, LANGUAGES } from '../../i18n/i18n';
+import type { TabScreenProps } from '../../navigation/routes';
 import { useAuthenticationStore } from '../../store/authentication';
 import { THEME_PREFERENCES, updatePreferences, usePreferencesStore } from '../../store/preferences';
+import { AccountActions } from './AccountActions';
+import { OrganizationRow } from './OrganizationRow';
+import { ProfileCard } from './ProfileCard';
+import { ReachabilityCard } from './ReachabilityCard';
 
-export function SettingsScreen() {
+export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
   const { t } = useTranslation();
   const user = useAuthenticationStore(state => state.user);
   const preferences = usePreferencesStore();
-  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
   if (!user?.role) return null;
 
   return (
     <Screen title={t('common.tabs.Settings')}>
+      <ProfileCard user={user} role={user.role} />
+      <ReachabilityCard user={user} />
       <ListGroup>
         <ListRow
-          icon="user"
-          tone="success"
-          title={user.displayName}
-          subtitle={`${t(`common.roles.${user.role}`)} · ${user.phone ?? user.email}`}
+          icon="bell"
+          tone="warning"
+          title={t('notifications.title')}
+          subtitle={t('settings.notificationsHint')}
+          onPress={() => navigation.navigate('NotificationSettings')}
         />
-        <ListRow icon="server" title={t('settings.server')} subtitle={preferences.serverUrl} />
+        <OrganizationRow user={user} />
       </ListGroup>
 
       <SectionLabel>{t('settings.language')}</SectionLabel>
@@ -47,21 +50,23 @@ export function SettingsScreen() {
         onChange={theme => updatePreferences({ theme })}
       />
 
+      <SectionLabel>{t('settings.about')}</SectionLabel>
+      <ListGroup>
+        <ListRow
+          icon="shield-halved"
+          title={t('privacy.title')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <ListRow
+          icon="heart"
+          title={t('settings.credits.title')}
+          onPress={() => navigation.navigate('Credits')}
+        />
+        <ListRow icon="server" title={t('settings.server')} subtitle={preferences.serverUrl} />
+      </ListGroup>
+
       <SectionLabel>{t('settings.account')}</SectionLabel>
-      <Button
-        variant="destructive"
-        icon="right-from-bracket"
-        label={t('common.signOut')}
-        onPress={() => setIsConfirmingSignOut(true)}
-      />
-      <ConfirmationSheet
-        visible={isConfirmingSignOut}
-        title={t('settings.signOutTitle')}
-        message={t('settings.signOutMessage')}
-        confirmLabel={t('common.signOut')}
-        onConfirm={signOut}
-        onClose={() => setIsConfirmingSignOut(false)}
-      />
+      <AccountActions role={user.role} />
     </Screen>
   );
 }

@@ -1,11 +1,55 @@
+import { failRequests } from '../harness/network';
+import { setNotificationStatus } from '../harness/notificationStatus';
 import { defineScene } from '../harness/scenes';
 
-defineScene('technician landing and settings', async ({ backend, openPhone, t, capture }) => {
-  const page = await openPhone({ account: await backend.createAccount({ role: 'technician' }) });
-  await page.getByText(t('orders.emptyTitle')).waitFor();
-  await capture(page, 'orders');
-  await page.getByRole('tab', { name: t('common.tabs.Settings') }).click();
+const pressRow = (page, text) => page.getByRole('button').filter({ hasText: text }).click();
+const openSettings = (page, t) =>
+  page.getByRole('tab', { name: t('common.tabs.Settings') }).click();
+
+defineScene('operator', async ({ backend, operator, openPhone, t, capture }) => {
+  await backend.createStation(operator);
+  await operator.api.patch('/me/notification-preferences', { quietHoursEnabled: true });
+  const beforeLoad = setNotificationStatus({ backgroundConnection: 'available' });
+  const page = await openPhone({ account: operator, height: 1240, beforeLoad });
+  const goBack = () => page.getByRole('button', { name: t('common.back') }).click();
+  await openSettings(page, t);
   await capture(page, 'main');
-  await page.getByRole('button', { name: t('common.signOut') }).click();
-  await capture(page, 'sign-out');
+  await pressRow(page, t('settings.notificationsHint'));
+  await page.getByRole('switch').first().waitFor();
+  await capture(page, 'notifications');
+  await goBack();
+  await pressRow(page, t('privacy.title'));
+  await capture(page, 'privacy');
+  await goBack();
+  await page.setViewportSize({ width: 390, height: 844 });
+  await pressRow(page, t('settings.credits.title'));
+  await capture(page, 'credits');
+  await goBack();
+  await pressRow(page, t('settings.organization.operatorHint'));
+  await capture(page, 'service-organizations');
+  await goBack();
+  await pressRow(page, t('settings.deletion.action'));
+  await pressRow(page, t('settings.deletion.confirm'));
+  await page.getByRole('alert').waitFor();
+  await capture(page, 'deletion');
+});
+
+defineScene('technician', async ({ backend, openPhone, t, capture }) => {
+  const page = await openPhone({
+    account: await backend.createAccount({ role: 'technician' }),
+    width: 360,
+    beforeLoad: setNotificationStatus({ permission: 'undetermined' }),
+  });
+  await page.getByText(t('notifications.prompt.title')).waitFor();
+  await capture(page, 'permission');
+  await pressRow(page, t('notifications.prompt.later'));
+  await openSettings(page, t);
+  await capture(page, 'not-allowed');
+  await pressRow(page, t('notifications.reachability.undetermined.action'));
+  await failRequests(page, '/me/notification-preferences');
+  await pressRow(page, t('settings.notificationsHint'));
+  await page.getByRole('button', { name: t('common.retry') }).waitFor();
+  await pressRow(page, t('notifications.test'));
+  await page.getByTestId('notification').waitFor();
+  await capture(page, 'test-notification');
 });

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useUpdateDisplayName } from '../../api/account';
+import type { Role, User } from '../../api/types';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { IconSquare } from '../../components/IconSquare';
+import { Text } from '../../components/Text';
+import { spacing } from '../../theme/tokens';
+import { createDisplayNameField } from '../registration/registrationForm';
+import { TextEntrySheet } from './TextEntrySheet';
+
+export function ProfileCard({ user, role }: { user: User; role: Role }) {
+  const { t } = useTranslation();
+  const [isEditing, setIsEditing] = useState(false);
+  const update = useUpdateDisplayName();
+  return (
+    <Card style={styles.card}>
+      <IconSquare icon="user" tone="success" size={52} />
+      <View style={styles.text}>
+        <Text variant="title">{user.displayName}</Text>
+        <Text variant="caption" color="secondary">
+          {t(`common.roles.${role}`)}
+        </Text>
+        <Text variant="caption" color="secondary" numberOfLines={1} ellipsizeMode="middle">
+          {user.phone ?? user.email}
+        </Text>
+      </View>
+      <IconButton icon="pen" label={t('settings.editName')} onPress={() => setIsEditing(true)} />
+      <TextEntrySheet
+        visible={isEditing}
+        onClose={() => setIsEditing(false)}
+        title={t('settings.editName')}
+        field={{ label: t('registration.displayName'), autoComplete: 'name' }}
+        schema={createDisplayNameField(t)}
+        savedText={user.displayName}
+        submitLabel={t('common.save')}
+        mutation={update}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+});
