@@ -19,7 +19,7 @@ function WorstAlarmBanner({ stationId, level }: { stationId: string; level: Even
   const navigation = useNavigation();
   const event = useEvents({ stationId, level, state: 'active' }).data?.[0];
   const otherCount = countActiveEvents(useAlarmSummary(stationId).data) - 1;
-  const age = useServerClock(now => event && formatAge(event.ts, now));
+  const age = useServerClock(now => (event ? formatAge(event.ts, now) : null));
   const openList = () => navigation.navigate('StationAlarms', { stationId });
   if (!event) {
     return (

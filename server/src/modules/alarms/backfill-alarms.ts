@@ -23,16 +23,24 @@ const REPLAY_TIMEOUT_MS = 2 * MINUTE_MS;
 interface Excursion {
   condition: Condition;
   value: number;
+  /** A backfilled event of the same condition that lasted until this time is the same excursion. */
+  earliestStart: number;
   raisedAt: number;
   /** The reading that cleared it, or the latest one while it lasts. */
   endedAt: number;
   isOpen: boolean;
 }
 
+interface ReplayCondition extends Condition {
+  state: ThresholdState;
+  excursion: Excursion | null;
+  hasBeenNormal: boolean;
+}
+
 /** The alarm state of one station in the past, kept between the messages of one backfill. */
 interface Replay {
   station: LiveStation;
-  conditions: (Condition & { state: ThresholdState; excursion: Excursion | null })[];
+  conditions: ReplayCondition[];
   rainWindow: RainWindow;
   cancelTimeout?: CancelTimer;
 }
@@ -47,7 +55,13 @@ export function startBackfillAlarms(context: ServerContext, loader: ConditionLoa
     setLiveUnits(station, liveStations.get(stationId)?.units ?? []);
     const conditions = loader
       .loadConditions(station)
-      .map(({ definition, unit }) => ({ definition, unit, state: NORMAL, excursion: null }));
+      .map(({ definition, unit }) => ({
+        definition,
+        unit,
+        state: NORMAL,
+        excursion: null,
+        hasBeenNormal: false,
+      }));
     return { station, conditions, rainWindow: createRainWindow() };
   }
 
@@ -86,27 +100,35 @@ function findExcursions({ station, conditions, rainWindow }: Replay, frames: Fra
     expireValues(station, ts);
     const hourlyRainMm = rainWindow.addReading(frame.rainTotalMm, ts);
     for (const condition of conditions) {
-      const value = readSignal(condition, station, hourlyRainMm);
-      const { threshold } = condition.definition;
-      condition.state = advanceThresholdState(condition.state, threshold, value, ts, MAX_GAP_MS);
-      const isActive = condition.state.phase === 'active';
-      if (value === null) continue;
-      if (isActive)
-        condition.excursion ??= { condition, value, raisedAt: ts, endedAt: ts, isOpen: true };
-      if (!condition.excursion) continue;
-      condition.excursion.endedAt = ts;
-      condition.excursion.isOpen = isActive;
-      excursions.add(condition.excursion);
-      if (!isActive) condition.excursion = null;
+      const excursion = applyReading(condition, readSignal(condition, station, hourlyRainMm), ts);
+      if (excursion) excursions.add(excursion);
     }
   }
   return excursions;
 }
 
+/** Returns the excursion that the reading belongs to. */
+function applyReading(condition: ReplayCondition, value: number | null, ts: number) {
+  const { threshold } = condition.definition;
+  condition.state = advanceThresholdState(condition.state, threshold, value, ts, MAX_GAP_MS);
+  if (value === null) return null;
+  if (condition.state.phase === 'normal') condition.hasBeenNormal = true;
+  const isOpen = condition.state.phase === 'active';
+  if (isOpen && !condition.excursion) {
+    // A replay that starts inside an excursion, as after a restart, must find the event logged before.
+    const earliestStart = condition.hasBeenNormal ? ts : ts - threshold.durationMs - 2 * MAX_GAP_MS;
+    condition.excursion = { condition, value, earliestStart, raisedAt: ts, endedAt: ts, isOpen };
+  }
+  const { excursion } = condition;
+  if (excursion) Object.assign(excursion, { endedAt: ts, isOpen });
+  if (!isOpen) condition.excursion = null;
+  return excursion;
+}
+
 /** Idempotent: an excursion that overlaps a stored event of its condition adds no second one. */
 function logExcursion(context: ServerContext, stationId: string, excursion: Excursion): void {
   const { database } = context;
-  const { condition, value, raisedAt, endedAt } = excursion;
+  const { condition, value, earliestStart, raisedAt, endedAt } = excursion;
   // Live frames run beside the backfill, and raise an open excursion's alarm up to one duration later.
   const toleranceMs = excursion.isOpen ? condition.definition.threshold.durationMs + MAX_GAP_MS : 0;
   const latestEvent = database
@@ -121,10 +143,12 @@ function logExcursion(context: ServerContext, stationId: string, excursion: Excu
     )
     .orderBy(desc(events.ts))
     .get();
-  if (!latestEvent || (latestEvent.clearedAt ?? Infinity) < raisedAt) {
+  const isLatestBackfilled = latestEvent !== undefined && isBackfilledEvent(latestEvent);
+  const start = isLatestBackfilled ? earliestStart : raisedAt;
+  if (!latestEvent || (latestEvent.clearedAt ?? Infinity) < start) {
     const input = createEventInput(stationId, condition, value, true);
     recordEvent(context, { ...input, ts: raisedAt, clearedAt: endedAt });
-  } else if (isBackfilledEvent(latestEvent)) {
+  } else if (isLatestBackfilled) {
     database.update(events).set({ clearedAt: endedAt }).where(eq(events.id, latestEvent.id)).run();
   }
 }

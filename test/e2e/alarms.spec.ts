@@ -1,0 +1,81 @@
+import { expect, test } from './harness/fixtures';
+import { getButton } from './harness/unitDetail';
+
+const PLANT = { units: [{ running: true }, { running: true }] };
+
+test('check 8: a rule of temp > 70 for 10 s lists and pushes a critical event', async ({
+  backend,
+  operator,
+  openPhone,
+}) => {
+  const station = await backend.createStation(operator, { plant: PLANT });
+  const page = await openPhone({ account: operator });
+  await page.getByRole('button', { name: station.name }).click();
+  await getButton(page, 'Alarms').click();
+  await getButton(page, 'Rules').click();
+  await getButton(page, 'Add rule').click();
+  await page.getByRole('textbox', { name: 'Limit' }).fill('70');
+  await page.getByRole('radio', { name: 'Critical' }).click();
+  await getButton(page, 'Save').click();
+  await expect(
+    page.getByRole('button', { name: 'the temperature of any unit stays above 70 °C for 10 s' }),
+  ).toBeVisible();
+  await getButton(page, 'Back').click();
+
+  await backend.setSwitches(station.gatewaySerial, { units: { u2: { tempC: 75 } } });
+  await expect(page.getByTestId('notification')).toContainText('75', { timeout: 25_000 });
+  const card = page.getByRole('button', {
+    name: 'Critical, Unit 2 is running hot, 75 °C for 10 s, limit 70 °C',
+  });
+  await card.click();
+  await expect(page.getByText('Likely cause')).toBeVisible();
+  await getButton(page, 'Acknowledge').click();
+  await expect(page.getByText(/^Acknowledged by/)).toBeVisible();
+
+  await backend.setSwitches(station.gatewaySerial, { units: { u2: { tempC: 60 } } });
+  await expect(page.getByText(/^Cleared after/)).toBeVisible({ timeout: 15_000 });
+});
+
+test('the Alarms tab counts, filters and acknowledges', async ({
+  backend,
+  operator,
+  openPhone,
+}) => {
+  const station = await backend.createStation(operator, { plant: PLANT });
+  const rule = { metric: 'temp', op: 'gt', threshold: 0, durationS: 0, level: 'info' };
+  await operator.api.post(`/stations/${station.id}/alarm-rules`, rule);
+  await backend.setSwitches(station.gatewaySerial, { levelM: station.levelMax - 0.2 });
+  const page = await openPhone({ account: operator });
+  await page.getByRole('tab', { name: 'Alarms, 1 warning, 2 info' }).click();
+  await getButton(page, 'Acknowledge: Water is close to the maximum').click();
+  await expect(page.getByText('Acknowledged')).toBeVisible();
+
+  await getButton(page, 'Filter').click();
+  await page.getByRole('radio', { name: 'Unit 2' }).click();
+  await getButton(page, 'Done').click();
+  await expect(page.getByRole('button', { name: /^(Info|Warning),/ })).toHaveText([
+    /Unit 2 is running hot/,
+  ]);
+});
+
+test('a rule from a template is edited and deleted', async ({ backend, operator, openPhone }) => {
+  const station = await backend.createStation(operator);
+  const page = await openPhone({ account: operator });
+  await page.getByRole('button', { name: station.name }).click();
+  await getButton(page, 'Alarms').click();
+  await getButton(page, 'Rules').click();
+  await page.getByRole('button', { name: 'Unit running hot' }).click();
+  await getButton(page, 'Save').click();
+
+  await page.getByRole('button', { name: 'above 70 °C' }).click();
+  await page.getByRole('textbox', { name: 'Limit' }).fill('1,2.3');
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('Enter a number, such as 102.5.')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Limit' }).fill('72,5');
+  await getButton(page, 'Save').click();
+
+  await page.getByRole('button', { name: 'above 72.5 °C' }).click();
+  await getButton(page, 'Delete rule').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete rule' }).click();
+  await expect(page.getByRole('heading', { name: 'No rules yet' })).toBeVisible();
+});
