@@ -1,6 +1,8 @@
 import { connectTestGateway, createTestStation, createUnitFrame } from './test-gateway.js';
 import { startTestServer } from './test-server.js';
 
+const STORAGE = { capacityKwh: 400, maxChargeKw: 100, maxDischargeKw: 100 };
+
 export const HOT_UNIT_RULE = {
   metric: 'temp',
   op: 'gt',
@@ -19,10 +21,10 @@ interface ListedEvent {
   active: boolean;
 }
 
-/** A claimed station with two units, whose gateway the test drives. */
-export async function setUpAlarms(options: Parameters<typeof createTestStation>[1] = {}) {
+/** A claimed station with two units and storage, whose gateway the test drives. */
+export async function setUpAlarms() {
   const server = await startTestServer();
-  const { operator, station, ...claim } = await createTestStation(server, options);
+  const { operator, station, ...claim } = await createTestStation(server, { storage: STORAGE });
   const path = `/stations/${station.id}`;
   let { gateway } = claim;
 

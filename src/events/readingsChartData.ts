@@ -10,12 +10,14 @@ const TICK_INTERVALS_MS = [
   ...[1, 2, 3, 6, 12].map(hours => hours * HOUR_MS),
 ];
 
-/** The unit's own series; else the station's; else, as for temperature, one for each unit. */
+/** The series of the unit or of the station. Temperature has no station value, so each unit's is shown. */
 export function selectSeries({ series }: Readings, metric: ReadingMetric, unitId: string | null) {
   const candidates = series.filter(item => item.metric === metric);
   const match = candidates.find(item => item.unitId === unitId);
   if (match) return [match];
-  return candidates.filter(item => unitId === null || item.unitId === null);
+  if (unitId === null) return candidates;
+  // A station total is no substitute for a unit's own value.
+  return metric === 'level' || metric === 'soc' ? candidates : [];
 }
 
 /** Inserts a null point wherever readings are missing, so that the line breaks there. */

@@ -20,7 +20,7 @@ export const alarmRules = {
   builtIn: {
     title: 'Always on',
     message:
-      'You are also alerted when the station is offline, a unit has a fault, the water nears or reaches a limit, or the storage is below 10 %.',
+      'You are alerted when the station is offline, a unit has a fault, the water nears or reaches a limit, or the storage is below 10 %.',
   },
   sentence: {
     full: '{{action}} when {{subject}} {{condition}}.',

@@ -22,7 +22,7 @@ export const alarmRules: Translation<typeof english> = {
   },
   builtIn: {
     title: '始终开启',
-    message: '电站离线、机组故障、水位接近或达到限值、储能电量低于 10 % 时，也会提醒您。',
+    message: '电站离线、机组故障、水位接近或达到限值、储能电量低于 10 % 时，都会提醒您。',
   },
   sentence: {
     full: '当{{subject}}{{condition}}时，{{action}}。',

@@ -20,6 +20,8 @@ defineScene('alarms', async ({ backend, operator, openPhone, t, capture }) => {
   const alarmTab = page.getByRole('tab', { name: t('common.tabs.Alarms') });
   const acknowledgeButtons = page.getByRole('button', { name: t('alarms.acknowledge') });
 
+  await page.getByTestId('notification').first().waitFor();
+  await page.reload();
   await alarmTab.click();
   await acknowledgeButtons.last().click();
   await page.getByText(t('alarms.acknowledged')).waitFor();
@@ -27,7 +29,7 @@ defineScene('alarms', async ({ backend, operator, openPhone, t, capture }) => {
   await getButton(page, t('alarms.filter.title')).click();
   await capture(page, 'filter');
   await getButton(page, t('common.done')).click();
-  await page.getByRole('button', { name: '75 °C' }).click();
+  await page.getByLabel('75 °C').click();
   await page.getByRole('radio', { name: t('events.metrics.temp') }).waitFor();
   await capture(page, 'detail');
   await page.getByRole('button', { name: t('alarms.detail.openStation') }).scrollIntoViewIfNeeded();

@@ -1,0 +1,34 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createEvent } from '../../../test/eventFactory';
+import { createPage } from '../../../test/factories';
+import { createProblem } from '../../../test/fakeServer';
+import { renderScreen } from '../../../test/testApp';
+import { AlarmsScreen } from './AlarmsScreen';
+
+const renderAlarms = (routes = {}) =>
+  renderScreen(AlarmsScreen, {
+    routes: { 'GET /stations': createPage([]), 'GET /events': createPage([]), ...routes },
+  });
+
+test('shows an alarm as soon as event.new arrives', async () => {
+  const { server } = await renderAlarms();
+  await screen.findByText('No active alarms');
+  server.routes['GET /events'] = createPage([createEvent()]);
+  server.publishMessage({ type: 'event.new', event: createEvent() });
+  expect(await screen.findByText('Unit 2 is running hot')).toBeTruthy();
+});
+
+test('offers Retry, and does not report calm, when the list fails to load', async () => {
+  await renderAlarms({ 'GET /events': createProblem(403, 'forbidden') });
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeTruthy();
+  expect(screen.queryByText('No active alarms')).toBeNull();
+});
+
+test('asks the server for the selected level', async () => {
+  await renderAlarms({
+    'GET /events': ({ query }) =>
+      createPage(query.get('level') === 'critical' ? [createEvent()] : []),
+  });
+  fireEvent.press(await screen.findByRole('radio', { name: 'Critical' }));
+  expect(await screen.findByText('Unit 2 is running hot')).toBeTruthy();
+});
