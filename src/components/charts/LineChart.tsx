@@ -22,6 +22,8 @@ interface LineChartProps {
   /** The labelled positions. The caller picks them, because they depend on the station's time zone. */
   xTicks: readonly { x: number; label: string }[];
   limits?: readonly LimitLine[];
+  /** Draws a vertical line, such as at the time of an event. */
+  markerX?: number;
   includeZero?: boolean;
   height?: number;
 }
@@ -33,13 +35,14 @@ export function LineChart({
   formatX,
   xTicks,
   limits = [],
+  markerX,
   includeZero,
   height = 220,
 }: LineChartProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const allPoints = series.flatMap(({ points }) => points);
-  const xDomain = getExtent([...allPoints, ...xTicks].map(({ x }) => x));
+  const xDomain = getExtent([markerX, ...[...allPoints, ...xTicks].map(({ x }) => x)]);
   const yValues = [
     ...allPoints.flatMap(({ y, low, high }) => [y, low, high]),
     ...limits.map(limit => limit.value),
@@ -95,6 +98,16 @@ export function LineChart({
               baseline={Math.max(0, plot.minimum)}
             />
           ))}
+          {markerX !== undefined && (
+            <Line
+              x1={scaleX(markerX)}
+              x2={scaleX(markerX)}
+              y1={plot.top}
+              y2={plot.bottom}
+              stroke={colors.tertiary}
+              strokeDasharray="2 3"
+            />
+          )}
           <LimitLines plot={plot} limits={limits} />
           {selected && (
             <Line x1={selectedX} x2={selectedX} y1={0} y2={plot.bottom} stroke={colors.secondary} />
