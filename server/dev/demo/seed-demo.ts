@@ -9,6 +9,7 @@ import { type PlantRecord, provisionPlant, savePlantRecord } from '../fleet/plan
 import { startPlant } from '../fleet/running-plant.js';
 import { waitUntil } from '../wait-until.js';
 import { DEMO_LOGINS, DEMO_OPERATOR, findOrCreateAccount } from './accounts.js';
+import { seedDemoService } from './demo-service.js';
 import { type DemoStation, OFFLINE_DEMO_STATION, ONLINE_DEMO_STATIONS } from './demo-stations.js';
 
 const OFFLINE_DURATION_MS = 3 * HOUR_MS;
@@ -43,6 +44,7 @@ export async function seedDemo(options: ServerOptions, historyDays: number): Pro
       savePlantRecord(context, record);
     }
     if (isMissing(OFFLINE_DEMO_STATION)) await seedOfflineStation(server, historyDays);
+    await seedDemoService({ ...context, clock: options.clock });
   } finally {
     await server.stop();
   }

@@ -1,0 +1,191 @@
+import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import type { ServerContext } from '../../src/context.js';
+import type { Role, User } from '../../src/modules/auth/tables.js';
+import { recordEvent } from '../../src/modules/events/event-log.js';
+import { diagnoseRequest } from '../../src/modules/repairs/answer-request.js';
+import { createRequest } from '../../src/modules/repairs/create-request.js';
+import type { RequestCreation } from '../../src/modules/repairs/schemas.js';
+import { repairRequests } from '../../src/modules/repairs/tables.js';
+import { listUnits } from '../../src/modules/stations/equipment.js';
+import { stations } from '../../src/modules/stations/tables.js';
+import { createOrder } from '../../src/modules/work-orders/manage-orders.js';
+import type { OrderCreation } from '../../src/modules/work-orders/schemas.js';
+import { HOUR_MS } from '../../src/time/durations.js';
+import { addDays, getLocalDate } from '../../src/time/time-zones.js';
+import { DEMO_LOGINS, findOrCreateAccount } from './accounts.js';
+import {
+  completeVisit,
+  createPastContext,
+  storeOverheatingReadings,
+  submitUpdate,
+  uploadGaugePhoto,
+} from './demo-service-steps.js';
+import { OFFLINE_DEMO_STATION, ONLINE_DEMO_STATIONS } from './demo-stations.js';
+
+type Scene = ReturnType<typeof createScene>;
+
+/** Requests and orders in every state. Does nothing once the data directory has a request. */
+export async function seedDemoService(context: ServerContext): Promise<void> {
+  if (context.database.select().from(repairRequests).get()) return;
+  const [creek, gorge, weir, khola] = [...ONLINE_DEMO_STATIONS, OFFLINE_DEMO_STATION].map(
+    ({ serial }) => {
+      const station = context.database
+        .select()
+        .from(stations)
+        .where(eq(stations.gatewaySerial, serial))
+        .get();
+      return station && createScene(context, station);
+    },
+  );
+  if (!creek || !gorge || !weir || !khola) return;
+
+  await seedBearingRepair(creek);
+  await seedCriticalRequest(gorge);
+  await seedFinishedWork(weir, creek);
+  seedDiagnosisRequests(weir, gorge);
+  khola.addOrder(120, -2, {
+    type: 'patrol',
+    diagnosis: 'Check the intake and the antenna mast after the landslide.',
+  });
+  gorge.addOrder(50, 6, {
+    type: 'inspection',
+    diagnosis: 'Yearly inspection. The owner can stop one unit from 09:00.',
+  });
+  const colleague = findOrCreateAccount(context, {
+    role: 'technician',
+    displayName: 'Second Technician',
+    identifier: 'technician2@example.com',
+  });
+  const patrol = weir.addOrder(26, 1, { type: 'patrol', technicianId: colleague.id });
+  submitUpdate(context, colleague, patrol, { type: 'start_trip' });
+}
+
+async function seedBearingRepair(scene: Scene): Promise<void> {
+  const { id: requestId } = await scene.addOverheatingRequest(
+    20,
+    1,
+    'warning',
+    'It runs hotter every afternoon, and hums louder than the others.',
+  );
+  scene.diagnose(
+    18.5,
+    requestId,
+    'The bearing is 11 °C above normal for this load. Check the oil level and the cooling water.',
+  );
+  scene.addOrder(18, 0, { type: 'repair', requestId });
+}
+
+async function seedCriticalRequest(scene: Scene): Promise<void> {
+  await scene.addOverheatingRequest(
+    0.5,
+    2,
+    'critical',
+    'The gauge went into the red, and there is oil on the floor.',
+  );
+}
+
+async function seedFinishedWork(repairScene: Scene, patrolScene: Scene): Promise<void> {
+  const { context, technician } = repairScene;
+  const { id: requestId } = repairScene.addRequest(220, {
+    note: 'Water drips from the shaft seal.',
+  });
+  repairScene.diagnose(
+    218,
+    requestId,
+    'Output and temperature are normal. The shaft packing is probably worn.',
+  );
+  await completeVisit(context, repairScene.addOrder(217, -7, { type: 'repair', requestId }), {
+    technician,
+    startedHoursAgo: 196,
+    notes: 'Replaced the shaft packing. It stayed dry during 30 minutes at full load.',
+  });
+  await completeVisit(context, patrolScene.addOrder(100, -1, { type: 'patrol' }), {
+    technician,
+    startedHoursAgo: 48,
+    notes: 'Two bars of the trash rack are bent and let branches through.',
+    failedItem: 'trash_rack',
+  });
+}
+
+function seedDiagnosisRequests(waitingScene: Scene, answeredScene: Scene): void {
+  waitingScene.addRequest(4, {
+    kind: 'diagnosis',
+    note: 'Output seems low for this water level. Could you take a look?',
+  });
+  const { id } = answeredScene.addRequest(150, {
+    kind: 'diagnosis',
+    note: 'The level reading jumps about.',
+  });
+  answeredScene.diagnose(148, id, 'These are waves from the spillway. The sensor is fine.', true);
+}
+
+function getDemoUser(context: ServerContext, role: Role): User {
+  const login = DEMO_LOGINS.find(candidate => candidate.role === role);
+  if (!login) throw new Error(`DEMO_LOGINS has no ${role}`);
+  return findOrCreateAccount(context, login);
+}
+
+/** The demo accounts' actions at one station, each some hours ago. */
+function createScene(context: ServerContext, station: { id: string; timeZone: string }) {
+  const operator = getDemoUser(context, 'operator');
+  const dispatcher = getDemoUser(context, 'dispatcher');
+  const technician = getDemoUser(context, 'technician');
+  const stationId = station.id;
+
+  const addRequest = (hoursAgo: number, fields: Partial<RequestCreation>) =>
+    createRequest(createPastContext(context, hoursAgo), operator, {
+      id: randomUUID(),
+      stationId,
+      ...fields,
+    });
+
+  async function addOverheatingRequest(
+    hoursAgo: number,
+    unitIndex: number,
+    level: 'warning' | 'critical',
+    note: string,
+  ) {
+    const unit = listUnits(context.database, [stationId])[unitIndex];
+    const alarmContext = createPastContext(context, hoursAgo + 0.25);
+    const alarm = recordEvent(alarmContext, {
+      stationId,
+      unitId: unit?.id,
+      level,
+      source: 'device',
+      code: 'bearing_temperature_high',
+      text: 'Bearing temperature is high',
+      clearedAt: alarmContext.clock.now() + HOUR_MS / 2,
+    });
+    if (!unit || !alarm) throw new Error(`Station ${stationId} has no unit at index ${unitIndex}`);
+    const photoKeys = [
+      await uploadGaugePhoto(context, operator, level === 'critical' ? 0.9 : 0.75),
+    ];
+    const request = addRequest(hoursAgo, { eventId: alarm.id, note, photoKeys });
+    storeOverheatingReadings(context, request.id, alarm, unit);
+    return request;
+  }
+
+  return {
+    context,
+    technician,
+    addRequest,
+    addOverheatingRequest,
+    diagnose: (hoursAgo: number, requestId: string, diagnosis: string, close = false) =>
+      diagnoseRequest(createPastContext(context, hoursAgo), dispatcher, requestId, {
+        diagnosis,
+        close,
+      }),
+    addOrder: (
+      hoursAgo: number,
+      dueInDays: number,
+      fields: Pick<OrderCreation, 'type'> & Partial<OrderCreation>,
+    ) =>
+      createOrder(createPastContext(context, hoursAgo), dispatcher, {
+        stationId,
+        technicianId: technician.id,
+        dueDate: addDays(getLocalDate(context.clock.now(), station.timeZone), dueInDays),
+        ...fields,
+      }),
+  };
+}
