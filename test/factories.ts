@@ -59,6 +59,8 @@ export function createStation(overrides: Partial<Station> = {}): Station {
     mode: 'manual',
     targetKw: null,
     unitPriority: [],
+    levelSettings: { stopLevelM: 100.6, startLevelM: 101.2, fullLevelM: 102.4 },
+    modeStatus: null,
     serviceOrganizationId: null,
     serviceOrganizationName: null,
     worstAlarmLevel: null,
@@ -89,6 +91,7 @@ export function createUnitUpdate(station: Station): Schemas['UnitUpdateMessage']
     utcOffsetMinutes,
     levelM,
     spillM3s,
+    modeStatus,
     units,
     storage,
   } = station;
@@ -104,6 +107,7 @@ export function createUnitUpdate(station: Station): Schemas['UnitUpdateMessage']
     utcOffsetMinutes,
     levelM,
     spillM3s,
+    modeStatus,
     units,
     storage,
   };

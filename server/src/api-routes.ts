@@ -8,6 +8,7 @@ import { eventRoutes } from './modules/events/routes.js';
 import { exclusionRoutes } from './modules/exclusions/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { newsRoutes } from './modules/news/routes.js';
+import { modeRoutes } from './modules/modes/routes.js';
 import { notificationRoutes } from './modules/notifications/routes.js';
 import { organizationRoutes } from './modules/organizations/routes.js';
 import { photoRoutes } from './modules/photos/routes.js';
@@ -35,6 +36,7 @@ apiRoutes.route('/', workOrderRoutes);
 apiRoutes.route('/', dispatchRoutes);
 apiRoutes.route('/', chatRoutes);
 apiRoutes.route('/', newsRoutes);
+apiRoutes.route('/', modeRoutes);
 
 // The messages of the /realtime WebSocket belong to no route, but the app needs their types.
 apiRoutes.openAPIRegistry.register('RealtimeClientMessage', clientMessageSchema);

@@ -8,6 +8,7 @@ import {
   type GatewayConnections,
 } from './modules/gateways/gateway-connections.js';
 import { createLiveStations, type LiveStations } from './modules/live/live-stations.js';
+import type { ModeStatus } from './modules/modes/status-schemas.js';
 import type { PushSender } from './modules/notifications/push-sender.js';
 import { createStoredPushSender } from './modules/notifications/stored-push-sender.js';
 import { createRealtimeHub, type RealtimeHub } from './modules/realtime/realtime-hub.js';
@@ -36,6 +37,8 @@ export interface ServerContext extends ServerOptions {
   liveStations: LiveStations;
   gatewayConnections: GatewayConnections;
   realtime: RealtimeHub;
+  /** By station id, for the stations in an automatic mode that have sent a frame. */
+  modeStatuses: Map<string, ModeStatus>;
   pushSender: PushSender;
 }
 
@@ -54,6 +57,7 @@ export function createContext(options: ServerOptions): ServerContext {
     liveStations: createLiveStations(database, clock, domainEvents),
     gatewayConnections: createGatewayConnections(clock),
     realtime,
+    modeStatuses: new Map(),
     pushSender: options.pushSender ?? createStoredPushSender(database, clock, realtime),
   };
 }

@@ -39,6 +39,8 @@ export interface DomainEventPayloads {
     actorId?: string;
   };
   'work-order.changed': OrderChangeEvent;
+  /** The owner set the generation mode or its settings. It follows `station.changed`. */
+  'mode.changed': { stationId: string };
 }
 
 type EventName = keyof DomainEventPayloads;

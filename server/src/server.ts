@@ -14,6 +14,7 @@ import { startGatewayEndpoint } from './modules/gateways/endpoint.js';
 import { GATEWAY_PATH } from './modules/gateways/protocol.js';
 import { startProvisioningWatcher } from './modules/gateways/provisioning-watcher.js';
 import { startNewsDelivery } from './modules/news/news-delivery.js';
+import { registerModeRunner } from './modules/modes/mode-runner.js';
 import { startNotifications } from './modules/notifications/start-notifications.js';
 import { REALTIME_PATH, startRealtimeEndpoint } from './modules/realtime/endpoint.js';
 import { startScheduleRunner } from './modules/schedules/runner.js';
@@ -39,6 +40,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   registerEquipmentSync(context);
   registerExclusionWatcher(context);
   registerScheduleWatcher(context);
+  registerModeRunner(context);
   const gatewayEndpoint = startGatewayEndpoint(context);
   const realtimeEndpoint = startRealtimeEndpoint(context);
 

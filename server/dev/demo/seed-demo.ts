@@ -10,6 +10,7 @@ import { startPlant } from '../fleet/running-plant.js';
 import { waitUntil } from '../wait-until.js';
 import { DEMO_LOGINS, DEMO_OPERATOR, findOrCreateAccount } from './accounts.js';
 import { seedDemoService } from './demo-service.js';
+import { seedDemoMode } from './demo-modes.js';
 import { type DemoStation, OFFLINE_DEMO_STATION, ONLINE_DEMO_STATIONS } from './demo-stations.js';
 
 const OFFLINE_DURATION_MS = 3 * HOUR_MS;
@@ -66,6 +67,7 @@ async function seedStation(
   });
   savePlantRecord(context, record);
   await claimPlant(server, findOrCreateAccount(context, DEMO_OPERATOR), record, site);
+  seedDemoMode(context, serial);
   return record;
 }
 

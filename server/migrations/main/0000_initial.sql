@@ -192,6 +192,12 @@ CREATE TABLE `live_snapshots` (
 	FOREIGN KEY (`station_id`) REFERENCES `stations`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `mode_states` (
+	`station_id` text PRIMARY KEY NOT NULL,
+	`state_json` text NOT NULL,
+	FOREIGN KEY (`station_id`) REFERENCES `stations`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `news_deliveries` (
 	`sequence` integer PRIMARY KEY NOT NULL,
 	`news_id` text NOT NULL,
@@ -413,6 +419,7 @@ CREATE TABLE `stations` (
 	`mode` text DEFAULT 'manual' NOT NULL,
 	`target_kw` real,
 	`unit_priority` text DEFAULT '[]' NOT NULL,
+	`level_settings` text,
 	`created_at` integer NOT NULL,
 	FOREIGN KEY (`owner_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`service_organization_id`) REFERENCES `organizations`(`id`) ON UPDATE no action ON DELETE set null,

@@ -89,6 +89,13 @@ export function createLiveStations(database: Database, clock: Clock, domainEvent
       }
       domainEvents.emit('telemetry.live', entry.station);
     },
+    /** For a replaced gateway: the new one may have no level sensor, which is not a stale level. */
+    resetLevel(stationId: string): void {
+      const station = getEntry(stationId)?.station;
+      if (!station) return;
+      Object.assign(station, { levelM: null, levelUpdatedAt: null });
+      snapshots.enqueue(station);
+    },
     /** For a station that has lost its gateway, so that no frame can follow. */
     markOffline(stationId: string): void {
       const entry = entriesByStationId.get(stationId);

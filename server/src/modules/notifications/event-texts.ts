@@ -4,6 +4,7 @@ import { alarmTexts } from './event-texts/alarm-texts.js';
 import type { EventTextMap } from './event-texts/event-text-map.js';
 import { GATEWAY_PROGRAM_TEXTS, gatewayTexts } from './event-texts/gateway-texts.js';
 import { scheduleTexts } from './event-texts/schedule-texts.js';
+import { modeTexts } from './event-texts/mode-texts.js';
 import type { LocalizedText } from './localized-text.js';
 
 /** Each feature that records a warning or critical event lists its texts here. */
@@ -11,6 +12,7 @@ const TEXTS_BY_CODE: EventTextMap = {
   ...alarmTexts,
   ...gatewayTexts,
   ...scheduleTexts,
+  ...modeTexts,
 };
 
 export function getEventTitle({ stationName, unitName }: Event): string {

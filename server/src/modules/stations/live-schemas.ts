@@ -1,5 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { CONTROL_MODES, STORAGE_STATES, UNIT_STATES } from '../live/live-station.js';
+import { modeStatusSchema } from '../modes/status-schemas.js';
 
 const measurementSchema = z.number().nullable();
 
@@ -32,6 +33,7 @@ export const liveStationSchema = z.object({
   utcOffsetMinutes: z.int(),
   levelM: measurementSchema,
   spillM3s: measurementSchema,
+  modeStatus: z.union([modeStatusSchema, z.null()]),
   units: z.array(z.object(liveUnitSchema.shape).openapi('LiveUnit')),
   storage: z.union([z.object(liveStorageSchema.shape).openapi('LiveStorage'), z.null()]),
 });

@@ -17,6 +17,7 @@ export function getLiveValues(context: ServerContext, station: LiveStation): Liv
     utcOffsetMinutes: today.utcOffsetMinutes,
     levelM: station.levelM,
     spillM3s: station.spillM3s,
+    modeStatus: context.modeStatuses.get(station.id) ?? null,
     units: station.units.map(unit => ({
       id: unit.id,
       state: unit.state,

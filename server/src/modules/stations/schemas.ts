@@ -2,6 +2,7 @@ import { z } from '@hono/zod-openapi';
 import { createPageSchema } from '../../http/pagination.js';
 import { eventLevelSchema } from '../events/schemas.js';
 import { exclusionSchema } from '../exclusions/schemas.js';
+import { levelSettingsSchema } from '../modes/status-schemas.js';
 import { liveStationSchema, liveStorageSchema, liveUnitSchema } from './live-schemas.js';
 import { GENERATION_MODES } from './tables.js';
 
@@ -47,6 +48,7 @@ export const stationSchema = liveStationSchema
     mode: generationModeSchema,
     targetKw: z.number().nullable(),
     unitPriority: z.array(z.string()),
+    levelSettings: levelSettingsSchema,
     serviceOrganizationId: z.string().nullable(),
     serviceOrganizationName: z.string().nullable(),
     worstAlarmLevel: z.union([eventLevelSchema, z.null()]),

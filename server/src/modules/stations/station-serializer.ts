@@ -7,6 +7,7 @@ import type { ExclusionRow } from '../exclusions/tables.js';
 import { createLiveStation } from '../live/live-values.js';
 import { organizations } from '../organizations/tables.js';
 import { listUnits } from './equipment.js';
+import { resolveLevelSettings } from './level-settings.js';
 import type { LiveStationValues } from './live-schemas.js';
 import { getLiveValues } from './live-values.js';
 import type { Station } from './schemas.js';
@@ -14,7 +15,7 @@ import { type StationRow, storageSystems, type UnitRow } from './tables.js';
 
 const NO_STORAGE_VALUES = { state: null, socPct: null, powerKw: null };
 
-/** Reads what all `rows` need in a fixed number of queries, however many they are, and returns their serializer. */
+/** Reads what all `rows` need in a fixed number of queries, and returns their serializer. */
 export function createStationSerializer(context: ServerContext, rows: StationRow[]) {
   const { database } = context;
   const stationIds = rows.map(row => row.id);
@@ -82,6 +83,7 @@ function toSettings(row: StationRow) {
     mode: row.mode,
     targetKw: row.targetKw,
     unitPriority: row.unitPriority,
+    levelSettings: resolveLevelSettings(row),
     serviceOrganizationId: row.serviceOrganizationId,
     createdAt: toIsoTime(row.createdAt),
   };

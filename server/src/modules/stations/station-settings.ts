@@ -6,6 +6,8 @@ import { runTransaction } from '../../database/database.js';
 import { ProblemError } from '../../http/problem.js';
 import { authorizeStation } from '../auth/authorization.js';
 import type { User } from '../auth/tables.js';
+import { createCommand } from '../commands/create-command.js';
+import { deleteCommandExclusions } from '../exclusions/exclusions.js';
 import { findGateway } from '../gateways/provisioning.js';
 import { findDefaultOrganization, getOrganizationByCode } from '../organizations/organizations.js';
 import { getPairableGateway } from './discovery.js';
@@ -15,7 +17,7 @@ import type { Station } from './schemas.js';
 import { normalizeSearchText } from './search-text.js';
 import { publishStationChange } from './station-change.js';
 import { getStation } from './station-queries.js';
-import { stations } from './tables.js';
+import { type StationRow, stations } from './tables.js';
 
 export function getDefaultTimeZone({ lat, lon }: { lat: number; lon: number }): string {
   return lookUpTimeZone(lat, lon);
@@ -72,8 +74,11 @@ export function updateStation(
       })
       .where(eq(stations.id, stationId))
       .run();
-    if (newGateway) saveEquipment(context, stationId, newGateway);
+    if (!newGateway) return;
+    saveEquipment(context, stationId, newGateway);
+    recordReturnToManual(context, user, station);
   });
+  if (newGateway) context.liveStations.resetLevel(stationId);
   context.domainEvents.emit('station.changed', { stationId });
   return getStation(context, user, stationId);
 }
@@ -95,6 +100,19 @@ export function changeServiceOrganization(
   publishStationChange(context, station);
   context.domainEvents.emit('station.changed', { stationId });
   return getStation(context, user, stationId);
+}
+
+function recordReturnToManual(context: ServerContext, user: User, station: StationRow): void {
+  if (station.mode === 'manual') return;
+  deleteCommandExclusions(context.database, station.id);
+  createCommand(context, {
+    id: randomUUID(),
+    stationId: station.id,
+    origin: 'user',
+    userId: user.id,
+    action: 'set_mode',
+    mode: 'manual',
+  });
 }
 
 function assertLevelRange({ levelMin, levelMax }: { levelMin: number; levelMax: number }): void {

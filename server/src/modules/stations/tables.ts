@@ -2,6 +2,7 @@ import { index, integer, real, sqliteTable, text, uniqueIndex } from 'drizzle-or
 import { users } from '../auth/tables.js';
 import { gateways } from '../gateways/tables.js';
 import { organizations } from '../organizations/tables.js';
+import type { LevelSettings } from './level-settings.js';
 
 export const GENERATION_MODES = [
   'manual',
@@ -37,6 +38,8 @@ export const stations = sqliteTable(
     mode: text({ enum: GENERATION_MODES }).notNull().default('manual'),
     targetKw: real(),
     unitPriority: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
+    /** Null means the defaults. Read it with `resolveLevelSettings`. */
+    levelSettings: text({ mode: 'json' }).$type<LevelSettings>(),
     createdAt: integer().notNull(),
   },
   table => [

@@ -1,0 +1,100 @@
+import { and, eq, isNull, ne } from 'drizzle-orm';
+import type { ServerContext } from '../../context.js';
+import type { Database } from '../../database/database.js';
+import { commands } from '../commands/tables.js';
+import { listExclusions } from '../exclusions/exclusions.js';
+import { listUnits } from '../stations/equipment.js';
+import { resolveLevelSettings } from '../stations/level-settings.js';
+import { type StationRow, stations, storageSystems } from '../stations/tables.js';
+import { trackCommand } from './control/command-tracking.js';
+import {
+  type Controller,
+  type ControllerConfiguration,
+  createController,
+  type DurableState,
+} from './control/controller-state.js';
+import { modeStates } from './tables.js';
+
+export interface StoredController extends Controller {
+  stationId: string;
+  savedStateJson: string | undefined;
+}
+
+/** The stations in an automatic mode, and those whose controller has not finished its work. */
+export function listControlledStationIds(database: Database): string[] {
+  return database
+    .select({ id: stations.id })
+    .from(stations)
+    .where(ne(stations.mode, 'manual'))
+    .union(database.select({ id: modeStates.stationId }).from(modeStates))
+    .all()
+    .map(({ id }) => id);
+}
+
+export function loadConfiguration(
+  database: Database,
+  station: StationRow,
+): ControllerConfiguration {
+  const { id: stationId, mode, targetKw, levelMin, unitPriority } = station;
+  const exclusions = listExclusions(database, [stationId]);
+  const units = listUnits(database, [stationId])
+    .sort((first, second) => unitPriority.indexOf(first.id) - unitPriority.indexOf(second.id))
+    .map(({ id, ratedKw, minKw }) => ({
+      id,
+      ratedKw,
+      minKw: Math.min(minKw, ratedKw),
+      exclusionReason: exclusions.find(({ unitId }) => unitId === id)?.reason ?? null,
+    }));
+  const storage = database
+    .select({
+      maxChargeKw: storageSystems.maxChargeKw,
+      maxDischargeKw: storageSystems.maxDischargeKw,
+    })
+    .from(storageSystems)
+    .where(eq(storageSystems.stationId, stationId))
+    .get();
+  return {
+    settings: { mode, targetKw: targetKw ?? 0, levelMin, ...resolveLevelSettings(station) },
+    units,
+    storage: storage ?? null,
+  };
+}
+
+export function loadController(
+  { database, clock }: ServerContext,
+  station: StationRow,
+): StoredController {
+  const stationId = station.id;
+  const savedStateJson = database
+    .select()
+    .from(modeStates)
+    .where(eq(modeStates.stationId, stationId))
+    .get()?.stateJson;
+  const controller = createController(
+    loadConfiguration(database, station),
+    savedStateJson === undefined ? undefined : (JSON.parse(savedStateJson) as DurableState),
+  );
+  const openCommands = database
+    .select()
+    .from(commands)
+    .where(and(eq(commands.stationId, stationId), isNull(commands.finishedAt)))
+    .all();
+  for (const command of openCommands) trackCommand(controller, command, clock.now());
+  return { ...controller, stationId, savedStateJson };
+}
+
+/** Writes only when the durable state has changed. */
+export function saveController(database: Database, controller: StoredController): void {
+  const stateJson = JSON.stringify(controller.durable);
+  if (stateJson === controller.savedStateJson) return;
+  database
+    .insert(modeStates)
+    .values({ stationId: controller.stationId, stateJson })
+    .onConflictDoUpdate({ target: modeStates.stationId, set: { stateJson } })
+    .run();
+  controller.savedStateJson = stateJson;
+}
+
+export function deleteController(database: Database, stationId: string): void {
+  database.delete(modeStates).where(eq(modeStates.stationId, stationId)).run();
+}
