@@ -3,6 +3,7 @@ import { i18n } from '../i18n/i18n';
 import { ALARM_EVENTS } from './alarmEvents';
 import type { EventDescription } from './eventDescription';
 import { GATEWAY_EVENTS, GATEWAY_PROGRAM_EVENTS } from './gatewayEvents';
+import { MODE_EVENTS } from './modeEvents';
 import { SCHEDULE_EVENTS } from './scheduleEvents';
 
 /** A feature that records events keeps its describers in a file of its own, and adds them here. */
@@ -10,6 +11,7 @@ const SERVER_DESCRIBERS = new Map(
   Object.entries({
     ...ALARM_EVENTS,
     ...GATEWAY_EVENTS,
+    ...MODE_EVENTS,
     ...SCHEDULE_EVENTS,
   }),
 );

@@ -7,6 +7,7 @@ import { components } from './en/components';
 import { dashboard } from './en/dashboard';
 import { events } from './en/events';
 import { format } from './en/format';
+import { mode } from './en/mode';
 import { news } from './en/news';
 import { notifications } from './en/notifications';
 import { orders } from './en/orders';
@@ -36,6 +37,7 @@ export const en = {
   dashboard,
   events,
   format,
+  mode,
   news,
   notifications,
   orders,

@@ -7,6 +7,7 @@ import { components } from './zh/components';
 import { dashboard } from './zh/dashboard';
 import { events } from './zh/events';
 import { format } from './zh/format';
+import { mode } from './zh/mode';
 import { news } from './zh/news';
 import { notifications } from './zh/notifications';
 import { orders } from './zh/orders';
@@ -36,6 +37,7 @@ export const zh = {
   dashboard,
   events,
   format,
+  mode,
   news,
   notifications,
   orders,

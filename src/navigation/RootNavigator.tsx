@@ -14,6 +14,7 @@ import { StationChoiceScreen } from '../screens/board/StationChoiceScreen';
 import { ChatScreen } from '../screens/chat/ChatScreen';
 import { ServiceOrganizationsScreen } from '../screens/chat/ServiceOrganizationsScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import { ModeScreen } from '../screens/mode/ModeScreen';
 import { NewsDetailScreen } from '../screens/news/NewsDetailScreen';
 import { NewsEditorScreen } from '../screens/news/NewsEditorScreen';
 import { OrderDetailScreen } from '../screens/orders/OrderDetailScreen';
@@ -90,6 +91,7 @@ function renderScreens(user: User | null) {
           <Stack.Screen name="ScheduleForm" component={ScheduleFormScreen} />
           <Stack.Screen name="ServiceOrganizations" component={ServiceOrganizationsScreen} />
           <Stack.Screen name="StationForm" component={StationFormScreen} />
+          <Stack.Screen name="Mode" component={ModeScreen} />
           <Stack.Screen name="RepairRequestForm" component={RepairRequestFormScreen} />
           <Stack.Screen name="RequestList" component={RequestListScreen} />
           <Stack.Screen name="AlarmRuleForm" component={AlarmRuleFormScreen} />

@@ -58,6 +58,7 @@ export type RootStackParamList = {
   /** Publishes a new item when `newsId` is absent. */
   NewsEditor: { newsId?: string } | undefined;
   UnitDetail: { stationId: string; unitId: string };
+  Mode: { stationId: string };
 };
 
 export type StackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -12,6 +12,7 @@ import { useFreshness } from '../../format/useFreshness';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useAuthenticationStore } from '../../store/authentication';
 import { ActiveAlarmBanner } from '../alarms/ActiveAlarmBanner';
+import { ModeStatusCard } from '../mode/ModeStatusCard';
 import { DashboardSkeleton } from './DashboardSkeleton';
 import { GenerationSummary } from './GenerationSummary';
 import { PlantDiagram } from './PlantDiagram';
@@ -76,6 +77,7 @@ function DashboardSections({ station, onOpenUnit }: DashboardSectionsProps) {
       <ActiveAlarmBanner station={station} />
       <GenerationSummary station={station} isLive={isLive} />
       <ShortcutRow station={station} />
+      <ModeStatusCard station={station} isLive={isLive} />
       <UnitGrid units={station.units} isLive={isLive} onOpenUnit={onOpenUnit} />
       <PlantDiagram station={station} isLive={isLive} />
       {station.storage && <StorageCard storage={station.storage} isLive={isLive} />}

@@ -22,6 +22,12 @@ interface Shortcut {
 
 const SHORTCUTS: Shortcut[] = [
   {
+    name: 'mode',
+    icon: 'sliders',
+    isOwnerOnly: true,
+    openScreen: (navigation, stationId) => navigation.navigate('Mode', { stationId }),
+  },
+  {
     name: 'schedules',
     icon: 'clock',
     openScreen: (navigation, stationId) => navigation.navigate('Schedules', { stationId }),

@@ -22,6 +22,8 @@ export const UnitTile = memo(function UnitTile({ unit, isStationLive, onOpen }: 
   const { t } = useTranslation();
   const isLive = isStationLive && unit.state !== 'offline';
   const isLocal = unit.controlMode === 'local';
+  const exclusionLabel = unit.exclusion && t('mode.exclusion.badge');
+  const restriction = isLocal ? t('dashboard.localControl') : exclusionLabel;
   const label = t('dashboard.spokenUnit', {
     name: unit.name,
     state: t(`common.unitStates.${unit.state}`),
@@ -31,7 +33,7 @@ export const UnitTile = memo(function UnitTile({ unit, isStationLive, onOpen }: 
   });
   return (
     <Card
-      aria-label={isLocal ? `${label} ${t('dashboard.localControl')}` : label}
+      aria-label={restriction ? `${label} ${restriction}` : label}
       onPress={() => onOpen(unit.id)}
       style={styles.tile}
     >
@@ -58,11 +60,11 @@ export const UnitTile = memo(function UnitTile({ unit, isStationLive, onOpen }: 
           text={formatQuantity('temperature', unit.tempC)}
         />
       </View>
-      {isLocal && (
+      {restriction && (
         <Badge
-          icon="hand"
+          icon={isLocal ? 'hand' : 'circle-pause'}
           tone={isLive ? 'warning' : 'neutral'}
-          label={t('dashboard.localControl')}
+          label={restriction}
         />
       )}
     </Card>

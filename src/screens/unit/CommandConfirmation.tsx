@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSendCommand } from '../../api/commands';
 import { describeError, getProblem, isRefusal } from '../../api/errors';
-import type { Command, Unit } from '../../api/types';
+import type { Command, Station, Unit } from '../../api/types';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
@@ -26,6 +26,7 @@ interface CommandConfirmationProps {
   commandId: string;
   action: UnitAction;
   unit: Unit;
+  mode: Station['mode'];
   restriction: Restriction | null;
   openCommand: Command | undefined;
   onClose: () => void;
@@ -44,7 +45,7 @@ function getOpenCommandOfRefusal(error: unknown): Command | undefined {
 }
 
 export function CommandConfirmation(props: CommandConfirmationProps) {
-  const { commandId, action, unit, restriction, openCommand, onClose } = props;
+  const { commandId, action, unit, mode, restriction, openCommand, onClose } = props;
   const { t } = useTranslation();
   const { mutate: sendCommand, error, isPending } = useSendCommand(unit.id);
   const [outputText, setOutputText] = useState(String(Math.ceil(getStartOutputPct(unit))));
@@ -71,6 +72,12 @@ export function CommandConfirmation(props: CommandConfirmationProps) {
         <OutputField unit={unit} text={outputText} onChangeText={setOutputText} />
       ) : (
         <Text color="secondary">{describeEffect(action, unit)}</Text>
+      )}
+      {mode !== 'manual' && (
+        <Notice
+          tone="info"
+          message={t('mode.exclusion.commandNotice', { mode: t(`mode.names.${mode}`) })}
+        />
       )}
       {commandToCancel && (
         <Notice

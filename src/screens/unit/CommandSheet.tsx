@@ -51,7 +51,7 @@ export function CommandSheet({ visible, station, ...confirmation }: CommandSheet
       {command ? (
         <CommandProgress command={command} zone={station} onClose={onClose} />
       ) : (
-        <CommandConfirmation key={commandId} {...confirmation} />
+        <CommandConfirmation key={commandId} mode={station.mode} {...confirmation} />
       )}
     </Sheet>
   );

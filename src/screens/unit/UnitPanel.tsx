@@ -6,6 +6,7 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useFreshness } from '../../format/useFreshness';
 import { useAuthenticationStore } from '../../store/authentication';
+import { ExclusionCard } from '../mode/ExclusionCard';
 import { formatCommandTitle } from './commandDisplay';
 import { CommandHistory } from './CommandHistory';
 import { CommandSheet } from './CommandSheet';
@@ -45,6 +46,14 @@ export function UnitPanel({ station, unit, history }: UnitPanelProps) {
         <Text variant="caption" color="tertiary" align="center">
           {t('unit.needsRunning')}
         </Text>
+      )}
+      {unit.exclusion && (
+        <ExclusionCard
+          station={station}
+          unit={unit}
+          exclusion={unit.exclusion}
+          canResume={!restriction}
+        />
       )}
       {openCommand && (
         <Banner

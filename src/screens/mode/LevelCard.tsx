@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Station } from '../../api/types';
+import { Card } from '../../components/Card';
+import { FormTextField } from '../../components/FormTextField';
+import { SectionLabel } from '../../components/SectionLabel';
+import { Text } from '../../components/Text';
+import { formatQuantity } from '../../format/quantities';
+import { spacing } from '../../theme/tokens';
+import { LEVEL_FIELDS } from './modeSchema';
+import type { ModeFormState } from './useModeForm';
+
+export function LevelCard({ form, station }: { form: ModeFormState; station: Station }) {
+  const { t } = useTranslation();
+  const { levelM, levelMin, levelMax } = station;
+  return (
+    <Card>
+      <View style={styles.header}>
+        <SectionLabel>{t('mode.levels.title')}</SectionLabel>
+        <Text variant="caption" color="water">
+          {t('mode.levels.now', { level: formatQuantity('level', levelM) })}
+        </Text>
+      </View>
+      <View style={styles.fields}>
+        {LEVEL_FIELDS.map(name => (
+          <FormTextField
+            key={name}
+            control={form.control}
+            name={name}
+            label={t(`mode.levels.${name}`)}
+            unit="m"
+            // The iOS decimal pad has no minus key.
+            keyboardType={levelMin < 0 ? 'numbers-and-punctuation' : 'decimal-pad'}
+            containerStyle={styles.field}
+          />
+        ))}
+      </View>
+      <Text variant="caption" color="secondary">
+        {t('mode.levels.hint', {
+          minimum: formatQuantity('level', levelMin),
+          maximum: formatQuantity('level', levelMax),
+        })}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  field: { flexBasis: '40%', flexGrow: 1 },
+});
