@@ -10,7 +10,6 @@ import { Skeleton } from '../../components/Skeleton';
 import type { StackScreenProps } from '../../navigation/routes';
 import { applyQueuedUpdates, listUnsentUpdates } from '../../offline/applyQueuedUpdates';
 import { useQueueItems } from '../../offline/offlineQueue';
-import { useAuthenticationStore } from '../../store/authentication';
 import { useServerClock } from '../../store/serverClock';
 import { NoteSheet } from './NoteSheet';
 import { openLink } from './openLink';
@@ -20,7 +19,6 @@ import { OrderSections } from './OrderSections';
 
 const skeleton = [78, 104, 300].map(height => <Skeleton key={height} height={height} />);
 
-/** The technician's order. It is read-only once closed, and for the station's owner. */
 export function OrderDetailScreen({ navigation, route }: StackScreenProps<'OrderDetail'>) {
   const { t } = useTranslation();
   const { orderId } = route.params;
@@ -31,9 +29,7 @@ export function OrderDetailScreen({ navigation, route }: StackScreenProps<'Order
   const order = savedOrder && applyQueuedUpdates(savedOrder, items);
   const date = useServerClock(now => (order ? formatOrderDate(order, now) : null));
   const openNoteSheet = (isCompleting: boolean) => setNoteSheet({ visible: true, isCompleting });
-  const isTechnician = useAuthenticationStore(state => state.user?.role === 'technician');
-  const isEditable = isTechnician && order !== undefined && isOrderOpen(order);
-  const owner = isEditable ? order.owner : null;
+  const owner = order?.owner;
 
   return (
     <Screen
@@ -50,21 +46,20 @@ export function OrderDetailScreen({ navigation, route }: StackScreenProps<'Order
           />
         )
       }
-      footer={isEditable && <OrderActions order={order} onComplete={() => openNoteSheet(true)} />}
+      footer={
+        order &&
+        isOrderOpen(order) && <OrderActions order={order} onComplete={() => openNoteSheet(true)} />
+      }
     >
       <QueueNotice orderId={orderId} />
       {order ? (
         <>
           {listUnsentUpdates(orderId, items).length === 0 && <CachedNotice query={query} />}
-          <OrderSections
-            order={order}
-            isEditable={isEditable}
-            onEditNote={() => openNoteSheet(false)}
-          />
+          <OrderSections order={order} onEditNote={() => openNoteSheet(false)} />
           <NoteSheet
             order={order}
             isCompleting={noteSheet.isCompleting}
-            visible={noteSheet.visible && isEditable}
+            visible={noteSheet.visible && isOrderOpen(order)}
             onClose={() => setNoteSheet({ ...noteSheet, visible: false })}
           />
         </>

@@ -1,11 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import type { WorkOrder } from '../../api/orderCache';
+import { isOrderOpen, type WorkOrder } from '../../api/orderCache';
 import { Banner } from '../../components/Banner';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { useQueueActivity } from '../../offline/offlineQueue';
-import { useAuthenticationStore } from '../../store/authentication';
 import { ArrivalCard } from './ArrivalCard';
 import { ChecklistCard } from './ChecklistCard';
 import { FlaggedWork } from './FlaggedWork';
@@ -16,20 +13,13 @@ import { SiteWork } from './SiteWork';
 import { StationLinks } from './StationLinks';
 import { WorkReport } from './WorkReport';
 
-interface OrderSectionsProps {
-  order: WorkOrder;
-  isEditable: boolean;
-  onEditNote: () => void;
-}
-
-export function OrderSections({ order, isEditable, onEditNote }: OrderSectionsProps) {
+export function OrderSections({ order, onEditNote }: { order: WorkOrder; onEditNote: () => void }) {
   const { t } = useTranslation();
   const isLocating = useQueueActivity(activity => activity.heldIds.length > 0);
-  const isOwnOrder = useAuthenticationStore(state => state.user?.id === order.technicianId);
   const zone = getOrderZone(order);
   const { cancellation } = order;
 
-  if (!isEditable) {
+  if (!isOrderOpen(order)) {
     return (
       <>
         <OrderSteps status={order.status} />
@@ -42,15 +32,6 @@ export function OrderSections({ order, isEditable, onEditNote }: OrderSectionsPr
           />
         )}
         {order.followUpRequestId && <Notice tone="info" message={t('orders.followUpOpened')} />}
-        <ListGroup>
-          {!isOwnOrder && (
-            <ListRow
-              icon="helmet-safety"
-              title={order.technician?.displayName ?? t('orders.noTechnician')}
-              subtitle={t('orders.technician')}
-            />
-          )}
-        </ListGroup>
         <WorkReport report={order} zone={zone} />
         <OrderBriefing order={order} />
         <FlaggedWork order={order} />

@@ -65,7 +65,7 @@ defineScene('outbox', async ({ backend, operator, openPhone, t, capture }) => {
   const { technician, createOrder } = await createServiceTeam(backend, operator);
   await createOrder();
   const page = await openPhone({ account: technician, width: 360 });
-  await page.getByText('Stone Creek').click();
+  await page.getByText('Stone Creek', { exact: true }).click();
   await pressButton(page, t('orders.arrive'));
   await pressButton(page, t('photos.add'));
   await choosePhotos(page, [Buffer.from('not an image'), await createPhoto()], t);
