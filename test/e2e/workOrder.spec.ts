@@ -12,7 +12,7 @@ import {
 
 const position = { lat: 27.9901, lon: 119.6402 };
 
-const openOrder = page => page.getByText('Stone Creek', { exact: true }).click();
+const openOrder = page => page.locator('#root').getByText('Stone Creek').click();
 
 /** A phone has the app installed, so its files load while everything else stays offline. */
 async function restartOffline(page) {

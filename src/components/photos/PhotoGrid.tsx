@@ -52,9 +52,13 @@ export function PhotoGrid({ photoKeys, onRemove, children }: PhotoGridProps) {
 
 function Thumbnail({ photoKey }: { photoKey: string }) {
   const uri = usePhotoUri(photoKey, 'thumbnail');
-  if (!uri) return <Icon name={uri === null ? 'cloud-arrow-down' : 'image'} color="tertiary" />;
-  // On Android, `resize` keeps a full-size file from being decoded at full size.
-  return <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />;
+  return (
+    <>
+      <Icon name={uri === null ? 'cloud-arrow-down' : 'image'} color="tertiary" />
+      {/* On Android, `resize` keeps a full-size file from being decoded at full size. */}
+      {uri && <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />}
+    </>
+  );
 }
 
 const useStyles = createThemedStyles(({ tints }) => ({

@@ -11,10 +11,17 @@ import { useDebouncedValue } from '../useDebouncedValue';
 import { QueueItemCard } from './QueueItemCard';
 
 /** Keeps the notice from shifting the layout on every tap while the signal is good. */
-const SENDING_NOTICE_DELAY_MS = 2000;
+export const SENDING_NOTICE_DELAY_MS = 2000;
+
+interface QueueNoticeProps {
+  /** Limits the notice to the updates of one order. */
+  orderId?: string;
+  /** For a screen on which a line that comes and goes would move the controls under a finger. */
+  hideWhileSending?: boolean;
+}
 
 /** One line on the state of the queue, with a sheet of its items. Renders nothing when it is empty. */
-export function QueueNotice({ orderId }: { orderId?: string }) {
+export function QueueNotice({ orderId, hideWhileSending }: QueueNoticeProps) {
   const { t } = useTranslation();
   const items = useQueueItems().filter(
     item => !orderId || (item.kind === 'orderUpdate' && item.orderId === orderId),
@@ -32,7 +39,7 @@ export function QueueNotice({ orderId }: { orderId?: string }) {
 
   return (
     <>
-      {summary && (summary.kind !== 'sending' || isDelayed) && (
+      {summary && (summary.kind !== 'sending' || (isDelayed && !hideWhileSending)) && (
         <Notice
           tone={summary.kind === 'refused' ? 'critical' : 'warning'}
           icon={summary.kind === 'flagged' ? 'flag' : 'cloud-arrow-up'}

@@ -1,12 +1,14 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { isOrderOpen } from '../../api/orderCache';
 import { refetchOrders, useOrder } from '../../api/orders';
 import { IconButton } from '../../components/IconButton';
 import { CachedNotice, getDisplayableData, QueryPlaceholder } from '../../components/QueryView';
-import { QueueNotice } from '../../components/queue/QueueNotice';
+import { QueueNotice, SENDING_NOTICE_DELAY_MS } from '../../components/queue/QueueNotice';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
+import { useDebouncedValue } from '../../components/useDebouncedValue';
 import type { StackScreenProps } from '../../navigation/routes';
 import { applyQueuedUpdates, listUnsentUpdates } from '../../offline/applyQueuedUpdates';
 import { useQueueItems } from '../../offline/offlineQueue';
@@ -29,13 +31,24 @@ export function OrderDetailScreen({ navigation, route }: StackScreenProps<'Order
   const order = savedOrder && applyQueuedUpdates(savedOrder, items);
   const date = useServerClock(now => (order ? formatOrderDate(order, now) : null));
   const openNoteSheet = (isCompleting: boolean) => setNoteSheet({ visible: true, isCompleting });
+  const hasUnsentUpdates = listUnsentUpdates(orderId, items).length > 0;
+  const isDelayed =
+    useDebouncedValue(hasUnsentUpdates, SENDING_NOTICE_DELAY_MS) && hasUnsentUpdates;
+  const isOpen = order !== undefined && isOrderOpen(order);
   const owner = order?.owner;
+
+  // The outcome of a completed or cancelled order is at the top.
+  const scrollRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (!isOpen) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [isOpen]);
 
   return (
     <Screen
       title={order ? formatOrderTitle(order) : t('orders.detailTitle')}
-      subtitle={order && `${order.station.name} · ${date}`}
+      subtitle={order && `${order.station.name} · ${isDelayed ? t('orders.unsent') : date}`}
       onBack={navigation.goBack}
+      scrollRef={scrollRef}
       onRefresh={refetchOrders}
       action={
         owner?.phone && (
@@ -46,20 +59,17 @@ export function OrderDetailScreen({ navigation, route }: StackScreenProps<'Order
           />
         )
       }
-      footer={
-        order &&
-        isOrderOpen(order) && <OrderActions order={order} onComplete={() => openNoteSheet(true)} />
-      }
+      footer={isOpen && <OrderActions order={order} onComplete={() => openNoteSheet(true)} />}
     >
-      <QueueNotice orderId={orderId} />
+      <QueueNotice orderId={orderId} hideWhileSending={isOpen} />
       {order ? (
         <>
-          {listUnsentUpdates(orderId, items).length === 0 && <CachedNotice query={query} />}
+          {!hasUnsentUpdates && <CachedNotice query={query} />}
           <OrderSections order={order} onEditNote={() => openNoteSheet(false)} />
           <NoteSheet
             order={order}
             isCompleting={noteSheet.isCompleting}
-            visible={noteSheet.visible && isOrderOpen(order)}
+            visible={noteSheet.visible && isOpen}
             onClose={() => setNoteSheet({ ...noteSheet, visible: false })}
           />
         </>

@@ -11,6 +11,8 @@ import {
   uploadPhoto,
 } from '../orderSteps';
 
+const HIDE_NOTIFICATIONS = '.notification { display: none }';
+
 defineScene('repair', async ({ backend, operator, openPhone, t, capture }) => {
   const { station, technician, createOrder } = await createServiceTeam(backend, operator);
   const request = await operator.api.post('/repair-requests', {
@@ -28,6 +30,7 @@ defineScene('repair', async ({ backend, operator, openPhone, t, capture }) => {
   await createOrder({ type: 'patrol', dueDate: getStationDate(-2) });
   await createOrder({ dueDate: getStationDate(5) });
   const page = await openPhone({ account: technician, position: { lat: 27.99, lon: 119.64 } });
+  await page.addStyleTag({ content: HIDE_NOTIFICATIONS });
   await page.getByText(request.note).waitFor();
   await capture(page, 'list');
 
@@ -65,7 +68,8 @@ defineScene('outbox', async ({ backend, operator, openPhone, t, capture }) => {
   const { technician, createOrder } = await createServiceTeam(backend, operator);
   await createOrder();
   const page = await openPhone({ account: technician, width: 360 });
-  await page.getByText('Stone Creek', { exact: true }).click();
+  await page.addStyleTag({ content: HIDE_NOTIFICATIONS });
+  await page.locator('#root').getByText('Stone Creek').click();
   await pressButton(page, t('orders.arrive'));
   await pressButton(page, t('photos.add'));
   await choosePhotos(page, [Buffer.from('not an image'), await createPhoto()], t);
