@@ -12,6 +12,7 @@ import { DEMO_LOGINS, DEMO_OPERATOR, findOrCreateAccount } from './accounts.js';
 import { seedDemoService } from './demo-service.js';
 import { seedDemoMode } from './demo-modes.js';
 import { type DemoStation, OFFLINE_DEMO_STATION, ONLINE_DEMO_STATIONS } from './demo-stations.js';
+import { seedDemoSupport } from './demo-support.js';
 
 const OFFLINE_DURATION_MS = 3 * HOUR_MS;
 /** The offline station's history is uploaded before the server opens, so it is kept short. */
@@ -46,6 +47,7 @@ export async function seedDemo(options: ServerOptions, historyDays: number): Pro
     }
     if (isMissing(OFFLINE_DEMO_STATION)) await seedOfflineStation(server, historyDays);
     await seedDemoService({ ...context, clock: options.clock });
+    seedDemoSupport(context);
   } finally {
     await server.stop();
   }

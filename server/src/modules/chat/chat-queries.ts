@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { and, desc, eq, gt, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ServerContext } from '../../context.js';
 import { createPage, type Page, parseCursor } from '../../http/pagination.js';
@@ -18,16 +18,17 @@ const EXCERPT_LENGTH = 200;
 const ownedStations = sql`${stations} where ${stations.ownerId} = ${chats.userId}`;
 const servedStations = sql`${ownedStations} and ${stations.serviceOrganizationId} = ${chats.organizationId}`;
 
-/** Newest first. A dispatcher's inbox leaves out the chats that have no message. */
+/** Newest first. A chat without messages is listed only for its user, and only while it is open. */
 export function listChats(context: ServerContext, user: User, query: ChatQuery): Page<Chat> {
   const side = getChatSide(user);
-  if (side === 'user') createMissingChats(context, user);
+  const organizationIds = side === 'user' ? listOrganizationIds(context, user) : [];
+  createMissingChats(context, user, organizationIds);
   const lastKey = parseCursor(query.cursor, z.tuple([z.number(), z.string()]));
   const rows = selectChats(context)
     .where(
       and(
         whereChatReadable(user),
-        side === 'organization' ? gt(chats.lastSequence, 0) : undefined,
+        or(gt(chats.lastSequence, 0), inArray(chats.organizationId, organizationIds)),
         query.filter === 'unread' ? whereUnread(side) : undefined,
         lastKey && sql`(${chats.lastMessageAt}, ${chats.id}) < (${lastKey[0]}, ${lastKey[1]})`,
       ),
@@ -63,8 +64,8 @@ function whereUnread(side: ChatSide) {
 }
 
 /** Gives each chat its id before the first message, so that the app can queue that one offline. */
-function createMissingChats(context: ServerContext, user: User): void {
-  const rows = listOrganizationIds(context, user).map(organizationId => ({
+function createMissingChats(context: ServerContext, user: User, organizationIds: string[]): void {
+  const rows = organizationIds.map(organizationId => ({
     id: randomUUID(),
     userId: user.id,
     organizationId,
