@@ -27,7 +27,10 @@ export async function createAccessFixture() {
   server.context.database.update(organizations).set({ isDefault: false }).run();
 
   function dumpDatabase(): string {
-    const tableNames = sqlite.prepare("select name from sqlite_master where type = 'table'").pluck().all() as string[];
+    const tableNames = sqlite
+      .prepare("select name from sqlite_master where type = 'table'")
+      .pluck()
+      .all() as string[];
     return JSON.stringify(
       tableNames
         .filter(name => !BOOKKEEPING_TABLES.includes(name))
@@ -50,7 +53,8 @@ export async function createAccessFixture() {
 
   /** Every stored id, contact, code and marked text that is not the outsider's to know. */
   function listSecrets(role?: keyof typeof outsiders): string[] {
-    const isKnown = (id: string) => outsiderIds.has(id) || (role === 'technician' && id === organization.id);
+    const isKnown = (id: string) =>
+      outsiderIds.has(id) || (role === 'technician' && id === organization.id);
     return [
       ...listStoredIds().filter(id => !isKnown(id)),
       ...[operator, dispatcher, technician].map(({ token }) => token),
@@ -66,7 +70,10 @@ export async function createAccessFixture() {
 }
 
 export function listOutsiders({ outsiders }: AccessFixture) {
-  return (Object.keys(outsiders) as OutsiderRole[]).map(role => ({ role, client: outsiders[role] }));
+  return (Object.keys(outsiders) as OutsiderRole[]).map(role => ({
+    role,
+    client: outsiders[role],
+  }));
 }
 
 /** A value that the caller sent may come back, as in "Station ID does not exist". */

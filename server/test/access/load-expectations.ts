@@ -7,7 +7,9 @@ interface Schema {
   properties?: Record<string, { enum?: string[] }>;
 }
 
-const openApi = JSON.parse(readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8')) as {
+const openApi = JSON.parse(
+  readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8'),
+) as {
   paths: Record<string, object>;
   components: { schemas: Record<string, Schema> };
 };
@@ -20,7 +22,9 @@ const modules = await Promise.all(
   ),
 );
 
-export const routeExpectations = modules.flatMap(({ expectations }) => Object.entries(expectations.routes ?? {}));
+export const routeExpectations = modules.flatMap(({ expectations }) =>
+  Object.entries(expectations.routes ?? {}),
+);
 
 export const serverMessageExpectations = modules.flatMap(({ expectations }) =>
   Object.entries(expectations.serverMessages ?? {}),

@@ -3,8 +3,17 @@ import { CLOSE_CODES } from '../../src/modules/realtime/connection.js';
 import type { ServerMessage } from '../../src/modules/realtime/messages.js';
 import { connectRealtimeClient, openRealtimeSocket } from '../realtime-client.js';
 import type { SignedInClient } from '../test-server.js';
-import { type AccessFixture, createAccessFixture, findLeaks, listOutsiders } from './access-fixture.js';
-import { clientMessageExpectations, listDocumentedMessages, serverMessageExpectations } from './load-expectations.js';
+import {
+  type AccessFixture,
+  createAccessFixture,
+  findLeaks,
+  listOutsiders,
+} from './access-fixture.js';
+import {
+  clientMessageExpectations,
+  listDocumentedMessages,
+  serverMessageExpectations,
+} from './load-expectations.js';
 
 /** Asks for everything that a socket can ask for. */
 async function connectListener({ server, station }: AccessFixture, client: SignedInClient) {
@@ -25,45 +34,56 @@ test('every realtime message in the OpenAPI file has an access expectation', () 
   expect(clientMessageExpectations.map(([name]) => name).sort()).toEqual(
     listDocumentedMessages('RealtimeClientMessage').sort(),
   );
-  expect([...new Set(serverNames)].sort()).toEqual(listDocumentedMessages('RealtimeServerMessage').sort());
-});
-
-test.each(serverMessageExpectations)('%s reaches its recipient and no outsider', async (name, expectation) => {
-  const fixture = await createAccessFixture();
-  const anonymousSocket = await openRealtimeSocket(fixture.server);
-  const anonymousMessages: unknown[] = [];
-  anonymousSocket.socket.on('message', data => anonymousMessages.push(data));
-  const recipientSocket = await connectListener(fixture, fixture[expectation.recipient]);
-  const outsiders = await Promise.all(
-    listOutsiders(fixture)
-      .filter(({ role }) => !expectation.sharedWith?.includes(role))
-      .map(async ({ role, client }) => ({ role, socket: await connectListener(fixture, client) })),
+  expect([...new Set(serverNames)].sort()).toEqual(
+    listDocumentedMessages('RealtimeServerMessage').sort(),
   );
-
-  await expectation.trigger(fixture);
-
-  expect((await recipientSocket.readMessages()).map(getMessageName)).toContain(name);
-  for (const { role, socket } of outsiders) expect(await socket.readMessages(), role).toEqual([]);
-  anonymousSocket.sendMessage({ type: 'ping' });
-  await anonymousSocket.closeCode;
-  expect(anonymousMessages).toEqual([]);
 });
 
-test.each(clientMessageExpectations)('%s from an outsider reveals nothing', async (_name, expectation) => {
-  const fixture = await createAccessFixture();
-  const message = await expectation.prepare(fixture);
+test.each(serverMessageExpectations)(
+  '%s reaches its recipient and no outsider',
+  async (name, expectation) => {
+    const fixture = await createAccessFixture();
+    const anonymousSocket = await openRealtimeSocket(fixture.server);
+    const anonymousMessages: unknown[] = [];
+    anonymousSocket.socket.on('message', data => anonymousMessages.push(data));
+    const recipientSocket = await connectListener(fixture, fixture[expectation.recipient]);
+    const outsiders = await Promise.all(
+      listOutsiders(fixture)
+        .filter(({ role }) => !expectation.sharedWith?.includes(role))
+        .map(async ({ role, client }) => ({
+          role,
+          socket: await connectListener(fixture, client),
+        })),
+    );
 
-  const anonymousSocket = await openRealtimeSocket(fixture.server);
-  anonymousSocket.sendMessage(message);
-  expect(await anonymousSocket.closeCode).toBe(CLOSE_CODES.unauthorized);
+    await expectation.trigger(fixture);
 
-  for (const { role, client } of listOutsiders(fixture)) {
-    const socket = await openRealtimeSocket(fixture.server);
-    socket.sendMessage({ type: 'authenticate', token: client.token });
-    socket.sendMessage(message);
-    const replies = [];
-    for (const type of expectation.replies) replies.push(await socket.waitForMessage(type));
-    expect(await socket.readMessages(), role).toEqual([]);
-    expect(findLeaks(fixture.listSecrets(role), replies), role).toEqual([]);
-  }
-});
+    expect((await recipientSocket.readMessages()).map(getMessageName)).toContain(name);
+    for (const { role, socket } of outsiders) expect(await socket.readMessages(), role).toEqual([]);
+    anonymousSocket.sendMessage({ type: 'ping' });
+    await anonymousSocket.closeCode;
+    expect(anonymousMessages).toEqual([]);
+  },
+);
+
+test.each(clientMessageExpectations)(
+  '%s from an outsider reveals nothing',
+  async (_name, expectation) => {
+    const fixture = await createAccessFixture();
+    const message = await expectation.prepare(fixture);
+
+    const anonymousSocket = await openRealtimeSocket(fixture.server);
+    anonymousSocket.sendMessage(message);
+    expect(await anonymousSocket.closeCode).toBe(CLOSE_CODES.unauthorized);
+
+    for (const { role, client } of listOutsiders(fixture)) {
+      const socket = await openRealtimeSocket(fixture.server);
+      socket.sendMessage({ type: 'authenticate', token: client.token });
+      socket.sendMessage(message);
+      const replies = [];
+      for (const type of expectation.replies) replies.push(await socket.waitForMessage(type));
+      expect(await socket.readMessages(), role).toEqual([]);
+      expect(findLeaks(fixture.listSecrets(role), replies), role).toEqual([]);
+    }
+  },
+);

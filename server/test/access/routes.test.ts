@@ -1,21 +1,34 @@
 import { expect, test } from 'vitest';
-import { type AccessFixture, createAccessFixture, findLeaks, listOutsiders } from './access-fixture.js';
+import {
+  type AccessFixture,
+  createAccessFixture,
+  findLeaks,
+  listOutsiders,
+} from './access-fixture.js';
 import type { RouteRequest } from './expectation-types.js';
 import { listDocumentedRoutes, routeExpectations } from './load-expectations.js';
 
-async function sendRequest({ server }: AccessFixture, route: string, request: RouteRequest, token?: string) {
+async function sendRequest(
+  { server }: AccessFixture,
+  route: string,
+  request: RouteRequest,
+  token?: string,
+) {
   const [method, template = ''] = route.split(' ');
   const path = template.replace(/\{\w+\}/, request.id ?? '');
   const { body } = request;
   const isImage = body instanceof Uint8Array;
-  const response = await fetch(`${server.url}${path}?${new URLSearchParams(request.query).toString()}`, {
-    method,
-    headers: {
-      ...(token && { Authorization: `Bearer ${token}` }),
-      ...(body && { 'Content-Type': isImage ? 'image/jpeg' : 'application/json' }),
+  const response = await fetch(
+    `${server.url}${path}?${new URLSearchParams(request.query).toString()}`,
+    {
+      method,
+      headers: {
+        ...(token && { Authorization: `Bearer ${token}` }),
+        ...(body && { 'Content-Type': isImage ? 'image/jpeg' : 'application/json' }),
+      },
+      body: isImage ? body : JSON.stringify(body),
     },
-    body: isImage ? body : JSON.stringify(body),
-  });
+  );
   return { status: response.status, text: await response.text() };
 }
 
@@ -32,12 +45,18 @@ test.each(cases)('%s gives outsiders nothing', async (route, expectation) => {
   const fixture = await createAccessFixture();
   const request = await expectation.prepare(fixture);
   const { insider, insiderBody = request.body, ...sent } = request;
-  const callers = [{ role: undefined, client: undefined }, ...listOutsiders(fixture)].map(({ role, client }) => ({
-    name: role ?? 'anonymous',
-    token: client?.token,
-    secrets: role && sharedWith?.includes(role) ? [] : fixture.listSecrets(role),
-    expectedStatus: role ? (typeof outsiders === 'number' ? outsiders : outsiders[role]) : anonymous,
-  }));
+  const callers = [{ role: undefined, client: undefined }, ...listOutsiders(fixture)].map(
+    ({ role, client }) => ({
+      name: role ?? 'anonymous',
+      token: client?.token,
+      secrets: role && sharedWith?.includes(role) ? [] : fixture.listSecrets(role),
+      expectedStatus: role
+        ? typeof outsiders === 'number'
+          ? outsiders
+          : outsiders[role]
+        : anonymous,
+    }),
+  );
 
   for (const { name, token, secrets, expectedStatus } of callers) {
     const dataBefore = fixture.dumpDatabase();
@@ -49,6 +68,11 @@ test.each(cases)('%s gives outsiders nothing', async (route, expectation) => {
 
   // A public route has no insider.
   if (anonymous !== 401) return;
-  const { status, text } = await sendRequest(fixture, route, { ...request, body: insiderBody }, insider.token);
+  const { status, text } = await sendRequest(
+    fixture,
+    route,
+    { ...request, body: insiderBody },
+    insider.token,
+  );
   expect(status, `insider: ${text}`).toBeLessThan(300);
 });

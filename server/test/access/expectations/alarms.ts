@@ -13,7 +13,10 @@ export const expectations: AccessExpectations = {
   routes: {
     'GET /stations/{id}/alarm-rules': expectStationHidden(),
     'POST /stations/{id}/alarm-rules': expectStationHidden({ body: rule }),
-    'PUT /alarm-rules/{id}': { outsiders: 404, prepare: async fixture => ({ ...(await prepareRule(fixture)), body: rule }) },
+    'PUT /alarm-rules/{id}': {
+      outsiders: 404,
+      prepare: async fixture => ({ ...(await prepareRule(fixture)), body: rule }),
+    },
     'DELETE /alarm-rules/{id}': { outsiders: 404, prepare: prepareRule },
   },
 };

@@ -16,7 +16,10 @@ export const expectations: AccessExpectations = {
       { outsiders, prepare: prepareBoard },
       {
         outsiders,
-        prepare: async fixture => ({ ...(await prepareBoard(fixture)), query: { stationId: fixture.station.id } }),
+        prepare: async fixture => ({
+          ...(await prepareBoard(fixture)),
+          query: { stationId: fixture.station.id },
+        }),
       },
     ],
     'GET /technicians': { outsiders, prepare: prepareBoard },

@@ -21,12 +21,21 @@ export const expectations: AccessExpectations = {
       ownEventsOnly,
       {
         outsiders: 200,
-        prepare: ({ operator, raiseAlarm }) => ({ insider: operator, query: { unitId: String(raiseAlarm().unitId) } }),
+        prepare: ({ operator, raiseAlarm }) => ({
+          insider: operator,
+          query: { unitId: String(raiseAlarm().unitId) },
+        }),
       },
     ],
     'GET /alarm-summary': [
       ownEventsOnly,
-      { outsiders: 404, prepare: ({ operator, station }) => ({ insider: operator, query: { stationId: station.id } }) },
+      {
+        outsiders: 404,
+        prepare: ({ operator, station }) => ({
+          insider: operator,
+          query: { stationId: station.id },
+        }),
+      },
     ],
     'GET /events/{id}': hiddenEvent,
     'GET /events/{id}/readings': hiddenEvent,
@@ -36,7 +45,8 @@ export const expectations: AccessExpectations = {
     'event.new': { recipient: 'dispatcher', trigger: ({ raiseAlarm }) => raiseAlarm() },
     'resource.changed event': {
       recipient: 'dispatcher',
-      trigger: ({ operator, raiseAlarm }) => operator.post(`/events/${raiseAlarm().id}/acknowledgement`),
+      trigger: ({ operator, raiseAlarm }) =>
+        operator.post(`/events/${raiseAlarm().id}/acknowledgement`),
     },
   },
 };

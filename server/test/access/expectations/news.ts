@@ -18,7 +18,11 @@ export const expectations: AccessExpectations = {
       sharedWith: ['technician'],
       prepare: async fixture => ({ insider: (await prepareNews(fixture)).insider }),
     },
-    'GET /news/{id}': { outsiders: { ...readOnlyForStaff, technician: 200 }, sharedWith: ['technician'], prepare: prepareNews },
+    'GET /news/{id}': {
+      outsiders: { ...readOnlyForStaff, technician: 200 },
+      sharedWith: ['technician'],
+      prepare: prepareNews,
+    },
     'POST /news': {
       outsiders: { operator: 403, dispatcher: 409, technician: 403 },
       async prepare(fixture) {
@@ -28,7 +32,10 @@ export const expectations: AccessExpectations = {
     },
     'PUT /news/{id}': {
       outsiders: readOnlyForStaff,
-      prepare: async fixture => ({ ...(await prepareNews(fixture)), body: { title: 'Edited', body: 'Edited' } }),
+      prepare: async fixture => ({
+        ...(await prepareNews(fixture)),
+        body: { title: 'Edited', body: 'Edited' },
+      }),
     },
     'DELETE /news/{id}': { outsiders: readOnlyForStaff, prepare: prepareNews },
   },

@@ -6,7 +6,10 @@ const outsiders = { operator: 404, dispatcher: 200, technician: 403 };
 export const expectations: AccessExpectations = {
   routes: {
     'GET /organization': { outsiders, prepare: ({ dispatcher }) => ({ insider: dispatcher }) },
-    'GET /organization/members': { outsiders, prepare: ({ dispatcher }) => ({ insider: dispatcher }) },
+    'GET /organization/members': {
+      outsiders,
+      prepare: ({ dispatcher }) => ({ insider: dispatcher }),
+    },
     'POST /organization/codes/{kind}/rotation': {
       outsiders,
       prepare: ({ dispatcher }) => ({ insider: dispatcher, id: 'service' }),

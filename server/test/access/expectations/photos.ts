@@ -12,7 +12,13 @@ export const expectations: AccessExpectations = {
       }),
     },
     'GET /photos/{id}': [
-      { outsiders: 404, prepare: async ({ operator, uploadPhoto }) => ({ insider: operator, id: await uploadPhoto(operator) }) },
+      {
+        outsiders: 404,
+        prepare: async ({ operator, uploadPhoto }) => ({
+          insider: operator,
+          id: await uploadPhoto(operator),
+        }),
+      },
       {
         outsiders: 404,
         async prepare({ operator, technician, uploadPhoto, createRequest, createOrder }) {

@@ -2,7 +2,10 @@ import type { AccessExpectations } from '../expectation-types.js';
 
 export const expectations: AccessExpectations = {
   clientMessages: {
-    authenticate: { replies: ['authenticated', 'error'], prepare: () => ({ type: 'authenticate', token: 'invalid' }) },
+    authenticate: {
+      replies: ['authenticated', 'error'],
+      prepare: () => ({ type: 'authenticate', token: 'invalid' }),
+    },
     ping: { replies: ['authenticated', 'pong'], prepare: () => ({ type: 'ping' }) },
     subscribe: {
       replies: ['authenticated', 'subscribed'],

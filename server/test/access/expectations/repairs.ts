@@ -9,7 +9,10 @@ async function prepareRequest({ dispatcher, createRequest }: AccessFixture) {
 export const expectations: AccessExpectations = {
   routes: {
     'GET /repair-requests': [
-      { outsiders: 200, prepare: async fixture => ({ insider: (await prepareRequest(fixture)).insider }) },
+      {
+        outsiders: 200,
+        prepare: async fixture => ({ insider: (await prepareRequest(fixture)).insider }),
+      },
       {
         outsiders: 200,
         prepare: async ({ operator, createRequest }) => ({
@@ -20,14 +23,22 @@ export const expectations: AccessExpectations = {
     ],
     'POST /repair-requests': {
       outsiders: 404,
-      prepare: ({ operator, station }) => ({ insider: operator, body: { id: randomUUID(), stationId: station.id } }),
+      prepare: ({ operator, station }) => ({
+        insider: operator,
+        body: { id: randomUUID(), stationId: station.id },
+      }),
     },
     'GET /repair-requests/{id}': { outsiders: 404, prepare: prepareRequest },
     'POST /repair-requests/{id}/close': { outsiders: 404, prepare: prepareRequest },
     'PUT /repair-requests/{id}/diagnosis': {
       outsiders: 404,
-      prepare: async fixture => ({ ...(await prepareRequest(fixture)), body: { diagnosis: 'Worn seal' } }),
+      prepare: async fixture => ({
+        ...(await prepareRequest(fixture)),
+        body: { diagnosis: 'Worn seal' },
+      }),
     },
   },
-  serverMessages: { 'resource.changed repair-request': { recipient: 'dispatcher', trigger: prepareRequest } },
+  serverMessages: {
+    'resource.changed repair-request': { recipient: 'dispatcher', trigger: prepareRequest },
+  },
 };

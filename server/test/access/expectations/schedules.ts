@@ -19,5 +19,7 @@ export const expectations: AccessExpectations = {
     },
     'DELETE /schedules/{id}': { outsiders: 404, prepare: prepareSchedule },
   },
-  serverMessages: { 'resource.changed schedule': { recipient: 'operator', trigger: prepareSchedule } },
+  serverMessages: {
+    'resource.changed schedule': { recipient: 'operator', trigger: prepareSchedule },
+  },
 };

@@ -9,7 +9,9 @@ export const expectations: AccessExpectations = {
     'GET /stations/{id}': expectStationHidden(),
     'PATCH /stations/{id}': expectStationHidden({ body: { name: 'Renamed' } }),
     'DELETE /stations/{id}': expectStationHidden({ query: { name: PRIVATE_TEXT } }),
-    'GET /stations/{id}/daily-generation': expectStationHidden({ query: { from: '2026-01-01', to: '2026-01-02' } }),
+    'GET /stations/{id}/daily-generation': expectStationHidden({
+      query: { from: '2026-01-01', to: '2026-01-02' },
+    }),
     'PUT /stations/{id}/service-organization': {
       outsiders: 404,
       prepare: ({ server, operator, station }) => ({
@@ -44,7 +46,8 @@ export const expectations: AccessExpectations = {
     'unit.update': { recipient: 'dispatcher', trigger: ({ gateway }) => gateway.sendFrame() },
     'resource.changed station': {
       recipient: 'dispatcher',
-      trigger: ({ operator, station }) => operator.patch(`/stations/${station.id}`, { name: 'Renamed' }),
+      trigger: ({ operator, station }) =>
+        operator.patch(`/stations/${station.id}`, { name: 'Renamed' }),
     },
   },
 };

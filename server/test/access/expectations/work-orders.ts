@@ -4,7 +4,11 @@ import type { AccessExpectations, RouteExpectation } from '../expectation-types.
 function expectOrderHidden(role: 'dispatcher' | 'technician', body?: object): RouteExpectation {
   return {
     outsiders: 404,
-    prepare: async fixture => ({ insider: fixture[role], id: (await fixture.createOrder()).id, body }),
+    prepare: async fixture => ({
+      insider: fixture[role],
+      id: (await fixture.createOrder()).id,
+      body,
+    }),
   };
 }
 
@@ -13,19 +17,31 @@ function expectOwnOrdersOnly(filterName?: 'stationId' | 'technicianId'): RouteEx
     outsiders: 200,
     async prepare({ technician, createOrder }) {
       const order = await createOrder();
-      return { insider: technician, query: filterName && { [filterName]: String(order[filterName]) } };
+      return {
+        insider: technician,
+        query: filterName && { [filterName]: String(order[filterName]) },
+      };
     },
   };
 }
 
 export const expectations: AccessExpectations = {
   routes: {
-    'GET /work-orders': [expectOwnOrdersOnly(), expectOwnOrdersOnly('stationId'), expectOwnOrdersOnly('technicianId')],
+    'GET /work-orders': [
+      expectOwnOrdersOnly(),
+      expectOwnOrdersOnly('stationId'),
+      expectOwnOrdersOnly('technicianId'),
+    ],
     'POST /work-orders': {
       outsiders: 404,
       prepare: ({ dispatcher, technician, station }) => ({
         insider: dispatcher,
-        body: { stationId: station.id, type: 'patrol', technicianId: technician.user.id, dueDate: '2099-01-01' },
+        body: {
+          stationId: station.id,
+          type: 'patrol',
+          technicianId: technician.user.id,
+          dueDate: '2099-01-01',
+        },
       }),
     },
     'GET /work-orders/{id}': expectOrderHidden('technician'),
@@ -38,6 +54,9 @@ export const expectations: AccessExpectations = {
     }),
   },
   serverMessages: {
-    'resource.changed work-order': { recipient: 'technician', trigger: ({ createOrder }) => createOrder() },
+    'resource.changed work-order': {
+      recipient: 'technician',
+      trigger: ({ createOrder }) => createOrder(),
+    },
   },
 };
