@@ -34,6 +34,7 @@ export function createUnit(overrides: Partial<Unit> = {}): Unit {
     todayKwh: 6410,
     lastOutputPct: null,
     exclusion: null,
+    lockouts: [],
     updatedAt: getIsoTime(),
     ...overrides,
   };

@@ -3,6 +3,7 @@ import { i18n } from '../i18n/i18n';
 import { ALARM_EVENTS } from './alarmEvents';
 import type { EventDescription } from './eventDescription';
 import { GATEWAY_EVENTS, GATEWAY_PROGRAM_EVENTS } from './gatewayEvents';
+import { LOCKOUT_EVENTS } from './lockoutEvents';
 import { MODE_EVENTS } from './modeEvents';
 import { SCHEDULE_EVENTS } from './scheduleEvents';
 
@@ -13,6 +14,7 @@ const SERVER_DESCRIBERS = new Map(
     ...GATEWAY_EVENTS,
     ...MODE_EVENTS,
     ...SCHEDULE_EVENTS,
+    ...LOCKOUT_EVENTS,
   }),
 );
 

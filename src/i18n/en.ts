@@ -7,6 +7,7 @@ import { components } from './en/components';
 import { dashboard } from './en/dashboard';
 import { events } from './en/events';
 import { format } from './en/format';
+import { lockout } from './en/lockout';
 import { mode } from './en/mode';
 import { news } from './en/news';
 import { notifications } from './en/notifications';
@@ -37,6 +38,7 @@ export const en = {
   dashboard,
   events,
   format,
+  lockout,
   mode,
   news,
   notifications,

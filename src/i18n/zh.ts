@@ -7,6 +7,7 @@ import { components } from './zh/components';
 import { dashboard } from './zh/dashboard';
 import { events } from './zh/events';
 import { format } from './zh/format';
+import { lockout } from './zh/lockout';
 import { mode } from './zh/mode';
 import { news } from './zh/news';
 import { notifications } from './zh/notifications';
@@ -37,6 +38,7 @@ export const zh = {
   dashboard,
   events,
   format,
+  lockout,
   mode,
   news,
   notifications,

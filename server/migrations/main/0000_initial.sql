@@ -192,6 +192,21 @@ CREATE TABLE `live_snapshots` (
 	FOREIGN KEY (`station_id`) REFERENCES `stations`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `lockouts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`station_id` text NOT NULL,
+	`unit_id` text NOT NULL,
+	`user_id` text,
+	`note` text,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`station_id`) REFERENCES `stations`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`unit_id`) REFERENCES `units`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `lockouts_by_unit_and_user` ON `lockouts` (`unit_id`,`user_id`);--> statement-breakpoint
+CREATE INDEX `lockouts_by_station` ON `lockouts` (`station_id`);--> statement-breakpoint
+CREATE INDEX `lockouts_by_user` ON `lockouts` (`user_id`,`id`);--> statement-breakpoint
 CREATE TABLE `mode_states` (
 	`station_id` text PRIMARY KEY NOT NULL,
 	`state_json` text NOT NULL,

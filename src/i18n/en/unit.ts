@@ -10,6 +10,10 @@ export const unit = {
   removedMessage: 'The station’s gateway no longer reports it.',
   actions: { start: 'Start', stop: 'Stop', set_output: 'Set output' },
   restrictions: {
+    lockedOut: {
+      title: 'This unit has a lock on it',
+      message: 'Start and Set output return when every lock is released.',
+    },
     stationOffline: {
       title: 'Station offline',
       message: 'Controls return when the station reconnects.',
@@ -84,6 +88,7 @@ export const unit = {
     },
     timeout:
       'The station didn’t answer in time, so the unit may or may not have acted. Check its state before you try again.',
+    locked_out: 'A lockout cancelled this Start.',
     superseded: 'A Stop cancelled this command.',
     failed: 'The station couldn’t carry this out.',
     failedWithReason: 'The station couldn’t carry this out: {{reason}}',

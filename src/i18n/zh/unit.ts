@@ -13,6 +13,7 @@ export const unit: Translation<typeof english> = {
   removedMessage: '电站网关已不再上报该机组。',
   actions: { start: '开机', stop: '停机', set_output: '调节出力' },
   restrictions: {
+    lockedOut: { title: '该机组已被上锁', message: '所有的锁解除后才能开机或调节出力。' },
     stationOffline: { title: '电站离线', message: '电站恢复连接后即可操作。' },
     phoneOffline: { title: '手机已离线', message: '网络恢复后即可操作。' },
     connecting: { title: '正在更新', message: '获取最新数据后即可操作。' },
@@ -69,6 +70,7 @@ export const unit: Translation<typeof english> = {
       timeout: '已超时',
     },
     timeout: '电站未及时响应，无法确定机组是否已执行。请先确认机组状态再重试。',
+    locked_out: '机组已上锁，本次开机已取消。',
     superseded: '该指令已被停机指令取消。',
     failed: '电站未能执行该指令。',
     failedWithReason: '电站未能执行该指令：{{reason}}',

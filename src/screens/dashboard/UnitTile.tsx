@@ -11,6 +11,8 @@ import { Text } from '../../components/Text';
 import { UnitStateBadge } from '../../components/UnitStateBadge';
 import { formatQuantity, formatQuantityParts, formatSpokenQuantity } from '../../format/quantities';
 import { spacing, type ColorName } from '../../theme/tokens';
+import { getBadgeKey, LockoutBadge } from '../lockout/LockoutBadge';
+import { getLockoutStatus } from '../lockout/lockoutStatus';
 
 interface UnitTileProps {
   unit: Unit;
@@ -22,7 +24,9 @@ export const UnitTile = memo(function UnitTile({ unit, isStationLive, onOpen }: 
   const { t } = useTranslation();
   const isLive = isStationLive && unit.state !== 'offline';
   const isLocal = unit.controlMode === 'local';
-  const exclusionLabel = unit.exclusion && t('mode.exclusion.badge');
+  const lockoutStatus = getLockoutStatus(unit, isStationLive);
+  const lockoutLabel = lockoutStatus && t(getBadgeKey(lockoutStatus));
+  const exclusionLabel = !lockoutStatus && unit.exclusion && t('mode.exclusion.badge');
   const restriction = isLocal ? t('dashboard.localControl') : exclusionLabel;
   const label = t('dashboard.spokenUnit', {
     name: unit.name,
@@ -33,7 +37,7 @@ export const UnitTile = memo(function UnitTile({ unit, isStationLive, onOpen }: 
   });
   return (
     <Card
-      aria-label={restriction ? `${label} ${restriction}` : label}
+      aria-label={[label, lockoutLabel, restriction].filter(Boolean).join(' ')}
       onPress={() => onOpen(unit.id)}
       style={styles.tile}
     >
@@ -60,6 +64,7 @@ export const UnitTile = memo(function UnitTile({ unit, isStationLive, onOpen }: 
           text={formatQuantity('temperature', unit.tempC)}
         />
       </View>
+      {lockoutStatus && <LockoutBadge status={lockoutStatus} />}
       {restriction && (
         <Badge
           icon={isLocal ? 'hand' : 'circle-pause'}

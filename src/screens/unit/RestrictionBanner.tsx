@@ -13,6 +13,7 @@ const APPEARANCES: Record<Restriction, { icon: IconName; tone: Tone }> = {
   connecting: { icon: 'rotate', tone: 'neutral' },
   unitOffline: { icon: 'link-slash', tone: 'warning' },
   local: { icon: 'hand', tone: 'info' },
+  lockedOut: { icon: 'lock', tone: 'warning' },
   fault: { icon: 'triangle-exclamation', tone: 'critical' },
 };
 

@@ -6,6 +6,7 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useFreshness } from '../../format/useFreshness';
 import { useAuthenticationStore } from '../../store/authentication';
+import { LockoutCard } from '../lockout/LockoutCard';
 import { ExclusionCard } from '../mode/ExclusionCard';
 import { formatCommandTitle } from './commandDisplay';
 import { CommandHistory } from './CommandHistory';
@@ -47,7 +48,7 @@ export function UnitPanel({ station, unit, history }: UnitPanelProps) {
           {t('unit.needsRunning')}
         </Text>
       )}
-      {unit.exclusion && (
+      {unit.exclusion && unit.lockouts.length === 0 && (
         <ExclusionCard
           station={station}
           unit={unit}
@@ -64,6 +65,7 @@ export function UnitPanel({ station, unit, history }: UnitPanelProps) {
           onPress={() => sheet.openProgress(openCommand)}
         />
       )}
+      <LockoutCard station={station} unit={unit} />
       <CommandHistory history={history} zone={station} onSelect={sheet.openProgress} />
       {sheet.target && (
         <CommandSheet

@@ -35,7 +35,9 @@ export function formatCommandTitle(command: Command, unitName: string): string {
 export function formatCommandFailure(command: Command): string | null {
   if (command.status === 'timeout') return i18n.t('unit.progress.timeout');
   if (command.status !== 'failed') return null;
-  if (command.failureCode === 'superseded') return i18n.t('unit.progress.superseded');
+  if (command.failureCode === 'superseded' || command.failureCode === 'locked_out') {
+    return i18n.t(`unit.progress.${command.failureCode}`);
+  }
   return command.resultText
     ? i18n.t('unit.progress.failedWithReason', { reason: command.resultText })
     : i18n.t('unit.progress.failed');

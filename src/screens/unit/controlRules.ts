@@ -2,19 +2,21 @@ import type { Schemas, Station, Unit } from '../../api/types';
 import type { Freshness } from '../../format/freshness';
 
 export type UnitAction = Schemas['UnitAction'];
-export type Restriction = Exclude<Freshness, 'live'> | 'unitOffline' | 'local' | 'fault';
+export type Restriction =
+  Exclude<Freshness, 'live'> | 'unitOffline' | 'local' | 'fault' | 'lockedOut';
 
 /** The first reason why some or all controls are unavailable. */
 export function getRestriction(unit: Unit, freshness: Freshness): Restriction | null {
   if (freshness !== 'live') return freshness;
   if (unit.state === 'offline') return 'unitOffline';
   if (unit.state === 'fault') return 'fault';
-  return unit.controlMode === 'local' ? 'local' : null;
+  if (unit.controlMode === 'local') return 'local';
+  return unit.lockouts.length > 0 ? 'lockedOut' : null;
 }
 
 /** True when the unit's values are current and a command can reach it. */
 export function isUnitReachable(restriction: Restriction | null): boolean {
-  return restriction === null || restriction === 'local' || restriction === 'fault';
+  return restriction === null || ['local', 'fault', 'lockedOut'].includes(restriction);
 }
 
 /** Stop is withheld only from a unit that it cannot reach. */

@@ -6,6 +6,7 @@ import { ProblemError } from '../../http/problem.js';
 import { deleteExclusion, findExclusion, saveExclusion } from '../exclusions/exclusions.js';
 import type { GatewayConnection } from '../gateways/gateway-connections.js';
 import type { LiveStation } from '../live/live-station.js';
+import { assertNotLockedOut } from '../lockouts/lockout-records.js';
 import { type StationRow, stations, storageSystems, type UnitRow } from '../stations/tables.js';
 import {
   findCommand,
@@ -94,6 +95,7 @@ export function storeCommand(
 ): StoredCommand {
   const { database, clock } = context;
   const { id, stationId, origin, userId, action } = input;
+  if ('unit' in input && action !== 'stop') assertNotLockedOut(database, input.unit);
   const { connection, liveStation } = getOnlineStation(context, stationId);
   const originRequest = 'unit' in input ? getOriginRequest(context, input) : undefined;
   if (originRequest) assertOriginAllowed(originRequest);

@@ -7,7 +7,7 @@ export const UNIT_ACTIONS = ['start', 'stop', 'set_output'] as const;
 export const COMMAND_ACTIONS = [...UNIT_ACTIONS, 'set_mode', 'set_storage_power'] as const;
 export const COMMAND_STATUSES = ['pending', 'sent', 'acked', 'done', 'failed', 'timeout'] as const;
 export const COMMAND_ORIGINS = ['user', 'schedule', 'mode'] as const;
-export const COMMAND_FAILURE_CODES = ['superseded', 'gateway_failure'] as const;
+export const COMMAND_FAILURE_CODES = ['superseded', 'gateway_failure', 'locked_out'] as const;
 
 export const commands = sqliteTable(
   'commands',

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import type { Database } from '../../database/database.js';
+import { listLockedOutUnitKeys } from '../lockouts/lockout-records.js';
 import { stations } from '../stations/tables.js';
 import { getGatewayState, updateGatewayState } from './gateway-state.js';
 import type { GatewaySession } from './session.js';
@@ -19,7 +20,7 @@ function buildConfiguration(database: Database, stationId: string | null): Gatew
       : database.select().from(stations).where(eq(stations.id, stationId)).get();
   return {
     stopLevelM: station && station.mode !== 'manual' ? station.levelMin : null,
-    lockedOutUnitKeys: [],
+    lockedOutUnitKeys: station ? listLockedOutUnitKeys(database, station.id) : [],
   };
 }
 
@@ -45,11 +46,16 @@ export function sendConfiguration({ database }: ServerContext, session: GatewayS
 
 /** Ignores the ack of a version that has been replaced meanwhile. */
 export function recordConfigurationAck(
-  { database }: ServerContext,
-  session: GatewaySession,
+  { database, domainEvents }: ServerContext,
+  { serial, stationId, sentConfigurationVersion }: GatewaySession,
   version: number,
 ): void {
-  if (version !== session.sentConfigurationVersion) return;
-  if (version === getGatewayState(database, session.serial).ackedConfigurationVersion) return;
-  updateGatewayState(database, session.serial, { ackedConfigurationVersion: version });
+  if (version !== sentConfigurationVersion) return;
+  const state = getGatewayState(database, serial);
+  if (version === state.ackedConfigurationVersion) return;
+  updateGatewayState(database, serial, { ackedConfigurationVersion: version });
+  // The station's lockouts now have `acked` set.
+  if (stationId !== null && state.lockedOutUnitKeys.length > 0) {
+    domainEvents.emit('station.changed', { stationId });
+  }
 }

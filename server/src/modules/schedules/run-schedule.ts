@@ -9,6 +9,7 @@ import { getOnlineStation, storeCommand } from '../commands/create-command.js';
 import { assertStartNotExcluded } from '../commands/origin-rules.js';
 import type { StoredCommand } from '../commands/send-commands.js';
 import { deleteExclusion, findExclusion } from '../exclusions/exclusions.js';
+import { assertNotLockedOut } from '../lockouts/lockout-records.js';
 import type { StationRow, UnitRow } from '../stations/tables.js';
 import { recordFailedRun, recordSkippedRun } from './run-events.js';
 import { getNextRunAt } from './schedule-times.js';
@@ -87,6 +88,7 @@ function applyAction(context: ServerContext, { schedule, unit, station }: DueRun
     return { status: 'failed', reason: 'level_low' };
   }
   if (action === 'start' && station.mode !== 'manual') {
+    assertNotLockedOut(context.database, unit);
     assertStartNotExcluded(findExclusion(context.database, unit.id)?.reason);
     deleteExclusion(context.database, unit.id);
     return { status: 'returned_to_mode' };

@@ -23,6 +23,7 @@ export function registerScheduleWatcher(context: ServerContext): void {
 function getFailureReason({ status, failureCode }: Command): RunFailureReason | null {
   if (status === 'done') return null;
   if (status === 'timeout') return 'command_timeout';
+  if (failureCode === 'locked_out') return 'unit_locked_out';
   return failureCode === 'superseded' ? 'superseded' : 'command_failed';
 }
 

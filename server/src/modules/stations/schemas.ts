@@ -2,6 +2,7 @@ import { z } from '@hono/zod-openapi';
 import { createPageSchema } from '../../http/pagination.js';
 import { eventLevelSchema } from '../events/schemas.js';
 import { exclusionSchema } from '../exclusions/schemas.js';
+import { lockoutSchema } from '../lockouts/schemas.js';
 import { levelSettingsSchema } from '../modes/status-schemas.js';
 import { liveStationSchema, liveStorageSchema, liveUnitSchema } from './live-schemas.js';
 import { GENERATION_MODES } from './tables.js';
@@ -17,6 +18,9 @@ const unitSchema = liveUnitSchema
     minKw: z.number(),
     lastOutputPct: z.number().nullable().describe('What Start uses; null means rated power.'),
     exclusion: z.union([exclusionSchema, z.null()]),
+    lockouts: z
+      .array(lockoutSchema)
+      .describe('Oldest first. Any lock refuses Start and Set Output.'),
   })
   .openapi('Unit');
 

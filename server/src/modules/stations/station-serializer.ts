@@ -5,6 +5,7 @@ import { getWorstActiveLevels } from '../events/event-queries.js';
 import { listExclusions } from '../exclusions/exclusions.js';
 import type { ExclusionRow } from '../exclusions/tables.js';
 import { createLiveStation } from '../live/live-values.js';
+import { listStationLockouts } from '../lockouts/lockout-records.js';
 import { organizations } from '../organizations/tables.js';
 import { listUnits } from './equipment.js';
 import { resolveLevelSettings } from './level-settings.js';
@@ -22,6 +23,7 @@ export function createStationSerializer(context: ServerContext, rows: StationRow
   const unitsById = indexById(listUnits(database, stationIds));
   const worstLevels = getWorstActiveLevels(database, stationIds);
   const exclusions = listExclusions(database, stationIds);
+  const stationLockouts = listStationLockouts(database, stationIds);
   const storageRows = database
     .select()
     .from(storageSystems)
@@ -54,7 +56,10 @@ export function createStationSerializer(context: ServerContext, rows: StationRow
       units: live.units.flatMap(values => {
         const unit = unitsById.get(values.id);
         const exclusion = exclusions.find(({ unitId }) => unitId === values.id);
-        return unit ? [{ ...toUnit(unit, values), exclusion: toExclusion(exclusion) }] : [];
+        const lockouts = stationLockouts.filter(({ unitId }) => unitId === values.id);
+        return unit
+          ? [{ ...toUnit(unit, values), exclusion: toExclusion(exclusion), lockouts }]
+          : [];
       }),
       storage: storage ? { ...storage, ...(live.storage ?? NO_STORAGE_VALUES) } : null,
     };

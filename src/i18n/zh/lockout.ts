@@ -1,0 +1,57 @@
+import type { lockout as english } from '../en/lockout';
+import type { Translation } from '../translation';
+
+export const lockout: Translation<typeof english> = {
+  title: '检修锁定 · {{unit}}',
+  purpose: '有人在机组上作业时，禁止一切远程开机。',
+  isolation: '检修锁定不能代替物理隔离。作业前请关闭阀门、断开断路器，并挂牌上锁。',
+  active: '已生效',
+  inactive: '未生效',
+  badges: { active: '已锁定', inactive: '锁定未生效' },
+  explanations: {
+    active: '机组已停机，电站拒绝一切远程开机。',
+    awaitingAck: '电站尚未确认锁定。',
+    unitNotStopped: '机组尚未停止，须由业主或现场人员停机。',
+    unitOffline: '机组没有上报数据，可能仍在运行。',
+    stationOffline: '电站离线，无法确认锁定。',
+    phoneOffline: '手机已离线，无法确认锁定。',
+    connecting: '正在向电站确认…',
+  },
+  ownLock: '您的锁',
+  ownLocks: '您尚未解除的锁',
+  lockedBy: '上锁人：{{name}}',
+  deletedUser: '已注销的账号',
+  since: '{{time}} 起',
+  lock: {
+    action: '上锁',
+    addOwn: '加上我的锁',
+    title: '锁定 {{unit}}？',
+    message: '上锁期间，任何人、定时任务或模式都不能远程开机或调节出力。上锁不会停止运行中的机组。',
+    note: '作业内容（选填）',
+    confirm: '锁定机组',
+    unreachable: '无法连接服务器，请视为未上锁。此操作之后不会补发，请在有信号时重试。',
+  },
+  release: {
+    action: '解锁',
+    title: '解除您的锁？',
+    message: '请确认人员和工具已撤离。其他人的锁仍然保留；业主恢复或启动机组之前，机组不会开机。',
+    confirm: '解除锁定',
+    done: '已解锁',
+  },
+  override: {
+    action: '强制解锁',
+    title: '强制解除 {{name}} 的锁？',
+    message: '对方会收到附带原因的通知，原因也会记入电站事件。',
+    warning: '可能仍有人在机组内部。请先与对方联系或到现场确认。',
+    reason: '原因',
+    confirm: '确认强制解锁',
+    done: '锁已解除',
+  },
+  events: {
+    placed: '{{unit}} 已上锁',
+    released: '{{unit}} 的一把锁已解除',
+    overridden: '业主强制解除了 {{unit}} 的一把锁',
+    byOwner: '业主操作',
+    byTechnician: '维修人员操作',
+  },
+};
