@@ -11,6 +11,7 @@ import { waitUntil } from '../wait-until.js';
 import { DEMO_LOGINS, DEMO_OPERATOR, findOrCreateAccount } from './accounts.js';
 import { seedDemoService } from './demo-service.js';
 import { seedDemoMode } from './demo-modes.js';
+import { seedAlarmRules } from './demo-alarms.js';
 import { type DemoStation, OFFLINE_DEMO_STATION, ONLINE_DEMO_STATIONS } from './demo-stations.js';
 import { seedDemoSupport } from './demo-support.js';
 
@@ -68,7 +69,9 @@ async function seedStation(
     startTime: context.clock.now() - historyDays * DAY_MS - 2 * HOUR_MS,
   });
   savePlantRecord(context, record);
-  await claimPlant(server, findOrCreateAccount(context, DEMO_OPERATOR), record, site);
+  const owner = findOrCreateAccount(context, DEMO_OPERATOR);
+  const stationId = await claimPlant(server, owner, record, site);
+  seedAlarmRules(context, owner, stationId);
   seedDemoMode(context, serial);
   return record;
 }

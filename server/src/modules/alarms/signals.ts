@@ -32,7 +32,9 @@ function isInLatestFrame(unit: LiveUnit, station: LiveStation): boolean {
 }
 
 /** As on the dashboard, an offline unit leaves the total. */
-function sumUnitValues({ units }: LiveStation, field: 'kw' | 'flowM3s'): number | null {
+function sumUnitValues(station: LiveStation, field: 'kw' | 'flowM3s'): number | null {
+  const { units } = station;
+  if (!units.some(unit => isInLatestFrame(unit, station))) return null;
   let total: number | null = null;
   for (const unit of units) {
     const value = unit[field];
