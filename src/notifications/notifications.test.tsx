@@ -4,6 +4,7 @@ import { createUser } from '../../test/factories';
 import { createFakeNotifications } from '../../test/fakeNotifications';
 import { createFakePlatform } from '../../test/fakePlatform';
 import { renderScreen, startTestApp } from '../../test/testApp';
+import { useLiveStations } from '../api/realtime/subscriptions';
 import { signOut } from '../api/session';
 import { retainAppServices } from '../appServices';
 import { getDeviceZone } from '../format/times';
@@ -68,6 +69,16 @@ describe('delivery', () => {
       displayed: [],
       isBackgroundConnectionRunning: false,
     });
+  });
+
+  it('receives no live values in the background', async () => {
+    const { server } = await renderScreen(() => void useLiveStations(['s1']));
+    const getStationIds = () => listMessages(server, 'subscribe').at(-1).stationIds;
+    await waitFor(() => expect(getStationIds()).toEqual(['s1']));
+    focusManager.setFocused(false);
+    await waitFor(() => expect(getStationIds()).toEqual([]));
+    focusManager.setFocused(true);
+    await waitFor(() => expect(getStationIds()).toEqual(['s1']));
   });
 
   it('keeps the services running until the last caller releases them', () => {

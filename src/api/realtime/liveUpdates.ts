@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import type { Session } from '../../store/authentication';
 import { refreshUser } from '../session';
 import { clearLatestUpdates } from '../stationCache';
@@ -31,9 +32,12 @@ export function startLiveUpdates(
   });
 
   function sendSubscriptions(): void {
-    client.sendMessage({ type: 'subscribe', stationIds: getSubscribedStationIds() });
+    // In the background the socket stays open for notifications only, which spares the battery.
+    const stationIds = focusManager.isFocused() ? getSubscribedStationIds() : [];
+    client.sendMessage({ type: 'subscribe', stationIds });
   }
 
+  const unsubscribeFocus = focusManager.subscribe(sendSubscriptions);
   const unsubscribe = useSubscriptionStore.subscribe(() => {
     clearTimeout(subscribeTimer);
     subscribeTimer = setTimeout(sendSubscriptions, SUBSCRIBE_DELAY_MS);
@@ -43,6 +47,7 @@ export function startLiveUpdates(
     ...client,
     stop() {
       unsubscribe();
+      unsubscribeFocus();
       clearTimeout(subscribeTimer);
       client.stop();
       clearLatestUpdates();

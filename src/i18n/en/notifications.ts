@@ -46,7 +46,8 @@ export const notifications = {
     },
     available: {
       title: 'This phone can be reached in the background',
-      message: 'Headrace stays connected while it is closed. Open it once after a restart.',
+      message:
+        'Headrace stays connected while it is closed. Open it once after the phone restarts.',
     },
   },
   fallback: {
@@ -59,11 +60,11 @@ export const notifications = {
   criticalHint: 'Also during quiet hours',
   alwaysOn: 'Always on',
   warnings: 'Warnings',
-  warningsHint: 'Info events are only listed, never sent',
+  warningsHint: 'Info events never notify',
   escalation: {
-    sms: 'SMS for missed critical alarms',
-    email: 'E-mail for missed critical alarms',
-    hint: 'When no phone gets the alarm within 1 minute, or nobody acknowledges it within 5. Up to 3 times.',
+    sms: 'SMS for missed alarms',
+    email: 'E-mail for missed alarms',
+    hint: 'When a critical alarm reaches no phone in 1 minute, or isn’t acknowledged in 5.',
     unavailable: 'SMS and e-mail are unavailable',
     unavailableHint: 'This server can’t send to your number or address. Ask its administrator.',
   },

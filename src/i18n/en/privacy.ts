@@ -35,7 +35,7 @@ export const privacy = {
     },
     unsent: {
       title: 'Unsent work',
-      text: 'Requests, order updates and their photos stay until they are sent, also after you sign out.',
+      text: 'Requests, order updates, messages and photos stay until they are sent, also after you sign out.',
     },
     deletion: {
       title: 'Deleting your account',

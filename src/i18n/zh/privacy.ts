@@ -22,7 +22,7 @@ export const privacy: Translation<typeof english> = {
     cache: { title: '最近查看的内容', text: '供无信号时查看的副本和登录凭据，退出登录后清除。' },
     unsent: {
       title: '未发送的内容',
-      text: '报修、工单更新及其照片会保留到发送成功，退出登录后也会保留。',
+      text: '报修、工单更新、消息和照片会保留到发送成功，退出登录后也会保留。',
     },
     deletion: {
       title: '注销账号',

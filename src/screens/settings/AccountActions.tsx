@@ -58,7 +58,7 @@ export function AccountActions({ role }: { role: Role }) {
         error={deletion.error ? describeError(deletion.error) : undefined}
         destructive
       >
-        <Notice message={t(`settings.deletion.${role}`)} />
+        {!deletion.error && <Notice message={t(`settings.deletion.${role}`)} />}
       </ConfirmationSheet>
     </>
   );
