@@ -52,6 +52,7 @@ export const mode = {
     unchanged: 'Unchanged',
     rated: '{{power}} rated',
   },
+  previewStatus: 'Once applied: {{status}}',
   previewFailed: 'Couldn’t work out the outputs. {{reason}}',
   apply: 'Apply',
   applied: 'Mode set: {{mode}}',

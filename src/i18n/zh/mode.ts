@@ -54,6 +54,7 @@ export const mode: Translation<typeof english> = {
     unchanged: '保持不变',
     rated: '额定 {{power}}',
   },
+  previewStatus: '应用后：{{status}}',
   previewFailed: '无法计算出力。{{reason}}',
   apply: '应用',
   applied: '已设为{{mode}}',

@@ -65,7 +65,7 @@ export function ModeConfirmation({ station, mode, preview, ...sheet }: ModeConfi
         <Notice
           tone={getStatusTone(preview.status) ?? 'success'}
           icon={MODE_ICONS[mode]}
-          message={describeModeStatus(preview.status, station)}
+          message={t('mode.previewStatus', { status: describeModeStatus(preview.status, station) })}
         />
       )}
       {isLeavingStorageMode && <Text color="secondary">{t('mode.storageGoesIdle')}</Text>}

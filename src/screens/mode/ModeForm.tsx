@@ -96,7 +96,7 @@ export function ModeForm({ station, notice }: { station: Station; notice: ReactN
       {mode !== 'manual' && preview?.status && (
         <Notice
           tone={getStatusTone(preview.status) ?? 'neutral'}
-          message={describeModeStatus(preview.status, station)}
+          message={t('mode.previewStatus', { status: describeModeStatus(preview.status, station) })}
         />
       )}
       {previewError && (
