@@ -184,3 +184,31 @@ test('a file that is no image is refused with a reason, and can be discarded', a
   await expect(page.getByText('Everything has been sent.')).toBeVisible();
   expect((await dispatcher.api.get(`/work-orders/${order.id}`)).photoKeys).toHaveLength(1);
 });
+
+test('a lock placed from an order can be released after the order is complete', async ({
+  backend,
+  operator,
+  openPhone,
+}) => {
+  const { station, technician, createOrder } = await createServiceTeam(backend, operator);
+  const order = await createOrder({ type: 'patrol' });
+  const page = await openPhone({ account: technician });
+  const countLocks = async () =>
+    (await operator.api.get(`/stations/${station.id}`)).units.map(unit => unit.lockouts.length);
+  await openOrder(page);
+  await pressButton(page, 'Arrive');
+
+  await page.getByRole('radio', { name: 'Unit 2' }).click();
+  await pressButton(page, 'Lock out');
+  await pressButton(page, 'Lock out unit');
+  await expect(page.getByText('Active', { exact: true })).toBeVisible();
+  expect(await countLocks()).toEqual([0, 1]);
+
+  await answerChecks(page, order.checklist);
+  await pressButton(page, 'Complete');
+  await expect(page.getByText('You still have a lock at this station.')).toBeVisible();
+  await pressButton(page, 'Complete order');
+  await page.getByRole('button', { name: /^Release/ }).click();
+  await pressButton(page, 'Release lock');
+  await expect.poll(countLocks).toEqual([0, 0]);
+});

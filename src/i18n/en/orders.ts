@@ -92,6 +92,9 @@ export const orders = {
   completeMessage: 'The owner and your dispatcher get your report. You can’t change it afterwards.',
   failedChecks_one: '{{count}} failed check opens a follow-up request.',
   failedChecks_other: '{{count}} failed checks open a follow-up request.',
+  lockoutUnit: 'Unit to lock out',
+  lockoutUnavailable:
+    'Lockout needs a connection. Isolate and padlock the unit on site before you work.',
   lockReminder: 'You still have a lock at this station. Release it when the unit is safe to run.',
   followUpOpened: 'A follow-up request was opened for the failed checks.',
   cancelled: 'This order was cancelled',

@@ -91,6 +91,8 @@ export const orders: Translation<typeof english> = {
   completeConfirm: '完成工单',
   completeMessage: '业主和调度员将收到您的报告，提交后无法修改。',
   failedChecks_other: '{{count}} 项检查未通过，将生成跟进报修。',
+  lockoutUnit: '要锁定的机组',
+  lockoutUnavailable: '远程锁定需要网络连接。作业前请在现场隔离机组并上锁。',
   lockReminder: '您在该电站仍有锁定，请在机组可以安全运行时解除。',
   followUpOpened: '已为未通过的项目生成跟进报修。',
   cancelled: '工单已取消',

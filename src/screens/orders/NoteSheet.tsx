@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useOwnLockouts } from '../../api/lockouts';
 import type { WorkOrder } from '../../api/orderCache';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -22,6 +23,7 @@ export function NoteSheet({ order, isCompleting, visible, onClose }: NoteSheetPr
   const notes = useNoteDraft(order.id) ?? order.notes;
   const isTooLong = isNoteTooLong(notes);
   const failedCount = order.checklist.filter(entry => entry.ok === false).length;
+  const hasLock = useOwnLockouts().data?.some(({ stationId }) => stationId === order.stationId);
 
   function saveNote() {
     if (!isTooLong) submitDraft(order);
@@ -50,6 +52,7 @@ export function NoteSheet({ order, isCompleting, visible, onClose }: NoteSheetPr
       {isCompleting && failedCount > 0 && (
         <Notice message={t('orders.failedChecks', { count: failedCount })} />
       )}
+      {isCompleting && hasLock && <Notice icon="lock" message={t('orders.lockReminder')} />}
       <TextField
         multiline
         label={t('orders.note')}

@@ -18,6 +18,7 @@ import { useQueueItems } from '../../offline/offlineQueue';
 import { useAuthenticationStore } from '../../store/authentication';
 import { useServerClock } from '../../store/serverClock';
 import { spacing } from '../../theme/tokens';
+import { OwnLocksCard } from '../lockout/OwnLocksCard';
 import { JoinOrganizationForm } from './JoinOrganizationForm';
 import { OrderCard } from './OrderCard';
 import { groupOrders, ORDER_GROUPS, type OrderGroup } from './orderDisplay';
@@ -34,6 +35,7 @@ export function OrderListScreen() {
       <Screen title={t('orders.title')}>
         <QueueNotice />
         <JoinOrganizationForm />
+        <OwnLocksCard />
       </Screen>
     );
   }
@@ -74,6 +76,7 @@ function OrderList() {
         <>
           <QueueNotice />
           {assignedOrders && rows.length > 0 && <OrderSummary groups={groups} />}
+          <OwnLocksCard />
         </>
       }
       empty={

@@ -3,11 +3,13 @@ import { isOrderOpen, type WorkOrder } from '../../api/orderCache';
 import { Banner } from '../../components/Banner';
 import { Notice } from '../../components/Notice';
 import { useQueueActivity } from '../../offline/offlineQueue';
+import { OwnLocksCard } from '../lockout/OwnLocksCard';
 import { ArrivalCard } from './ArrivalCard';
 import { ChecklistCard } from './ChecklistCard';
 import { FlaggedWork } from './FlaggedWork';
 import { OrderBriefing } from './OrderBriefing';
 import { getOrderZone } from './orderDisplay';
+import { OrderLockout } from './OrderLockout';
 import { OrderSteps } from './OrderSteps';
 import { SiteWork } from './SiteWork';
 import { StationLinks } from './StationLinks';
@@ -32,6 +34,7 @@ export function OrderSections({ order, onEditNote }: { order: WorkOrder; onEditN
           />
         )}
         {order.followUpRequestId && <Notice tone="info" message={t('orders.followUpOpened')} />}
+        <OwnLocksCard />
         <WorkReport report={order} zone={zone} />
         <OrderBriefing order={order} />
         <FlaggedWork order={order} />
@@ -44,6 +47,7 @@ export function OrderSections({ order, onEditNote }: { order: WorkOrder; onEditN
       <OrderBriefing order={order} />
       {order.status === 'on_site' ? (
         <>
+          <OrderLockout order={order} />
           <SiteWork order={order} onEditNote={onEditNote} />
           <ArrivalCard arrival={order} zone={zone} isLocating={isLocating} />
           <StationLinks order={order} />
@@ -51,6 +55,7 @@ export function OrderSections({ order, onEditNote }: { order: WorkOrder; onEditN
       ) : (
         <>
           <StationLinks order={order} />
+          <OrderLockout order={order} />
           <ChecklistCard checklist={order.checklist} hint={t('orders.checklistLocked')} />
         </>
       )}
