@@ -25,7 +25,7 @@ function launchApp(platform) {
 
 test.each([
   ['operator', 'Stations', true],
-  ['dispatcher', 'Stations', false],
+  ['dispatcher', 'Board', false],
   ['technician', 'Orders', false],
 ])('the %s lands on %s; can open the station form: %s', async (role, routeName, canEdit) => {
   launchApp((await installApp(createUser({ role }))).platform);

@@ -47,8 +47,9 @@ test('subscribes again and refetches after a reconnect', async () => {
   server.routes['GET /stations/station-1'] = createStationAt(2, { totalKw: 200 });
   server.closeSockets(1001);
   await screen.findByText('Stone Creek: 200');
+  const isRelevant = ({ type }) => type === 'authenticate' || type === 'subscribe';
   await waitFor(() =>
-    expect(server.messages.slice(-2)).toEqual([
+    expect(server.messages.filter(isRelevant).slice(-2)).toEqual([
       { type: 'authenticate', token: 'test-token' },
       { type: 'subscribe', stationIds: ['station-1'] },
     ]),

@@ -275,6 +275,7 @@ CREATE TABLE `notifications` (
 	`id` text NOT NULL,
 	`group_id` text,
 	`station_id` text,
+	`author_id` text,
 	`level` text NOT NULL,
 	`category` text NOT NULL,
 	`title` text NOT NULL,
@@ -282,12 +283,14 @@ CREATE TABLE `notifications` (
 	`target` text,
 	`created_at` integer NOT NULL,
 	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade,
-	FOREIGN KEY (`station_id`) REFERENCES `stations`(`id`) ON UPDATE no action ON DELETE cascade
+	FOREIGN KEY (`station_id`) REFERENCES `stations`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`author_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `notifications_by_user` ON `notifications` (`user_id`,`id`);--> statement-breakpoint
 CREATE INDEX `notifications_by_group` ON `notifications` (`user_id`,`group_id`) WHERE "notifications"."group_id" is not null;--> statement-breakpoint
 CREATE INDEX `notifications_by_station` ON `notifications` (`station_id`);--> statement-breakpoint
+CREATE INDEX `notifications_by_author` ON `notifications` (`author_id`) WHERE "notifications"."author_id" is not null;--> statement-breakpoint
 CREATE INDEX `notifications_by_age` ON `notifications` (`created_at`);--> statement-breakpoint
 CREATE TABLE `push_clients` (
 	`token_hash` text PRIMARY KEY NOT NULL,

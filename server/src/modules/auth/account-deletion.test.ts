@@ -33,6 +33,9 @@ describe('account deletion', () => {
     await operator.patch('/me/notification-preferences', { newsEnabled: false });
     await connectPhone(server, operator, 'deleted-installation');
     addEvent();
+    const options = { category: 'chat', authorId: operator.user.id };
+    const dispatcherId = server.signInDispatcher().user.id;
+    server.context.pushSender.send(dispatcherId, 'info', 'Deleted Name', 'Hello', options);
     await operator.delete(`/stations/${station.id}?name=Stone%20Creek`);
     await operator.delete('/me');
 

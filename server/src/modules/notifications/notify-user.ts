@@ -22,6 +22,8 @@ export interface NotificationInput {
   body: LocalizedText | string;
   /** The notification replaces the earlier one with this `groupId`. */
   groupId?: string;
+  /** The user whose name the text contains. Deleting that account deletes the notification. */
+  authorId?: string;
 }
 
 /**

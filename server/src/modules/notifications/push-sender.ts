@@ -9,6 +9,8 @@ export interface PushOptions {
   target?: NotificationTarget;
   /** The notification replaces the earlier one with this `groupId`. */
   groupId?: string;
+  /** The user whose name the text contains. Deleting that account deletes the notification. */
+  authorId?: string;
 }
 
 /** `send` is synchronous, so that it commits together with the caller's transaction. */

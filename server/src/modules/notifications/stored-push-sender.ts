@@ -15,11 +15,12 @@ export function createStoredPushSender(
 ): PushSender {
   return {
     send(userId, level, title, body, options = {}) {
-      const { id = randomUUID(), category = 'alarm', target, groupId } = options;
+      const { id = randomUUID(), category = 'alarm', target, groupId, authorId } = options;
       const notification = storeNotification(database, {
         userId,
         id,
         groupId,
+        authorId,
         stationId: target && 'stationId' in target ? target.stationId : null,
         level,
         category,

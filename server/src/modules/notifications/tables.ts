@@ -52,6 +52,7 @@ export const notifications = sqliteTable(
     id: text().notNull(),
     groupId: text(),
     stationId: text().references(() => stations.id, { onDelete: 'cascade' }),
+    authorId: text().references(() => users.id, { onDelete: 'cascade' }),
     level: text({ enum: EVENT_LEVELS }).notNull(),
     category: text().$type<NotificationCategory>().notNull(),
     title: text().notNull(),
@@ -65,6 +66,9 @@ export const notifications = sqliteTable(
       .on(table.userId, table.groupId)
       .where(sql`${table.groupId} is not null`),
     index('notifications_by_station').on(table.stationId),
+    index('notifications_by_author')
+      .on(table.authorId)
+      .where(sql`${table.authorId} is not null`),
     index('notifications_by_age').on(table.createdAt),
   ],
 );
