@@ -36,7 +36,6 @@ export const orders = {
   directions: 'Directions',
   openInMaps: 'Open in maps',
   liveValues: 'Live values',
-  technician: 'Technician',
   noTechnician: 'Nobody assigned',
   startTrip: 'Start trip',
   arrive: 'Arrive',

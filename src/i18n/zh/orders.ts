@@ -37,7 +37,6 @@ export const orders: Translation<typeof english> = {
   directions: '导航',
   openInMaps: '在地图中打开',
   liveValues: '实时数据',
-  technician: '技术员',
   noTechnician: '尚未指派',
   startTrip: '出发',
   arrive: '到达',

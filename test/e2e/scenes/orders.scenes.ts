@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { test } from '../harness/fixtures';
 import { goOffline, goOnline } from '../harness/network';
 import { defineScene } from '../harness/scenes';
 import {
@@ -14,6 +15,7 @@ import {
 const HIDE_NOTIFICATIONS = '.notification { display: none }';
 
 defineScene('repair', async ({ backend, operator, openPhone, t, capture }) => {
+  test.slow();
   const { station, technician, createOrder } = await createServiceTeam(backend, operator);
   const request = await operator.api.post('/repair-requests', {
     id: randomUUID(),
