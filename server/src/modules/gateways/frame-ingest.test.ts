@@ -217,12 +217,14 @@ describe('clocks', () => {
 
   it('clears the warning once the clock has been right for an hour', async () => {
     const { server, gateway, fetchEvents } = await setUp();
+    const fetchClockWarnings = async () =>
+      (await fetchEvents()).filter(event => event.code === 'gateway_clock_error');
     await gateway.sendFrame({ ts: 0 });
     server.clock.advance(HOUR_MS - 1);
     await gateway.sendFrame();
-    expect(await fetchEvents()).toMatchObject([{ active: true }]);
+    expect(await fetchClockWarnings()).toMatchObject([{ active: true }]);
     server.clock.advance(1);
     await gateway.sendFrame();
-    expect(await fetchEvents()).toMatchObject([{ active: false }]);
+    expect(await fetchClockWarnings()).toMatchObject([{ active: false }]);
   });
 });
