@@ -4,7 +4,7 @@ export const requests = {
   kinds: { repair: 'Repair request', diagnosis: 'Diagnosis request' },
   followUp: 'Follow-up of failed checks',
   statuses: {
-    open: 'Waiting',
+    open: 'Open',
     assigned: 'Technician assigned',
     closed: 'Closed',
     answered: 'Answered',
@@ -18,6 +18,7 @@ export const requests = {
     action: 'Go to stations',
   },
   actions: { repair: 'Report for Repair', diagnosis: 'Request Diagnosis' },
+  sent: 'Sent',
   alreadyReported: 'Already reported',
   form: {
     kind: 'What do you need?',

@@ -16,6 +16,7 @@ export const requests: Translation<typeof english> = {
     action: '前往电站',
   },
   actions: { repair: '一键报修', diagnosis: '申请远程诊断' },
+  sent: '已发送',
   alreadyReported: '已报修',
   form: {
     kind: '您需要什么帮助？',

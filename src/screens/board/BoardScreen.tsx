@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,16 +10,30 @@ import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { showToast } from '../../components/Toast';
-import type { TabScreenProps } from '../../navigation/routes';
+import { useAuthenticationStore } from '../../store/authentication';
 import { radii, spacing } from '../../theme/tokens';
+import { JoinOrganizationForm } from '../orders/JoinOrganizationForm';
 import { BoardCard } from './BoardCard';
 import { listFilterOptions } from './boardDisplay';
 import { BoardSummary } from './BoardSummary';
 
 const SORT_ICONS = { oldest: 'arrow-down-wide-short', newest: 'arrow-up-short-wide' } as const;
 
-export function BoardScreen({ navigation }: TabScreenProps<'Board'>) {
+export function BoardScreen() {
   const { t } = useTranslation();
+  const hasOrganization = useAuthenticationStore(state => Boolean(state.user?.orgId));
+  if (hasOrganization) return <Board />;
+  // The dispatcher was removed from the organization.
+  return (
+    <Screen title={t('board.title')}>
+      <JoinOrganizationForm />
+    </Screen>
+  );
+}
+
+function Board() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const [filter, setFilter] = useState<BoardFilter>('all');
   const [sort, setSort] = useState<BoardSort>('oldest');
   const query = useBoard(filter, sort);

@@ -34,8 +34,8 @@ export function OwnerSections({ request }: RequestProps) {
       <Cause request={request} />
       <Response request={request} />
       <RequestTimeline request={request} zone={getRequestZone(request)} />
-      <Reports request={request} />
       <Submission request={request} title={t('requests.yourNote')} />
+      <Reports request={request} />
       <CloseRequestButton request={request} isDispatcher={false} />
     </>
   );

@@ -10,7 +10,7 @@ import type { Tone } from '../../theme/tokens';
 export const KIND_ICONS = { repair: 'wrench', diagnosis: 'stethoscope' } as const;
 
 const STATUS_BADGES = {
-  open: { tone: 'warning', icon: 'clock' },
+  open: { tone: 'warning', icon: 'inbox' },
   assigned: { tone: 'info', icon: 'helmet-safety' },
   answered: { tone: 'success', icon: 'stethoscope' },
   closed: { tone: 'neutral', icon: 'check' },

@@ -24,6 +24,17 @@ export function OrganizationRow({ user }: { user: User }) {
       />
     );
   }
+  if (user.role === 'dispatcher' && user.orgId !== null) {
+    return (
+      <ListRow
+        icon="users"
+        tone="water"
+        title={user.organizationName ?? t('team.title')}
+        subtitle={t('team.settingsHint')}
+        onPress={() => navigation.navigate('Team')}
+      />
+    );
+  }
   return (
     <>
       <ListRow

@@ -7,6 +7,7 @@ defineScene('demo stations', async ({ backend, openPhone, t, capture }) => {
     .poll(async () => (await backend.getState()).historyLoaded, { timeout: 90_000 })
     .toBe(true);
   const page = await openPhone({ account: await backend.createAccount({ role: 'dispatcher' }) });
+  await page.getByRole('tab', { name: t('common.tabs.Stations') }).click();
   await page.getByText(t('stations.outputNow')).first().waitFor();
   await capture(page, 'list');
 
