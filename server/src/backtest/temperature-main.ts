@@ -1,0 +1,4 @@
+import { runCommand } from './run-command.js';
+import { runTemperatureBacktest } from './temperature-backtest.js';
+
+runCommand(runTemperatureBacktest);
