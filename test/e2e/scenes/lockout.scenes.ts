@@ -10,8 +10,9 @@ defineScene('lockout', async ({ backend, operator, openPhone, t, capture }) => {
   await technician.api.post(`/units/${unit.id}/lockouts`, { note: 'Changing the guide bearing' });
   const page = await openPhone({ account: operator, width: 360, height: 1100 });
   const getText = key => page.getByText(t(key), { exact: true }).filter({ visible: true });
-  await page.getByRole('button', { name: station.name }).click();
+  await page.getByRole('button', { name: station.name }).first().click();
   await getText('lockout.badges.active').waitFor();
+  await page.getByTestId('notification').waitFor({ state: 'hidden' });
   await capture(page, 'dashboard');
   await getText('lockout.badges.active').click();
   await getText('lockout.active').waitFor();

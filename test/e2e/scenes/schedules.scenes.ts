@@ -36,5 +36,6 @@ defineScene('schedules', async ({ backend, operator, openPhone, t, capture }) =>
 
   const failure = t('schedules.failures.unit_not_running.summary');
   await page.getByText(failure).last().waitFor({ timeout: 70_000 });
+  await page.getByTestId('notification').waitFor({ state: 'hidden' });
   await capture(page, 'list');
 });
