@@ -7,5 +7,5 @@ export const getButton = (page: Page, name: string) =>
 export async function openUnitDetail(page: Page, stationName: string, unitName: string) {
   await page.getByRole('button', { name: stationName }).click();
   await page.getByRole('button', { name: unitName }).click();
-  await page.getByRole('heading', { name: unitName }).waitFor();
+  await page.getByRole('heading', { name: unitName, exact: true }).waitFor();
 }
