@@ -14,6 +14,7 @@ import { createStoredPushSender } from './modules/notifications/stored-push-send
 import { createRealtimeHub, type RealtimeHub } from './modules/realtime/realtime-hub.js';
 import { openTelemetryStore } from './modules/telemetry/telemetry-store.js';
 import type { TelemetryStore } from './modules/telemetry/telemetry-types.js';
+import type { WeatherSource } from './modules/weather/weather-source.js';
 import type { Clock } from './time/clock.js';
 import { createGuardedClock } from './time/guarded-clock.js';
 
@@ -27,6 +28,8 @@ export interface ServerOptions {
   smsSender: SmsSender | null;
   /** Defaults to the stored delivery over the realtime socket. */
   pushSender?: PushSender;
+  /** Absent when no weather service is configured. */
+  weatherSource?: WeatherSource;
 }
 
 /** The state of one running server. Every service function takes it as its first argument. */

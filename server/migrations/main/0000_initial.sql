@@ -474,6 +474,23 @@ CREATE TABLE `units` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `units_by_station_and_key` ON `units` (`station_id`,`key`);--> statement-breakpoint
+CREATE TABLE `weather_archive` (
+	`station_id` text NOT NULL,
+	`date` text NOT NULL,
+	`precip_mm` real,
+	`mean_temp_c` real,
+	PRIMARY KEY(`station_id`, `date`),
+	FOREIGN KEY (`station_id`) REFERENCES `stations`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `weather_forecasts` (
+	`station_id` text PRIMARY KEY NOT NULL,
+	`cell_key` text NOT NULL,
+	`fetched_at` integer NOT NULL,
+	`report` text NOT NULL,
+	FOREIGN KEY (`station_id`) REFERENCES `stations`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `work_order_assignments` (
 	`technician_id` text NOT NULL,
 	`order_id` text NOT NULL,
