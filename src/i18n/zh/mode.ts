@@ -90,7 +90,7 @@ export const mode: Translation<typeof english> = {
       command_failures: '指令连续四次未能执行（{{time}}）。',
       local_control: '曾切换到现地控制（{{time}}）。',
       fault: '发生过故障（{{time}}）。',
-      lockout: '曾被挂牌闭锁（{{time}}）。',
+      lockout: '曾被检修锁定（{{time}}）。',
     },
     shortReasons: {
       schedule: '已定时停机',
@@ -98,7 +98,7 @@ export const mode: Translation<typeof english> = {
       command_failures: '已退出：指令失败',
       local_control: '已退出：现地控制',
       fault: '已退出：故障',
-      lockout: '已退出：挂牌闭锁',
+      lockout: '已退出：检修锁定',
     },
     resume: '恢复',
     confirmTitle: '恢复{{unit}}？',
