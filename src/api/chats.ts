@@ -89,9 +89,9 @@ export async function applyChatMessage(message: ChatMessage): Promise<void> {
   const state = queryClient.getQueryState<MessagePages>(queryKey);
   const [newestPage, ...olderPages] = state?.data?.pages ?? [];
   const lastSequence = newestPage?.items[0]?.sequence ?? 0;
+  invalidateChats();
   if (message.sequence <= lastSequence) return;
 
-  invalidateChats();
   const isSettled = state?.fetchStatus === 'idle';
   if (state?.data && newestPage && isSettled && message.sequence === lastSequence + 1) {
     const pages = [{ ...newestPage, items: [message, ...newestPage.items] }, ...olderPages];

@@ -64,6 +64,11 @@ test('unsent messages and the draft survive a reload, and arrive once and in ord
   await goOffline(page);
   await sendMessage(page, 'First');
   await sendMessage(page, 'Second');
+  await sendMessage(page, 'Mistake');
+  await expect(getButton(page, 'Send again')).toHaveCount(3);
+  // The list is inverted, so the newest message is first.
+  await getButton(page, 'Delete').first().click();
+  await getButton(page, 'Delete message').click();
   await expect(getButton(page, 'Send again')).toHaveCount(2);
   await page.getByRole('textbox', { name: 'Message' }).fill('Third');
   const restoreRequests = await failRequests(page, path);

@@ -15,11 +15,11 @@ Agree beforehand on the level at which you stop the units. Keep off the weir and
   {
     ageDays: 4,
     title: 'What a rising bearing temperature tells you',
-    body: `A bearing's trend says more than a single reading. Compare temperatures at the same output and in similar weather.
+    body: `A bearing’s trend says more than a single reading. Compare temperatures at the same output and in similar weather.
 
 A slow rise over weeks often points to ageing oil, a fouled cooler or a shift in alignment. A rise within minutes suggests lost oil or cooling water: stop the unit and call for service.
 
-Set a warning a few degrees above the normal full-load temperature, and keep the manufacturer's trip limit in the station's own controller.`,
+Set a warning a few degrees above the normal full-load temperature, and keep the manufacturer’s trip limit in the station’s own controller.`,
   },
   {
     ageDays: 9,
@@ -37,6 +37,6 @@ Always leave the minimum river flow that your permit requires.`,
 
 Before work begins, close and secure the inlet valve, open and lock the breaker, release stored pressure and prove that the circuit is dead. Each person fits their own lock and removes it themselves.
 
-Follow your site's isolation procedure wherever it asks for more.`,
+Follow your site’s isolation procedure wherever it asks for more.`,
   },
 ];

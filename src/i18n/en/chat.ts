@@ -13,6 +13,7 @@ export const chat = {
   unreadCount_one: '{{count}} unread message',
   unreadCount_other: '{{count}} unread messages',
   hasUnsent: 'Message not sent',
+  deleteUnsent: { title: 'Delete this unsent message?', confirm: 'Delete message' },
   status: {
     sending: 'Sending…',
     sent: 'Sent',

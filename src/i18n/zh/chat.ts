@@ -15,6 +15,7 @@ export const chat: Translation<typeof english> = {
   tooLong: '这条消息有 {{length}} 个字，请缩短到 {{limit}} 字以内或分条发送。',
   unreadCount_other: '{{count}} 条未读消息',
   hasUnsent: '有消息未发出',
+  deleteUnsent: { title: '删除这条未发出的消息？', confirm: '删除消息' },
   status: {
     sending: '正在发送…',
     sent: '已发送',

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { formatTime, type Zone } from '../../format/times';
-import { removeUnsentMessage, retryMessage } from '../../offline/chatOutbox';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, spacing } from '../../theme/tokens';
 import type { TimelineItem } from './chatTimeline';
+import { FailedMessageActions } from './FailedMessageActions';
 
 const STATUS_ICONS = {
   sending: 'clock',
@@ -54,23 +53,7 @@ export function MessageBubble({ item, zone }: { item: TimelineItem; zone: Zone }
           </Text>
         </View>
       )}
-      {hasFailed && (
-        <View style={styles.actions}>
-          <Button
-            size="small"
-            variant="destructive"
-            label={t('common.delete')}
-            onPress={() => removeUnsentMessage(id)}
-          />
-          <Button
-            size="small"
-            variant="outline"
-            icon="rotate-right"
-            label={t('chat.sendAgain')}
-            onPress={() => retryMessage(id)}
-          />
-        </View>
-      )}
+      {hasFailed && <FailedMessageActions id={id} text={item.text} />}
     </View>
   );
 }
@@ -97,5 +80,4 @@ const useStyles = createThemedStyles(({ colors, tints }) => ({
   caption: { paddingHorizontal: spacing.xs },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },
   statusText: { flexShrink: 1 },
-  actions: { flexDirection: 'row', gap: spacing.sm },
 }));

@@ -18,6 +18,7 @@ defineScene('operator chat', async ({ backend, operator, openPhone, t, capture }
   await page.getByRole('tab', { name: t('common.tabs.Support') }).click();
   const card = page.getByRole('button', { name: organization.name });
   await card.waitFor();
+  await page.getByTestId('notification').waitFor({ state: 'detached' });
   await capture(page, 'tab');
 
   await page.getByRole('button', { name: t('chat.companies.title') }).click();
