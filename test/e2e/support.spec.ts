@@ -92,12 +92,13 @@ test('scrolling up loads older messages', async ({ backend, openPhone }) => {
   for (let index = 1; index <= 55; index++) await postMessage(dispatcher, chatId, `Note ${index}`);
   const page = await openPhone({ account: technician });
   await getTab(page, 'Support').click();
-  await expect(getText(page, 'Note 55')).toBeInViewport();
-  await getText(page, 'Note 55').hover();
+  // The last message is also in a notification banner.
+  await expect(getText(page, 'Note 54')).toBeInViewport();
+  await getText(page, 'Note 54').hover();
   await expect(async () => {
     await page.mouse.wheel(0, -1500);
     await expect(getText(page, 'Note 1')).toBeInViewport({ timeout: 300 });
-  }).toPass({ intervals: [0] });
+  }).toPass({ intervals: [0], timeout: 20_000 });
 });
 
 test('a dispatcher publishes, edits and withdraws an article', async ({ backend, openPhone }) => {

@@ -80,6 +80,7 @@ function notifyRecipients(context: ServerContext, chat: Chat, message: ChatMessa
       userId,
       id: `chat:${message.id}`,
       groupId: `chat:${chat.id}`,
+      authorId: isReply ? undefined : chat.userId,
       level: 'info',
       category: 'chat',
       target: { screen: 'chat', chatId: chat.id },
