@@ -543,7 +543,7 @@ CREATE TABLE `work_orders` (
 --> statement-breakpoint
 CREATE INDEX `work_orders_by_station` ON `work_orders` (`station_id`,`closed_at`,`id`);--> statement-breakpoint
 CREATE INDEX `work_orders_by_technician` ON `work_orders` (`technician_id`,`closed_at`,`id`);--> statement-breakpoint
-CREATE INDEX `work_orders_by_organization` ON `work_orders` (`organization_id`,`closed_at`,`id`);--> statement-breakpoint
+CREATE INDEX `work_orders_by_organization` ON `work_orders` (`organization_id`,`closed_at`,`due_date`,`id`,`station_id`);--> statement-breakpoint
 CREATE INDEX `open_work_orders` ON `work_orders` (`organization_id`,`closed_at`,`created_at`,`id`,`overdue_at`,`severity`,`technician_id`,`due_date`) WHERE "work_orders"."closed_at" is null;--> statement-breakpoint
 CREATE INDEX `work_orders_by_request` ON `work_orders` (`request_id`);--> statement-breakpoint
 CREATE INDEX `work_orders_by_unit` ON `work_orders` (`unit_id`);

@@ -1,7 +1,7 @@
 import { z } from '@hono/zod-openapi';
-import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
+import { createPageSchema } from '../../http/pagination.js';
 import { eventLevelSchema } from '../events/schemas.js';
-import { requestSchema } from '../repairs/schemas.js';
+import { requestSchema, servicePageQuerySchema } from '../repairs/schemas.js';
 import { orderStatusSchema, orderTypeSchema, personSchema } from '../work-orders/report-schemas.js';
 
 const boardOrderSchema = z
@@ -46,7 +46,7 @@ export const boardSchema = createPageSchema(boardItemSchema)
   .extend({ counts: boardCountsSchema })
   .openapi('DispatchBoard');
 
-export const boardQuerySchema = pageQuerySchema.extend({
+export const boardQuerySchema = servicePageQuerySchema.extend({
   filter: z.enum(['requests', 'orders', 'overdue', 'critical', 'unassigned']).optional(),
   stationId: z.string().optional(),
   technicianId: z.string().optional(),

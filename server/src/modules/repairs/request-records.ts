@@ -3,6 +3,7 @@ import type { ServerContext } from '../../context.js';
 import type { Database } from '../../database/database.js';
 import { toIsoTime } from '../../time/iso-time.js';
 import { listEvents } from '../events/event-queries.js';
+import type { Event } from '../events/schemas.js';
 import { events } from '../events/tables.js';
 import { stations, units } from '../stations/tables.js';
 import { workOrders } from '../work-orders/tables.js';
@@ -28,15 +29,9 @@ export function loadRequests(database: Database, requestIds: string[]): Map<stri
   const alarms = listEvents(database, inArray(events.id, eventIds), {
     limit: eventIds.length,
   }).items;
+  const alarmsById = new Map<string | null, Event>(alarms.map(alarm => [alarm.id, alarm]));
   return new Map(
-    rows.map(({ request, ...names }) => [
-      request.id,
-      {
-        ...toRequestFields(request),
-        ...names,
-        event: alarms.find(({ id }) => id === request.eventId) ?? null,
-      },
-    ]),
+    rows.map(row => [row.request.id, toRequest(row, alarmsById.get(row.request.eventId) ?? null)]),
   );
 }
 
@@ -64,12 +59,23 @@ export function hasOpenOrder({ database }: ServerContext, requestId: string): bo
   return order !== undefined;
 }
 
-function toRequestFields(request: RequestRow) {
+function toRequest(
+  row: { request: RequestRow } & Pick<
+    RepairRequest,
+    'stationName' | 'stationTimeZone' | 'unitName'
+  >,
+  event: Event | null,
+): RepairRequest {
+  const { request, stationName, stationTimeZone, unitName } = row;
   return {
     id: request.id,
     stationId: request.stationId,
+    stationName,
+    stationTimeZone,
     unitId: request.unitId,
+    unitName,
     eventId: request.eventId,
+    event,
     kind: request.kind,
     status: request.status,
     severity: request.severity,

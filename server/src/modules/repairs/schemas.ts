@@ -15,6 +15,11 @@ import { REQUEST_KINDS, REQUEST_STATUSES, TIMELINE_ENTRY_TYPES } from './tables.
 
 const MAX_PHOTOS_PER_SUBMISSION = 4;
 
+/** Requests and orders are large, so a page defaults to a few screens of them. */
+export const servicePageQuerySchema = pageQuerySchema.extend({
+  limit: pageQuerySchema.shape.limit.unwrap().default(30),
+});
+
 export const requestKindSchema = z.enum(REQUEST_KINDS).openapi('RepairRequestKind');
 const requestStatusSchema = z.enum(REQUEST_STATUSES).openapi('RepairRequestStatus');
 
@@ -104,7 +109,7 @@ export const requestCreationSchema = z
   })
   .openapi('RepairRequestCreation');
 
-export const requestQuerySchema = pageQuerySchema.extend({
+export const requestQuerySchema = servicePageQuerySchema.extend({
   stationId: z.string().optional(),
   eventId: z.string().optional(),
   status: z

@@ -5,6 +5,7 @@ import type { Database } from '../../database/database.js';
 import { toIsoTime } from '../../time/iso-time.js';
 import { users } from '../auth/tables.js';
 import { loadRequests } from '../repairs/request-records.js';
+import type { RepairRequest } from '../repairs/schemas.js';
 import { stations, units } from '../stations/tables.js';
 import { applyUpdate, createEmptyReport, isOverdue } from './order-rules.js';
 import type { FlaggedWork, WorkOrder } from './schemas.js';
@@ -21,20 +22,13 @@ export function loadOrders({ database, clock }: ServerContext, orderIds: string[
   );
   const flaggedUpdates = selectFlaggedUpdates(database, orderIds);
 
-  return rows.map(({ order, owner, serviceOrganizationId, ...related }) => {
+  return rows.map(row => {
+    const { id, requestId, organizationId } = row.order;
     // A previous organization's technician must not follow what becomes of the request.
-    const isServed = order.organizationId === serviceOrganizationId;
-    const request = (isServed && order.requestId && requests.get(order.requestId)) || null;
-    const updates = flaggedUpdates.filter(update => update.orderId === order.id);
-    return {
-      ...toOrderFields(order),
-      ...related,
-      owner: order.closedAt === null ? owner : null,
-      request,
-      diagnosis: request ? request.diagnosis : order.diagnosis,
-      overdue: isOverdue(order, clock.now()),
-      flaggedWork: groupFlaggedWork(order, updates),
-    };
+    const isServed = organizationId === row.serviceOrganizationId;
+    const request = (isServed && requestId && requests.get(requestId)) || null;
+    const updates = flaggedUpdates.filter(update => update.orderId === id);
+    return toWorkOrder(row, request, groupFlaggedWork(row.order, updates), clock.now());
   });
 }
 
@@ -90,19 +84,30 @@ function groupFlaggedWork(
   return [...workByKey.values()];
 }
 
-function toOrderFields(order: OrderRow) {
+function toWorkOrder(
+  { order, station, owner, unitName, technician }: ReturnType<typeof selectOrders>[number],
+  request: RepairRequest | null,
+  flaggedWork: FlaggedWork[],
+  now: number,
+): WorkOrder {
   return {
-    ...order.report,
     id: order.id,
     type: order.type,
     status: order.status,
     severity: order.severity,
     stationId: order.stationId,
+    station,
+    owner: order.closedAt === null ? owner : null,
     unitId: order.unitId,
+    unitName,
     requestId: order.requestId,
+    request,
+    diagnosis: request ? request.diagnosis : order.diagnosis,
     technicianId: order.technicianId,
+    technician,
     dueDate: order.dueDate,
     overdueAt: toIsoTime(order.overdueAt),
+    overdue: isOverdue(order, now),
     createdAt: toIsoTime(order.createdAt),
     closedAt: toIsoTime(order.closedAt),
     cancellation: order.cancellationCause && {
@@ -110,5 +115,7 @@ function toOrderFields(order: OrderRow) {
       note: order.cancellationNote,
     },
     followUpRequestId: order.followUpRequestId,
+    flaggedWork,
+    ...order.report,
   };
 }

@@ -1,9 +1,9 @@
 import { z } from '@hono/zod-openapi';
-import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
+import { createPageSchema } from '../../http/pagination.js';
 import { noteSchema } from '../../http/text-schemas.js';
 import { eventLevelSchema } from '../events/schemas.js';
 import { clientIdSchema } from '../photos/schemas.js';
-import { contactSchema, requestSchema } from '../repairs/schemas.js';
+import { contactSchema, requestSchema, servicePageQuerySchema } from '../repairs/schemas.js';
 import {
   orderStatusSchema,
   orderTypeSchema,
@@ -64,7 +64,7 @@ export const orderSchema = workReportSchema
 
 export const orderPageSchema = createPageSchema(orderSchema).openapi('WorkOrderPage');
 
-export const orderQuerySchema = pageQuerySchema.extend({
+export const orderQuerySchema = servicePageQuerySchema.extend({
   state: z.enum(['open', 'closed']).optional(),
   stationId: z.string().optional(),
   technicianId: z.string().optional(),

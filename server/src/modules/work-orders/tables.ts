@@ -49,7 +49,13 @@ export const workOrders = sqliteTable(
   table => [
     index('work_orders_by_station').on(table.stationId, table.closedAt, table.id),
     index('work_orders_by_technician').on(table.technicianId, table.closedAt, table.id),
-    index('work_orders_by_organization').on(table.organizationId, table.closedAt, table.id),
+    index('work_orders_by_organization').on(
+      table.organizationId,
+      table.closedAt,
+      table.dueDate,
+      table.id,
+      table.stationId,
+    ),
     // Covers the board's filters and counts and the technicians' workload.
     index('open_work_orders')
       .on(
