@@ -27,7 +27,7 @@ export const board: Translation<typeof english> = {
     message: '您服务的电站一旦报修，会立即显示在这里。',
     filtered: '没有符合条件的项目',
     showAll: '显示全部',
-    action: '安排巡检',
+    action: '安排巡查',
   },
   photoCount_other: '{{count}} 张照片',
   assign: '派单',

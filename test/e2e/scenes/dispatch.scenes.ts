@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createOrganization, raiseAlarm } from '../dispatchSteps';
+import { expect } from '../harness/fixtures';
 import { goOffline } from '../harness/network';
 import { defineScene } from '../harness/scenes';
 import { getStationDate, pressButton, uploadPhoto } from '../orderSteps';
@@ -35,9 +36,8 @@ defineScene('board', async ({ backend, operator, openPhone, t, capture }) => {
   await sendUpdate(northCrew, patrol, { type: 'start_trip' });
   await createRequest(weir, { kind: 'diagnosis', note: 'Output is lower than last week.' });
   await createOrder(creek, southCrew, { type: 'inspection', dueDate: getStationDate(5) });
-  // Dismisses the notifications that cover the header.
-  await page.reload();
   await page.getByText('South crew').waitFor();
+  await expect(page.getByTestId('notification')).toHaveCount(0, { timeout: 20_000 });
   await capture(page, 'board');
 
   await openCard(page, /Stone Creek/);
