@@ -22,3 +22,16 @@ export function openDatabase(dataDirectory: string) {
 export function runTransaction<Result>(database: Database, work: () => Result): Result {
   return database.$client.transaction(work).immediate();
 }
+
+/**
+ * Commits `work` without an fsync. It survives a crash of the process, and a power loss only after
+ * the next ordinary commit. SQLite refuses the change of `synchronous` inside a transaction.
+ */
+export function runWithoutSync(database: Database, work: () => void): void {
+  database.$client.pragma('synchronous = NORMAL');
+  try {
+    work();
+  } finally {
+    database.$client.pragma('synchronous = FULL');
+  }
+}

@@ -1,6 +1,6 @@
 import { and, eq, gt, isNotNull } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
-import { type Database, runTransaction } from '../../database/database.js';
+import { type Database, runTransaction, runWithoutSync } from '../../database/database.js';
 import { recordEvent } from '../events/event-log.js';
 import type { GatewayMessageOf } from '../gateways/protocol.js';
 import { units } from '../stations/tables.js';
@@ -18,7 +18,10 @@ export function recordCommandAck(
   const command = findCommandRow(context.database, commandId);
   if (command?.stationId !== stationId) return;
   if (command.ackedAt !== null || command.finishedAt !== null) return;
-  updateCommand(context.database, commandId, { status: 'acked', ackedAt: context.clock.now() });
+  // Thousands arrive together in a schedule minute. A lost ack only makes its command time out sooner.
+  runWithoutSync(context.database, () =>
+    updateCommand(context.database, commandId, { status: 'acked', ackedAt: context.clock.now() }),
+  );
   publishCommand(context, commandId);
 }
 

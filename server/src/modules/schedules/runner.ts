@@ -9,8 +9,8 @@ import { type DueRun, storeRun } from './run-schedule.js';
 import { publishScheduleChange } from './schedule-records.js';
 import { schedules } from './tables.js';
 
-/** Runs that share one commit. Requests and frames are served between batches. */
-const BATCH_SIZE = 500;
+/** Runs that share one commit. Between batches, the gateways' replies delay the remaining runs. */
+const BATCH_SIZE = 2500;
 /** After a server start, gateways get this long to reconnect before they count as offline. */
 const RECONNECT_TIMEOUT_MS = MINUTE_MS;
 const RETRY_INTERVAL_MS = 2 * SECOND_MS;
