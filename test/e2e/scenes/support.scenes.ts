@@ -16,7 +16,7 @@ defineScene('operator chat', async ({ backend, operator, openPhone, t, capture }
 
   const page = await openPhone({ account: operator });
   await page.getByRole('tab', { name: t('common.tabs.Support') }).click();
-  const card = page.getByRole('button', { name: organization.name });
+  const card = page.getByRole('button', { name: `${organization.name}, Stone Creek` });
   await card.waitFor();
   await page.getByTestId('notification').waitFor({ state: 'detached' });
   await capture(page, 'tab');

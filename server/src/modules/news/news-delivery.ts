@@ -10,7 +10,7 @@ import { type Organization, organizations } from '../organizations/tables.js';
 import { stations } from '../stations/tables.js';
 import { newsDeliveries, newsItems, type NewsRow } from './tables.js';
 
-export const NOTIFICATION_BATCH_SIZE = 25;
+export const NOTIFICATION_BATCH_SIZE = 10;
 const BATCH_INTERVAL_MS = 10;
 const REFRESH_BATCH_SIZE = 500;
 const RETRY_DELAY_MS = MINUTE_MS;
