@@ -63,6 +63,20 @@ export function getLocalTime(timeMs: number, timeZone: string): string {
   return new Date(timeMs + getOffsetMs(timeMs, timeZone)).toISOString().slice(11, 16);
 }
 
+/** ISO 8601 with the zone's offset, such as `2026-06-01T08:00:00+08:00`. */
+export function formatStationTime(timeMs: number, timeZone: string): string {
+  const offsetMs = getOffsetMs(timeMs, timeZone);
+  const wallTime = new Date(timeMs + offsetMs).toISOString().slice(0, 19);
+  const offset = new Date(Math.abs(offsetMs)).toISOString().slice(11, 16);
+  return `${wallTime}${offsetMs < 0 ? '-' : '+'}${offset}`;
+}
+
+/** The instant on the local day `dayNumber` at which the clock shows the same time as at `timeMs`. */
+export function getSameWallTime(timeMs: number, dayNumber: number, timeZone: string): number {
+  const timeOfDayMs = (timeMs + getOffsetMs(timeMs, timeZone)) % DAY_MS;
+  return resolveWallTime(dayNumber * DAY_MS + timeOfDayMs, timeZone);
+}
+
 export function addDays(date: string, dayCount: number): string {
   return toDate(toDayNumber(date) + dayCount);
 }

@@ -28,6 +28,7 @@ import type {
   DayRollup,
   RawSample,
   Rollup,
+  RollupCells,
   TodayGeneration,
 } from './telemetry-types.js';
 
@@ -102,6 +103,20 @@ export function queryRollups(
   );
 }
 
+export function queryRollupCells(
+  database: TelemetryDatabase,
+  source: Source,
+  resolution: Resolution,
+  { start, end }: { start: number; end: number },
+  now: number,
+): RollupCells {
+  return {
+    unitIds: source.state.units.map(({ id }) => id),
+    cellsByPeriod: loadCells(database, source, resolution, start, end),
+    isDayComplete: createCompletenessCheck(source, now),
+  };
+}
+
 export function queryRecentOutputKw(
   database: TelemetryDatabase,
   source: Source,
@@ -138,7 +153,7 @@ function loadCells(
   start: number,
   end: number,
 ): Map<number, Float64Array> {
-  const cellsByPeriod = database.getRollups(source.id, resolution, start, end);
+  const cellsByPeriod = database.getPackedRollups(source.id, resolution, start, end);
   for (const [period, cells] of groupBuckets(source, resolution, start)) {
     if (period >= end) continue;
     const storedCells = cellsByPeriod.get(period);

@@ -13,6 +13,12 @@ interface SourceRow {
   state: string;
 }
 
+interface PackedRollups {
+  periods: string;
+  byteLengths: string;
+  cells: Buffer | null;
+}
+
 /** Every statement on the telemetry file. Plain SQL, because they run thousands of times a second. */
 export function openTelemetryDatabase(dataDirectory: string) {
   const connection = openSqlite(
@@ -53,6 +59,12 @@ export function openTelemetryDatabase(dataDirectory: string) {
   const rollupsInRange = prepare<{ period: number; cells: Buffer }>(
     `SELECT period, cells FROM rollups
      WHERE source_id = ? AND resolution = ? AND period >= ? AND period < ?`,
+  );
+  // All three aggregates see the rows in the same order, and group_concat keeps zero bytes.
+  const packedRollupsInRange = prepare<PackedRollups>(
+    `SELECT json_group_array(period) AS periods, json_group_array(length(cells)) AS byteLengths,
+       CAST(group_concat(cells, '') AS BLOB) AS cells
+     FROM rollups WHERE source_id = ? AND resolution = ? AND period >= ? AND period < ?`,
   );
   const upsertRollup = prepare(
     'INSERT INTO rollups VALUES (?, ?, ?, ?) ON CONFLICT DO UPDATE SET cells = excluded.cells',
@@ -110,6 +122,9 @@ export function openTelemetryDatabase(dataDirectory: string) {
       const rows = rollupsInRange.all(sourceId, resolution, start, end);
       return new Map(rows.map(row => [row.period, toDoubles(row.cells)]));
     },
+    /** Like `getRollups`, for many rows: one buffer for all costs far less than one each. */
+    getPackedRollups: (sourceId: number, resolution: Resolution, start: number, end: number) =>
+      unpackRollups(packedRollupsInRange.get(sourceId, resolution, start, end)),
     saveRollup: (sourceId: number, resolution: Resolution, period: number, cells: Float64Array) =>
       upsertRollup.run(sourceId, resolution, period, toBytes(cells)),
     deleteRollups: (sourceId: number, resolution: Resolution, before: number, limit: number) =>
@@ -119,6 +134,21 @@ export function openTelemetryDatabase(dataDirectory: string) {
 
 function parseSource(row: SourceRow | undefined) {
   return row && { id: row.id, state: JSON.parse(row.state) as SourceState };
+}
+
+function unpackRollups(row: PackedRollups | undefined): Map<number, Float64Array> {
+  const cellsByPeriod = new Map<number, Float64Array>();
+  if (!row?.cells) return cellsByPeriod;
+  const byteLengths = JSON.parse(row.byteLengths) as number[];
+  const { buffer } = row.cells;
+  let { byteOffset } = row.cells;
+  (JSON.parse(row.periods) as number[]).forEach((period, index) => {
+    const byteLength = byteLengths[index] ?? 0;
+    const cellCount = byteLength / Float64Array.BYTES_PER_ELEMENT;
+    cellsByPeriod.set(period, new Float64Array(buffer, byteOffset, cellCount));
+    byteOffset += byteLength;
+  });
+  return cellsByPeriod;
 }
 
 function toBytes(values: Float64Array): Buffer {

@@ -11,6 +11,7 @@ import {
   queryDayRollups,
   queryRawSamples,
   queryRecentOutputKw,
+  queryRollupCells,
   queryRollups,
   queryToday,
 } from './queries.js';
@@ -135,6 +136,8 @@ export function openTelemetryStore(
       queryDayRollups(database, getSource(stationId), { from, to }, clock.now()),
     getRollups: (stationId, resolution, start, end) =>
       queryRollups(database, getSource(stationId), resolution, { start, end }),
+    getRollupCells: (stationId, resolution, start, end) =>
+      queryRollupCells(database, getSource(stationId), resolution, { start, end }, clock.now()),
     getRawSamples: (stationId, start, end) =>
       queryRawSamples(database, getSource(stationId), { start, end }),
     deleteStation,

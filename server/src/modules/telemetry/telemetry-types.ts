@@ -37,6 +37,14 @@ export interface DayRollup extends Rollup {
   complete: boolean;
 }
 
+/** Rollups in the layout of `rollup-cells.ts`, for a reader that cannot afford an object each. */
+export interface RollupCells {
+  /** In the order of the cells, retired units included. */
+  unitIds: string[];
+  cellsByPeriod: Map<number, Float64Array>;
+  isDayComplete(dayNumber: number, cells: Float64Array): boolean;
+}
+
 export interface DayGeneration {
   date: string;
   kwh: number | null;
@@ -93,6 +101,13 @@ export interface TelemetryStore {
   getDayRollups(stationId: string, from: string, to: string): DayRollup[];
   /** The intervals with data that start in [`start`, `end`), oldest first. */
   getRollups(stationId: string, resolution: '5m' | 'hour', start: number, end: number): Rollup[];
+  /** The periods with data in [`start`, `end`): local day numbers for `day`, else Unix milliseconds. */
+  getRollupCells(
+    stationId: string,
+    resolution: '5m' | 'hour' | 'day',
+    start: number,
+    end: number,
+  ): RollupCells;
   /** The frames in [`start`, `end`), oldest first. */
   getRawSamples(stationId: string, start: number, end: number): RawSample[];
 
