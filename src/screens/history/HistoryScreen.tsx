@@ -1,0 +1,115 @@
+import { useTranslation } from 'react-i18next';
+import { useHistory, type History } from '../../api/history';
+import { useStation } from '../../api/stations';
+import type { Station } from '../../api/types';
+import { ChipGroup } from '../../components/ChipGroup';
+import { EmptyState } from '../../components/EmptyState';
+import { getDisplayableData, QueryPlaceholder, QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Skeleton } from '../../components/Skeleton';
+import type { StackScreenProps } from '../../navigation/routes';
+import { ExportButton } from './ExportButton';
+import { HistoryChart } from './HistoryChart';
+import { isGenerationMetric, isUnitMetric } from './historyDisplay';
+import { formatPeriod } from './historyPeriods';
+import { HistoryStats } from './HistoryStats';
+import { MissingHeadNotice } from './MissingHeadNotice';
+import { PeriodSummary } from './PeriodSummary';
+import { UnitChips } from './UnitChips';
+import { UnitSplit } from './UnitSplit';
+import { useHistorySelection } from './useHistorySelection';
+
+const METRICS = ['kwh', 'kw', 'flow', 'temp', 'level', 'rain_mm', 'soc'] as const;
+const RANGES = ['day', 'week', 'month', 'year'] as const;
+
+const SKELETON = [280, 64, 120].map(height => <Skeleton key={height} height={height} />);
+
+export function HistoryScreen({ navigation, route }: StackScreenProps<'History'>) {
+  const { t } = useTranslation();
+  const query = useStation(route.params.stationId);
+  const station = getDisplayableData(query);
+  if (station) return <StationHistory station={station} onBack={navigation.goBack} />;
+  return (
+    <Screen title={t('history.title')} onBack={navigation.goBack}>
+      <QueryPlaceholder query={query} skeleton={SKELETON} />
+    </Screen>
+  );
+}
+
+function StationHistory({ station, onBack }: { station: Station; onBack: () => void }) {
+  const { t } = useTranslation();
+  // Offline, the station's date is that of its cached copy, and so of the cached history.
+  const controls = useHistorySelection(station.localDate);
+  const { selection, isLatest, stepPeriod } = controls;
+  const { metric, range, date, unitIds } = selection;
+  const query = useHistory(station.id, selection);
+  const history = getDisplayableData(query);
+  const metrics = METRICS.filter(name => name !== 'soc' || station.storage !== null);
+  const units =
+    history?.availableUnits ?? station.units.map(({ id, name }) => ({ id, name, retired: false }));
+  const emptyAction = isLatest
+    ? { label: t('history.empty.previous'), onPress: () => stepPeriod(-1) }
+    : { label: t('history.empty.latest'), onPress: controls.showLatest };
+
+  return (
+    <Screen
+      title={t('history.title')}
+      subtitle={station.name}
+      onBack={onBack}
+      onRefresh={query.refetch}
+      action={<ExportButton station={station} selection={selection} />}
+    >
+      <ChipGroup
+        label={t('history.metric')}
+        options={metrics.map(value => ({ value, label: t(`history.metrics.${value}`) }))}
+        value={metric}
+        onChange={controls.setMetric}
+      />
+      <SegmentedControl
+        label={t('history.range')}
+        options={RANGES.map(value => ({ value, label: t(`history.ranges.${value}`) }))}
+        value={range}
+        onChange={controls.setRange}
+      />
+      <PeriodSummary
+        title={formatPeriod(range, date, station.localDate)}
+        metric={metric}
+        history={history}
+        isLatest={isLatest}
+        onStep={stepPeriod}
+      />
+      {isUnitMetric(metric) && (units.length > 1 || unitIds.length > 0) && (
+        <UnitChips units={units} unitIds={unitIds} onChange={controls.setUnitIds} />
+      )}
+      <QueryView query={query} zone={station} skeleton={SKELETON}>
+        {data =>
+          data.series.value === null ? (
+            <EmptyState
+              icon="chart-column"
+              title={t('history.empty.title')}
+              message={t('history.empty.message')}
+              action={emptyAction}
+            />
+          ) : (
+            <HistorySections history={data} station={station} />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
+
+function HistorySections({ history, station }: { history: History; station: Station }) {
+  const { id, ratedKw, levelMin, levelMax, netHeadM } = station;
+  return (
+    <>
+      <HistoryChart history={history} stationId={id} {...{ ratedKw, levelMin, levelMax }} />
+      <HistoryStats history={history} hasHead={netHeadM !== null} />
+      {history.units.length > 1 && <UnitSplit history={history} />}
+      {netHeadM === null && isGenerationMetric(history.metric) && (
+        <MissingHeadNotice station={station} />
+      )}
+    </>
+  );
+}

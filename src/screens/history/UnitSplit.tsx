@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { History } from '../../api/history';
+import { Card } from '../../components/Card';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Readout } from '../../components/Readout';
+import { Text } from '../../components/Text';
+import {
+  formatNumber,
+  formatQuantity,
+  formatQuantityParts,
+  formatSpokenQuantity,
+} from '../../format/quantities';
+import { spacing } from '../../theme/tokens';
+import { findExtreme, formatUnitName, getMetricStyle } from './historyDisplay';
+
+export function UnitSplit({ history }: { history: History }) {
+  const { t } = useTranslation();
+  const { metric, range, units } = history;
+  const { kind, tone } = getMetricStyle(metric);
+
+  const describeUnit = ({ series, totals }: History['units'][number]) => {
+    if (metric === 'temp') {
+      return t('history.unitHighest', { value: formatQuantity(kind, findExtreme(series, 'max')) });
+    }
+    const hours = formatNumber(totals.runningHours, range === 'day' ? 1 : 0);
+    const efficiency = formatQuantity('percent', totals.efficiencyPct);
+    return [
+      totals.runningHours !== null && t('history.unitHours', { hours }),
+      totals.efficiencyPct !== null && t('history.unitEfficiency', { value: efficiency }),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+  };
+
+  return (
+    <Card style={styles.card}>
+      {units.map(unit => {
+        const { value } = unit.series;
+        const name = formatUnitName(unit);
+        const detail = describeUnit(unit);
+        return (
+          <View
+            key={unit.id}
+            accessible
+            aria-label={`${name}: ${formatSpokenQuantity(kind, value)}. ${detail}`}
+            style={styles.unit}
+          >
+            <View style={styles.row}>
+              <View style={styles.text}>
+                <Text variant="bodyStrong">{name}</Text>
+                <Text variant="caption" color="secondary">
+                  {detail}
+                </Text>
+              </View>
+              <Readout size="small" {...formatQuantityParts(kind, value)} />
+            </View>
+            {metric !== 'temp' && (
+              <ProgressBar
+                color={tone}
+                fraction={(value ?? 0) / (history.series.value || Infinity)}
+              />
+            )}
+          </View>
+        );
+      })}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg },
+  unit: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+});
