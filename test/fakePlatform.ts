@@ -30,6 +30,7 @@ export function createFakePlatform(overrides = {}) {
     },
     location: { getCurrentPosition: async () => ({ status: 'denied' }) },
     textSharing: { copyText: jest.fn(async () => {}), shareText: jest.fn(async () => {}) },
+    fileSharing: { shareFile: jest.fn(async () => {}) },
     photos: createFakePhotos(),
     notifications: createFakeNotifications(),
     WebView: View,

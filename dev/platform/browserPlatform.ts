@@ -1,5 +1,6 @@
 import type { PlatformServices } from '../../src/platform/platformServices';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserFileSharing } from './browserFileSharing';
 import { browserKeychain } from './browserKeychain';
 import { browserLocation } from './browserLocation';
 import { browserNetworkStatus } from './browserNetworkStatus';
@@ -16,6 +17,7 @@ export const browserPlatform: PlatformServices = {
   location: browserLocation,
   notifications: browserNotifications,
   textSharing: browserTextSharing,
+  fileSharing: browserFileSharing,
   photos: browserPhotos,
   WebView: BrowserWebView,
   DatePicker: BrowserDatePicker,

@@ -1,4 +1,4 @@
-import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
+import axios, { AxiosError, isAxiosError, type AxiosRequestConfig } from 'axios';
 import { endSession, useAuthenticationStore } from '../store/authentication';
 import { usePreferencesStore } from '../store/preferences';
 import type { Method, PathWith, RequestArguments, ResponseBody } from './operationTypes';
@@ -6,6 +6,7 @@ import type { paths } from './schema';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const UPLOAD_TIMEOUT_MS = 300_000;
+const BYTE_ORDER_MARK = '\uFEFF';
 
 interface UntypedOptions {
   path?: Record<string, string>;
@@ -75,6 +76,22 @@ export async function uploadFile(path: string, body: unknown, signal: AbortSigna
       },
     },
   );
+}
+
+/** Resolves with the text and its byte-order mark, which spreadsheets need to recognize UTF-8. */
+export async function fetchCsv(path: PathWith<'get'>, options: UntypedOptions): Promise<string> {
+  const text: string = await sendRequest('get', path, options, {
+    responseType: 'text',
+    transformResponse(body: string, headers) {
+      const contentType = String(headers['content-type']);
+      if (contentType.startsWith('text/csv')) return body;
+      if (contentType.includes('json')) return JSON.parse(body);
+      // A captive portal's HTML page with status 200 must not be shared as the export.
+      throw new AxiosError(`GET ${path} answered with Content-Type ${contentType}`);
+    },
+  });
+  // Decoding the response may or may not have dropped the mark, depending on the platform.
+  return text.startsWith(BYTE_ORDER_MARK) ? text : BYTE_ORDER_MARK + text;
 }
 
 /** The REST API. Parameters, body and result are inferred from the generated schema. */

@@ -7,6 +7,7 @@ import { components } from './en/components';
 import { dashboard } from './en/dashboard';
 import { events } from './en/events';
 import { format } from './en/format';
+import { history } from './en/history';
 import { lockout } from './en/lockout';
 import { mode } from './en/mode';
 import { news } from './en/news';
@@ -38,6 +39,7 @@ export const en = {
   dashboard,
   events,
   format,
+  history,
   lockout,
   mode,
   news,

@@ -7,6 +7,7 @@ import { components } from './zh/components';
 import { dashboard } from './zh/dashboard';
 import { events } from './zh/events';
 import { format } from './zh/format';
+import { history } from './zh/history';
 import { lockout } from './zh/lockout';
 import { mode } from './zh/mode';
 import { news } from './zh/news';
@@ -38,6 +39,7 @@ export const zh = {
   dashboard,
   events,
   format,
+  history,
   lockout,
   mode,
   news,

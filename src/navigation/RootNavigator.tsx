@@ -14,6 +14,7 @@ import { StationChoiceScreen } from '../screens/board/StationChoiceScreen';
 import { ChatScreen } from '../screens/chat/ChatScreen';
 import { ServiceOrganizationsScreen } from '../screens/chat/ServiceOrganizationsScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { ModeScreen } from '../screens/mode/ModeScreen';
 import { NewsDetailScreen } from '../screens/news/NewsDetailScreen';
 import { NewsEditorScreen } from '../screens/news/NewsEditorScreen';
@@ -61,6 +62,7 @@ function renderScreens(user: User | null) {
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="Credits" component={CreditsScreen} />
       <Stack.Screen name="Dashboard" component={DashboardScreen} />
+      <Stack.Screen name="History" component={HistoryScreen} />
       <Stack.Screen name="Schedules" component={ScheduleListScreen} />
       <Stack.Screen name="UnitDetail" component={UnitDetailScreen} />
       <Stack.Screen name="StationAlarms" component={StationAlarmsScreen} />

@@ -30,6 +30,7 @@ export type RootStackParamList = {
   Privacy: undefined;
   Credits: undefined;
   Dashboard: { stationId: string };
+  History: { stationId: string };
   StationAlarms: { stationId: string };
   AlarmDetail: { eventId: string };
   AlarmRules: { stationId: string };

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { DatePickerProps } from './datePicker';
+import type { FileSharing } from './fileSharing';
 import type { Keychain } from './keychain';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { LocationService } from './location';
@@ -19,6 +20,7 @@ export interface PlatformServices {
   location: LocationService;
   notifications: NotificationService;
   textSharing: TextSharing;
+  fileSharing: FileSharing;
   photos: PhotoService;
   WebView: ComponentType<WebViewProps>;
   DatePicker: ComponentType<DatePickerProps>;

@@ -1,6 +1,7 @@
 import appConfig from '../../../app.json';
 import type { PlatformServices } from '../platformServices';
 import { NativeDatePicker } from './NativeDatePicker';
+import { nativeFileSharing } from './nativeFileSharing';
 import { nativeKeychain } from './nativeKeychain';
 import { nativeLocation } from './nativeLocation';
 import { nativeNetworkStatus } from './nativeNetworkStatus';
@@ -18,6 +19,7 @@ export const nativePlatform: PlatformServices = {
   location: nativeLocation,
   notifications: nativeNotifications,
   textSharing: nativeTextSharing,
+  fileSharing: nativeFileSharing,
   photos: nativePhotos,
   WebView: NativeWebView,
   DatePicker: NativeDatePicker,

@@ -33,6 +33,11 @@ const SHORTCUTS: Shortcut[] = [
     openScreen: (navigation, stationId) => navigation.navigate('Schedules', { stationId }),
   },
   {
+    name: 'history',
+    icon: 'chart-column',
+    openScreen: (navigation, stationId) => navigation.navigate('History', { stationId }),
+  },
+  {
     name: 'alarms',
     icon: 'bell',
     openScreen: (navigation, stationId) => navigation.navigate('StationAlarms', { stationId }),
