@@ -3,7 +3,9 @@ import { alarmRuleRoutes } from './modules/alarms/routes.js';
 import { authRoutes } from './modules/auth/routes.js';
 import { chatRoutes } from './modules/chat/routes.js';
 import { commandRoutes } from './modules/commands/routes.js';
+import { diagnosisRoutes } from './modules/diagnosis/routes.js';
 import { dispatchRoutes } from './modules/dispatch/routes.js';
+import { earlyWarningRoutes } from './modules/early-warning/routes.js';
 import { eventRoutes } from './modules/events/routes.js';
 import { exclusionRoutes } from './modules/exclusions/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
@@ -41,6 +43,8 @@ apiRoutes.route('/', dispatchRoutes);
 apiRoutes.route('/', chatRoutes);
 apiRoutes.route('/', newsRoutes);
 apiRoutes.route('/', modeRoutes);
+apiRoutes.route('/', earlyWarningRoutes);
+apiRoutes.route('/', diagnosisRoutes);
 
 // The messages of the /realtime WebSocket belong to no route, but the app needs their types.
 apiRoutes.openAPIRegistry.register('RealtimeClientMessage', clientMessageSchema);

@@ -9,6 +9,7 @@ import { startAlarms } from './modules/alarms/start-alarms.js';
 import { startAuth } from './modules/auth/start-auth.js';
 import { startCommandTimeouts } from './modules/commands/command-timeouts.js';
 import { startDispatch } from './modules/dispatch/start-dispatch.js';
+import { startEarlyWarning } from './modules/early-warning/start-early-warning.js';
 import { registerExclusionWatcher } from './modules/exclusions/exclusion-watcher.js';
 import { startGatewayEndpoint } from './modules/gateways/endpoint.js';
 import { GATEWAY_PATH } from './modules/gateways/protocol.js';
@@ -49,6 +50,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     stopNotifications,
     startAuth(context),
     startAlarms(context),
+    startEarlyWarning(context),
     startCommandTimeouts(context),
     startProvisioningWatcher(context),
     startDispatch(context),

@@ -111,10 +111,24 @@ CREATE TABLE `commands` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `commands_id_unique` ON `commands` (`id`);--> statement-breakpoint
-CREATE INDEX `commands_by_station` ON `commands` (`station_id`);--> statement-breakpoint
+CREATE INDEX `commands_by_station` ON `commands` (`station_id`,`created_at`);--> statement-breakpoint
 CREATE INDEX `commands_by_unit` ON `commands` (`unit_id`);--> statement-breakpoint
 CREATE INDEX `commands_by_user` ON `commands` (`user_id`) WHERE "commands"."user_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX `open_commands_by_unit` ON `commands` (`station_id`,`unit_id`) WHERE "commands"."finished_at" is null;--> statement-breakpoint
+CREATE TABLE `temperature_cursors` (
+	`station_id` text PRIMARY KEY NOT NULL,
+	`next_hour_start` integer NOT NULL,
+	`gateway_serial` text,
+	`air_temp_c` real,
+	FOREIGN KEY (`station_id`) REFERENCES `stations`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `temperature_monitors` (
+	`unit_id` text PRIMARY KEY NOT NULL,
+	`state` text NOT NULL,
+	FOREIGN KEY (`unit_id`) REFERENCES `units`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `events` (
 	`id` text PRIMARY KEY NOT NULL,
 	`station_id` text NOT NULL,

@@ -1,8 +1,9 @@
-import { and, desc, eq, isNull, lt, type SQL, sql } from 'drizzle-orm';
+import { and, asc, between, desc, eq, isNull, lt, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ServerContext } from '../../context.js';
 import type { Database } from '../../database/database.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
+import type { RangeQuery } from '../../database/range-query.js';
 import { createPage, type Page, type PageQuery, parseCursor } from '../../http/pagination.js';
 import { toIsoTime } from '../../time/iso-time.js';
 import { users } from '../auth/tables.js';
@@ -105,6 +106,20 @@ export function listCommandsOfUnit(
     .all();
   const page = createPage(rows, limit, ({ row }) => row.sequence);
   return { ...page, items: page.items.map(toCommand) };
+}
+
+export function listCommandsBetween(
+  database: Database,
+  stationId: string,
+  { start, end, limit, order }: RangeQuery,
+): Command[] {
+  const sortBy = order === 'asc' ? asc : desc;
+  const condition = and(eq(commands.stationId, stationId), between(commands.createdAt, start, end));
+  return selectCommands(database, condition)
+    .orderBy(sortBy(commands.createdAt), sortBy(commands.sequence))
+    .limit(limit)
+    .all()
+    .map(toCommand);
 }
 
 export function updateCommand(database: Database, id: string, changes: Partial<CommandRow>): void {

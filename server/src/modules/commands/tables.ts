@@ -35,7 +35,7 @@ export const commands = sqliteTable(
     finishedAt: integer(),
   },
   table => [
-    index('commands_by_station').on(table.stationId),
+    index('commands_by_station').on(table.stationId, table.createdAt),
     index('commands_by_unit').on(table.unitId),
     index('commands_by_user')
       .on(table.userId)

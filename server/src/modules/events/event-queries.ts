@@ -1,6 +1,19 @@
 import { z } from '@hono/zod-openapi';
-import { and, desc, eq, inArray, isNotNull, isNull, ne, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  between,
+  desc,
+  eq,
+  inArray,
+  isNotNull,
+  isNull,
+  ne,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 import type { Database } from '../../database/database.js';
+import type { RangeQuery } from '../../database/range-query.js';
 import { createPage, type Page, parseCursor } from '../../http/pagination.js';
 import { toIsoTime } from '../../time/iso-time.js';
 import { getUtcOffsetMinutes } from '../../time/time-zones.js';
@@ -35,6 +48,20 @@ export function listEvents(database: Database, scope: SQL, query: EventQuery): P
     .all();
   const page = createPage(rows, query.limit, ({ event }) => [event.ts, event.id]);
   return { ...page, items: page.items.map(toEvent) };
+}
+
+/** The caller authorizes. */
+export function listEventsBetween(
+  database: Database,
+  stationId: string,
+  { start, end, limit, order }: RangeQuery,
+): Event[] {
+  return selectEvents(database)
+    .where(and(eq(events.stationId, stationId), between(events.ts, start, end)))
+    .orderBy(order === 'asc' ? asc(events.ts) : desc(events.ts))
+    .limit(limit)
+    .all()
+    .map(toEvent);
 }
 
 export function findEvent(database: Database, eventId: string): Event | undefined {

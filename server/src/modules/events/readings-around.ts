@@ -5,14 +5,21 @@ import { listUnits } from '../stations/equipment.js';
 import type { RawSample, Rollup, Statistics } from '../telemetry/telemetry-types.js';
 import type { ReadingSeries, ReadingsAround } from './readings-schemas.js';
 
-type Sample = Pick<RawSample, 'ts' | 'levelM' | 'socPct' | 'units'>;
+/** It ends half of `beforeMs` after the event. */
+export interface ReadingWindow {
+  resolution: 'raw' | '5m' | 'hour';
+  beforeMs: number;
+  maxGapMs: number;
+}
 
-/** Finest first. Each window ends half of `beforeMs` after the event. */
-const WINDOWS = [
+type SampledWindow = ReadingWindow & { samples: RawSample[] };
+
+/** Finest first. */
+export const CLOSE_WINDOWS: readonly ReadingWindow[] = [
   { resolution: 'raw', beforeMs: 30 * MINUTE_MS, maxGapMs: 90 * SECOND_MS },
   { resolution: '5m', beforeMs: 4 * HOUR_MS, maxGapMs: 5 * MINUTE_MS },
   { resolution: 'hour', beforeMs: DAY_MS, maxGapMs: HOUR_MS },
-] as const;
+];
 
 const UNIT_FIELDS = [
   { metric: 'temp', field: 'tempC', hasTotal: false },
@@ -26,25 +33,46 @@ export function getReadingsAround(
   stationId: string,
   ts: number,
 ): ReadingsAround {
-  const { telemetry } = context;
-  for (const { resolution, beforeMs, maxGapMs } of WINDOWS) {
-    const [start, end] = [ts - beforeMs, ts + beforeMs / 2];
-    const samples =
-      resolution === 'raw'
-        ? telemetry.getRawSamples(stationId, start, end)
-        : telemetry.getRollups(stationId, resolution, start, end).map(toMeanSample);
-    if (samples.length === 0) continue;
-    return {
-      ts: toIsoTime(ts),
-      maxGapS: maxGapMs / SECOND_MS,
-      times: samples.map(sample => toIsoTime(sample.ts)),
-      series: createSeries(listUnits(context.database, [stationId]), samples),
-    };
-  }
-  return { ts: toIsoTime(ts), maxGapS: 0, times: [], series: [] };
+  return toReadingsAround(context, stationId, ts, findSamplesAround(context, stationId, ts));
 }
 
-function createSeries(units: { id: string; name: string }[], samples: Sample[]): ReadingSeries[] {
+/** The first of `windows` that has samples. A rollup's sample has its start time and its means. */
+export function findSamplesAround(
+  { telemetry }: ServerContext,
+  stationId: string,
+  ts: number,
+  windows = CLOSE_WINDOWS,
+): SampledWindow | null {
+  for (const window of windows) {
+    const [start, end] = [ts - window.beforeMs, ts + window.beforeMs / 2];
+    const samples =
+      window.resolution === 'raw'
+        ? telemetry.getRawSamples(stationId, start, end)
+        : telemetry.getRollups(stationId, window.resolution, start, end).map(toMeanSample);
+    if (samples.length > 0) return { ...window, samples };
+  }
+  return null;
+}
+
+export function toReadingsAround(
+  context: ServerContext,
+  stationId: string,
+  ts: number,
+  window: SampledWindow | null,
+): ReadingsAround {
+  const { samples = [], maxGapMs = 0 } = window ?? {};
+  return {
+    ts: toIsoTime(ts),
+    maxGapS: maxGapMs / SECOND_MS,
+    times: samples.map(sample => toIsoTime(sample.ts)),
+    series: createSeries(listUnits(context.database, [stationId]), samples),
+  };
+}
+
+function createSeries(
+  units: { id: string; name: string }[],
+  samples: RawSample[],
+): ReadingSeries[] {
   const station = { unitId: null, unitName: null };
   const series: ReadingSeries[] = [];
   for (const { metric, field, hasTotal } of UNIT_FIELDS) {
@@ -65,11 +93,20 @@ function createSeries(units: { id: string; name: string }[], samples: Sample[]):
     .map(item => ({ ...item, values: item.values.map(roundValue) }));
 }
 
-function toMeanSample({ start, levelM, socPct, units }: Rollup): Sample {
+export function toMeanSample({
+  start,
+  levelM,
+  spillM3s,
+  socPct,
+  storageKw,
+  units,
+}: Rollup): RawSample {
   return {
     ts: start,
     levelM: getMean(levelM),
+    spillM3s: getMean(spillM3s),
     socPct: getMean(socPct),
+    storageKw: getMean(storageKw),
     units: Object.fromEntries(
       Object.entries(units).map(([id, { kw, flowM3s, tempC }]) => [
         id,
@@ -83,7 +120,7 @@ function getMean(statistics: Statistics | null): number | null {
   return statistics && statistics.sum / statistics.count;
 }
 
-function sumValues(values: (number | null)[]): number | null {
+export function sumValues(values: (number | null)[]): number | null {
   return values.reduce((sum, value) => (value === null ? sum : (sum ?? 0) + value), null);
 }
 

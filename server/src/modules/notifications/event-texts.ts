@@ -5,6 +5,7 @@ import type { EventTextMap } from './event-texts/event-text-map.js';
 import { GATEWAY_PROGRAM_TEXTS, gatewayTexts } from './event-texts/gateway-texts.js';
 import { scheduleTexts } from './event-texts/schedule-texts.js';
 import { modeTexts } from './event-texts/mode-texts.js';
+import { temperatureTexts } from './event-texts/temperature-texts.js';
 import type { LocalizedText } from './localized-text.js';
 
 /** Each feature that records a warning or critical event lists its texts here. */
@@ -13,6 +14,7 @@ const TEXTS_BY_CODE: EventTextMap = {
   ...gatewayTexts,
   ...scheduleTexts,
   ...modeTexts,
+  ...temperatureTexts,
 };
 
 export function getEventTitle({ stationName, unitName }: Event): string {

@@ -57,8 +57,12 @@ export function checkSensor(
   return ts - state.faultAt >= RECOVERY_DURATION_MS ? { ...nextState, fault: null } : nextState;
 }
 
+export function isPossibleTemperature(tempC: number): boolean {
+  return tempC >= MIN_POSSIBLE_TEMP_C && tempC <= MAX_POSSIBLE_TEMP_C;
+}
+
 function findFault(state: SensorState, ts: number, tempC: number): SensorFault | null {
-  if (tempC < MIN_POSSIBLE_TEMP_C || tempC > MAX_POSSIBLE_TEMP_C) return 'impossible';
+  if (!isPossibleTemperature(tempC)) return 'impossible';
   const isStuck =
     ts - state.constantSince >= STUCK_DURATION_MS &&
     state.constantMaxLoad - state.constantMinLoad >= STUCK_LOAD_CHANGE;

@@ -43,7 +43,7 @@ export const LEARNING_HOURS = 168;
 const MAX_LEARNING_HOURS = 8760;
 const EXCESS_HALF_LIFE_HOURS = 6;
 const WARNING_EXCESS_C = 5;
-const CLEARING_EXCESS_C = 2.5;
+export const CLEARING_EXCESS_C = 2.5;
 /** A repaired unit may have a warmer normal than before, but not by more than this. */
 const MAX_RELEARNED_EXCESS_C = 12;
 /** After a longer gap, a sample stands for this long only. */
