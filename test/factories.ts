@@ -128,6 +128,7 @@ export function createCommand(overrides: Partial<Command> = {}): Command {
     mode: null,
     status: 'sent',
     failureCode: null,
+    resultCode: null,
     resultText: null,
     createdAt: getIsoTime(),
     expiresAt: getIsoTime(),

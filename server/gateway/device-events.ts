@@ -1,13 +1,19 @@
 import { randomUUID } from 'node:crypto';
+import { isLevelCondition } from './control/level-protection.js';
 import type { GatewayContext } from './gateway-context.js';
-import type { PlantCondition } from './plant-driver.js';
+import type { PlantCondition, PlantSample } from './plant-driver.js';
 
 /** Adds a `device.event` to the outbox for each condition that started or ended since the last call. */
 export function recordConditionChanges(
   { store, serverTime }: GatewayContext,
-  conditions: PlantCondition[],
+  sample: PlantSample,
+  stopCondition: PlantCondition | null,
 ): void {
   const previousConditions = store.state.get('activeConditions');
+  const unknownConditions = subtractConditions(previousConditions, sample.conditions).filter(
+    condition => !isLevelCondition(condition) && sample.isConditionUnknown?.(condition),
+  );
+  const conditions = sample.conditions.concat(unknownConditions, stopCondition ?? []);
   const changes = [
     ...subtractConditions(previousConditions, conditions).map(ended => ({
       ...ended,

@@ -41,7 +41,7 @@ export interface RunningGateway {
 export function startGateway({ openConnection, ...options }: GatewayOptions): RunningGateway {
   const { logger, driver, store } = options;
   const clock = { ...options.clock, ...createGuardedClock(options.clock, logger) };
-  const serverTime = createServerTime(clock, store);
+  const serverTime = createServerTime(clock, store, logger);
   const context: GatewayContext = { ...options, clock, serverTime };
   let values = createUnknownValues(driver);
   let lastFrameAt = -Infinity;
@@ -50,7 +50,7 @@ export function startGateway({ openConnection, ...options }: GatewayOptions): Ru
   const executor = createCommandExecutor(context, {
     getValues: () => values,
     isProtectiveStopActive: () => levelProtection.findStopCondition() !== null,
-    sendAck: commandId => link.send({ type: 'command.ack', commandId }),
+    send: message => link.send(message),
     flushOutbox: () => link.flushOutbox(),
   });
   const safety = createSafety(context, executor, levelProtection);
@@ -59,10 +59,10 @@ export function startGateway({ openConnection, ...options }: GatewayOptions): Ru
     onConfiguration: configuration => safety.applyConfiguration(configuration),
   });
 
-  function processSample(sample: PlantSample | null): void {
+  function processSample(sample: PlantSample): void {
     const previousStates = serializeStates(values);
-    values = sample?.values ?? createUnknownValues(driver);
-    safety.enforce(values, link.isConnected());
+    values = sample.values;
+    safety.enforce(sample, link.isConnected());
 
     // Half a poll interval absorbs timer jitter, which would otherwise delay a frame by a full poll.
     const isFrameDue =
@@ -73,11 +73,7 @@ export function startGateway({ openConnection, ...options }: GatewayOptions): Ru
     }
 
     executor.confirmCommands(values);
-    // Without a sample it is unknown whether a condition has ended.
-    if (sample) {
-      const stopCondition = levelProtection.findStopCondition();
-      recordConditionChanges(context, sample.conditions.concat(stopCondition ?? []));
-    }
+    recordConditionChanges(context, sample, levelProtection.findStopCondition());
     link.flushOutbox();
   }
 

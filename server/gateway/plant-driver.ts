@@ -15,7 +15,14 @@ export interface PlantSample {
   /** A value that could not be measured in this sample is null, never its previous value. */
   values: PlantValues;
   conditions: PlantCondition[];
+  /** True for a condition that could not be read in this sample. It stays as it was. */
+  isConditionUnknown?: (condition: PlantCondition) => boolean;
+  /** The units whose start signal is a level that is on now. */
+  latchedStartUnitKeys?: string[];
 }
+
+/** A write was sent and not answered, so the controller may have carried it out. */
+export class UnconfirmedWriteError extends Error {}
 
 /**
  * The gateway's access to the plant's controller. A write resolves once the controller has

@@ -6,6 +6,11 @@ import type { PlantDriver, PlantSample } from './plant-driver.js';
 export const POLL_INTERVAL_MS = SECOND_MS;
 const READ_TIMEOUT_MS = 4 * SECOND_MS;
 
+/** Stands for a failed or overdue read. */
+function createUnknownSample(driver: PlantDriver): PlantSample {
+  return { values: createUnknownValues(driver), conditions: [], isConditionUnknown: () => true };
+}
+
 export function createUnknownValues({ units }: PlantDriver): PlantValues {
   return {
     units: units.map(({ key }) => ({
@@ -24,16 +29,16 @@ export function createUnknownValues({ units }: PlantDriver): PlantValues {
   };
 }
 
-/** Reads the plant every second, one read at a time. A failed or overdue read yields null. */
+/** Reads the plant every second, one read at a time. A failed or overdue read yields null values. */
 export function startPlantPoller(
   { clock, logger, driver }: GatewayContext,
-  onSample: (sample: PlantSample | null) => void,
+  onSample: (sample: PlantSample) => void,
 ): () => void {
   let readStartedAt: number | null = null;
   let isFailing = false;
   let isStopped = false;
 
-  async function readSample(): Promise<PlantSample | null> {
+  async function readSample(): Promise<PlantSample> {
     readStartedAt = clock.monotonicNow();
     try {
       const sample = await driver.readSample();
@@ -42,7 +47,7 @@ export function startPlantPoller(
     } catch (error) {
       if (!isFailing) logger.error({ err: error }, 'Reading the plant failed');
       isFailing = true;
-      return null;
+      return createUnknownSample(driver);
     } finally {
       readStartedAt = null;
     }
@@ -53,7 +58,7 @@ export function startPlantPoller(
       const sample = await readSample();
       if (!isStopped) onSample(sample);
     } else if (clock.monotonicNow() - readStartedAt >= READ_TIMEOUT_MS) {
-      onSample(null);
+      onSample(createUnknownSample(driver));
     }
   }
 

@@ -1,4 +1,5 @@
 import type { StationEvent } from '../api/events';
+import { formatCommandResult } from '../format/commandResults';
 import { formatDuration, SECOND_MS } from '../format/times';
 import { i18n } from '../i18n/i18n';
 import {
@@ -23,7 +24,11 @@ function describeClockError(event: StationEvent): EventDescription {
 function describeLateResult(event: StationEvent): EventDescription {
   const action = UNIT_ACTIONS.find(name => name === event.parameters.action) ?? 'other';
   const status = event.parameters.status === 'done' ? 'done' : 'failed';
-  const details = [event.unitName, getTextParameter(event, 'resultText')];
+  const reason = formatCommandResult(
+    getTextParameter(event, 'resultCode'),
+    getTextParameter(event, 'resultText'),
+  );
+  const details = [event.unitName, reason];
   return {
     ...i18n.t(`events.lateResult.${status}`, {
       returnObjects: true,
@@ -47,6 +52,10 @@ export const GATEWAY_PROGRAM_EVENTS: EventDescribers = {
     ...i18n.t('events.lowLevelStop', { returnObjects: true }),
     icon: 'water',
     chart: { metric: 'level' },
+  }),
+  gateway_device_unreachable: () => ({
+    ...i18n.t('events.deviceUnreachable', { returnObjects: true }),
+    icon: 'plug-circle-xmark',
   }),
   gateway_level_unknown_stop: () => ({
     ...i18n.t('events.levelUnknownStop', { returnObjects: true }),

@@ -1,13 +1,9 @@
-import type { PlantValues } from '../../src/modules/gateways/protocol.js';
+import type { GatewayMessage, PlantValues } from '../../src/modules/gateways/protocol.js';
 import { SECOND_MS } from '../../src/time/durations.js';
 import type { GatewayContext } from '../gateway-context.js';
-import {
-  type Command,
-  type CommandResult,
-  evaluateCommand,
-  findRefusal,
-  getOutputKw,
-} from './command-rules.js';
+import { UnconfirmedWriteError } from '../plant-driver.js';
+import { type CommandResult, createFailure, type FailureCode } from './command-results.js';
+import { type Command, evaluateCommand, findRefusal, getOutputKw } from './command-rules.js';
 
 /** Below the server's 300 s, so that the user gets a reason instead of an unknown outcome. */
 const CONFIRMATION_TIMEOUT_MS = 280 * SECOND_MS;
@@ -22,7 +18,7 @@ interface OpenCommand {
 interface ExecutorPorts {
   getValues(): PlantValues;
   isProtectiveStopActive(): boolean;
-  sendAck(commandId: string): void;
+  send(message: GatewayMessage): void;
   flushOutbox(): void;
 }
 
@@ -42,10 +38,16 @@ export function createCommandExecutor(context: GatewayContext, ports: ExecutorPo
 
   function reportResult({ commandId }: Command, result: CommandResult): void {
     const message = { type: 'command.result' as const, commandId, ...result };
-    store.runTransaction(() => {
-      store.commands.setResult(message);
-      store.outbox.add(message);
-    });
+    try {
+      store.runTransaction(() => {
+        store.commands.setResult(message);
+        store.outbox.add(message);
+      });
+    } catch (error) {
+      logger.error({ err: error, commandId }, 'Saving a command result failed');
+      ports.send(message);
+    }
+    logger.info({ commandId, ...result }, 'Command finished');
     ports.flushOutbox();
   }
 
@@ -58,9 +60,9 @@ export function createCommandExecutor(context: GatewayContext, ports: ExecutorPo
     return [...openCommands].find(({ command }) => (command.unitKey ?? null) === (unitKey ?? null));
   }
 
-  function abortCommand(unitKey: string | null | undefined, resultText: string): void {
+  function abortCommand(unitKey: string | null | undefined, code: FailureCode): void {
     const openCommand = findOpenCommand(unitKey);
-    if (openCommand) finishCommand(openCommand, { status: 'failed', resultText });
+    if (openCommand) finishCommand(openCommand, createFailure(code));
   }
 
   function applyDefaultOutput(command: Command): Command {
@@ -87,30 +89,29 @@ export function createCommandExecutor(context: GatewayContext, ports: ExecutorPo
     // A Stop aborts the unit's open command. The server sends another action only after it has
     // closed the previous one, so the newer command wins in that case too.
     const isStop = command.action === 'stop';
-    abortCommand(command.unitKey, isStop ? 'Cancelled by Stop.' : 'Replaced by a later command.');
+    abortCommand(command.unitKey, isStop ? 'cancelled_by_stop' : 'replaced');
     const openCommand = trackCommand(command, false);
     try {
       await writeCommand(command);
       openCommand.isWritten = true;
     } catch (error) {
       logger.error({ err: error, commandId: command.commandId }, 'Writing a command failed');
-      const resultText = 'The controller did not accept the command.';
-      finishCommand(openCommand, { status: 'failed', resultText });
+      // The controller may have acted without answering, so the measurements decide.
+      if (error instanceof UnconfirmedWriteError) openCommand.isWritten = true;
+      else finishCommand(openCommand, createFailure('write_failed'));
     }
   }
 
   function receiveCommand(received: Command): void {
-    const previous = store.commands.find(received.commandId);
+    const { commandId } = received;
+    const previous = store.commands.find(commandId);
     if (previous) {
-      ports.sendAck(received.commandId);
+      ports.send({ type: 'command.ack', commandId });
       if (previous.result) reportResult(received, previous.result);
       return;
     }
 
     const command = applyDefaultOutput(received);
-    // Stored before the write, so that a crash cannot lead to a second execution.
-    store.commands.add(command);
-    ports.sendAck(command.commandId);
     const refusal = findRefusal(command, {
       now: serverTime.now(),
       plant: driver,
@@ -118,11 +119,31 @@ export function createCommandExecutor(context: GatewayContext, ports: ExecutorPo
       lockedOutUnitKeys: store.state.get('configuration').lockedOutUnitKeys,
       isProtectiveStopActive: ports.isProtectiveStopActive(),
     });
-    if (refusal) return reportResult(command, { status: 'failed', resultText: refusal });
-    saveLastOutput(command);
+    const isSaved = saveCommand(command, refusal === null);
+    logger.info({ command }, 'Command received');
+    ports.send({ type: 'command.ack', commandId });
+    if (refusal) return reportResult(command, refusal);
+    // A full disk must not keep a unit running, and a repeated Stop is harmless.
+    if (!isSaved && command.action !== 'stop') {
+      return reportResult(command, createFailure('disk_error'));
+    }
     executeCommand(command).catch(error =>
       logger.error({ err: error }, 'Command execution failed'),
     );
+  }
+
+  /** Precedes the write, so that a crash cannot lead to a second execution. */
+  function saveCommand(command: Command, isAccepted: boolean): boolean {
+    try {
+      store.runTransaction(() => {
+        store.commands.add(command);
+        if (isAccepted) saveLastOutput(command);
+      });
+      return true;
+    } catch (error) {
+      logger.error({ err: error, commandId: command.commandId }, 'Saving a command failed');
+      return false;
+    }
   }
 
   function saveLastOutput({ unitKey, valuePct }: Command): void {
@@ -138,8 +159,7 @@ export function createCommandExecutor(context: GatewayContext, ports: ExecutorPo
       if (result) {
         finishCommand(openCommand, result);
       } else if (clock.monotonicNow() >= deadline) {
-        const resultText = 'The plant did not reach the requested state in time.';
-        finishCommand(openCommand, { status: 'failed', resultText });
+        finishCommand(openCommand, createFailure('not_confirmed'));
       }
     }
   }

@@ -4,14 +4,10 @@ import type {
   UnitDeclaration,
 } from '../../src/modules/gateways/protocol.js';
 import type { PlantDriver } from '../plant-driver.js';
+import { type CommandResult, createFailure } from './command-results.js';
 
 export type Command = ServerMessageOf<'command'>;
 export type PlantDeclaration = Pick<PlantDriver, 'units' | 'storage'>;
-
-export interface CommandResult {
-  status: 'done' | 'failed';
-  resultText?: string | null;
-}
 
 export interface CommandConditions {
   now: number;
@@ -33,44 +29,45 @@ export function getOutputKw(plant: PlantDeclaration, command: Command): number {
   return ((findUnit(plant, command)?.ratedKw ?? 0) * (command.valuePct ?? 0)) / 100;
 }
 
-/** Returns why `command` must not run, as its `resultText`, or null when it may. */
-export function findRefusal(command: Command, conditions: CommandConditions): string | null {
-  if (conditions.now >= command.expiresAt) return 'The command expired before it arrived.';
+/** Returns why `command` must not run, as its result, or null when it may. */
+export function findRefusal(command: Command, conditions: CommandConditions): CommandResult | null {
+  if (conditions.now >= command.expiresAt) return createFailure('expired');
   if (command.action === 'set_storage_power') return findStorageRefusal(command, conditions);
 
   const unit = findUnit(conditions.plant, command);
-  if (!unit) return 'The gateway has no such unit.';
+  if (!unit) return createFailure('unknown_unit');
   const measured = conditions.values.units.find(({ key }) => key === unit.key);
-  if (measured?.controlMode === 'local') return 'The unit is under local control.';
+  if (measured?.controlMode === 'local') return createFailure('local_control');
   if (command.action === 'stop') return null;
 
-  if (conditions.lockedOutUnitKeys.includes(unit.key)) return 'The unit is locked out.';
+  if (conditions.lockedOutUnitKeys.includes(unit.key)) return createFailure('locked_out');
   if (!measured?.state || !measured.controlMode || measured.state === 'offline') {
-    return 'The unit is not reporting.';
+    return createFailure('not_reporting');
   }
-  if (measured.state === 'fault') return 'The unit is in fault.';
-  if (conditions.isProtectiveStopActive) return 'The water level is too low or unknown.';
+  if (measured.state === 'fault') return createFailure('unit_fault');
+  if (conditions.isProtectiveStopActive) return createFailure('level_protection');
   if (command.action === 'set_output' && measured.state !== 'running') {
-    return 'The unit is not running.';
+    return createFailure('not_running');
   }
   const { valuePct } = command;
   if (valuePct == null || valuePct < 0 || valuePct > 100) {
-    return 'The output must be between 0 and 100 %.';
+    return createFailure('output_out_of_range');
   }
   // The margin absorbs the rounding of a percentage that was computed from minKw.
   if (getOutputKw(conditions.plant, command) < (unit.minKw ?? 0) - unit.ratedKw * 1e-4) {
-    return `The unit's minimum output is ${unit.minKw} kW.`;
+    return createFailure('below_minimum_output', `The unit's minimum output is ${unit.minKw} kW.`);
   }
   return null;
 }
 
 function findStorageRefusal({ powerKw }: Command, { plant, values }: CommandConditions) {
-  if (!plant.storage) return 'The station has no storage.';
+  if (!plant.storage) return createFailure('no_storage');
   const { maxChargeKw, maxDischargeKw } = plant.storage;
   if (powerKw == null || powerKw > maxChargeKw || powerKw < -maxDischargeKw) {
-    return `The storage power must be between ${-maxDischargeKw} and ${maxChargeKw} kW.`;
+    const text = `The storage power must be between ${-maxDischargeKw} and ${maxChargeKw} kW.`;
+    return createFailure('storage_power_out_of_range', text);
   }
-  return powerKw !== 0 && values.storage?.state === 'fault' ? 'The storage is in fault.' : null;
+  return powerKw !== 0 && values.storage?.state === 'fault' ? createFailure('storage_fault') : null;
 }
 
 /** Returns the result that the measured `values` prove, or null while they prove none. */
@@ -92,9 +89,9 @@ export function evaluateCommand(
       measured.state === 'fault' && isWithinTolerance(measured.kw, 0, ratedKw);
     return measured.state === 'stopped' || isTrippedAndIdle ? DONE : null;
   }
-  if (measured.state === 'fault') return { status: 'failed', resultText: 'The unit tripped.' };
+  if (measured.state === 'fault') return createFailure('unit_tripped');
   if (command.action === 'start') return measured.state === 'running' ? DONE : null;
-  if (measured.state === 'stopped') return { status: 'failed', resultText: 'The unit stopped.' };
+  if (measured.state === 'stopped') return createFailure('unit_stopped');
   const isAtOutput = isWithinTolerance(measured.kw, getOutputKw(plant, command), ratedKw);
   return measured.state === 'running' && isAtOutput ? DONE : null;
 }

@@ -18,12 +18,18 @@ const LEVEL_UNKNOWN: PlantCondition = {
   text: 'There has been no water level for 15 minutes, so the gateway keeps the units stopped.',
 };
 
+export function isLevelCondition({ code }: PlantCondition): boolean {
+  return code === LOW_LEVEL.code || code === LEVEL_UNKNOWN.code;
+}
+
 export type LevelProtection = ReturnType<typeof createLevelProtection>;
 
 export function createLevelProtection({ clock, driver, store }: GatewayContext) {
-  let lastLevelAt = clock.monotonicNow();
+  const wasActive = (condition: PlantCondition) =>
+    store.state.get('activeConditions').some(({ code }) => code === condition.code);
+  let lastLevelAt = wasActive(LEVEL_UNKNOWN) ? -Infinity : clock.monotonicNow();
   let recentLevels: number[] = [];
-  let isLow = store.state.get('activeConditions').some(({ code }) => code === LOW_LEVEL.code);
+  let isLow = wasActive(LOW_LEVEL);
 
   return {
     recordLevel(levelM: number | null): void {

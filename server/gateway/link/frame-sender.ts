@@ -50,6 +50,15 @@ export function createFrameSender(
     }
   }
 
+  function compactBuffer(): void {
+    try {
+      store.frames.compact(serverTime.now());
+    } catch (error) {
+      // Only a link can empty a buffer that has filled the disk.
+      logger.error({ err: error }, 'Compacting the frame buffer failed');
+    }
+  }
+
   return {
     isLive: () => phase === 'live',
 
@@ -62,7 +71,7 @@ export function createFrameSender(
     },
 
     resume(lastSequence: number): void {
-      store.frames.compact(serverTime.now());
+      compactBuffer();
       if (latestValues) sendTelemetry(serverTime.now(), latestValues);
       lastBackfillSequence = lastSequence;
       sendNextBackfill();

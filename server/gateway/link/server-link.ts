@@ -12,12 +12,16 @@ import type { OpenConnection } from './connection.js';
 import { createFrameSender } from './frame-sender.js';
 import { createReconnectingConnection } from './reconnecting-connection.js';
 
-/** Per call of `flushOutbox`, so that a long outage does not flood the server on reconnect. */
-const OUTBOX_BATCH_SIZE = 20;
+/**
+ * Per call of `flushOutbox`, which runs once a second. Above 10 events a second the server pauses
+ * reading, which would delay live frames and command acks.
+ */
+const OUTBOX_BATCH_SIZE = 8;
 
 interface ControlListener {
   onCommand(command: ServerMessageOf<'command'>): void;
-  onConfiguration(configuration: ServerMessageOf<'configuration'>): void;
+  /** Returns whether the configuration is on disk. */
+  onConfiguration(configuration: ServerMessageOf<'configuration'>): boolean;
 }
 
 export type ServerLink = ReturnType<typeof createServerLink>;
@@ -100,7 +104,8 @@ export function createServerLink(
       case 'message.ack':
         return store.outbox.delete(message.id ?? message.commandId ?? '');
       case 'configuration':
-        listener.onConfiguration(message);
+        // The ack shows a lockout as active, so it must survive a restart.
+        if (!listener.onConfiguration(message)) return;
         return send({ type: 'configuration.ack', version: message.version });
       case 'command':
         return listener.onCommand(message);

@@ -43,6 +43,10 @@ export function createFrameBuffer(database: Database) {
       return row?.seq ?? 0;
     },
 
+    findLastTime(): number | undefined {
+      return database.select().from(frames).orderBy(desc(frames.sequence)).limit(1).get()?.ts;
+    },
+
     listAfter(sequence: number, limit: number): BufferedFrame[] {
       return database
         .select()
@@ -76,6 +80,15 @@ export function createFrameBuffer(database: Database) {
         .where(gt(frames.sequence, afterSequence))
         .run();
       downsampledUntil = Number.MIN_SAFE_INTEGER;
+    },
+
+    /** Moves each frame by `driftRate` times its distance from `startTime`. */
+    scaleTimes(startTime: number, driftRate: number): void {
+      const driftMs = sql`CAST((${frames.ts} - ${startTime}) * ${driftRate} AS INTEGER)`;
+      database
+        .update(frames)
+        .set({ ts: sql`${frames.ts} + ${driftMs}` })
+        .run();
     },
 
     /** Keeps one frame a minute of those older than an hour, and at most `maxFrameCount` in all. */

@@ -2,7 +2,8 @@ import { desc, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Database } from '../../src/database/database.js';
 import { type OutboxMessage, outboxMessages } from './tables.js';
 
-const MAX_MESSAGE_COUNT = 10_000;
+/** Holds a week of one alarm contact that changes on every poll. */
+const MAX_MESSAGE_COUNT = 1_000_000;
 
 export function createOutbox(database: Database) {
   const { position, messageId, message } = outboxMessages;

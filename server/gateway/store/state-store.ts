@@ -3,10 +3,19 @@ import type { Database } from '../../src/database/database.js';
 import type { PlantCondition } from '../plant-driver.js';
 import { stateEntries } from './tables.js';
 
+/** Server time is the monotonic time of the boot `bootId` plus `offsetMs`. */
+export interface TimeBase {
+  bootId: string | null;
+  offsetMs: number;
+  /** Where the records start that were dated by an estimate. Null after the first contact. */
+  uncorrected: { afterSequence: number; afterOutboxPosition: number } | null;
+}
+
 interface GatewayState {
   streamId: string;
   /** Server time minus system time at the last correction. */
   wallClockOffsetMs: number;
+  timeBase: TimeBase | null;
   configuration: { stopLevelM: number | null; lockedOutUnitKeys: string[] };
   lastOutputPctByUnitKey: Record<string, number>;
   activeConditions: PlantCondition[];
@@ -17,6 +26,7 @@ export function createStateStore(database: Database) {
   const state: GatewayState = {
     streamId: randomUUID(),
     wallClockOffsetMs: 0,
+    timeBase: null,
     configuration: { stopLevelM: null, lockedOutUnitKeys: [] },
     lastOutputPctByUnitKey: {},
     activeConditions: [],
@@ -34,6 +44,6 @@ export function createStateStore(database: Database) {
       .run();
   }
 
-  set('streamId', state.streamId);
+  if (!rows.some(row => row.name === 'streamId')) set('streamId', state.streamId);
   return { get: <Name extends keyof GatewayState>(name: Name) => state[name], set };
 }

@@ -100,6 +100,7 @@ CREATE TABLE `commands` (
 	`mode` text,
 	`status` text NOT NULL,
 	`failure_code` text,
+	`result_code` text,
 	`result_text` text,
 	`created_at` integer NOT NULL,
 	`sent_at` integer,

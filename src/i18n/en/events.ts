@@ -168,6 +168,13 @@ export const events = {
       'The connection was down and the water fell to the stop level, so the gateway stopped the units.',
     checks: 'The water level\nThe station’s internet connection',
   },
+  deviceUnreachable: {
+    title: 'A controller isn’t answering',
+    message: 'No readings from it for over a minute',
+    cause:
+      'The gateway is online, but a controller or meter at the station doesn’t answer it. Its units may still be running.',
+    checks: 'The controller’s power supply\nThe network or RS-485 cable to the gateway',
+  },
   levelUnknownStop: {
     title: 'Units stopped without a level reading',
     message: 'Stopped by the gateway',

@@ -154,6 +154,12 @@ export const events: Translation<typeof english> = {
     cause: '网络中断期间水位降至停机水位，网关已停止机组。',
     checks: '水位\n电站的网络连接',
   },
+  deviceUnreachable: {
+    title: '控制器无响应',
+    message: '已超过 1 分钟没有数据',
+    cause: '网关在线，但电站的某台控制器或仪表没有响应。相关机组可能仍在运行。',
+    checks: '控制器的电源\n连接网关的网线或 RS-485 线',
+  },
   levelUnknownStop: {
     title: '无水位数据，已自动停机',
     message: '由网关停机',

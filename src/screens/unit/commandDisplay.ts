@@ -1,5 +1,6 @@
 import { isCommandOpen } from '../../api/commands';
 import type { Command } from '../../api/types';
+import { formatCommandResult } from '../../format/commandResults';
 import { formatQuantity } from '../../format/quantities';
 import { i18n } from '../../i18n/i18n';
 import type { UnitAction } from './controlRules';
@@ -38,8 +39,9 @@ export function formatCommandFailure(command: Command): string | null {
   if (command.failureCode === 'superseded' || command.failureCode === 'locked_out') {
     return i18n.t(`unit.progress.${command.failureCode}`);
   }
-  return command.resultText
-    ? i18n.t('unit.progress.failedWithReason', { reason: command.resultText })
+  const reason = formatCommandResult(command.resultCode, command.resultText);
+  return reason
+    ? i18n.t('unit.progress.failedWithReason', { reason })
     : i18n.t('unit.progress.failed');
 }
 

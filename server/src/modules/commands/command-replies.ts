@@ -43,6 +43,7 @@ function finishCommand(context: ServerContext, command: CommandRow, result: Comm
     updateCommand(database, command.id, {
       status: result.status,
       failureCode: result.status === 'failed' ? 'gateway_failure' : null,
+      resultCode: result.resultCode ?? null,
       resultText: result.resultText ?? null,
       finishedAt: context.clock.now(),
     });
@@ -68,6 +69,7 @@ function recordLateResult(
       commandId: command.id,
       action: command.action,
       status: result.status,
+      resultCode: result.resultCode ?? null,
       resultText: result.resultText ?? null,
     },
     text: `The station reported a late result for command "${command.action}": ${result.status}`,

@@ -23,6 +23,7 @@ export const commandSchema = z
     mode: z.enum(GENERATION_MODES).nullable().describe('For `set_mode`.'),
     status: z.enum(COMMAND_STATUSES).openapi('CommandStatus'),
     failureCode: z.enum(COMMAND_FAILURE_CODES).nullable().describe('Why the status is `failed`.'),
+    resultCode: z.string().nullable().describe("The gateway's code for `resultText`."),
     resultText: z.string().nullable().describe("The gateway's own text."),
     createdAt: z.iso.datetime(),
     expiresAt: z.iso.datetime(),

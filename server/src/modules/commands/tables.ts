@@ -27,6 +27,7 @@ export const commands = sqliteTable(
     mode: text({ enum: GENERATION_MODES }),
     status: text({ enum: COMMAND_STATUSES }).notNull(),
     failureCode: text({ enum: COMMAND_FAILURE_CODES }),
+    resultCode: text(),
     resultText: text(),
     createdAt: integer().notNull(),
     sentAt: integer(),

@@ -34,6 +34,7 @@ export interface EventParametersByCode {
     commandId: string;
     action: string;
     status: 'done' | 'failed';
+    resultCode: string | null;
     resultText: string | null;
   };
 }

@@ -10,7 +10,7 @@ export const MAX_UNIT_COUNT = 16;
 export const MAX_TEXT_LENGTH = 1000;
 export const PAIRING_WINDOW_MS = 30 * 60 * 1000;
 
-const MAX_POWER_KW = 1_000_000;
+export const MAX_POWER_KW = 1_000_000;
 
 const idSchema = z.string().min(1).max(100);
 const unitKeySchema = z.string().min(1).max(64);
@@ -44,7 +44,7 @@ const storageFrameSchema = z.object({
   state: defineStatus(['idle', 'charging', 'discharging', 'fault']),
 });
 
-const plantValuesSchema = z.object({
+export const plantValuesSchema = z.object({
   units: z
     .array(unitFrameSchema)
     .max(MAX_UNIT_COUNT)
@@ -103,6 +103,7 @@ export const gatewayMessageSchema = z.discriminatedUnion('type', [
     type: z.literal('command.result'),
     commandId: idSchema,
     status: z.enum(['done', 'failed']),
+    resultCode: idSchema.nullish(),
     resultText: textSchema.nullish(),
   }),
   z.object({

@@ -16,6 +16,10 @@ export const GATEWAY_PROGRAM_TEXTS = new Map<string, LocalizedText>(
       en: 'The water is at the stop level, so the gateway keeps the units stopped.',
       zh: '水位已降至停机水位，网关保持机组停机。',
     },
+    gateway_device_unreachable: {
+      en: 'The gateway gets no answer from a controller or meter.',
+      zh: '网关无法与控制器或仪表通信。',
+    },
     gateway_level_unknown_stop: {
       en: 'No water level for 15 minutes, so the gateway keeps the units stopped.',
       zh: '已有 15 分钟没有水位数据，网关保持机组停机。',
