@@ -12,7 +12,7 @@ export function MissingHeadNotice({ station }: { station: Station }) {
   if (!isOwner) return <Notice tone="info" message={t('history.missingHead.readerMessage')} />;
   return (
     <Banner
-      icon="ruler-vertical"
+      icon="gauge-high"
       tone="info"
       title={t('history.missingHead.title')}
       message={t('history.missingHead.message')}

@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     marginHorizontal: -spacing.lg,
-    marginVertical: -spacing.sm,
+    marginTop: -spacing.md,
   },
   title: { flex: 1 },
   step: {
