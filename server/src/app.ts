@@ -8,6 +8,8 @@ import { createProblemResponse, ProblemError } from './http/problem.js';
 import type { HttpEnvironment } from './http/router.js';
 import { requireAuthentication } from './modules/auth/authentication-middleware.js';
 
+const BODY_METHODS = ['POST', 'PUT', 'PATCH', 'DELETE'];
+
 export function createApp(context: ServerContext) {
   const app = new Hono<HttpEnvironment>();
   app.use(async (c, next) => {
@@ -17,8 +19,8 @@ export function createApp(context: ServerContext) {
     c.res.headers.set('X-Content-Type-Options', 'nosniff');
   });
   app.use(requireAuthentication);
-  // The photo upload has a limit of its own.
-  app.use(except('/photos/:id', limitBodySize(MAX_JSON_BODY_BYTES)));
+  // The photo upload has a limit of its own. On a GET, the check would only build a costly Request.
+  app.on(BODY_METHODS, '*', except('/photos/:id', limitBodySize(MAX_JSON_BODY_BYTES)));
   app.route('/', apiRoutes);
   app.notFound(c =>
     createProblemResponse(

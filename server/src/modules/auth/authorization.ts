@@ -1,5 +1,6 @@
-import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNull, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
+import { definePreparedQuery } from '../../database/prepared-query.js';
 import { ProblemError } from '../../http/problem.js';
 import { type StationRow, stations, type UnitRow, units } from '../stations/tables.js';
 import { workOrders } from '../work-orders/tables.js';
@@ -11,8 +12,21 @@ import type { Role, User } from './tables.js';
  */
 export type StationAction = 'read' | 'manage' | 'control' | 'lock';
 
+/** A user, or the placeholders for one in a prepared query. */
+interface Reader {
+  role: Role | null;
+  id: string | Placeholder;
+  orgId: string | Placeholder | null;
+}
+
+const STATION_QUERIES: Record<Role, ReturnType<typeof defineStationQuery>> = {
+  operator: defineStationQuery('operator'),
+  dispatcher: defineStationQuery('dispatcher'),
+  technician: defineStationQuery('technician'),
+};
+
 /** The single definition of read access, as a condition on the `stations` table. */
-export function whereStationReadable(user: User): SQL {
+export function whereStationReadable(user: Reader): SQL {
   if (user.role === 'operator') return eq(stations.ownerId, user.id);
   if (user.role === 'dispatcher' && user.orgId !== null) {
     return eq(stations.serviceOrganizationId, user.orgId);
@@ -26,7 +40,7 @@ export function whereStationReadable(user: User): SQL {
 }
 
 /** A technician's own orders, as a condition on `work_orders`. Leaving the organization ends them. */
-export function whereOrderAssigned({ id, orgId }: User): SQL {
+export function whereOrderAssigned({ id, orgId }: Reader): SQL {
   if (orgId === null) return sql`0`;
   // The unary plus keeps the planner on the technician's index, not the whole organization's.
   return sql`(${eq(workOrders.technicianId, id)} and +${workOrders.organizationId} = ${orgId})`;
@@ -82,12 +96,22 @@ export function requireRole(user: User, ...roles: Role[]): void {
   }
 }
 
+/** A null `orgId` equals no organization in SQL, so it grants nothing here either. */
+function defineStationQuery(role: Role) {
+  const reader = { role, id: sql.placeholder('userId'), orgId: sql.placeholder('orgId') };
+  return definePreparedQuery(database =>
+    database
+      .select()
+      .from(stations)
+      .where(and(eq(stations.id, sql.placeholder('stationId')), whereStationReadable(reader)))
+      .prepare(),
+  );
+}
+
 function findReadableStation({ database }: ServerContext, user: User, stationId: string) {
-  return database
-    .select()
-    .from(stations)
-    .where(and(eq(stations.id, stationId), whereStationReadable(user)))
-    .get();
+  if (user.role === null) return undefined;
+  const query = STATION_QUERIES[user.role](database);
+  return query.get({ stationId, userId: user.id, orgId: user.orgId });
 }
 
 function assertActionAllowed(user: User, station: StationRow, action: StationAction): void {

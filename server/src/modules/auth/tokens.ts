@@ -1,7 +1,8 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { eq, lte } from 'drizzle-orm';
+import { eq, lte, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import { runTransaction } from '../../database/database.js';
+import { definePreparedQuery } from '../../database/prepared-query.js';
 import { DAY_MS, HOUR_MS } from '../../time/durations.js';
 import { tokens, type User, users } from './tables.js';
 
@@ -14,6 +15,15 @@ export interface Session {
   user: User;
   tokenHash: string;
 }
+
+const getSessionQuery = definePreparedQuery(database =>
+  database
+    .select({ user: users, lastUsedAt: tokens.lastUsedAt })
+    .from(tokens)
+    .innerJoin(users, eq(users.id, tokens.userId))
+    .where(eq(tokens.tokenHash, sql.placeholder('tokenHash')))
+    .prepare(),
+);
 
 export function issueToken({ database, clock }: ServerContext, userId: string): string {
   const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
@@ -30,12 +40,7 @@ export function authenticateToken(
   token: string,
 ): Session | null {
   const tokenHash = hashToken(token);
-  const row = database
-    .select({ user: users, lastUsedAt: tokens.lastUsedAt })
-    .from(tokens)
-    .innerJoin(users, eq(users.id, tokens.userId))
-    .where(eq(tokens.tokenHash, tokenHash))
-    .get();
+  const row = getSessionQuery(database).get({ tokenHash });
   if (!row) return null;
 
   const idleMs = clock.now() - row.lastUsedAt;
