@@ -61,16 +61,12 @@ export function LineChart({
 
   const getReadings = (x: number) =>
     series.flatMap(({ label, color, points }) => {
-      const y = points.find(point => point.x === x)?.y;
+      const { y, low, high } = points.find(point => point.x === x) ?? {};
       if (y == null) return [];
-      return [
-        {
-          label,
-          color,
-          y,
-          text: series.length > 1 ? `${label} · ${formatValue(y)}` : formatValue(y),
-        },
-      ];
+      if (series.length > 1) return [{ label, color, y, text: `${label} · ${formatValue(y)}` }];
+      const band = low == null || high == null ? [] : [formatValue(low), formatValue(high)];
+      const bandText = band[0] === band[1] ? '' : `\n${band.join(' – ')}`;
+      return [{ label, color, y, text: formatValue(y) + bandText }];
     });
 
   const renderChart = (width: number, touchX: number | null) => {

@@ -80,8 +80,9 @@ export function buildTicks({ range, times }: History): { x: number; label: strin
 }
 
 /** One line for the chosen units together, or one each where their differences are what matters. */
-export function buildLines({ metric, series, units }: History): Series[] {
-  const comparesUnits = metric === 'temp' || series.band === null;
+export function buildLines({ metric, range, series, units }: History): Series[] {
+  // A year has over one point per pixel, and several such lines take most of a frame to build.
+  const comparesUnits = range !== 'year' && (metric === 'temp' || series.band === null);
   if (comparesUnits && units.length > 1 && units.length <= UNIT_COLORS.length) {
     return units.map((unit, index) => ({
       label: formatUnitName(unit),
