@@ -9,9 +9,11 @@ import type { HttpEnvironment } from './http/router.js';
 import { requireAuthentication } from './modules/auth/authentication-middleware.js';
 
 const BODY_METHODS = ['POST', 'PUT', 'PATCH', 'DELETE'];
+import type { Metrics } from './modules/metrics/metrics.js';
 
-export function createApp(context: ServerContext) {
+export function createApp(context: ServerContext, metrics: Metrics) {
   const app = new Hono<HttpEnvironment>();
+  app.use(metrics.measureRequest);
   app.use(async (c, next) => {
     c.set('context', context);
     await next();

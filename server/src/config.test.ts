@@ -17,6 +17,8 @@ test('TRUST_PROXY lists addresses and ranges', () => {
 
 test.each([
   ['PORT', '70000'],
+  ['METRICS_PORT', 'on'],
+  ['LOG_LEVEL', 'verbose'],
   ['TRUST_PROXY', 'true'],
   ['SIGN_IN_SMS_DAILY_LIMIT', 'many'],
 ])('%s=%s is refused by name', (name, value) => {

@@ -8,6 +8,10 @@ export interface Config {
   /** Addresses and CIDR ranges whose `X-Forwarded-For` header gives the client address. */
   trustedProxies: string[];
   signInSmsDailyLimit: number;
+  logLevel: (typeof LOG_LEVELS)[number];
+  metricsHost: string;
+  /** Null when metrics are not served. */
+  metricsPort: number | null;
 }
 
 export interface SenderConfig {
@@ -17,15 +21,18 @@ export interface SenderConfig {
 
 type Environment = Record<string, string | undefined>;
 
+const LOG_LEVELS = ['debug', 'info', 'warn', 'error'] as const;
 const LOOPBACK_RANGES = ['127.0.0.0/8', '::1'];
 
 const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
   error: issue => `"${String(issue.input)}" is not an IP address or CIDR range`,
 });
 
+const portSchema = z.coerce.number().int().min(0).max(65535);
+
 const serverSettingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  PORT: portSchema.default(3000),
   DATA_DIRECTORY: z.string().default('data'),
   TRUST_PROXY: z
     .string()
@@ -33,6 +40,9 @@ const serverSettingsSchema = z.object({
     .pipe(z.array(proxyAddressSchema))
     .default(LOOPBACK_RANGES),
   SIGN_IN_SMS_DAILY_LIMIT: z.coerce.number().int().min(1).default(1000),
+  LOG_LEVEL: z.string().toLowerCase().pipe(z.enum(LOG_LEVELS)).default('info'),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: portSchema.optional(),
 });
 
 const senderSettingsSchema = z
@@ -62,6 +72,9 @@ export function parseConfig(environment: Environment): Config {
     dataDirectory: resolve(settings.DATA_DIRECTORY),
     trustedProxies: settings.TRUST_PROXY,
     signInSmsDailyLimit: settings.SIGN_IN_SMS_DAILY_LIMIT,
+    logLevel: settings.LOG_LEVEL,
+    metricsHost: settings.METRICS_HOST,
+    metricsPort: settings.METRICS_PORT ?? null,
   };
 }
 

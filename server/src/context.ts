@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import type { MailSender, SmsSender } from './adapters/senders.js';
 import type { Config } from './config.js';
 import { type Database, openDatabase } from './database/database.js';
+import { lockDataDirectory } from './database/directory-lock.js';
 import { createDomainEvents, type DomainEvents } from './domain-events.js';
 import {
   createGatewayConnections,
@@ -34,6 +35,7 @@ export interface ServerOptions {
 
 /** The state of one running server. Every service function takes it as its first argument. */
 export interface ServerContext extends ServerOptions {
+  unlockDataDirectory: () => void;
   database: Database;
   domainEvents: DomainEvents;
   telemetry: TelemetryStore;
@@ -48,12 +50,14 @@ export interface ServerContext extends ServerOptions {
 export function createContext(options: ServerOptions): ServerContext {
   const { config, logger } = options;
   const clock = createGuardedClock(options.clock, logger);
+  const unlockDataDirectory = lockDataDirectory(config.dataDirectory, 'server');
   const database = openDatabase(config.dataDirectory);
   const domainEvents = createDomainEvents(logger);
   const realtime = createRealtimeHub();
   return {
     ...options,
     clock,
+    unlockDataDirectory,
     database,
     domainEvents,
     telemetry: openTelemetryStore(config.dataDirectory, database, clock, domainEvents),
@@ -69,4 +73,5 @@ export function closeContext(context: ServerContext): void {
   context.liveStations.close();
   context.telemetry.close();
   context.database.$client.close();
+  context.unlockDataDirectory();
 }

@@ -39,7 +39,7 @@ export function createUnitFrame(key: string, values: Record<string, unknown> = {
 
 /** Opens an authenticated socket and sends nothing. Rejects when the server refuses the upgrade. */
 export async function openGatewaySocket(
-  server: TestServer,
+  server: { url: string },
   { serial, secret }: GatewayCredentials,
 ) {
   const webSocket = new WebSocket(server.url.replace('http', 'ws') + GATEWAY_PATH, {

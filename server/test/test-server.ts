@@ -45,7 +45,7 @@ export async function startTestServer({ startTime, config, ...overrides }: TestS
     ...overrides,
   };
   let server = await startServer(options);
-  onTestFinished(() => server.stop());
+  onTestFinished(() => server.stop(0));
 
   const createClient = (headers?: Record<string, string>) =>
     createApiClient(() => server.url, headers);
@@ -73,6 +73,9 @@ export async function startTestServer({ startTime, config, ...overrides }: TestS
     /** Changes on `restart`, as does `context`. */
     get url() {
       return server.url;
+    },
+    get metricsUrl() {
+      return server.metricsUrl;
     },
     get context() {
       return server.context;

@@ -1,12 +1,12 @@
 import { join } from 'node:path';
 import { pino } from 'pino';
+import { lockDataDirectory } from '../../src/database/directory-lock.js';
 import type { GatewayConfig } from '../config/config-schema.js';
 import { startGateway } from '../gateway.js';
 import { createBootClock } from '../gateway-clock.js';
 import { openWebSocketConnection } from '../link/connection.js';
 import { createModbusDriver } from '../modbus/modbus-driver.js';
 import { openGatewayStore } from '../store/gateway-store.js';
-import { lockDataDirectory } from './instance-lock.js';
 import { getSocketPath, listenForPairing } from './pairing-socket.js';
 
 /** Resolves after SIGTERM or SIGINT. The units keep their outputs. */
@@ -18,7 +18,7 @@ export async function runGateway(config: GatewayConfig): Promise<void> {
   // npm forwards a terminal's signal, so the process can receive it twice.
   const signal = new Promise(resolve => process.on('SIGTERM', resolve).on('SIGINT', resolve));
 
-  const unlockDataDirectory = lockDataDirectory(dataDirectory);
+  const unlockDataDirectory = lockDataDirectory(dataDirectory, 'gateway');
   const store = openGatewayStore(join(dataDirectory, 'gateway.sqlite'));
   const clock = createBootClock();
   const driver = createModbusDriver(config, clock, logger);

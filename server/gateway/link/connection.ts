@@ -1,12 +1,16 @@
 import { WebSocket } from 'ws';
-import { GATEWAY_PATH, MAX_MESSAGE_BYTES } from '../../src/modules/gateways/protocol.js';
+import {
+  GATEWAY_PATH,
+  MAX_MESSAGE_BYTES,
+  SERVICE_RESTART_CLOSE_CODE,
+} from '../../src/modules/gateways/protocol.js';
 
 export interface ConnectionListener {
   onOpen(): void;
   onMessage(text: string): void;
   onPong(): void;
-  /** Called once, also when the connection never opened. */
-  onClose(reason: string): void;
+  /** Called once, also when the connection never opened. A restarting server gives `reconnectWindowMs`. */
+  onClose(reason: string, reconnectWindowMs?: number): void;
 }
 
 export interface Connection {
@@ -38,7 +42,10 @@ export function openWebSocketConnection(
   socket.on('message', (data: Buffer) => listener.onMessage(data.toString()));
   socket.on('pong', () => listener.onPong());
   socket.on('error', error => (errorMessage = error.message));
-  socket.on('close', code => listener.onClose(errorMessage ?? `WebSocket close code ${code}`));
+  socket.on('close', (code, reason) => {
+    const windowMs = code === SERVICE_RESTART_CLOSE_CODE ? Number(reason.toString()) : 0;
+    listener.onClose(errorMessage ?? `WebSocket close code ${code}`, windowMs > 0 ? windowMs : 0);
+  });
   return {
     send: text => socket.send(text),
     ping: () => socket.ping(),

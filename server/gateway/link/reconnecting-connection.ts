@@ -53,7 +53,7 @@ export function createReconnectingConnection(
         }),
       onMessage: text => handleActivity(attempt, () => listener.onMessage(text)),
       onPong: () => handleActivity(attempt),
-      onClose: reason => handleActivity(attempt, () => reconnect(reason)),
+      onClose: (reason, windowMs) => handleActivity(attempt, () => reconnect(reason, windowMs)),
     });
     connection = attempt;
   }
@@ -79,11 +79,12 @@ export function createReconnectingConnection(
     listener.onClose();
   }
 
-  function reconnect(reason: string): void {
+  function reconnect(reason: string, reconnectWindowMs = 0): void {
     const wasStable = openedAt !== null && clock.monotonicNow() - openedAt >= STABLE_CONNECTION_MS;
     if (wasStable) failureCount = 0;
     disconnect();
-    const delayMs = Math.round(getReconnectDelayMs(failureCount++, Math.random()));
+    const offsetMs = Math.random() * Math.min(reconnectWindowMs, MAX_RECONNECT_DELAY_MS);
+    const delayMs = Math.round(offsetMs + getReconnectDelayMs(failureCount++, Math.random()));
     logger.warn({ reason, delayMs }, 'Server link lost');
     cancelTimeout = clock.setTimeout(connect, delayMs);
   }

@@ -115,6 +115,7 @@ CREATE UNIQUE INDEX `commands_id_unique` ON `commands` (`id`);--> statement-brea
 CREATE INDEX `commands_by_station` ON `commands` (`station_id`,`created_at`);--> statement-breakpoint
 CREATE INDEX `commands_by_unit` ON `commands` (`unit_id`);--> statement-breakpoint
 CREATE INDEX `commands_by_user` ON `commands` (`user_id`) WHERE "commands"."user_id" is not null;--> statement-breakpoint
+CREATE INDEX `mode_commands_by_age` ON `commands` (`created_at`) WHERE "commands"."origin" = 'mode';--> statement-breakpoint
 CREATE UNIQUE INDEX `open_commands_by_unit` ON `commands` (`station_id`,`unit_id`) WHERE "commands"."finished_at" is null;--> statement-breakpoint
 CREATE TABLE `temperature_cursors` (
 	`station_id` text PRIMARY KEY NOT NULL,
@@ -173,10 +174,12 @@ CREATE TABLE `device_event_receipts` (
 	`serial` text NOT NULL,
 	`id` text NOT NULL,
 	`active` integer NOT NULL,
+	`received_at` integer NOT NULL,
 	PRIMARY KEY(`station_id`, `serial`, `id`, `active`),
 	FOREIGN KEY (`station_id`) REFERENCES `stations`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE INDEX `device_event_receipts_by_age` ON `device_event_receipts` (`received_at`);--> statement-breakpoint
 CREATE TABLE `gateway_states` (
 	`serial` text PRIMARY KEY NOT NULL,
 	`closed_pairing_expires_at` integer,

@@ -5,6 +5,9 @@ import Sqlite from 'better-sqlite3';
 import { drizzle } from 'drizzle-orm/better-sqlite3';
 import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
 
+/** A backup's snapshot makes the WAL grow, and without a limit the file keeps that size. */
+const MAX_IDLE_WAL_BYTES = 256 * 1024 * 1024;
+
 export function getMigrationsDirectory(databaseName: string): string {
   return fileURLToPath(new URL(`../../migrations/${databaseName}`, import.meta.url));
 }
@@ -16,8 +19,14 @@ export function openSqlite(filePath: string, migrationsDirectory: string): Sqlit
   connection.pragma('journal_mode = WAL');
   // A reopened WAL database defaults to NORMAL, which can lose acknowledged commits on power loss.
   connection.pragma('synchronous = FULL');
+  connection.pragma(`journal_size_limit = ${MAX_IDLE_WAL_BYTES}`);
   applyMigrations(connection, migrationsDirectory);
   return connection;
+}
+
+/** Rewrites the header page with an unchanged value. Throws when the file cannot be written. */
+export function commitProbe(connection: Sqlite.Database): void {
+  connection.pragma('user_version = 0');
 }
 
 function applyMigrations(connection: Sqlite.Database, migrationsDirectory: string): void {

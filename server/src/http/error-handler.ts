@@ -1,5 +1,6 @@
 import type { ErrorHandler } from 'hono';
 import { HTTPException } from 'hono/http-exception';
+import { isDiskError } from '../database/disk-errors.js';
 import { createProblemResponse, ProblemError } from './problem.js';
 import type { HttpEnvironment } from './router.js';
 
@@ -14,6 +15,8 @@ export const handleError: ErrorHandler<HttpEnvironment> = (error, c) => {
     'Request failed',
   );
   return createProblemResponse(
-    new ProblemError('internal_error', 'The server could not complete the request'),
+    isDiskError(error)
+      ? new ProblemError('database_unavailable', 'The server cannot write to its disk')
+      : new ProblemError('internal_error', 'The server could not complete the request'),
   );
 };

@@ -9,6 +9,7 @@ export const PROBLEM_STATUSES = {
   validation_failed: 422,
   rate_limited: 429,
   internal_error: 500,
+  database_unavailable: 503,
 
   invalid_email: 422,
   invalid_phone: 422,

@@ -15,6 +15,7 @@ export const problems = {
   unsupported_media_type: 'This kind of file isn’t supported.',
   validation_failed: 'Some details aren’t valid. Check them and try again.',
   rate_limited: 'Too many attempts. Wait a while and try again.',
+  database_unavailable: 'The server can’t save anything right now. Try again in a few minutes.',
   internal_error: 'The server ran into a problem. Try again in a moment.',
 
   invalid_email: 'This doesn’t look like an e-mail address.',

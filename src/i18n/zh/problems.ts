@@ -13,6 +13,7 @@ export const problems: Translation<typeof english> = {
   unsupported_media_type: '不支持此类文件。',
   validation_failed: '部分信息有误，请检查后重试。',
   rate_limited: '尝试次数过多，请稍后再试。',
+  database_unavailable: '服务器暂时无法保存数据，请过几分钟再试。',
   internal_error: '服务器出现问题，请稍后重试。',
 
   invalid_email: '邮箱地址格式不正确。',

@@ -35,24 +35,29 @@ export function issueToken({ database, clock }: ServerContext, userId: string): 
 }
 
 /** Returns null for an unknown, revoked or expired token. */
-export function authenticateToken(
-  { database, clock }: ServerContext,
-  token: string,
-): Session | null {
+export function authenticateToken(context: ServerContext, token: string): Session | null {
+  const { database, clock } = context;
   const tokenHash = hashToken(token);
   const row = getSessionQuery(database).get({ tokenHash });
   if (!row) return null;
 
   const idleMs = clock.now() - row.lastUsedAt;
   if (idleMs >= TOKEN_IDLE_TIMEOUT_MS) return null;
-  if (idleMs >= LAST_USED_RESOLUTION_MS) {
+  if (idleMs >= LAST_USED_RESOLUTION_MS) recordTokenUse(context, tokenHash);
+  return { user: row.user, tokenHash };
+}
+
+/** Never throws, so that owners can still read their stations while the disk is full. */
+function recordTokenUse({ database, clock, logger }: ServerContext, tokenHash: string): void {
+  try {
     database
       .update(tokens)
       .set({ lastUsedAt: clock.now() })
       .where(eq(tokens.tokenHash, tokenHash))
       .run();
+  } catch (error) {
+    logger.error({ err: error }, 'Recording a token use failed');
   }
-  return { user: row.user, tokenHash };
 }
 
 export function signOut({ database, domainEvents }: ServerContext, session: Session): void {

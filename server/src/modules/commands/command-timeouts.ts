@@ -1,9 +1,12 @@
 import { isNull } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import type { CancelTimer } from '../../time/clock.js';
+import { SECOND_MS } from '../../time/durations.js';
 import { findCommandRow, publishCommand, updateCommand } from './command-records.js';
 import { getTimeoutAt } from './command-rules.js';
 import { type CommandRow, commands } from './tables.js';
+
+const RETRY_DELAY_MS = 5 * SECOND_MS;
 
 /** Keeps one timer for each open command, including those left by the previous process. */
 export function startCommandTimeouts(context: ServerContext): () => void {
@@ -12,7 +15,11 @@ export function startCommandTimeouts(context: ServerContext): () => void {
 
   function scheduleTimeout(id: string, times: Pick<CommandRow, 'createdAt' | 'ackedAt'>): void {
     const delayMs = getTimeoutAt(times) - clock.now();
-    if (delayMs <= 0) return timeOutCommand(id);
+    if (delayMs <= 0) timeOutCommand(id);
+    else setTimer(id, delayMs);
+  }
+
+  function setTimer(id: string, delayMs: number): void {
     cancelTimerByCommandId.set(
       id,
       clock.setTimeout(() => timeOutCommand(id), delayMs),
@@ -23,7 +30,13 @@ export function startCommandTimeouts(context: ServerContext): () => void {
     cancelTimerByCommandId.delete(id);
     // The command was deleted if its station was.
     if (!findCommandRow(database, id)) return;
-    updateCommand(database, id, { status: 'timeout', finishedAt: clock.now() });
+    try {
+      updateCommand(database, id, { status: 'timeout', finishedAt: clock.now() });
+    } catch (error) {
+      // Left open, the command would block every later one for its unit.
+      context.logger.error({ err: error, commandId: id }, 'Saving a command timeout failed');
+      return setTimer(id, RETRY_DELAY_MS);
+    }
     publishCommand(context, id);
   }
 

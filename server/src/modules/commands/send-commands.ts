@@ -27,6 +27,13 @@ export function sendCommands(context: ServerContext, storedCommands: StoredComma
     command.connection.send(command.message);
     sentIds.push(id);
   }
-  runTransaction(database, () => sentIds.forEach(id => markCommandSent(database, id, clock.now())));
+  try {
+    runTransaction(database, () =>
+      sentIds.forEach(id => markCommandSent(database, id, clock.now())),
+    );
+  } catch (error) {
+    // The commands are stored and on their way, so the caller must not report them as refused.
+    context.logger.error({ err: error }, 'Marking commands as sent failed');
+  }
   for (const id of sentIds) publishCommand(context, id);
 }

@@ -41,6 +41,9 @@ export const commands = sqliteTable(
     index('commands_by_user')
       .on(table.userId)
       .where(sql`${table.userId} is not null`),
+    index('mode_commands_by_age')
+      .on(table.createdAt)
+      .where(sql`${table.origin} = 'mode'`),
     uniqueIndex('open_commands_by_unit')
       .on(table.stationId, table.unitId)
       .where(sql`${table.finishedAt} is null`),

@@ -20,7 +20,13 @@ export function recordDeviceEvent(
   runTransaction(context.database, () => {
     const { changes } = context.database
       .insert(deviceEventReceipts)
-      .values({ stationId, serial, id: message.id, active: message.active })
+      .values({
+        stationId,
+        serial,
+        id: message.id,
+        active: message.active,
+        receivedAt: context.clock.now(),
+      })
       .onConflictDoNothing()
       .run();
     if (changes > 0) applyDeviceEvent(context, stationId, message);

@@ -1,12 +1,18 @@
 import type { IncomingMessage } from 'node:http';
 import { type WebSocket, WebSocketServer } from 'ws';
 import type { ServerContext } from '../../context.js';
+import { waitUntilClosed } from '../../http/http-server.js';
 import { refuseUpgrade, type UpgradeHandler } from '../../http/upgrade-router.js';
-import { MINUTE_MS } from '../../time/durations.js';
+import { MINUTE_MS, SECOND_MS } from '../../time/durations.js';
 import { sendConfiguration } from './configuration.js';
+import { ackAllSessions } from './frame-acks.js';
 import { CLOSE_CODES, createGatewaySocket, type GatewaySocket } from './gateway-socket.js';
 import { handleMessage } from './message-handlers.js';
-import { type GatewayMessageOf, MAX_MESSAGE_BYTES } from './protocol.js';
+import {
+  type GatewayMessageOf,
+  MAX_MESSAGE_BYTES,
+  SERVICE_RESTART_CLOSE_CODE,
+} from './protocol.js';
 import { findGateway, verifyGatewaySecret } from './provisioning.js';
 import type { GatewaySession } from './session.js';
 import {
@@ -20,6 +26,8 @@ import type { GatewayRow } from './tables.js';
 
 /** Gateways ping every 20 s, so a socket that is idle for this long has lost its peer. */
 const IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
+const CLOSE_TIMEOUT_MS = 2 * SECOND_MS;
+const RECONNECTS_PER_SECOND = 2000;
 
 interface GatewayLink {
   socket: GatewaySocket;
@@ -29,7 +37,7 @@ interface GatewayLink {
 
 export function startGatewayEndpoint(context: ServerContext): {
   handleUpgrade: UpgradeHandler;
-  stop: () => void;
+  stop: () => Promise<void>;
 } {
   const webSocketServer = new WebSocketServer({ noServer: true, maxPayload: MAX_MESSAGE_BYTES });
   const linksBySerial = new Map<string, GatewayLink>();
@@ -78,11 +86,18 @@ export function startGatewayEndpoint(context: ServerContext): {
         acceptSocket(webSocket, gateway);
       });
     },
-    stop() {
-      for (const { socket } of linksBySerial.values()) socket.terminate();
-      // These have been replaced or refused, and are waiting for their peer's close frame.
-      for (const webSocket of webSocketServer.clients) webSocket.terminate();
+    async stop() {
       webSocketServer.close();
+      const links = [...linksBySerial.values()];
+      await ackAllSessions(
+        context,
+        links.flatMap(({ session }) => session ?? []),
+      );
+      const reconnectWindowMs = Math.ceil((links.length * SECOND_MS) / RECONNECTS_PER_SECOND);
+      for (const { socket } of links)
+        socket.close(SERVICE_RESTART_CLOSE_CODE, String(reconnectWindowMs));
+      await waitUntilClosed(webSocketServer.clients, CLOSE_TIMEOUT_MS);
+      for (const webSocket of webSocketServer.clients) webSocket.terminate();
     },
   };
 }

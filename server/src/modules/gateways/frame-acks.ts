@@ -31,6 +31,21 @@ export function ackAfterCommit(
     });
 }
 
+/** For a shutdown: one commit, then an ack for every session that is waiting for one. */
+export async function ackAllSessions(
+  context: ServerContext,
+  sessions: GatewaySession[],
+): Promise<void> {
+  try {
+    await context.telemetry.flush();
+    for (const session of sessions) {
+      if (session.cancelAckTimer && !session.isClosed) sendAck(context, session);
+    }
+  } catch (error) {
+    context.logger.error({ err: error }, 'Final frame commit failed');
+  }
+}
+
 function recordSequence(session: GatewaySession, sequence: number): void {
   session.receivedSequence = Math.max(session.receivedSequence, sequence);
   if (!session.stationId) session.discardedSequence = session.receivedSequence;

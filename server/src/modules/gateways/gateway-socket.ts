@@ -21,7 +21,6 @@ export interface GatewaySocket {
   send: (message: ServerMessage) => void;
   sendError: (code: string, message: string) => void;
   close: (code: number, reason: string) => void;
-  terminate: () => void;
 }
 
 interface SocketListeners {
@@ -63,8 +62,14 @@ export function createGatewaySocket(
 
   function send(message: ServerMessage): void {
     if (webSocket.readyState !== WebSocket.OPEN) return;
-    if (webSocket.bufferedAmount > MAX_UNSENT_BYTES) return terminate();
-    webSocket.send(JSON.stringify(message));
+    if (!terminateIfNotReading()) webSocket.send(JSON.stringify(message));
+  }
+
+  function terminateIfNotReading(): boolean {
+    if (webSocket.bufferedAmount <= MAX_UNSENT_BYTES) return false;
+    logger.warn({ serial }, 'Gateway stopped reading');
+    terminate();
+    return true;
   }
 
   function rejectMessage(error: ErrorMessage, byteLength = 0): void {
@@ -84,8 +89,10 @@ export function createGatewaySocket(
     messageCount += weight;
     byteCount += byteLength;
     if (messageCount < MAX_MESSAGES_PER_WINDOW && byteCount < MAX_BYTES_PER_WINDOW) return;
+    if (cancelResume) return;
+    logger.warn({ serial, messageCount, byteCount }, 'Gateway paused for exceeding its budget');
     webSocket.pause();
-    cancelResume ??= clock.setTimeout(() => {
+    cancelResume = clock.setTimeout(() => {
       cancelResume = null;
       webSocket.resume();
     }, windowEndsAt - now);
@@ -106,8 +113,8 @@ export function createGatewaySocket(
     }
   });
   webSocket.on('ping', data => {
-    if (isClosed || webSocket.bufferedAmount > MAX_UNSENT_BYTES) return terminate();
-    chargeBudget(1, data.length, clock.now());
+    if (isClosed) return terminate();
+    if (!terminateIfNotReading()) chargeBudget(1, data.length, clock.now());
   });
   webSocket.on('error', error => {
     logger.warn({ serial, reason: error.message }, 'Gateway socket failed');
@@ -119,7 +126,6 @@ export function createGatewaySocket(
     send,
     sendError: (code, message) => rejectMessage({ type: 'error', code, message }),
     close,
-    terminate,
   };
 }
 

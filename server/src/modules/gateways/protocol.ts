@@ -3,6 +3,8 @@ import { z } from 'zod';
 
 export const PROTOCOL_VERSION = 1;
 export const GATEWAY_PATH = '/gateway';
+/** The close reason is the time in milliseconds over which the gateways spread their reconnects. */
+export const SERVICE_RESTART_CLOSE_CODE = 1012;
 export const MAX_MESSAGE_BYTES = 1024 * 1024;
 export const MAX_BACKFILL_BYTES = 512 * 1024;
 export const MAX_BACKFILL_FRAMES = 500;

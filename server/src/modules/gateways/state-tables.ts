@@ -1,4 +1,4 @@
-import { integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { stations } from '../stations/tables.js';
 import { gateways } from './tables.js';
 
@@ -25,8 +25,12 @@ export const deviceEventReceipts = sqliteTable(
     serial: text().notNull(),
     id: text().notNull(),
     active: integer({ mode: 'boolean' }).notNull(),
+    receivedAt: integer().notNull(),
   },
-  table => [primaryKey({ columns: [table.stationId, table.serial, table.id, table.active] })],
+  table => [
+    primaryKey({ columns: [table.stationId, table.serial, table.id, table.active] }),
+    index('device_event_receipts_by_age').on(table.receivedAt),
+  ],
 );
 
 export type GatewayState = typeof gatewayStates.$inferSelect;

@@ -1,6 +1,8 @@
 import { createRoute, z } from '@hono/zod-openapi';
 import { describeJsonResponse, problemResponses } from '../../http/openapi.js';
+import { ProblemError } from '../../http/problem.js';
 import { createRouter } from '../../http/router.js';
+import { areDatabasesWritable } from './health-check.js';
 
 export const healthRoutes = createRouter();
 
@@ -11,9 +13,17 @@ healthRoutes.openapi(
     operationId: 'getHealth',
     security: [],
     responses: {
-      200: describeJsonResponse(z.object({ status: z.literal('ok') }), 'The server is running'),
+      200: describeJsonResponse(
+        z.object({ status: z.literal('ok') }),
+        'Both databases can be written',
+      ),
       ...problemResponses,
     },
   }),
-  c => c.json({ status: 'ok' as const }, 200),
+  c => {
+    if (!areDatabasesWritable(c.var.context)) {
+      throw new ProblemError('database_unavailable', 'A database cannot be written');
+    }
+    return c.json({ status: 'ok' as const }, 200);
+  },
 );

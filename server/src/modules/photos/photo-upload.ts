@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { eq } from 'drizzle-orm';
-import pLimit from 'p-limit';
 import type { ServerContext } from '../../context.js';
 import { ProblemError } from '../../http/problem.js';
 import { HOUR_MS } from '../../time/durations.js';
@@ -10,7 +9,7 @@ import { requireRole } from '../auth/authorization.js';
 import type { User } from '../auth/tables.js';
 import { assertWithinLimit, type RateLimit, recordAttempt } from '../rate-limits/rate-limits.js';
 import { assertAcceptableImage, convertImage } from './convert-image.js';
-import { getUploadDirectory, writePhotoFiles } from './photo-files.js';
+import { getUploadDirectory, runExclusively, writePhotoFiles } from './photo-files.js';
 import type { Photo } from './schemas.js';
 import { photos } from './tables.js';
 
@@ -19,12 +18,6 @@ export const UPLOAD_LIMIT: RateLimit = {
   maxAttempts: 300,
   windowMs: HOUR_MS,
 };
-
-/**
- * One conversion at a time bounds the memory, leaves the other core and the rest of libuv's thread
- * pool to the server, and keeps two uploads of one id from writing the same files.
- */
-const runExclusively = pLimit(1);
 
 export async function uploadPhoto(
   context: ServerContext,

@@ -8,9 +8,10 @@ import {
   type ServiceFixture,
 } from '../../../test/field-service.js';
 import type { SignedInClient } from '../../../test/test-server.js';
-import { HOUR_MS } from '../../time/durations.js';
+import { DAY_MS, HOUR_MS } from '../../time/durations.js';
 import { MAX_PHOTO_BYTES } from './convert-image.js';
 import { UNATTACHED_PHOTO_RETENTION_MS } from './photo-cleanup.js';
+import { writePhotoFiles } from './photo-files.js';
 
 async function fetchMetadata({ server }: ServiceFixture, client: SignedInClient, path: string) {
   const response = await fetch(`${server.url}/photos/${path}`, {
@@ -22,7 +23,7 @@ async function fetchMetadata({ server }: ServiceFixture, client: SignedInClient,
 
 function listPhotoFiles({ server }: ServiceFixture) {
   return readdirSync(server.context.config.dataDirectory, { recursive: true, withFileTypes: true })
-    .filter(entry => entry.isFile() && !entry.name.includes('sqlite'))
+    .filter(entry => entry.isFile() && !entry.name.match(/\.(sqlite|lock)/))
     .map(entry => entry.name);
 }
 
@@ -168,4 +169,19 @@ test("deleting a station deletes its photos' files", async () => {
   await operator.delete(`/stations/${station.id}?name=${station.name}`);
 
   await expect.poll(() => listPhotoFiles(fixture), { timeout: 10_000 }).toEqual([]);
+});
+
+test('files without a row are deleted, and an upload that waits for its request is kept', async () => {
+  const fixture = await createServiceFixture();
+  const { server, operator } = fixture;
+  const waitingKey = await fixture.uploadPhoto(operator);
+  const orphanedId = waitingKey.slice(0, 2) + randomUUID().slice(2);
+  const images = { full: Buffer.of(1), thumbnail: Buffer.of(1) };
+  await writePhotoFiles(server.context.config.dataDirectory, orphanedId, images);
+
+  server.clock.advance(DAY_MS);
+
+  await expect
+    .poll(() => listPhotoFiles(fixture).sort(), { timeout: 10_000 })
+    .toEqual([`${waitingKey}.full.jpg`, `${waitingKey}.thumbnail.jpg`]);
 });

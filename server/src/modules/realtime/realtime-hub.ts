@@ -67,6 +67,7 @@ export function createRealtimeHub() {
     setClient,
     removeClient,
     listClients,
+    countClients: () => topicsByClient.size,
     hasSubscribers: (stationId: string) => clientsByTopic.has(`station:${stationId}`),
     publish,
     publishToUser: (userId: string, message: ServerMessage) => publish({ userId }, message),

@@ -49,9 +49,12 @@ const getSaveRunQuery = definePreparedQuery(database =>
 );
 
 /** Stores the run's command or event and advances the schedule. Call it in a transaction; it sends nothing. */
-export function storeRun(context: ServerContext, run: DueRun): RunResult {
+export function storeRun(
+  context: ServerContext,
+  run: DueRun,
+  earliestRunAt = context.clock.now() - MAX_RUN_DELAY_MS,
+): RunResult {
   const { schedule, dueAt } = run;
-  const earliestRunAt = context.clock.now() - MAX_RUN_DELAY_MS;
   const result: RunResult =
     dueAt < earliestRunAt ? { status: 'failed', reason: 'missed' } : attemptRun(context, run);
   if (result.status === 'failed') recordFailedRun(context, schedule, result.reason);

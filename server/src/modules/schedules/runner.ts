@@ -63,6 +63,15 @@ export function startScheduleRunner(context: ServerContext): () => void {
   return () => cancelTimer();
 }
 
+/** Records every run that is due as missed, however recent it is. */
+export function skipDueRuns(context: ServerContext): void {
+  const now = context.clock.now();
+  const listDueRuns = () => getDueRunsQuery(context.database).all({ now, offset: 0 });
+  for (let runs = listDueRuns(); runs.length > 0; runs = listDueRuns()) {
+    runTransaction(context.database, () => runs.forEach(run => storeRun(context, run, now + 1)));
+  }
+}
+
 function isUnitReporting({ liveStations }: ServerContext, { unit }: DueRun): boolean {
   const liveUnit = liveStations.get(unit.stationId)?.units.find(({ id }) => id === unit.id);
   return liveUnit !== undefined && liveUnit.state !== 'offline';

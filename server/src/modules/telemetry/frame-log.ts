@@ -24,6 +24,7 @@ export function createFrameLog(
   let cancelTimer: CancelTimer | null = null;
   let pendingFlush: Promise<void> | null = null;
   let isClosed = false;
+  let committedFrameCount = 0;
 
   function scheduleCommit(delayMs: number): void {
     cancelTimer?.();
@@ -53,11 +54,12 @@ export function createFrameLog(
     const logId = database.insertLogRow(records);
     cancelCommit();
     queueLength = 0;
-    accumulateRow(logId, records);
+    committedFrameCount += accumulateRow(logId, records);
     compactor.compactOversized();
   }
 
-  function accumulateRow(logId: number, records: Float64Array): void {
+  /** Returns the number of records that it applied. */
+  function accumulateRow(logId: number, records: Float64Array): number {
     const now = clock.now();
     const changedSources: Source[] = [];
     for (let start = 0; start < records.length;) {
@@ -75,6 +77,7 @@ export function createFrameLog(
       source.state.logId = logId;
       compactor.track(source, logId);
     }
+    return changedSources.length;
   }
 
   return {
@@ -86,6 +89,7 @@ export function createFrameLog(
       if (!cancelTimer) scheduleCommit(COMMIT_DELAY_MS);
     },
     commit,
+    getStatus: () => ({ queuedBytes: queueLength * queue.BYTES_PER_ELEMENT, committedFrameCount }),
     /** The messages of one event loop iteration share a commit. */
     flush(): Promise<void> {
       return (pendingFlush ??= setImmediate().then(() => {

@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { getMigrationsDirectory, openSqlite } from '../../database/sqlite.js';
+import { commitProbe, getMigrationsDirectory, openSqlite } from '../../database/sqlite.js';
 import type { Resolution } from './buckets.js';
 import type { RawChunk } from './raw-samples.js';
 import type { SourceState } from './source.js';
@@ -92,6 +92,7 @@ export function openTelemetryDatabase(dataDirectory: string) {
   return {
     runTransaction,
     runUnsyncedTransaction,
+    commitProbe: () => commitProbe(connection),
     close: () => void connection.close(),
 
     findSourceByStation: (stationId: string) => parseSource(sourceByStation.get(stationId)),

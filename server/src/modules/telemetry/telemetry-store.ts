@@ -127,6 +127,12 @@ export function openTelemetryStore(
     appendFrame,
     skipFrame,
     flush: () => frameLog.flush(),
+    assertWritable() {
+      // A nearly full disk can take the probe's single page and still refuse the queued frames.
+      frameLog.commit();
+      database.commitProbe();
+    },
+    getLogStatus: frameLog.getStatus,
     getToday: stationId => queryToday(database, getSource(stationId), clock.now()),
     getDailyGeneration: (stationId, from, to) =>
       queryDailyGeneration(database, getSource(stationId), { from, to }, clock.now()),

@@ -91,6 +91,10 @@ export interface TelemetryStore {
   skipFrame(stationId: string, streamId: string, frame: Frame): boolean;
   /** Commits without the group delay. Rejects when the commit fails; the frames stay queued. */
   flush(): Promise<void>;
+  /** Commits the queued frames and a probe, and throws when either fails. */
+  assertWritable(): void;
+  /** `committedFrameCount` counts from the start of this process. */
+  getLogStatus(): { queuedBytes: number; committedFrameCount: number };
 
   getToday(stationId: string): TodayGeneration;
   /** One item for each date from `from` to `to`, both inclusive. */
