@@ -47,6 +47,12 @@ export function UnitControls({ unit, onChange }: UnitControlsProps) {
           placeholder="Auto"
           onCommit={tempC => onChange({ tempC })}
         />
+        <NumberInput
+          label="Overheating, °C/day"
+          value={switches.overheatingCPerDay}
+          placeholder="Off"
+          onCommit={overheatingCPerDay => onChange({ overheatingCPerDay })}
+        />
       </div>
     </div>
   );

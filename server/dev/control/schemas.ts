@@ -14,6 +14,8 @@ const unitSwitchesSchema = z.strictObject({
   controlMode: z.enum(['remote', 'local']),
   /** The reported temperature; null follows the load. */
   tempC: z.number().nullable(),
+  /** From now on, the running unit is this much warmer each day; null repairs it. */
+  overheatingCPerDay: z.number().min(0).nullable(),
   /** False leaves the unit out of the frames. */
   reporting: z.boolean(),
 });

@@ -11,6 +11,7 @@ import { waitUntil } from '../wait-until.js';
 import { DEMO_LOGINS, DEMO_OPERATOR, findOrCreateAccount } from './accounts.js';
 import { seedDemoService } from './demo-service.js';
 import { seedDemoMode } from './demo-modes.js';
+import { seedOverheating } from './demo-overheating.js';
 import { seedAlarmRules } from './demo-alarms.js';
 import { type DemoStation, OFFLINE_DEMO_STATION, ONLINE_DEMO_STATIONS } from './demo-stations.js';
 import { seedDemoSupport } from './demo-support.js';
@@ -68,6 +69,7 @@ async function seedStation(
     // The two extra hours bring the units into operation when `historyDays` is 0.
     startTime: context.clock.now() - historyDays * DAY_MS - 2 * HOUR_MS,
   });
+  seedOverheating(record, context.clock.now());
   savePlantRecord(context, record);
   const owner = findOrCreateAccount(context, DEMO_OPERATOR);
   const stationId = await claimPlant(server, owner, record, site);

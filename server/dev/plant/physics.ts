@@ -1,5 +1,5 @@
 import type { StorageDeclaration } from '../../src/modules/gateways/protocol.js';
-import { SECOND_MS } from '../../src/time/durations.js';
+import { DAY_MS, SECOND_MS } from '../../src/time/durations.js';
 import {
   type PlantDesign,
   type PlantState,
@@ -19,6 +19,7 @@ const GRAVITY_M_S2 = 9.81;
 const PEAK_EFFICIENCY = 0.88;
 const RAMP_FRACTION_PER_S = 0.25;
 const THERMAL_TIME_CONSTANT_S = 600;
+const MAX_OVERHEATING_C = 40;
 const STORAGE_EFFICIENCY = 0.96;
 /** The weir's crest below `levelMax`, and the intake's sill below `levelMin`. */
 const CREST_DEPTH_M = 0.6;
@@ -56,7 +57,7 @@ export function stepPlant(
     levelM: levelBeforeSpillM - spilledDepthM,
     spillM3s: (spilledDepthM * reservoirAreaM2) / stepS,
     rainTotalMm: state.rainTotalMm + (environment.rainMmPerHour * stepS) / SECONDS_PER_HOUR,
-    units: demandedUnits.map(unit => stepGenerator(unit, waterFraction, environment, stepS)),
+    units: demandedUnits.map(unit => stepGenerator(unit, waterFraction, environment, time, stepS)),
     storage: design.storage && state.storage && stepStorage(design.storage, state.storage, stepS),
   };
 }
@@ -68,7 +69,7 @@ function getFlowM3s(kw: number, ratedKw: number, netHeadM: number): number {
 
 /** Runs the start and stop sequences and the power ramp, assuming enough water. */
 function stepGovernor(unit: UnitState, netHeadM: number, stepS: number): UnitState {
-  const { declaration, setpointKw, tempC, meterKwh } = unit;
+  const { declaration, setpointKw, tempC, meterKwh, overheating } = unit;
   const { ratedKw } = declaration;
   const remainingS = Math.max(0, unit.remainingS - stepS);
   let { state } = unit;
@@ -80,18 +81,20 @@ function stepGovernor(unit: UnitState, netHeadM: number, stepS: number): UnitSta
   if (state === 'stopping' && remainingS === 0 && kw === 0) state = 'stopped';
   const flowM3s = getFlowM3s(kw, ratedKw, netHeadM);
   // Object spread in the step functions would dominate the time to simulate a year.
-  return { declaration, state, remainingS, setpointKw, kw, flowM3s, tempC, meterKwh };
+  return { declaration, state, remainingS, setpointKw, kw, flowM3s, tempC, meterKwh, overheating };
 }
 
 function stepGenerator(
   unit: UnitState,
   waterFraction: number,
   { airTempC }: Environment,
+  time: number,
   stepS: number,
 ): UnitState {
   const kw = unit.kw * waterFraction;
   const hallTempC = 14 + 0.4 * airTempC;
-  const heatingC = unit.state === 'running' ? 12 + 27 * (kw / unit.declaration.ratedKw) ** 2 : 0;
+  const lossesC = 12 + 27 * (kw / unit.declaration.ratedKw) ** 2;
+  const heatingC = unit.state === 'running' ? lossesC + getOverheatingC(unit, time) : 0;
   const approach = 1 - Math.exp(-stepS / THERMAL_TIME_CONSTANT_S);
   return {
     declaration: unit.declaration,
@@ -102,7 +105,14 @@ function stepGenerator(
     flowM3s: unit.flowM3s * waterFraction,
     tempC: unit.tempC + (hallTempC + heatingC - unit.tempC) * approach,
     meterKwh: unit.meterKwh + (kw * stepS) / SECONDS_PER_HOUR,
+    overheating: unit.overheating,
   };
+}
+
+function getOverheatingC({ overheating }: UnitState, time: number): number {
+  if (!overheating) return 0;
+  const { startedAt, cPerDay } = overheating;
+  return clamp((cPerDay * (time - startedAt)) / DAY_MS, 0, MAX_OVERHEATING_C);
 }
 
 /** Solves the weir equation Q = C x head^1.5 implicitly with Newton's method. */

@@ -19,6 +19,8 @@ export interface UnitState {
   flowM3s: number;
   tempC: number;
   meterKwh: number;
+  /** A cooler that fouls: from `startedAt`, the running unit is warmer each day. */
+  overheating?: { startedAt: number; cPerDay: number };
 }
 
 export interface StorageState {

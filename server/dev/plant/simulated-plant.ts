@@ -35,7 +35,7 @@ export const DEFAULT_SWITCHES: PlantSwitches = {
   units: {},
 };
 
-const DEFAULT_UNIT_SWITCHES: UnitSwitches = {
+const DEFAULT_UNIT_SWITCHES: Omit<UnitSwitches, 'overheatingCPerDay'> = {
   tripped: false,
   controlMode: 'remote',
   tempC: null,
@@ -66,7 +66,9 @@ export function createSimulatedPlant(simulation: Simulation, clock: Clock) {
   }
 
   function getUnitSwitches(unitKey: string): UnitSwitches {
-    return { ...DEFAULT_UNIT_SWITCHES, ...simulation.switches.units[unitKey] };
+    const unit = simulation.state.units.find(({ declaration }) => declaration.key === unitKey);
+    const overheatingCPerDay = unit?.overheating?.cPerDay ?? null;
+    return { ...DEFAULT_UNIT_SWITCHES, ...simulation.switches.units[unitKey], overheatingCPerDay };
   }
 
   function readSample(): PlantSample {
@@ -94,7 +96,11 @@ export function createSimulatedPlant(simulation: Simulation, clock: Clock) {
     const unitSwitches = { ...simulation.switches.units };
     for (const [unitKey, changes] of Object.entries(units)) {
       unitSwitches[unitKey] = { ...unitSwitches[unitKey], ...changes };
-      const { tripped } = changes;
+      const { tripped, overheatingCPerDay: cPerDay } = changes;
+      if (cPerDay !== undefined) {
+        const overheating = cPerDay === null ? undefined : { startedAt: clock.now(), cPerDay };
+        state = updateUnit(state, unitKey, unit => ({ ...unit, overheating }));
+      }
       if (tripped === undefined) continue;
       state = updateUnit(state, unitKey, unit => setUnitTripped(unit, tripped));
     }

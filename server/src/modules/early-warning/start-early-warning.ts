@@ -6,10 +6,10 @@ import type { OrderRow } from '../work-orders/tables.js';
 import { listMonitoredUnits, saveMonitor } from './monitor-store.js';
 import { updateStationMonitors } from './update-station.js';
 
-/** A batch ends at either limit. At this pace 50,000 stations take under 4 minutes. */
-const BATCH_STATION_COUNT = 25;
+/** A batch ends at either limit. At this pace 50,000 stations take about 5 minutes. */
+export const BATCH_STATION_COUNT = 10;
 const BATCH_ROLLUP_COUNT = 150;
-const BATCH_DELAY_MS = 100;
+const BATCH_DELAY_MS = 50;
 
 /** Updates a station's monitors each hour while it is online, and when it connects or backfills. */
 export function startEarlyWarning(context: ServerContext): () => void {
