@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { pino } from 'pino';
@@ -10,6 +11,7 @@ import {
 } from '../dev/plant/simulated-plant.js';
 import { startGateway } from '../gateway/gateway.js';
 import type { ConnectionListener, OpenConnection } from '../gateway/link/connection.js';
+import { POLL_INTERVAL_MS } from '../gateway/plant-poller.js';
 import { openGatewayStore } from '../gateway/store/gateway-store.js';
 import {
   type GatewayMessage,
@@ -53,9 +55,17 @@ function createScriptedServer() {
   return { server, openConnection };
 }
 
-/** Runs the gateway program on a simulated plant, a real SQLite file and a fake clock. */
-export async function startGatewayHarness({ wallClockErrorMs = 0 } = {}) {
+/**
+ * Runs the gateway program on a simulated plant, a real SQLite file and a fake clock. A longer
+ * `pollIntervalMs` lets a test cover days; `driftRate` is the error of the monotonic clock.
+ */
+export async function startGatewayHarness({
+  wallClockErrorMs = 0,
+  pollIntervalMs = POLL_INTERVAL_MS,
+  driftRate = 0,
+} = {}) {
   const clock = createFakeClock();
+  const boot = { time: clock.now(), id: randomUUID(), wallClockErrorMs };
   const filePath = join(createTemporaryDirectory(), 'gateway.sqlite');
   const simulation: Simulation = {
     design: TEST_DESIGN,
@@ -72,8 +82,14 @@ export async function startGatewayHarness({ wallClockErrorMs = 0 } = {}) {
     const gateway = startGateway({
       clock: {
         ...clock,
-        now: () => clock.now() + wallClockErrorMs,
-        monotonicNow: () => clock.now() - 1e12,
+        now: () => clock.now() + boot.wallClockErrorMs,
+        monotonicNow: () => (clock.now() - boot.time) * (1 + driftRate),
+        bootId: boot.id,
+        setInterval: (callback, intervalMs) =>
+          clock.setInterval(
+            callback,
+            intervalMs === POLL_INTERVAL_MS ? pollIntervalMs : intervalMs,
+          ),
       },
       logger: pino({ level: 'silent' }),
       driver: plant.driver,
@@ -149,14 +165,23 @@ export async function startGatewayHarness({ wallClockErrorMs = 0 } = {}) {
     },
 
     async advanceSeconds(secondCount: number): Promise<void> {
-      for (let second = 0; second < secondCount; second++) {
-        clock.advance(1000);
+      for (let elapsedMs = 0; elapsedMs < secondCount * 1000; elapsedMs += pollIntervalMs) {
+        clock.advance(pollIntervalMs);
         await yieldToEventLoop();
       }
     },
 
-    async restart(): Promise<void> {
+    /** With `reboot`, the monotonic clock starts again and the system date has a new error. */
+    async restart(reboot?: { downtimeMs: number; wallClockErrorMs: number }): Promise<void> {
       stopProgram();
+      if (reboot) {
+        clock.advance(reboot.downtimeMs);
+        Object.assign(boot, {
+          time: clock.now(),
+          id: randomUUID(),
+          wallClockErrorMs: reboot.wallClockErrorMs,
+        });
+      }
       program = startProgram();
       await yieldToEventLoop();
     },

@@ -1,7 +1,7 @@
 import { readFileSync, statSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
 import { type Document, type ErrorCode, isMap, isNode, isScalar, isSeq } from 'yaml';
-import { LineCounter, parseDocument } from 'yaml';
+import { LineCounter, parseDocument, visit } from 'yaml';
 import type { z } from 'zod';
 import { configSchema, type GatewayConfig } from './config-schema.js';
 import { type ConfigIssue, findInconsistencies } from './consistency-rules.js';
@@ -41,6 +41,13 @@ export function loadConfig(filePath: string): GatewayConfig {
     );
     throw new Error([...new Set(lines)].slice(0, MAX_SYNTAX_ERROR_COUNT).join('\n'));
   }
+
+  visit(document, {
+    Alias(_, alias) {
+      if (alias.resolve(document)) return;
+      throw new Error(formatLine(alias.range?.[0] ?? 0, 'Quote a value that starts with "*"'));
+    },
+  });
 
   const { data, error } = configSchema.safeParse(document.toJS() ?? {}, { error: describeIssue });
   const issues = data ? findInconsistencies(data) : error.issues.flatMap(splitIssue);

@@ -1,5 +1,6 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { startGatewayHarness } from '../../test/gateway-harness.js';
+import { UnconfirmedWriteError } from '../plant-driver.js';
 
 async function startConnectedHarness(options) {
   const harness = await startGatewayHarness(options);
@@ -98,4 +99,29 @@ test('fails a command that has no measured effect before the server would time o
   const commandId = harness.sendCommand();
   await harness.advanceSeconds(290);
   expect(harness.findResult(commandId).resultText).toMatch(/did not reach/);
+});
+
+test('confirms a Start from the measurements when its write was not answered', async () => {
+  const harness = await startConnectedHarness();
+  harness.startUnitSpy.mockImplementationOnce(async (unitKey, outputKw) => {
+    await harness.plant.driver.startUnit(unitKey, outputKw);
+    throw new UnconfirmedWriteError('Timed out');
+  });
+  const commandId = harness.sendCommand();
+  await harness.advanceSeconds(10);
+  expect(harness.findResult(commandId).status).toBe('done');
+});
+
+test('executes a Stop and refuses a Start when the disk is full', async () => {
+  const harness = await startConnectedHarness();
+  harness.sendCommand();
+  await harness.advanceSeconds(10);
+  vi.spyOn(harness.getProgram().store, 'runTransaction').mockImplementation(() => {
+    throw new Error('SQLITE_FULL');
+  });
+  const stopId = harness.sendCommand({ action: 'stop' });
+  await harness.advanceSeconds(10);
+  expect(harness.findResult(stopId).status).toBe('done');
+  expect(harness.findResult(harness.sendCommand()).resultCode).toBe('disk_error');
+  expect(harness.startUnitSpy).toHaveBeenCalledTimes(1);
 });

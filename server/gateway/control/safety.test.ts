@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { startGatewayHarness } from '../../test/gateway-harness.js';
 
 async function startRunningHarness(configuration = {}) {
@@ -95,4 +95,52 @@ test('aborts an open Start when its unit is locked out', async () => {
   await harness.advanceSeconds(10);
   expect(harness.findResult(commandId).status).toBe('failed');
   expect(getUnitState(harness)).toBe('stopped');
+});
+
+test("retries a locked-out unit's stop until the controller accepts it", async () => {
+  const harness = await startGatewayHarness();
+  harness.connect(1);
+  harness.sendCommand();
+  await harness.advanceSeconds(1);
+  vi.spyOn(harness.plant.driver, 'stopUnit').mockRejectedValueOnce(new Error('Timed out'));
+  harness.configure({ lockedOutUnitKeys: ['u1'] });
+  await harness.advanceSeconds(20);
+  expect(getUnitState(harness)).toBe('stopped');
+});
+
+test('does not acknowledge a lockout that is not on disk', async () => {
+  const harness = await startGatewayHarness();
+  harness.connect(1);
+  vi.spyOn(harness.getProgram().store.state, 'set').mockImplementation(() => {
+    throw new Error('SQLITE_FULL');
+  });
+  harness.configure({ lockedOutUnitKeys: ['u1'] });
+  expect(harness.listMessages('configuration.ack')).toEqual([]);
+  expect(harness.getProgram().gateway.isConnected()).toBe(true);
+});
+
+test('reports the stop for an unknown level while reads fail, and keeps it across a restart', async () => {
+  const harness = await startRunningHarness({ stopLevelM: 101 });
+  harness.plant.driver.readSample = () => Promise.reject(new Error('No response'));
+  await harness.advanceSeconds(905);
+  await harness.restart();
+  harness.connect();
+  expect(harness.listMessages('device.event')).toMatchObject([
+    { code: 'gateway_level_unknown_stop', active: true },
+  ]);
+});
+
+test('withdraws a level start signal after a trip, and not while the unit starts or runs', async () => {
+  const harness = await startGatewayHarness();
+  const { driver } = harness.plant;
+  const { readSample } = driver;
+  const stopUnitSpy = vi.spyOn(driver, 'stopUnit');
+  harness.connect(1);
+  harness.sendCommand();
+  driver.readSample = async () => ({ ...(await readSample()), latchedStartUnitKeys: ['u1'] });
+  await harness.advanceSeconds(10);
+  expect(stopUnitSpy).not.toHaveBeenCalled();
+  harness.plant.applySwitches({ units: { u1: { tripped: true } } });
+  await harness.advanceSeconds(1);
+  expect(stopUnitSpy).toHaveBeenCalledWith('u1');
 });
