@@ -5,6 +5,7 @@ import type {
   PlantSummary,
   PlantSwitchesInput,
   TestAccount,
+  WeatherSwitch,
 } from '../server/dev/control/schemas';
 import { createJsonClient } from './jsonClient';
 
@@ -18,6 +19,8 @@ export function createControlClient(baseUrl: string) {
     getPlant: (serial: string) => client.get<PlantSummary>(`/plants/${serial}`),
     setSwitches: (serial: string, switches: PlantSwitchesInput) =>
       client.patch<PlantSummary>(`/plants/${serial}`, switches),
+    setWeather: (serial: string, weather: WeatherSwitch) =>
+      client.post<PlantSummary>(`/plants/${serial}/weather`, { weather }),
     openPairing: (serial: string) => client.post<PlantSummary>(`/plants/${serial}/pairing`),
   };
 }

@@ -10,6 +10,12 @@ const COMMAND_RESPONSES = [
   ['fail', 'Fail'],
 ] as const;
 
+const WEATHER_SWITCHES = [
+  ['normal', 'Normal'],
+  ['heavy_rain', 'Heavy rain'],
+  ['outage', 'Outage'],
+] as const;
+
 export function SimulatorCard({ plants }: { plants: PlantSummary[] }) {
   const [selectedSerial, setSelectedSerial] = useState<string>();
   const { mutate, error } = useControlRequest();
@@ -72,6 +78,22 @@ export function SimulatorCard({ plants }: { plants: PlantSummary[] }) {
           />
         )}
       </div>
+      {plant.stationId !== null && (
+        <div className="row">
+          Weather
+          <div role="group" aria-label="Weather" className="segments">
+            {WEATHER_SWITCHES.map(([weather, label]) => (
+              <button
+                key={weather}
+                aria-pressed={plant.weather === weather}
+                onClick={() => mutate(control => control.setWeather(plant.serial, weather))}
+              >
+                {label}
+              </button>
+            ))}
+          </div>
+        </div>
+      )}
       {plant.units.map(unit => (
         <UnitControls
           key={unit.key}

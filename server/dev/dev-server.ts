@@ -14,6 +14,7 @@ import { seedDemo } from './demo/seed-demo.js';
 import { createFakeSenders } from './fake-senders.js';
 import { createFleet } from './fleet/fleet.js';
 import { loadPlantRecords } from './fleet/plant-record.js';
+import { createWeatherFixture } from './weather/weather-fixture.js';
 
 export interface DevServerOptions {
   config: Config;
@@ -27,7 +28,14 @@ export interface DevServerOptions {
 export async function startDevServer(options: DevServerOptions) {
   const { config, logger } = options;
   const { sentMessages, ...senders } = createFakeSenders(systemClock, options.onSentMessage);
-  const serverOptions: ServerOptions = { config, logger, clock: systemClock, ...senders };
+  const weather = createWeatherFixture(systemClock);
+  const serverOptions: ServerOptions = {
+    config,
+    logger,
+    clock: systemClock,
+    weatherSource: weather.source,
+    ...senders,
+  };
   await seedDemo(serverOptions, options.historyDays);
 
   const server = await startServer(serverOptions);
@@ -37,7 +45,7 @@ export async function startDevServer(options: DevServerOptions) {
   const isHistoryLoaded = () =>
     plants.every(({ gateway, record }) => gateway.isLive() || !record.switches.linkUp);
 
-  const controlApp = createControlApp({ server, fleet, sentMessages, isHistoryLoaded });
+  const controlApp = createControlApp({ server, fleet, weather, sentMessages, isHistoryLoaded });
   const handleRequest = getRequestListener(controlApp.fetch);
   const controlServer = createServer((request, response) => void handleRequest(request, response));
   // The control API issues tokens without authentication, so it ignores HOST.

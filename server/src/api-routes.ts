@@ -8,6 +8,7 @@ import { dispatchRoutes } from './modules/dispatch/routes.js';
 import { earlyWarningRoutes } from './modules/early-warning/routes.js';
 import { eventRoutes } from './modules/events/routes.js';
 import { exclusionRoutes } from './modules/exclusions/routes.js';
+import { waterForecastRoutes } from './modules/forecasts/water/routes.js';
 import { healthRoutes } from './modules/health/routes.js';
 import { historyRoutes } from './modules/history/routes.js';
 import { newsRoutes } from './modules/news/routes.js';
@@ -20,6 +21,7 @@ import { clientMessageSchema, serverMessageSchema } from './modules/realtime/mes
 import { repairRoutes } from './modules/repairs/routes.js';
 import { scheduleRoutes } from './modules/schedules/routes.js';
 import { stationRoutes } from './modules/stations/routes.js';
+import { weatherRoutes } from './modules/weather/routes.js';
 import { workOrderRoutes } from './modules/work-orders/routes.js';
 
 export const apiRoutes = createRouter();
@@ -43,6 +45,8 @@ apiRoutes.route('/', dispatchRoutes);
 apiRoutes.route('/', chatRoutes);
 apiRoutes.route('/', newsRoutes);
 apiRoutes.route('/', modeRoutes);
+apiRoutes.route('/', weatherRoutes);
+apiRoutes.route('/', waterForecastRoutes);
 apiRoutes.route('/', earlyWarningRoutes);
 apiRoutes.route('/', diagnosisRoutes);
 

@@ -64,6 +64,12 @@ const senderSettingsSchema = z
     error: 'required when SMTP_URL is set',
   });
 
+const weatherSettingsSchema = z.object({
+  WEATHER_URL: z
+    .url({ protocol: /^https?$/, error: 'expected an http:// or https:// URL' })
+    .optional(),
+});
+
 export function parseConfig(environment: Environment): Config {
   const settings = parseSettings(serverSettingsSchema, environment);
   return {
@@ -84,6 +90,11 @@ export function parseSenderConfig(environment: Environment): SenderConfig {
     smtp: SMTP_URL && MAIL_FROM ? { url: SMTP_URL, from: MAIL_FROM } : null,
     smsWebhookUrl: SMS_WEBHOOK_URL ?? null,
   };
+}
+
+/** Apart from `Config`, because the address can hold an API key. */
+export function parseWeatherUrl(environment: Environment): string | null {
+  return parseSettings(weatherSettingsSchema, environment).WEATHER_URL ?? null;
 }
 
 /** A blank variable counts as unset, as `NAME=` in an environment file is meant. */

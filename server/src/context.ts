@@ -15,6 +15,7 @@ import { createStoredPushSender } from './modules/notifications/stored-push-send
 import { createRealtimeHub, type RealtimeHub } from './modules/realtime/realtime-hub.js';
 import { openTelemetryStore } from './modules/telemetry/telemetry-store.js';
 import type { TelemetryStore } from './modules/telemetry/telemetry-types.js';
+import { createWeatherCells, type WeatherCells } from './modules/weather/weather-cells.js';
 import type { WeatherSource } from './modules/weather/weather-source.js';
 import type { Clock } from './time/clock.js';
 import { createGuardedClock } from './time/guarded-clock.js';
@@ -45,6 +46,7 @@ export interface ServerContext extends ServerOptions {
   /** By station id, for the stations in an automatic mode that have sent a frame. */
   modeStatuses: Map<string, ModeStatus>;
   pushSender: PushSender;
+  weatherCells: WeatherCells;
 }
 
 export function createContext(options: ServerOptions): ServerContext {
@@ -65,6 +67,7 @@ export function createContext(options: ServerOptions): ServerContext {
     gatewayConnections: createGatewayConnections(clock),
     realtime,
     modeStatuses: new Map(),
+    weatherCells: createWeatherCells(),
     pushSender: options.pushSender ?? createStoredPushSender(database, clock, realtime),
   };
 }

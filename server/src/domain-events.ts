@@ -41,6 +41,8 @@ export interface DomainEventPayloads {
   'work-order.changed': OrderChangeEvent;
   /** The owner set the generation mode or its settings. It follows `station.changed`. */
   'mode.changed': { stationId: string };
+  /** A fresh forecast was stored for the station. */
+  'weather.updated': { stationId: string };
 }
 
 type EventName = keyof DomainEventPayloads;

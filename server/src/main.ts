@@ -1,6 +1,7 @@
+import { createHttpWeatherSource } from './adapters/http-weather-source.js';
 import { createSmtpMailSender } from './adapters/smtp-mail-sender.js';
 import { createWebhookSmsSender } from './adapters/webhook-sms-sender.js';
-import { parseConfig, parseSenderConfig } from './config.js';
+import { parseConfig, parseSenderConfig, parseWeatherUrl } from './config.js';
 import { createLogger } from './logger.js';
 import { startServer } from './server.js';
 import { systemClock } from './time/clock.js';
@@ -14,12 +15,14 @@ try {
   const config = parseConfig(process.env);
   logger.level = config.logLevel;
   const { smtp, smsWebhookUrl } = parseSenderConfig(process.env);
+  const weatherUrl = parseWeatherUrl(process.env);
   const server = await startServer({
     config,
     clock: systemClock,
     logger,
     mailSender: smtp && createSmtpMailSender(smtp),
     smsSender: smsWebhookUrl === null ? null : createWebhookSmsSender(smsWebhookUrl),
+    weatherSource: weatherUrl === null ? undefined : createHttpWeatherSource(weatherUrl),
   });
 
   // npm forwards a terminal's signal, so the process can receive it twice.

@@ -10,6 +10,7 @@ import { startCommandTimeouts } from './modules/commands/command-timeouts.js';
 import { startDispatch } from './modules/dispatch/start-dispatch.js';
 import { startEarlyWarning } from './modules/early-warning/start-early-warning.js';
 import { registerExclusionWatcher } from './modules/exclusions/exclusion-watcher.js';
+import { startWaterForecasts } from './modules/forecasts/water/start-water-forecasts.js';
 import { startGatewayEndpoint } from './modules/gateways/endpoint.js';
 import { GATEWAY_PATH } from './modules/gateways/protocol.js';
 import { startProvisioningWatcher } from './modules/gateways/provisioning-watcher.js';
@@ -24,6 +25,7 @@ import { startScheduleRunner } from './modules/schedules/runner.js';
 import { registerScheduleWatcher } from './modules/schedules/schedule-watcher.js';
 import { registerEquipmentSync } from './modules/stations/equipment.js';
 import { finishStationDeletions } from './modules/stations/station-deletion.js';
+import { startWeatherRefresh } from './modules/weather/weather-refresh.js';
 import { SECOND_MS } from './time/durations.js';
 
 const REQUEST_DRAIN_TIMEOUT_MS = 10 * SECOND_MS;
@@ -64,6 +66,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     startProvisioningWatcher(context),
     startDispatch(context),
     startNewsDelivery(context),
+    startWaterForecasts(context),
+    startWeatherRefresh(context),
     startRetention(context),
     realtimeEndpoint.stop,
     gatewayEndpoint.stop,

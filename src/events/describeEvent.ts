@@ -6,6 +6,7 @@ import { GATEWAY_EVENTS, GATEWAY_PROGRAM_EVENTS } from './gatewayEvents';
 import { LOCKOUT_EVENTS } from './lockoutEvents';
 import { MODE_EVENTS } from './modeEvents';
 import { SCHEDULE_EVENTS } from './scheduleEvents';
+import { WEATHER_EVENTS } from './weatherEvents';
 
 /** A feature that records events keeps its describers in a file of its own, and adds them here. */
 const SERVER_DESCRIBERS = new Map(
@@ -15,6 +16,7 @@ const SERVER_DESCRIBERS = new Map(
     ...MODE_EVENTS,
     ...SCHEDULE_EVENTS,
     ...LOCKOUT_EVENTS,
+    ...WEATHER_EVENTS,
   }),
 );
 

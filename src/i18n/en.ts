@@ -28,6 +28,7 @@ import { stationForm } from './en/stationForm';
 import { stations } from './en/stations';
 import { team } from './en/team';
 import { unit } from './en/unit';
+import { weather } from './en/weather';
 
 export const en = {
   alarmRules,
@@ -60,4 +61,5 @@ export const en = {
   stations,
   team,
   unit,
+  weather,
 };

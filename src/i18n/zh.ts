@@ -28,6 +28,7 @@ import { stationForm } from './zh/stationForm';
 import { stations } from './zh/stations';
 import { team } from './zh/team';
 import { unit } from './zh/unit';
+import { weather } from './zh/weather';
 
 export const zh = {
   alarmRules,
@@ -60,4 +61,5 @@ export const zh = {
   stations,
   team,
   unit,
+  weather,
 };

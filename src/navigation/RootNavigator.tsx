@@ -35,6 +35,7 @@ import { UserLoader } from '../screens/startup/UserLoader';
 import { StationFormScreen } from '../screens/stationForm/StationFormScreen';
 import { TeamScreen } from '../screens/team/TeamScreen';
 import { UnitDetailScreen } from '../screens/unit/UnitDetailScreen';
+import { WeatherScreen } from '../screens/weather/WeatherScreen';
 import { useAuthenticationStore } from '../store/authentication';
 import { useTheme } from '../theme/ThemeProvider';
 import { ROLE_TABS } from './roleTabs';
@@ -65,6 +66,7 @@ function renderScreens(user: User | null) {
       <Stack.Screen name="History" component={HistoryScreen} />
       <Stack.Screen name="Schedules" component={ScheduleListScreen} />
       <Stack.Screen name="UnitDetail" component={UnitDetailScreen} />
+      <Stack.Screen name="Weather" component={WeatherScreen} />
       <Stack.Screen name="StationAlarms" component={StationAlarmsScreen} />
       <Stack.Screen name="AlarmDetail" component={AlarmDetailScreen} />
       <Stack.Screen name="AlarmRules" component={AlarmRulesScreen} />

@@ -60,6 +60,7 @@ export type RootStackParamList = {
   NewsEditor: { newsId?: string } | undefined;
   UnitDetail: { stationId: string; unitId: string };
   Mode: { stationId: string };
+  Weather: { stationId: string };
 };
 
 export type StackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

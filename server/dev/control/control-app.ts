@@ -13,6 +13,7 @@ import type { Fleet } from '../fleet/fleet.js';
 import { provisionGenericPlant } from '../fleet/generic-plant.js';
 import { replayInputSchema, startReplay } from '../replay/start-replay.js';
 import { waitUntil } from '../wait-until.js';
+import type { WeatherFixture } from '../weather/weather-fixture.js';
 import { summarizePlant } from './plant-summary.js';
 import {
   createAccountInputSchema,
@@ -21,25 +22,28 @@ import {
   plantSwitchesInputSchema,
   type SentMessage,
   type TestAccount,
+  weatherInputSchema,
 } from './schemas.js';
 
 interface ControlOptions {
   server: RunningServer;
   fleet: Fleet;
+  weather: WeatherFixture;
   sentMessages: SentMessage[];
   isHistoryLoaded: () => boolean;
 }
 
 /** The routes are listed in schemas.ts. */
-export function createControlApp({ server, fleet, sentMessages, isHistoryLoaded }: ControlOptions) {
+export function createControlApp(options: ControlOptions) {
+  const { server, fleet, weather, sentMessages, isHistoryLoaded } = options;
   const { context } = server;
-  const getSummary = (serial: string) => summarizePlant(context, fleet.get(serial));
+  const getSummary = (serial: string) => summarizePlant(context, fleet.get(serial), weather);
   const waitForPairing = (serial: string) =>
     waitUntil(`gateway ${serial} to pair`, () => getSummary(serial).pairingOpen);
   const app = new Hono();
 
   app.get('/state', c => {
-    const plants = fleet.list().map(plant => summarizePlant(context, plant));
+    const plants = fleet.list().map(plant => summarizePlant(context, plant, weather));
     return c.json({
       serverUrl: server.url,
       logins: DEMO_LOGINS,
@@ -70,6 +74,14 @@ export function createControlApp({ server, fleet, sentMessages, isHistoryLoaded 
     const { serial, stationId, linkUp } = getSummary(c.req.param('serial'));
     fleet.get(serial).gateway.setPairingOpen(true);
     if (linkUp && !stationId) await waitForPairing(serial);
+    return c.json(getSummary(serial));
+  });
+
+  app.post('/plants/:serial/weather', async c => {
+    const { serial, stationId } = getSummary(c.req.param('serial'));
+    if (!stationId) throw new ProblemError('not_found', `Gateway ${serial} has no station`);
+    const input = await parseBody(c.req, weatherInputSchema);
+    await weather.setSwitch(context, stationId, input.weather);
     return c.json(getSummary(serial));
   });
 

@@ -1,11 +1,13 @@
 import type { ServerContext } from '../../src/context.js';
 import { findStationBySerial } from '../fleet/fleet.js';
 import type { RunningPlant } from '../fleet/running-plant.js';
+import type { WeatherFixture } from '../weather/weather-fixture.js';
 import type { PlantSummary } from './schemas.js';
 
 export function summarizePlant(
   context: ServerContext,
   { record, plant }: RunningPlant,
+  weather: WeatherFixture,
 ): PlantSummary {
   const { serial, design, state, switches } = record;
   const station = findStationBySerial(context, serial);
@@ -19,6 +21,7 @@ export function summarizePlant(
     linkUp: switches.linkUp,
     inflowM3s: plant.getEnvironment().inflowM3s,
     inflowFixed: switches.inflowM3s !== null,
+    weather: weather.getSwitch(context, station?.id ?? null),
     levelM: state.levelM,
     levelMin: design.levelMin,
     levelMax: design.levelMax,

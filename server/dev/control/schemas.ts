@@ -5,6 +5,7 @@
 //   GET   /plants/:serial            PlantSummary
 //   PATCH /plants/:serial            PlantSwitchesInput -> PlantSummary
 //   POST  /plants/:serial/pairing    opens the pairing window -> PlantSummary
+//   POST  /plants/:serial/weather    {weather: WeatherSwitch} -> PlantSummary; expires the cache
 //   POST  /accounts                  CreateAccountInput -> TestAccount
 //   POST  /replays                   a river record -> its daily totals; see replay/main.ts
 import { z } from 'zod';
@@ -62,6 +63,11 @@ export const createAccountInputSchema = z.strictObject({
   organizationId: z.string().optional(),
 });
 
+export const weatherInputSchema = z.strictObject({
+  weather: z.enum(['normal', 'heavy_rain', 'outage']),
+});
+
+export type WeatherSwitch = z.infer<typeof weatherInputSchema>['weather'];
 export type UnitSwitches = z.infer<typeof unitSwitchesSchema>;
 export type PlantSwitchesInput = z.infer<typeof plantSwitchesInputSchema>;
 export type CreatePlantInput = z.input<typeof createPlantInputSchema>;
@@ -89,6 +95,7 @@ export interface PlantSummary {
   linkUp: boolean;
   inflowM3s: number;
   inflowFixed: boolean;
+  weather: WeatherSwitch;
   levelM: number;
   /** Limits that suit the reservoir, for the station form. */
   levelMin: number;

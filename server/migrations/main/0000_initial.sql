@@ -169,6 +169,16 @@ CREATE TABLE `unit_exclusions` (
 );
 --> statement-breakpoint
 CREATE INDEX `unit_exclusions_by_station` ON `unit_exclusions` (`station_id`);--> statement-breakpoint
+CREATE TABLE `inflow_calibrations` (
+	`station_id` text PRIMARY KEY NOT NULL,
+	`settings_key` text NOT NULL,
+	`calibrated_at` integer NOT NULL,
+	`usable_day_count` integer NOT NULL,
+	`validated_model` text,
+	`hydraulics` text NOT NULL,
+	FOREIGN KEY (`station_id`) REFERENCES `stations`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `device_event_receipts` (
 	`station_id` text NOT NULL,
 	`serial` text NOT NULL,

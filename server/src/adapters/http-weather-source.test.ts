@@ -63,7 +63,14 @@ test('converts imperial units and reads the old field names', async () => {
   expect(await fetchReport(source)).toEqual({
     current: { tempC: 10, weatherCode: 3 },
     days: [
-      { date: '2026-10-23', tempMax: 20, tempMin: null, precipMm: 50.8, precipProb: null, weatherCode: 65 },
+      {
+        date: '2026-10-23',
+        tempMax: 20,
+        tempMin: null,
+        precipMm: 50.8,
+        precipProb: null,
+        weatherCode: 65,
+      },
     ],
   });
 });
@@ -84,12 +91,15 @@ test('times out when the body never ends', async () => {
   await expect(fetchReport(source)).rejects.toThrow('timeout after 50 ms');
 });
 
-test.each([200, 400, 429])('an error never holds the API key that a %d reply repeats', async status => {
-  const source = await startSource((_, response) => response.writeHead(status).end(API_KEY));
-  const error = await fetchReport(source).catch(reason => reason);
-  expect(error).toBeInstanceOf(Error);
-  expect(inspect(error)).not.toContain(API_KEY);
-});
+test.each([200, 400, 429])(
+  'an error never holds the API key that a %d reply repeats',
+  async status => {
+    const source = await startSource((_, response) => response.writeHead(status).end(API_KEY));
+    const error = await fetchReport(source).catch(reason => reason);
+    expect(error).toBeInstanceOf(Error);
+    expect(inspect(error)).not.toContain(API_KEY);
+  },
+);
 
 test('a Europe/Berlin forecast across the clock change has seven dates, and null rain stays null', async () => {
   const dates = [23, 24, 25, 26, 27, 28, 29].map(day => `2026-10-${day}`);

@@ -55,7 +55,9 @@ type Reply = z.infer<typeof replySchema>;
 export function parseOpenMeteoReply(json: unknown): WeatherReport {
   const result = replySchema.safeParse(json);
   if (!result.success) {
-    throw new Error(`The weather reply is malformed: ${z.prettifyError(result.error).slice(0, 300)}`);
+    throw new Error(
+      `The weather reply is malformed: ${z.prettifyError(result.error).slice(0, 300)}`,
+    );
   }
   return { current: readCurrentWeather(result.data), days: readDays(result.data) };
 }

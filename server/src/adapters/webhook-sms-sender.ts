@@ -1,16 +1,10 @@
 import { SECOND_MS } from '../time/durations.js';
 import type { SmsSender } from './senders.js';
+import { extractUrlCredentials } from './url-credentials.js';
 
 export function createWebhookSmsSender(webhookUrl: string, timeoutMs = 10 * SECOND_MS): SmsSender {
-  const url = new URL(webhookUrl);
-  const headers = new Headers({ 'Content-Type': 'application/json' });
-  // fetch refuses a URL that has credentials, so they move to a header.
-  if (url.username || url.password) {
-    const credentials = decodeURIComponent(`${url.username}:${url.password}`);
-    headers.set('Authorization', `Basic ${Buffer.from(credentials).toString('base64')}`);
-    url.username = '';
-    url.password = '';
-  }
+  const { url, headers } = extractUrlCredentials(webhookUrl);
+  headers.set('Content-Type', 'application/json');
 
   return {
     async send({ to, text }) {

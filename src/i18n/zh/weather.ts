@@ -33,7 +33,6 @@ export const weather: Translation<typeof english> = {
     thunderstorm: '雷雨',
   },
   days: {
-    title_one: '今天',
     title_other: '未来 {{count}} 天',
     spoken: '雨量{{rain}}，降雨概率{{chance}}。气温{{min}}至{{max}}。',
   },
@@ -56,7 +55,6 @@ export const weather: Translation<typeof english> = {
     inflow: '来水',
     generation: '发电量',
     peak: '最大来水，{{day}}',
-    total_one: '今天预计',
     total_other: '{{count}} 天预计',
     range: '可能范围 {{lower}} 至 {{upper}}',
     capacity: '机组过流 {{flow}}',

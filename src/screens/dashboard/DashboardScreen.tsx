@@ -13,6 +13,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { useAuthenticationStore } from '../../store/authentication';
 import { ActiveAlarmBanner } from '../alarms/ActiveAlarmBanner';
 import { ModeStatusCard } from '../mode/ModeStatusCard';
+import { WeatherStrip } from '../weather/WeatherStrip';
 import { DashboardSkeleton } from './DashboardSkeleton';
 import { GenerationSummary } from './GenerationSummary';
 import { PlantDiagram } from './PlantDiagram';
@@ -80,6 +81,7 @@ function DashboardSections({ station, onOpenUnit }: DashboardSectionsProps) {
       <ModeStatusCard station={station} isLive={isLive} />
       <UnitGrid units={station.units} isLive={isLive} onOpenUnit={onOpenUnit} />
       <PlantDiagram station={station} isLive={isLive} />
+      <WeatherStrip station={station} />
       {station.storage && <StorageCard storage={station.storage} isLive={isLive} />}
     </>
   );

@@ -20,9 +20,19 @@ const ICONS: Record<ForecastImprovement, IconName> = {
   model_skill: 'bullseye',
   recent_readings: 'tower-broadcast',
 };
-const FORM_IMPROVEMENTS: ForecastImprovement[] = ['catchment_area', 'reservoir_area', 'model_skill'];
+const FORM_IMPROVEMENTS: ForecastImprovement[] = [
+  'catchment_area',
+  'reservoir_area',
+  'model_skill',
+];
 
-export function ImprovementList({ station, forecast }: { station: Station; forecast: WaterForecast }) {
+export function ImprovementList({
+  station,
+  forecast,
+}: {
+  station: Station;
+  forecast: WaterForecast;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOwner = useAuthenticationStore(state => state.user?.id === station.ownerId);

@@ -41,7 +41,9 @@ export function OutlookCard({ station, forecast }: { station: Station; forecast:
     high: upper / divisor,
   }));
   const capacityM3s = metric === 'inflow' ? forecast.turbineCapacityM3s : null;
-  const capacityLabel = t('weather.outlook.capacity', { flow: formatQuantity('flow', capacityM3s) });
+  const capacityLabel = t('weather.outlook.capacity', {
+    flow: formatQuantity('flow', capacityM3s),
+  });
   const persistenceDays = dayLabels.filter((_, index) => days[index]?.method === 'persistence');
 
   return (

@@ -12,13 +12,24 @@ import { formatQuantity, formatSpokenQuantity, MISSING_VALUE } from '../../forma
 import { formatCalendarDate } from '../../format/times';
 import { MAX_FONT_SCALE, sizes, spacing } from '../../theme/tokens';
 import { useStationToday } from './useStationToday';
-import { formatDayLabel, formatRain, formatTemperatureRange, getAppearance } from './weatherDisplay';
+import {
+  formatDayLabel,
+  formatRain,
+  formatTemperatureRange,
+  getAppearance,
+} from './weatherDisplay';
 
 const CREDIT_URL = 'https://open-meteo.com';
 /** A full bar is heavy rain, or the wettest day when that is more. */
 const MIN_FULL_BAR_MM = 50;
 
-export function WeatherDaysCard({ station, days: allDays }: { station: Station; days: WeatherDay[] }) {
+export function WeatherDaysCard({
+  station,
+  days: allDays,
+}: {
+  station: Station;
+  days: WeatherDay[];
+}) {
   const { t } = useTranslation();
   const today = useStationToday(station);
   const days = allDays.filter(({ date }) => date >= today);
@@ -32,7 +43,11 @@ export function WeatherDaysCard({ station, days: allDays }: { station: Station; 
           <DayRow key={day.date} day={day} today={today} fullBarMm={fullBarMm} />
         ))}
       </View>
-      <PressableScale role="link" onPress={() => void Linking.openURL(CREDIT_URL)} style={styles.credit}>
+      <PressableScale
+        role="link"
+        onPress={() => void Linking.openURL(CREDIT_URL)}
+        style={styles.credit}
+      >
         <Text variant="label" color="tertiary">
           {t('weather.credit')}
         </Text>
@@ -58,7 +73,12 @@ function DayRow({ day, today, fullBarMm }: { day: WeatherDay; today: string; ful
     }),
   ];
   return (
-    <View accessible role="listitem" aria-label={spokenLabel.filter(Boolean).join('. ')} style={styles.row}>
+    <View
+      accessible
+      role="listitem"
+      aria-label={spokenLabel.filter(Boolean).join('. ')}
+      style={styles.row}
+    >
       <Text style={getColumnStyle(44)}>{formatDayLabel(date, today)}</Text>
       <View style={styles.icon}>
         {conditions ? (
@@ -71,7 +91,10 @@ function DayRow({ day, today, fullBarMm }: { day: WeatherDay; today: string; ful
         {formatQuantity('percent', precipProb)}
       </Text>
       <View style={styles.bar}>
-        <ProgressBar fraction={precipMm && precipMm / fullBarMm} color={heavyRain ? 'warning' : 'info'} />
+        <ProgressBar
+          fraction={precipMm && precipMm / fullBarMm}
+          color={heavyRain ? 'warning' : 'info'}
+        />
       </View>
       <Text
         variant={heavyRain ? 'captionStrong' : 'caption'}

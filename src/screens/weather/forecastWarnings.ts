@@ -21,10 +21,17 @@ export function listForecastWarnings(
   const limitDate = levelLimit && getCalendarDate(levelLimit.ts, station);
   if (levelLimit && limitDate && limitDate >= today) {
     const { limit } = levelLimit;
-    const level = formatQuantity('level', limit === 'maximum' ? station.levelMax : station.levelMin);
+    const level = formatQuantity(
+      'level',
+      limit === 'maximum' ? station.levelMax : station.levelMin,
+    );
     warnings.push({
       icon: 'water',
-      ...i18n.t(`weather.warnings.${limit}`, { returnObjects: true, day: formatDay(limitDate), level }),
+      ...i18n.t(`weather.warnings.${limit}`, {
+        returnObjects: true,
+        day: formatDay(limitDate),
+        level,
+      }),
     });
   }
 

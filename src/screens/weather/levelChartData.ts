@@ -13,7 +13,8 @@ const NEAR_MINIMUM_FRACTION = 0.25;
 
 export function describeLevelTrend(trendMPerHour: number): { label: string; icon: IconName } {
   const cmPerHour = Math.abs(trendMPerHour * 100);
-  if (cmPerHour < STEADY_CM_PER_HOUR) return { label: i18n.t('weather.level.steady'), icon: 'minus' };
+  if (cmPerHour < STEADY_CM_PER_HOUR)
+    return { label: i18n.t('weather.level.steady'), icon: 'minus' };
   const rate = formatNumber(cmPerHour);
   return trendMPerHour > 0
     ? { label: i18n.t('weather.level.rising', { rate }), icon: 'arrow-trend-up' }
@@ -23,7 +24,10 @@ export function describeLevelTrend(trendMPerHour: number): { label: string; icon
 /** Null when there is nothing to draw. */
 export function createLevelChartData(station: Station, forecast: WaterForecast) {
   const now = Date.parse(forecast.computedAt);
-  const measured = forecast.levelHistory.map(({ ts, levelM }) => ({ x: Date.parse(ts), y: levelM }));
+  const measured = forecast.levelHistory.map(({ ts, levelM }) => ({
+    x: Date.parse(ts),
+    y: levelM,
+  }));
   const predicted = forecast.levelForecast.map(({ ts, levelM }) => ({
     x: Date.parse(ts),
     y: levelM.expected,

@@ -6,6 +6,7 @@ import { GATEWAY_PROGRAM_TEXTS, gatewayTexts } from './event-texts/gateway-texts
 import { scheduleTexts } from './event-texts/schedule-texts.js';
 import { modeTexts } from './event-texts/mode-texts.js';
 import { temperatureTexts } from './event-texts/temperature-texts.js';
+import { weatherTexts } from './event-texts/weather-texts.js';
 import type { LocalizedText } from './localized-text.js';
 
 /** Each feature that records a warning or critical event lists its texts here. */
@@ -14,6 +15,7 @@ const TEXTS_BY_CODE: EventTextMap = {
   ...gatewayTexts,
   ...scheduleTexts,
   ...modeTexts,
+  ...weatherTexts,
   ...temperatureTexts,
 };
 

@@ -17,5 +17,6 @@ weatherRoutes.openapi(
       ...problemResponses,
     },
   }),
-  async c => c.json(await getStationWeather(c.var.context, c.var.user, c.req.valid('param').id), 200),
+  async c =>
+    c.json(await getStationWeather(c.var.context, c.var.user, c.req.valid('param').id), 200),
 );

@@ -37,7 +37,8 @@ function isExpired({ clock }: ServerContext, forecast: WeatherForecastRow | unde
 /** A cell whose last fetch failed is left to its backoff. */
 async function refreshIfExpired(context: ServerContext, station: StationRow): Promise<void> {
   const cell = context.weatherCells.findCell(station.id);
-  if (cell?.failureCount !== 0 || !isExpired(context, findStationForecast(context, station))) return;
+  if (cell?.failureCount !== 0 || !isExpired(context, findStationForecast(context, station)))
+    return;
   await new Promise<void>(resolve => {
     const cancelTimer = context.clock.setTimeout(resolve, REFRESH_TIMEOUT_MS);
     void refreshCell(context, cell).then(cancelTimer).then(resolve);

@@ -4,7 +4,12 @@ import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../time/durations.js';
 import { findStation } from '../stations/station-queries.js';
 import { stations } from '../stations/tables.js';
 import { weatherForecasts } from './tables.js';
-import { CACHE_DURATION_MS, findForecast, FORECAST_DAY_COUNT, saveReport } from './weather-cache.js';
+import {
+  CACHE_DURATION_MS,
+  findForecast,
+  FORECAST_DAY_COUNT,
+  saveReport,
+} from './weather-cache.js';
 import { getCellKey, type WeatherCell } from './weather-cells.js';
 
 /** As far back as a gateway can backfill. */
@@ -99,7 +104,8 @@ async function fetchAndSave(context: ServerContext, cell: WeatherCell): Promise<
   // A station that joined the cell during the request needs its past days too.
   if (countMissingDays(context, cell) > pastDayCount) return fetchAndSave(context, cell);
   saveReport(context, cell, report);
-  for (const stationId of cell.stationIds) context.domainEvents.emit('weather.updated', { stationId });
+  for (const stationId of cell.stationIds)
+    context.domainEvents.emit('weather.updated', { stationId });
 }
 
 function countMissingDays({ database, clock }: ServerContext, cell: WeatherCell): number {

@@ -21,7 +21,9 @@ async function setUpWeather(daysByDate = {}) {
     station,
     getWeather: async () => (await operator.get(`${path}/weather`)).body,
     listRainWarnings: async () =>
-      (await operator.get(`${path}/events`)).body.items.filter(({ source }) => source === 'forecast'),
+      (await operator.get(`${path}/events`)).body.items.filter(
+        ({ source }) => source === 'forecast',
+      ),
     async advanceClock(durationMs: number) {
       server.clock.advance(durationMs);
       await setImmediate();
@@ -42,7 +44,15 @@ test('a new station has its forecast at once', async () => {
     stale: false,
     current: { tempC: 14, conditions: 'light_rain' },
   });
-  expect(weather.days.map(day => day.date.slice(8))).toEqual(['01', '02', '03', '04', '05', '06', '07']);
+  expect(weather.days.map(day => day.date.slice(8))).toEqual([
+    '01',
+    '02',
+    '03',
+    '04',
+    '05',
+    '06',
+    '07',
+  ]);
 });
 
 test('the cache lasts an hour, also across a restart, and then refreshes unasked', async () => {

@@ -5,7 +5,13 @@ const DAY_S = 86_400;
 const UNIT = { kwh: 9000, waterM3: 2 * DAY_S, kw: { count: 288 }, flowM3s: { count: 288 } };
 
 function computeInflow({ endLevelM = 103, reservoirAreaM2 = DAY_S, ...overrides }) {
-  const rollup = { complete: true, units: { UNIT }, spillM3: DAY_S, levelM: { max: 103 }, ...overrides };
+  const rollup = {
+    complete: true,
+    units: { UNIT },
+    spillM3: DAY_S,
+    levelM: { max: 103 },
+    ...overrides,
+  };
   return computeDailyInflowM3s(
     { rollup, durationS: DAY_S, startLevelM: 102.5, endLevelM },
     { reservoirAreaM2, levelMax: 105 },

@@ -31,7 +31,10 @@ export function forecastLevel(
     routeInflow(
       plant,
       start.levelM,
-      steps.map(({ inflow, durationMs }): InflowStep => ({ durationMs, inflowM3s: inflow[flowName] })),
+      steps.map(({ inflow, durationMs }): InflowStep => ({
+        durationMs,
+        inflowM3s: inflow[flowName],
+      })),
     );
   const [expected, lower, upper] = [
     routeSteps('flowM3s'),

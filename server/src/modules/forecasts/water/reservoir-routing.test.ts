@@ -52,8 +52,15 @@ test('conserves water, and more inflow never lowers the level', () => {
       const inflowM3 = inflows.reduce((sum, inflow) => sum + inflow * 3600, 0);
       const outflowM3 = steps.reduce((sum, step) => sum + step.kwh * 18 + step.spillM3, 0);
       const endLevelM = steps.at(-1).levelM;
-      expect(inflowM3 - outflowM3).toBeCloseTo((endLevelM - startLevelM) * plant.reservoirAreaM2, 0);
-      const wetterSteps = routeInflow(plant, startLevelM, createSteps(inflows.map(flow => flow + 1)));
+      expect(inflowM3 - outflowM3).toBeCloseTo(
+        (endLevelM - startLevelM) * plant.reservoirAreaM2,
+        0,
+      );
+      const wetterSteps = routeInflow(
+        plant,
+        startLevelM,
+        createSteps(inflows.map(flow => flow + 1)),
+      );
       expect(wetterSteps.at(-1).levelM).toBeGreaterThan(endLevelM - 0.001);
     },
   );
@@ -72,6 +79,8 @@ test('finds the hour at which the level reaches its maximum', () => {
 test('a day of 25 hours generates for 25 hours', () => {
   const start = { ts: Date.parse('2026-10-24T22:00Z'), levelM: 103, timeZone: 'Europe/Berlin' };
   const inflow = { date: '2026-10-25', flowM3s: 1, lowerM3s: 1, upperM3s: 1 };
-  const { kwhByDate } = forecastLevel(createPlant({ mode: 'manual', fixedKw: 200 }), start, [inflow]);
+  const { kwhByDate } = forecastLevel(createPlant({ mode: 'manual', fixedKw: 200 }), start, [
+    inflow,
+  ]);
   expect(kwhByDate.get('2026-10-25').expected).toBeCloseTo(5000, 0);
 });

@@ -1,5 +1,9 @@
 import { createRoute } from '@hono/zod-openapi';
-import { describeJsonResponse, idParametersSchema, problemResponses } from '../../../http/openapi.js';
+import {
+  describeJsonResponse,
+  idParametersSchema,
+  problemResponses,
+} from '../../../http/openapi.js';
 import { createRouter } from '../../../http/router.js';
 import { waterForecastSchema } from './schemas.js';
 import { getWaterForecast } from './water-forecast.js';

@@ -57,7 +57,9 @@ export function startWaterForecasts(context: ServerContext): () => Promise<void>
       const key = `backfill:${stationId}`;
       const ageMs = clock.now() - (frames[0]?.ts ?? Infinity);
       if (ageMs < LONG_BACKFILL_MS && !timersByKey.has(key)) return;
-      debounceTask(key, BACKFILL_DEBOUNCE_MS, () => requestCalibration(stationId, { isForced: true }));
+      debounceTask(key, BACKFILL_DEBOUNCE_MS, () =>
+        requestCalibration(stationId, { isForced: true }),
+      );
     });
   }
 

@@ -92,9 +92,15 @@ function forecastStationInflow(
   // The forecast also covers the days that have ended since it was fetched.
   const forecastDays = findStationForecast(context, station)?.report.days ?? [];
   const weatherByDate = new Map(forecastDays.map(day => [day.date, toArchivedWeather(day)]));
-  const days = [...pastDays, ...comingDays].map(day => ({ ...day, ...weatherByDate.get(day.date) }));
+  const days = [...pastDays, ...comingDays].map(day => ({
+    ...day,
+    ...weatherByDate.get(day.date),
+  }));
   // Days of unknown rain at the start would drain the stores.
-  const firstIndex = Math.max(0, days.findIndex(day => day.precipMm !== null));
+  const firstIndex = Math.max(
+    0,
+    days.findIndex(day => day.precipMm !== null),
+  );
   return forecastDailyInflow(validatedModel, days.slice(firstIndex)).filter(
     ({ date }) => date >= today,
   );

@@ -30,7 +30,9 @@ export function getWaterForecast(
   const outlook = computeOutlook(context, station, calibration);
   const today = context.telemetry.getToday(stationId);
   const forecastDays = findStationForecast(context, station)?.report.days ?? [];
-  const hasRainForecast = forecastDays.some(day => day.date === today.date && day.precipMm !== null);
+  const hasRainForecast = forecastDays.some(
+    day => day.date === today.date && day.precipMm !== null,
+  );
   const levelLimit = outlook.level?.levelLimit;
   return {
     computedAt: toIsoTime(now),
@@ -47,7 +49,13 @@ export function getWaterForecast(
     turbineCapacityM3s: outlook.turbineCapacityM3s,
     usableDayCount: calibration?.usableDayCount ?? null,
     requiredDayCount: MIN_USABLE_DAY_COUNT,
-    improvements: listImprovements({ station, hasRainForecast, recentRollups, calibration, outlook }),
+    improvements: listImprovements({
+      station,
+      hasRainForecast,
+      recentRollups,
+      calibration,
+      outlook,
+    }),
   };
 }
 
