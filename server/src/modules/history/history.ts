@@ -22,7 +22,7 @@ import { compareWithPrevious } from './comparison.js';
 import { loadDays, loadIntervals } from './intervals.js';
 import { getPeriod, listDates } from './periods.js';
 import type { History, HistoryQuery } from './schemas.js';
-import { buildTotals } from './totals.js';
+import { buildTotals, sumUnitDays } from './totals.js';
 import { selectUnits } from './unit-selection.js';
 
 export function getHistory(
@@ -58,14 +58,12 @@ export function buildHistory(
       ? getStationColumn(metric, days.unitIds.length)
       : getColumn(metric, unitIndexes);
   const series = buildSeries(rows, days.rows, column);
-  const units = (isUnitMetric(metric) ? chosenUnits : []).map(unit => {
-    const indexes = [days.unitIds.indexOf(unit.id)];
-    return {
-      ...unit,
-      series: buildSeries(rows, days.rows, getColumn(metric, indexes)),
-      totals: buildTotals(days, indexes, netHeadM),
-    };
-  });
+  const unitSums = unitIndexes.map(unitIndex => sumUnitDays(days, unitIndex));
+  const units = (isUnitMetric(metric) ? chosenUnits : []).map((unit, index) => ({
+    ...unit,
+    series: buildSeries(rows, days.rows, getColumn(metric, unitIndexes.slice(index, index + 1))),
+    totals: buildTotals(unitSums.slice(index, index + 1), netHeadM),
+  }));
 
   return {
     metric,
@@ -77,7 +75,7 @@ export function buildHistory(
     series,
     units,
     availableUnits,
-    totals: buildTotals(days, unitIndexes, netHeadM),
+    totals: buildTotals(unitSums, netHeadM),
     previous: compareWithPrevious(context, station, { range, period, column, value: series.value }),
     incompleteDates: dates.filter(
       (_, index) => period.firstDay + index <= today && !days.completeFlags[index],

@@ -1,7 +1,7 @@
 import { HOUR_MS, SECOND_MS } from '../../time/durations.js';
 import { getEfficiency, getWaterUseM3PerKwh } from '../telemetry/energy.js';
 import { getUnitOffset, UNIT_CELL } from '../telemetry/rollup-cells.js';
-import { type Column, readValues, summarizeValues, toNullable } from './columns.js';
+import { toNullable } from './columns.js';
 import type { Days } from './intervals.js';
 import type { HistoryTotals } from './schemas.js';
 
@@ -9,43 +9,48 @@ const SECONDS_PER_HOUR = HOUR_MS / SECOND_MS;
 /** Below this ratio of flow readings to power readings, a day's water and energy do not match. */
 const MIN_FLOW_COVERAGE = 0.98;
 
-export function buildTotals(
-  days: Days,
-  unitIndexes: number[],
-  netHeadM: number | null,
-): HistoryTotals {
-  const offsets = unitIndexes.map(getUnitOffset);
-  const sumCell = (cell: number) => {
-    const column: Column = {
-      cellIndexes: offsets.map(offset => offset + cell),
-      aggregation: 'total',
-    };
-    return summarizeValues(readValues(days.rows, column), column);
-  };
-  const matched = sumMatchedReadings(days, offsets);
-  const efficiency = getEfficiency(matched.kwh, matched.waterM3, netHeadM);
-  return {
-    kwh: toNullable(sumCell(UNIT_CELL.kwh)),
-    waterM3: toNullable(sumCell(UNIT_CELL.waterM3)),
-    runningHours: toNullable(sumCell(UNIT_CELL.runningS) / SECONDS_PER_HOUR),
-    efficiencyPct: efficiency === null ? null : 100 * efficiency,
-    waterUseM3PerKwh: getWaterUseM3PerKwh(matched.kwh, matched.waterM3),
-  };
+/** One unit over a period. NaN means no data. */
+export interface UnitSums {
+  kwh: number;
+  waterM3: number;
+  runningS: number;
+  /** The energy and water that were measured over the same time. */
+  matchedKwh: number;
+  matchedWaterM3: number;
 }
 
-/** The energy and water that were measured over the same time. */
-function sumMatchedReadings({ rows, completeFlags }: Days, offsets: number[]) {
-  const sums = { kwh: 0, waterM3: 0 };
+const addAmount = (sum: number, amount = NaN) => (Number.isNaN(amount) ? sum : (sum || 0) + amount);
+
+export function sumUnitDays({ rows, completeFlags }: Days, unitIndex: number): UnitSums {
+  const offset = getUnitOffset(unitIndex);
+  const sums = { kwh: NaN, waterM3: NaN, runningS: NaN, matchedKwh: NaN, matchedWaterM3: NaN };
   rows.forEach((cells, dayIndex) => {
     if (!cells) return;
-    for (const offset of offsets) {
-      const kwh = readMatchedKwh(cells, offset, completeFlags[dayIndex] === true);
-      if (Number.isNaN(kwh)) continue;
-      sums.kwh += kwh;
-      sums.waterM3 += cells[offset + UNIT_CELL.waterM3] ?? 0;
-    }
+    const waterM3 = cells[offset + UNIT_CELL.waterM3];
+    sums.kwh = addAmount(sums.kwh, cells[offset + UNIT_CELL.kwh]);
+    sums.waterM3 = addAmount(sums.waterM3, waterM3);
+    sums.runningS = addAmount(sums.runningS, cells[offset + UNIT_CELL.runningS]);
+    const matchedKwh = readMatchedKwh(cells, offset, completeFlags[dayIndex] === true);
+    if (Number.isNaN(matchedKwh)) return;
+    sums.matchedKwh = addAmount(sums.matchedKwh, matchedKwh);
+    sums.matchedWaterM3 = addAmount(sums.matchedWaterM3, waterM3);
   });
   return sums;
+}
+
+export function buildTotals(unitSums: UnitSums[], netHeadM: number | null): HistoryTotals {
+  const sumUnits = (name: keyof UnitSums) =>
+    unitSums.reduce((sum, sums) => addAmount(sum, sums[name]), NaN);
+  const matchedKwh = sumUnits('matchedKwh') || 0;
+  const matchedWaterM3 = sumUnits('matchedWaterM3') || 0;
+  const efficiency = getEfficiency(matchedKwh, matchedWaterM3, netHeadM);
+  return {
+    kwh: toNullable(sumUnits('kwh')),
+    waterM3: toNullable(sumUnits('waterM3')),
+    runningHours: toNullable(sumUnits('runningS') / SECONDS_PER_HOUR),
+    efficiencyPct: efficiency === null ? null : 100 * efficiency,
+    waterUseM3PerKwh: getWaterUseM3PerKwh(matchedKwh, matchedWaterM3),
+  };
 }
 
 /**
