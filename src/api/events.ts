@@ -38,9 +38,10 @@ export function invalidateEvents(): Promise<void> {
 }
 
 /** The pages loaded so far as one array, newest first. */
-export function useEvents(filter: EventFilter) {
+export function useEvents(filter: EventFilter, enabled = true) {
   const { stationId, ...conditions } = filter;
   return useInfiniteQuery({
+    enabled,
     queryKey: eventKeys.list(filter),
     queryFn: ({ pageParam, signal }) => {
       const query = { ...conditions, cursor: pageParam, limit: PAGE_SIZE };

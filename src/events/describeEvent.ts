@@ -6,6 +6,7 @@ import { GATEWAY_EVENTS, GATEWAY_PROGRAM_EVENTS } from './gatewayEvents';
 import { LOCKOUT_EVENTS } from './lockoutEvents';
 import { MODE_EVENTS } from './modeEvents';
 import { SCHEDULE_EVENTS } from './scheduleEvents';
+import { TEMPERATURE_EVENTS } from './temperatureEvents';
 import { WEATHER_EVENTS } from './weatherEvents';
 
 /** A feature that records events keeps its describers in a file of its own, and adds them here. */
@@ -16,6 +17,7 @@ const SERVER_DESCRIBERS = new Map(
     ...MODE_EVENTS,
     ...SCHEDULE_EVENTS,
     ...LOCKOUT_EVENTS,
+    ...TEMPERATURE_EVENTS,
     ...WEATHER_EVENTS,
   }),
 );

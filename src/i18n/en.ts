@@ -5,6 +5,7 @@ import { chat } from './en/chat';
 import { common } from './en/common';
 import { components } from './en/components';
 import { dashboard } from './en/dashboard';
+import { diagnosis } from './en/diagnosis';
 import { events } from './en/events';
 import { format } from './en/format';
 import { history } from './en/history';
@@ -27,6 +28,7 @@ import { signIn } from './en/signIn';
 import { stationForm } from './en/stationForm';
 import { stations } from './en/stations';
 import { team } from './en/team';
+import { temperature } from './en/temperature';
 import { unit } from './en/unit';
 import { weather } from './en/weather';
 
@@ -38,6 +40,7 @@ export const en = {
   common,
   components,
   dashboard,
+  diagnosis,
   events,
   format,
   history,
@@ -60,6 +63,7 @@ export const en = {
   stationForm,
   stations,
   team,
+  temperature,
   unit,
   weather,
 };

@@ -5,6 +5,7 @@ import { chat } from './zh/chat';
 import { common } from './zh/common';
 import { components } from './zh/components';
 import { dashboard } from './zh/dashboard';
+import { diagnosis } from './zh/diagnosis';
 import { events } from './zh/events';
 import { format } from './zh/format';
 import { history } from './zh/history';
@@ -27,6 +28,7 @@ import { signIn } from './zh/signIn';
 import { stationForm } from './zh/stationForm';
 import { stations } from './zh/stations';
 import { team } from './zh/team';
+import { temperature } from './zh/temperature';
 import { unit } from './zh/unit';
 import { weather } from './zh/weather';
 
@@ -38,6 +40,7 @@ export const zh = {
   common,
   components,
   dashboard,
+  diagnosis,
   events,
   format,
   history,
@@ -60,6 +63,7 @@ export const zh = {
   stationForm,
   stations,
   team,
+  temperature,
   unit,
   weather,
 };

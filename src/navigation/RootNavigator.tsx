@@ -14,6 +14,7 @@ import { StationChoiceScreen } from '../screens/board/StationChoiceScreen';
 import { ChatScreen } from '../screens/chat/ChatScreen';
 import { ServiceOrganizationsScreen } from '../screens/chat/ServiceOrganizationsScreen';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
+import { DiagnosisScreen } from '../screens/diagnosis/DiagnosisScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { ModeScreen } from '../screens/mode/ModeScreen';
 import { NewsDetailScreen } from '../screens/news/NewsDetailScreen';
@@ -69,6 +70,7 @@ function renderScreens(user: User | null) {
       <Stack.Screen name="Weather" component={WeatherScreen} />
       <Stack.Screen name="StationAlarms" component={StationAlarmsScreen} />
       <Stack.Screen name="AlarmDetail" component={AlarmDetailScreen} />
+      <Stack.Screen name="Diagnosis" component={DiagnosisScreen} />
       <Stack.Screen name="AlarmRules" component={AlarmRulesScreen} />
       <Stack.Screen name="Chat" component={ChatScreen} />
       <Stack.Screen name="NewsDetail" component={NewsDetailScreen} />

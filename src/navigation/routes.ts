@@ -33,6 +33,7 @@ export type RootStackParamList = {
   History: { stationId: string };
   StationAlarms: { stationId: string };
   AlarmDetail: { eventId: string };
+  Diagnosis: { eventId: string };
   AlarmRules: { stationId: string };
   /** Adds a rule when `ruleId` is absent. */
   AlarmRuleForm: { stationId: string; ruleId?: string; template?: string };

@@ -5,6 +5,7 @@ import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { describeEvent } from '../../events/describeEvent';
 import type { StackScreenProps } from '../../navigation/routes';
+import { DiagnosisLink } from '../diagnosis/DiagnosisLink';
 import { AlarmRequestActions } from '../requests/AlarmRequestActions';
 import { AcknowledgeButton, useCanAcknowledge } from './AcknowledgeButton';
 import { AlarmAdvice } from './AlarmAdvice';
@@ -45,6 +46,7 @@ function AlarmSections({ event }: { event: StationEvent }) {
     <>
       <AlarmOverview event={event} description={description} />
       <AlarmRequestActions event={event} />
+      <DiagnosisLink eventId={event.id} />
       <AlarmReadings event={event} chart={description.chart} />
       <AlarmAdvice description={description} />
       <AlarmLinks event={event} />

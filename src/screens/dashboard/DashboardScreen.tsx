@@ -79,7 +79,7 @@ function DashboardSections({ station, onOpenUnit }: DashboardSectionsProps) {
       <GenerationSummary station={station} isLive={isLive} />
       <ShortcutRow station={station} />
       <ModeStatusCard station={station} isLive={isLive} />
-      <UnitGrid units={station.units} isLive={isLive} onOpenUnit={onOpenUnit} />
+      <UnitGrid station={station} isLive={isLive} onOpenUnit={onOpenUnit} />
       <PlantDiagram station={station} isLive={isLive} />
       <WeatherStrip station={station} />
       {station.storage && <StorageCard storage={station.storage} isLive={isLive} />}

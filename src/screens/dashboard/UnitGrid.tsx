@@ -1,19 +1,27 @@
 import { StyleSheet, View } from 'react-native';
-import type { Unit } from '../../api/types';
+import type { Station } from '../../api/types';
 import { sizes } from '../../theme/tokens';
 import { UnitTile } from './UnitTile';
+import { useTemperatureAlarms } from './useTemperatureAlarms';
 
 interface UnitGridProps {
-  units: readonly Unit[];
+  station: Station;
   isLive: boolean;
   onOpenUnit: (unitId: string) => void;
 }
 
-export function UnitGrid({ units, isLive, onOpenUnit }: UnitGridProps) {
+export function UnitGrid({ station, isLive, onOpenUnit }: UnitGridProps) {
+  const getAlarmLevel = useTemperatureAlarms(station);
   return (
     <View style={styles.grid}>
-      {units.map(unit => (
-        <UnitTile key={unit.id} unit={unit} isStationLive={isLive} onOpen={onOpenUnit} />
+      {station.units.map(unit => (
+        <UnitTile
+          key={unit.id}
+          unit={unit}
+          isStationLive={isLive}
+          temperatureAlarmLevel={getAlarmLevel(unit.id)}
+          onOpen={onOpenUnit}
+        />
       ))}
     </View>
   );

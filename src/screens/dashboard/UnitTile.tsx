@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { EventLevel } from '../../api/events';
 import type { Unit } from '../../api/types';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
@@ -17,10 +18,16 @@ import { getLockoutStatus } from '../lockout/lockoutStatus';
 interface UnitTileProps {
   unit: Unit;
   isStationLive: boolean;
+  temperatureAlarmLevel: EventLevel | undefined;
   onOpen: (unitId: string) => void;
 }
 
-export const UnitTile = memo(function UnitTile({ unit, isStationLive, onOpen }: UnitTileProps) {
+export const UnitTile = memo(function UnitTile({
+  unit,
+  isStationLive,
+  temperatureAlarmLevel,
+  onOpen,
+}: UnitTileProps) {
   const { t } = useTranslation();
   const isLive = isStationLive && unit.state !== 'offline';
   const isLocal = unit.controlMode === 'local';
@@ -28,6 +35,8 @@ export const UnitTile = memo(function UnitTile({ unit, isStationLive, onOpen }: 
   const lockoutLabel = lockoutStatus && t(getBadgeKey(lockoutStatus));
   const exclusionLabel = !lockoutStatus && unit.exclusion && t('mode.exclusion.badge');
   const restriction = isLocal ? t('dashboard.localControl') : exclusionLabel;
+  const alarmLevel = isLive ? temperatureAlarmLevel : undefined;
+  const alarmLabel = alarmLevel && t('temperature.spokenAlarm');
   const label = t('dashboard.spokenUnit', {
     name: unit.name,
     state: t(`common.unitStates.${unit.state}`),
@@ -37,7 +46,7 @@ export const UnitTile = memo(function UnitTile({ unit, isStationLive, onOpen }: 
   });
   return (
     <Card
-      aria-label={[label, lockoutLabel, restriction].filter(Boolean).join(' ')}
+      aria-label={[label, alarmLabel, lockoutLabel, restriction].filter(Boolean).join(' ')}
       onPress={() => onOpen(unit.id)}
       style={styles.tile}
     >
@@ -59,8 +68,9 @@ export const UnitTile = memo(function UnitTile({ unit, isStationLive, onOpen }: 
           text={formatQuantity('flow', unit.flowM3s)}
         />
         <Reading
-          icon="temperature-half"
-          color={isLive ? 'temperature' : 'tertiary'}
+          icon={alarmLevel ? 'temperature-full' : 'temperature-half'}
+          color={alarmLevel ?? (isLive ? 'temperature' : 'tertiary')}
+          textColor={alarmLevel}
           text={formatQuantity('temperature', unit.tempC)}
         />
       </View>
@@ -76,11 +86,18 @@ export const UnitTile = memo(function UnitTile({ unit, isStationLive, onOpen }: 
   );
 });
 
-function Reading({ icon, color, text }: { icon: IconName; color: ColorName; text: string }) {
+interface ReadingProps {
+  icon: IconName;
+  color: ColorName;
+  text: string;
+  textColor?: ColorName;
+}
+
+function Reading({ icon, color, text, textColor = 'secondary' }: ReadingProps) {
   return (
     <View style={styles.reading}>
       <Icon name={icon} size={11} color={color} />
-      <Text variant="caption" color="secondary">
+      <Text variant="caption" color={textColor}>
         {text}
       </Text>
     </View>

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import type { WorkOrder } from '../../api/orderCache';
+import { isOrderOpen, type WorkOrder } from '../../api/orderCache';
 import type { Schemas } from '../../api/types';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { describeEvent } from '../../events/describeEvent';
+import { DiagnosisLink } from '../diagnosis/DiagnosisLink';
 import { NoteCard } from './NoteCard';
 
 /** Why the order exists: the diagnosis, the alarm, and the owner's note and photos. */
@@ -20,6 +21,7 @@ export function OrderBriefing({ order }: { order: WorkOrder }) {
         />
       ) : null}
       {request?.event && <AlarmCard event={request.event} />}
+      {request?.event && isOrderOpen(order) && <DiagnosisLink eventId={request.event.id} />}
       {request && request.failedItems.length > 0 && (
         <NoteCard
           icon="circle-xmark"

@@ -11,6 +11,7 @@ import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { SectionLabel } from '../../components/SectionLabel';
 import { describeEvent } from '../../events/describeEvent';
 import { ReadingsChart } from '../../events/ReadingsChart';
+import { DiagnosisLink } from '../diagnosis/DiagnosisLink';
 import { NoteCard } from '../orders/NoteCard';
 import { ORDER_TYPE_ICONS } from '../orders/orderDisplay';
 import { WorkReport } from '../orders/WorkReport';
@@ -60,7 +61,14 @@ export function DispatcherSections({ request }: RequestProps) {
 
 function Cause({ request: { event, failedItems } }: RequestProps) {
   const { t } = useTranslation();
-  if (event) return <RequestAlarm event={event} isLink />;
+  if (event) {
+    return (
+      <>
+        <RequestAlarm event={event} isLink />
+        <DiagnosisLink eventId={event.id} />
+      </>
+    );
+  }
   if (failedItems.length === 0) return null;
   return (
     <Banner

@@ -6,6 +6,7 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useFreshness } from '../../format/useFreshness';
 import { useAuthenticationStore } from '../../store/authentication';
+import { UsualTemperatureCard } from '../diagnosis/UsualTemperatureCard';
 import { LockoutCard } from '../lockout/LockoutCard';
 import { ExclusionCard } from '../mode/ExclusionCard';
 import { formatCommandTitle } from './commandDisplay';
@@ -65,6 +66,7 @@ export function UnitPanel({ station, unit, history }: UnitPanelProps) {
           onPress={() => sheet.openProgress(openCommand)}
         />
       )}
+      <UsualTemperatureCard unit={unit} zone={station} />
       <LockoutCard station={station} unit={unit} />
       <CommandHistory history={history} zone={station} onSelect={sheet.openProgress} />
       {sheet.target && (

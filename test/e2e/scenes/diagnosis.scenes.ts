@@ -1,0 +1,57 @@
+import { expect } from '@playwright/test';
+import { createOrganization } from '../dispatchSteps';
+import { test } from '../harness/fixtures';
+import { defineScene } from '../harness/scenes';
+import { getButton } from '../harness/unitDetail';
+
+const MIN_HISTORY_DAYS = 14;
+
+defineScene('early warning', async ({ backend, openPhone, t, capture }) => {
+  test.skip(
+    Number(process.env.DEMO_HISTORY_DAYS ?? 0) < MIN_HISTORY_DAYS,
+    `The demo unit learns its normal only with a DEMO_HISTORY_DAYS of ${MIN_HISTORY_DAYS} or more`,
+  );
+  const dispatcher = await backend.createAccount({ role: 'dispatcher' });
+  const findWarning = async () =>
+    (await dispatcher.api.get('/events?state=active')).items.find(
+      event => event.code === 'temperature_above_normal',
+    );
+  await expect.poll(findWarning, { timeout: 60_000 }).toBeTruthy();
+  const { stationName, unitName } = await findWarning();
+  const page = await openPhone({ account: dispatcher, height: 1900 });
+  await page.getByRole('tab', { name: t('common.tabs.Stations') }).click();
+  await page.getByRole('button', { name: stationName }).click();
+  const tile = page.getByRole('button', { name: t('temperature.spokenAlarm') }).first();
+  await tile.waitFor();
+  await capture(page, 'dashboard');
+  await tile.click();
+  await capture(page, 'unit');
+  await getButton(page, t('common.back')).click();
+  await getButton(page, t('shortcuts.alarms')).click();
+  await page
+    .getByLabel(t('temperature.aboveNormal.title', { unit: unitName }))
+    .first()
+    .click();
+  await capture(page, 'alarm');
+  await page.getByRole('button', { name: t('diagnosis.link.title') }).click();
+  await page.getByText(t('diagnosis.charts.title')).waitFor();
+  await capture(page, 'overheating');
+});
+
+defineScene('trip', async ({ backend, operator, openPhone, t, capture }) => {
+  const station = await (await createOrganization(backend, operator)).addStation();
+  const command = { id: crypto.randomUUID(), action: 'set_output', valuePct: 95 };
+  await operator.api.post(`/units/${station.units[0].id}/commands`, command);
+  await expect
+    .poll(() => operator.api.get(`/units/${station.units[0].id}/commands`), { timeout: 20_000 })
+    .toMatchObject({ items: [{ status: 'done' }] });
+  await backend.setSwitches(station.gatewaySerial, { units: { u1: { tripped: true } } });
+  const page = await openPhone({ account: operator, width: 360, height: 2100 });
+  await page.getByTestId('notification').first().waitFor();
+  await page.reload();
+  await page.getByRole('tab', { name: t('common.tabs.Alarms') }).click();
+  await page.getByLabel(new RegExp(`^${t('components.alarmLevels.critical')}.+Unit 1`)).click();
+  await page.getByRole('button', { name: t('diagnosis.link.title') }).click();
+  await page.getByText(t('diagnosis.charts.title')).waitFor();
+  await capture(page, 'trip');
+});
