@@ -29,6 +29,6 @@ function createWorker(workerData: CalibrationInput): Worker {
   if (extension === '.js') return new Worker(url, { workerData, execArgv: [] });
   // Run from source, a thread does not inherit the TypeScript loader.
   const specifier = JSON.stringify(url.href);
-  const source = `require('node:module').createRequire(${specifier})('tsx/esm/api').tsImport(${specifier}, ${specifier})`;
+  const source = `import('tsx/esm/api').then(tsx => tsx.tsImport(${specifier}, ${specifier}))`;
   return new Worker(source, { workerData, execArgv: [], eval: true });
 }

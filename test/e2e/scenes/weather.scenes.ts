@@ -1,0 +1,38 @@
+import { expect } from '../harness/fixtures';
+import { defineScene } from '../harness/scenes';
+
+const MIN_CALIBRATION_DAY_COUNT = 190;
+
+defineScene('demo forecast', async ({ backend, openPhone, t, capture }) => {
+  const { serial, stationId, stationName } = await backend.getPlant('DEMO00000002');
+  const account = await backend.createAccount({ role: 'dispatcher' });
+  if (Number(process.env.DEMO_HISTORY_DAYS) >= MIN_CALIBRATION_DAY_COUNT) {
+    const getForecast = () => account.api.get(`/stations/${stationId}/water-forecast`);
+    await expect.poll(getForecast, { timeout: 150_000 }).toMatchObject({ improvements: [] });
+  }
+  await backend.setWeather(serial, 'heavy_rain');
+  const page = await openPhone({ account, height: 1600 });
+  await page.getByRole('tab', { name: t('common.tabs.Stations') }).click();
+  await page.getByRole('button', { name: stationName }).click();
+  const strip = page.getByRole('button', { name: t('weather.title') });
+  await strip.getByText('°C').waitFor();
+  await capture(page, 'dashboard');
+  await strip.click();
+  await page.getByText(t('weather.level.title'), { exact: true }).waitFor();
+  await capture(page, 'forecast');
+  await backend.setWeather(serial, 'normal');
+  if (Number(process.env.DEMO_HISTORY_DAYS) < MIN_CALIBRATION_DAY_COUNT) return;
+  await page.getByText(t('weather.outlook.generation'), { exact: true }).click();
+  await capture(page, 'generation');
+});
+
+defineScene('new station in an outage', async ({ backend, operator, openPhone, t, capture }) => {
+  const station = await backend.createStation(operator, { settings: { lat: 26.51 } });
+  await backend.setWeather(station.gatewaySerial, 'outage');
+  const page = await openPhone({ account: operator, width: 360, height: 1000 });
+  await page.getByRole('button', { name: station.name }).click();
+  await page.getByRole('button', { name: t('weather.title') }).click();
+  await page.getByText(t('weather.improvements.title')).waitFor();
+  await capture(page, 'outage');
+  await backend.setWeather(station.gatewaySerial, 'normal');
+});
