@@ -8,6 +8,7 @@ export function createRequest(overrides: Partial<RepairRequest> = {}): RepairReq
     stationId: 'station-1',
     stationName: 'Stone Creek',
     stationTimeZone: 'Asia/Shanghai',
+    utcOffsetMinutes: 480,
     unitId: null,
     unitName: null,
     eventId: null,

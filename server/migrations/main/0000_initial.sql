@@ -399,10 +399,12 @@ CREATE INDEX `repair_requests_by_event` ON `repair_requests` (`event_id`);--> st
 CREATE UNIQUE INDEX `open_repair_request_by_event` ON `repair_requests` (`event_id`) WHERE "repair_requests"."closed_at" is null;--> statement-breakpoint
 CREATE TABLE `request_readings` (
 	`request_id` text PRIMARY KEY NOT NULL,
+	`finalize_at` integer,
 	`readings` text NOT NULL,
 	FOREIGN KEY (`request_id`) REFERENCES `repair_requests`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE INDEX `pending_request_readings` ON `request_readings` (`finalize_at`) WHERE "request_readings"."finalize_at" is not null;--> statement-breakpoint
 CREATE TABLE `request_timeline_entries` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`request_id` text NOT NULL,

@@ -1,11 +1,12 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import { runTransaction } from '../../database/database.js';
 import { ProblemError } from '../../http/problem.js';
 import { MINUTE_MS } from '../../time/durations.js';
 import { authorizeChat } from '../auth/support-authorization.js';
-import { type User, users } from '../auth/tables.js';
+import type { User } from '../auth/tables.js';
 import { notifyUser } from '../notifications/notify-user.js';
+import { listDispatcherIds } from '../organizations/dispatchers.js';
 import { assertWithinLimit, type RateLimit, recordAttempt } from '../rate-limits/rate-limits.js';
 import { getChat } from './chat-queries.js';
 import { publishToChat, serializeMessage } from './message-history.js';
@@ -88,13 +89,4 @@ function notifyRecipients(context: ServerContext, chat: Chat, message: ChatMessa
       body: message.text,
     });
   }
-}
-
-function listDispatcherIds({ database }: ServerContext, organizationId: string): string[] {
-  return database
-    .select({ id: users.id })
-    .from(users)
-    .where(and(eq(users.orgId, organizationId), eq(users.role, 'dispatcher')))
-    .all()
-    .map(dispatcher => dispatcher.id);
 }

@@ -1,5 +1,7 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
+import type { Database } from '../../database/database.js';
+import { definePreparedQuery, inJsonArray } from '../../database/prepared-query.js';
 import { toIsoTime } from '../../time/iso-time.js';
 import { users } from '../auth/tables.js';
 import { loadRequests } from '../repairs/request-records.js';
@@ -14,9 +16,13 @@ export interface BoardKey {
   id: string;
 }
 
+const getOrdersQuery = definePreparedQuery(prepareOrdersQuery);
+
 export function loadBoardItems(context: ServerContext, keys: BoardKey[]): BoardItem[] {
   const getIds = (kind: BoardKey['kind']) => keys.flatMap(key => (key.kind === kind ? key.id : []));
-  const orderRows = selectOrders(context, getIds('order'));
+  const orderRows = getOrdersQuery(context.database).all({
+    orderIds: JSON.stringify(getIds('order')),
+  });
   const requests = loadRequests(context.database, [
     ...getIds('request'),
     ...orderRows.flatMap(row => row.requestId ?? []),
@@ -58,7 +64,7 @@ function toRequestItem(request: RepairRequest): BoardItem {
   };
 }
 
-function selectOrders({ database }: ServerContext, orderIds: string[]) {
+function prepareOrdersQuery(database: Database) {
   const { id, type, status, dueDate, stationId, requestId, severity, createdAt, overdueAt } =
     workOrders;
   return database
@@ -78,6 +84,6 @@ function selectOrders({ database }: ServerContext, orderIds: string[]) {
     .innerJoin(stations, eq(stations.id, stationId))
     .leftJoin(units, eq(units.id, workOrders.unitId))
     .leftJoin(users, eq(users.id, workOrders.technicianId))
-    .where(inArray(id, orderIds))
-    .all();
+    .where(inJsonArray(id, 'orderIds'))
+    .prepare();
 }

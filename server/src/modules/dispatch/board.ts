@@ -1,6 +1,18 @@
 import { z } from '@hono/zod-openapi';
-import { and, asc, count, desc, eq, isNull, lte, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  count,
+  desc,
+  eq,
+  isNull,
+  lte,
+  type Placeholder,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
+import { definePreparedQuery } from '../../database/prepared-query.js';
 import { createPage, parseCursor } from '../../http/pagination.js';
 import { authorizeOrganization } from '../auth/authorization.js';
 import type { User } from '../auth/tables.js';
@@ -10,6 +22,24 @@ import { type BoardKey, loadBoardItems } from './board-items.js';
 import type { Board, BoardCounts, BoardQuery } from './schemas.js';
 
 const sortKeySchema = z.tuple([z.number(), z.string()]);
+
+const getCountQueries = definePreparedQuery(database => ({
+  countRequests: database
+    .select({ total: count(), critical: countWhere(eq(repairRequests.severity, 'critical')) })
+    .from(repairRequests)
+    .where(whereRequestOpen(sql.placeholder('organizationId')))
+    .prepare(),
+  countOrders: database
+    .select({
+      orders: count(),
+      critical: countWhere(eq(workOrders.severity, 'critical')),
+      overdue: countWhere(lte(workOrders.overdueAt, sql.placeholder('now'))),
+      unassigned: countWhere(isNull(workOrders.technicianId)),
+    })
+    .from(workOrders)
+    .where(whereOrderOpen(sql.placeholder('organizationId')))
+    .prepare(),
+}));
 
 /** Requests that await an order or an answer, and open orders, by age. */
 export function getBoard(context: ServerContext, user: User, query: BoardQuery): Board {
@@ -51,7 +81,7 @@ export function getBoard(context: ServerContext, user: User, query: BoardQuery):
   };
 }
 
-export function whereOrderOpen(organizationId: string): SQL | undefined {
+function whereOrderOpen(organizationId: string | Placeholder): SQL | undefined {
   return and(eq(workOrders.organizationId, organizationId), isNull(workOrders.closedAt));
 }
 
@@ -59,7 +89,7 @@ export function countWhere(condition: SQL): SQL<number> {
   return sql<number>`count(*) filter (where ${condition})`;
 }
 
-function whereRequestOpen(organizationId: string): SQL | undefined {
+function whereRequestOpen(organizationId: string | Placeholder): SQL | undefined {
   return and(eq(repairRequests.organizationId, organizationId), eq(repairRequests.status, 'open'));
 }
 
@@ -83,20 +113,14 @@ function whereOrderListed(
 }
 
 function countItems({ database, clock }: ServerContext, organizationId: string): BoardCounts {
-  const [requests = { total: 0, critical: 0 }] = database
-    .select({ total: count(), critical: countWhere(eq(repairRequests.severity, 'critical')) })
-    .from(repairRequests)
-    .where(whereRequestOpen(organizationId))
-    .all();
-  const [orders = { orders: 0, critical: 0, overdue: 0, unassigned: 0 }] = database
-    .select({
-      orders: count(),
-      critical: countWhere(eq(workOrders.severity, 'critical')),
-      overdue: countWhere(lte(workOrders.overdueAt, clock.now())),
-      unassigned: countWhere(isNull(workOrders.technicianId)),
-    })
-    .from(workOrders)
-    .where(whereOrderOpen(organizationId))
-    .all();
+  const { countRequests, countOrders } = getCountQueries(database);
+  const parameters = { organizationId, now: clock.now() };
+  const requests = countRequests.get(parameters) ?? { total: 0, critical: 0 };
+  const orders = countOrders.get(parameters) ?? {
+    orders: 0,
+    critical: 0,
+    overdue: 0,
+    unassigned: 0,
+  };
   return { ...orders, requests: requests.total, critical: requests.critical + orders.critical };
 }

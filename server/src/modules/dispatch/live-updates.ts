@@ -1,10 +1,9 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
-import { findRequest } from '../repairs/request-records.js';
+import { findRequest, listOpenOrders } from '../repairs/request-records.js';
 import { repairRequests } from '../repairs/tables.js';
 import { findStation } from '../stations/station-queries.js';
 import type { OrderChangeEvent } from '../work-orders/order-records.js';
-import { workOrders } from '../work-orders/tables.js';
 
 /** The changes that start or end a technician's access to the station. */
 const ACCESS_CHANGES = ['assigned', 'reassigned', 'unassigned', 'completed', 'cancelled'];
@@ -42,12 +41,7 @@ export function registerLiveUpdates(context: ServerContext): void {
     const request = findRequest(database, eq(repairRequests.id, requestId));
     if (request) publishChange('repair-request', request);
     // An order carries its request's note, photos and diagnosis.
-    const openOrders = database
-      .select()
-      .from(workOrders)
-      .where(and(eq(workOrders.requestId, requestId), isNull(workOrders.closedAt)))
-      .all();
-    for (const order of openOrders) {
+    for (const order of listOpenOrders(context, requestId)) {
       publishChange('work-order', order, order.technicianId === null ? [] : [order.technicianId]);
     }
   }

@@ -2,10 +2,12 @@ import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import { runTransaction } from '../../database/database.js';
 import { users } from '../auth/tables.js';
+import { notifyRequestChange } from '../repairs/request-changes.js';
 import { repairRequests } from '../repairs/tables.js';
 import { addTimelineEntry } from '../repairs/timeline.js';
 import { findStation } from '../stations/station-queries.js';
 import { type StationRow, stations } from '../stations/tables.js';
+import { commitOrderChange, notifyOrderChange } from '../work-orders/order-changes.js';
 import { markOrderCancelled, replaceTechnician, saveOrder } from '../work-orders/order-records.js';
 import { getOverdueTime } from '../work-orders/order-rules.js';
 import { type OrderRow, workOrders } from '../work-orders/tables.js';
@@ -52,15 +54,12 @@ function releaseOrders(context: ServerContext, technicianId?: string): void {
       ),
     )
     .all();
-  if (rows.length === 0) return;
-  const events = runTransaction(context.database, () =>
-    rows.map(({ order }) => ({
+  for (const { order } of rows) {
+    commitOrderChange(context, () => ({
       order: replaceTechnician(context, order, null),
+      change: 'unassigned',
       previousTechnicianId: order.technicianId,
-    })),
-  );
-  for (const event of events) {
-    context.domainEvents.emit('work-order.changed', { ...event, change: 'unassigned' });
+    }));
   }
 }
 
@@ -96,7 +95,9 @@ function reconcileOpenOrders(context: ServerContext, station: StationRow): Order
     if (organizationId === station.serviceOrganizationId) {
       saveOrder(context.database, id, { overdueAt: getOverdueTime(dueDate, station.timeZone) });
     } else {
-      cancelledOrders.push(markOrderCancelled(context, id, cancellation, null));
+      const order = markOrderCancelled(context, id, cancellation, null);
+      notifyOrderChange(context, { order, change: 'cancelled' });
+      cancelledOrders.push(order);
     }
   }
   return cancelledOrders;
@@ -120,6 +121,7 @@ function transferRequests(context: ServerContext, station: StationRow): string[]
     .flatMap(({ id, closedAt }) => (closedAt === null ? id : []));
   for (const requestId of requestIds) {
     addTimelineEntry(context, { requestId, type: 'transferred', personId: station.ownerId });
+    notifyRequestChange(context, { requestId, change: 'transferred' });
   }
   return requestIds;
 }

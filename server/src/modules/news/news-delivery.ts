@@ -1,18 +1,19 @@
 import { and, eq, gt, isNotNull } from 'drizzle-orm';
 import { union } from 'drizzle-orm/sqlite-core';
 import type { ServerContext } from '../../context.js';
-import { runTransaction } from '../../database/database.js';
+import { runTransaction, runWithoutSync } from '../../database/database.js';
 import type { CancelTimer } from '../../time/clock.js';
 import { MINUTE_MS } from '../../time/durations.js';
 import { users } from '../auth/tables.js';
 import { notifyUser } from '../notifications/notify-user.js';
+import { recallNotification } from '../notifications/recall-notifications.js';
 import { type Organization, organizations } from '../organizations/tables.js';
 import { stations } from '../stations/tables.js';
 import { newsDeliveries, newsItems, type NewsRow } from './tables.js';
 
 export const NOTIFICATION_BATCH_SIZE = 10;
 const BATCH_INTERVAL_MS = 10;
-const REFRESH_BATCH_SIZE = 500;
+const REFRESH_BATCH_SIZE = 200;
 const RETRY_DELAY_MS = MINUTE_MS;
 
 /** Announces changes in small batches, so that a large audience never blocks the event loop. */
@@ -56,25 +57,36 @@ function deliverBatch(context: ServerContext): boolean {
   const shouldNotify = delivery.shouldNotify && item.withdrawnAt === null;
   const batchSize = shouldNotify ? NOTIFICATION_BATCH_SIZE : REFRESH_BATCH_SIZE;
   const userIds = listReaderIds(context, organization, delivery.lastUserId, batchSize);
-  const isCurrentDelivery = eq(newsDeliveries.sequence, delivery.sequence);
-  runTransaction(database, () => {
-    if (shouldNotify) notifyReaders(context, item, userIds);
-    const lastUserId = userIds[batchSize - 1];
-    if (lastUserId)
-      database.update(newsDeliveries).set({ lastUserId }).where(isCurrentDelivery).run();
-    else database.delete(newsDeliveries).where(isCurrentDelivery).run();
-  });
+  // A batch that a power loss undoes is repeated, so it does not wait for an fsync.
+  runWithoutSync(database, () =>
+    runTransaction(database, () => {
+      if (shouldNotify) notifyReaders(context, item, userIds);
+      if (item.withdrawnAt !== null) recallNotification(context, getNotificationId(item), userIds);
+      saveProgress(context, delivery.sequence, userIds[batchSize - 1]);
+    }),
+  );
   for (const userId of userIds) {
     realtime.publishToUser(userId, { type: 'resource.changed', resource: 'news', id: item.id });
   }
   return true;
 }
 
+/** `lastUserId` is undefined after the last batch. */
+function saveProgress({ database }: ServerContext, sequence: number, lastUserId?: string): void {
+  const isDelivery = eq(newsDeliveries.sequence, sequence);
+  if (lastUserId) database.update(newsDeliveries).set({ lastUserId }).where(isDelivery).run();
+  else database.delete(newsDeliveries).where(isDelivery).run();
+}
+
+function getNotificationId({ id }: NewsRow): string {
+  return `news:${id}`;
+}
+
 function notifyReaders(context: ServerContext, item: NewsRow, userIds: string[]): void {
   for (const userId of userIds.filter(id => id !== item.authorId)) {
     notifyUser(context, {
       userId,
-      id: `news:${item.id}`,
+      id: getNotificationId(item),
       level: 'info',
       category: 'news',
       target: { screen: 'news', newsId: item.id },

@@ -7,6 +7,7 @@ import { ProblemError } from '../../http/problem.js';
 import { authorizeOrganization } from '../auth/authorization.js';
 import { type User, users } from '../auth/tables.js';
 import { findUser, updateUser } from '../auth/users.js';
+import { recallMemberNotifications } from '../notifications/recall-notifications.js';
 import { type CodeKind, findOrganization, replaceOrganizationCode } from './organizations.js';
 import type { OrganizationResponse } from './schemas.js';
 import type { Organization } from './tables.js';
@@ -59,6 +60,7 @@ export function removeMember(context: ServerContext, user: User, memberId: strin
   }
   runTransaction(context.database, () => {
     updateUser(context, memberId, { orgId: null });
+    recallMemberNotifications(context, memberId);
     const codeKind = member.role === 'dispatcher' ? 'dispatcher' : 'technician';
     replaceOrganizationCode(context, organizationId, codeKind);
   });

@@ -1,9 +1,9 @@
 import type { ServerContext } from '../../context.js';
-import { runTransaction } from '../../database/database.js';
 import { ProblemError } from '../../http/problem.js';
 import { requireRole } from '../auth/authorization.js';
 import { authorizeRequest } from '../auth/service-authorization.js';
 import type { User } from '../auth/tables.js';
+import { commitRequestChange } from './request-changes.js';
 import { getRequest } from './request-queries.js';
 import { hasOpenOrder, saveRequest } from './request-records.js';
 import type { DiagnosisNote, RequestDetail } from './schemas.js';
@@ -20,13 +20,12 @@ export function diagnoseRequest(
   requireRole(user, 'dispatcher');
   const isNewNote = diagnosis !== request.diagnosis;
   const isClosing = close && request.status !== 'closed';
-  runTransaction(context.database, () => {
-    saveDiagnosis(context, user, request, diagnosis);
-    if (isClosing) closeWithoutOrder(context, user, requestId);
-  });
   if (isNewNote || isClosing) {
     const change = isNewNote ? 'diagnosed' : 'closed';
-    context.domainEvents.emit('repair-request.changed', { requestId, change, actorId: user.id });
+    commitRequestChange(context, { requestId, change, actorId: user.id }, () => {
+      saveDiagnosis(context, user, request, diagnosis);
+      if (isClosing) closeWithoutOrder(context, user, requestId);
+    });
   }
   return getRequest(context, user, requestId);
 }
@@ -34,25 +33,24 @@ export function diagnoseRequest(
 /** The owner withdraws the request, or a dispatcher decides that it needs no visit. */
 export function closeRequest(context: ServerContext, user: User, requestId: string): RequestDetail {
   if (authorizeRequest(context, user, requestId).status !== 'closed') {
-    runTransaction(context.database, () => closeWithoutOrder(context, user, requestId));
-    context.domainEvents.emit('repair-request.changed', {
-      requestId,
-      change: 'closed',
-      actorId: user.id,
-    });
+    commitRequestChange(context, { requestId, change: 'closed', actorId: user.id }, () =>
+      closeWithoutOrder(context, user, requestId),
+    );
   }
   return getRequest(context, user, requestId);
 }
 
+/** Returns whether the request's diagnosis changed. */
 export function saveDiagnosis(
   context: ServerContext,
   user: User,
   request: RequestRow,
   diagnosis: string,
-): void {
-  if (diagnosis === '' || diagnosis === request.diagnosis) return;
+): boolean {
+  if (diagnosis === '' || diagnosis === request.diagnosis) return false;
   saveRequest(context.database, request.id, { diagnosis });
   addTimelineEntry(context, { requestId: request.id, type: 'diagnosed', personId: user.id });
+  return true;
 }
 
 function closeWithoutOrder(context: ServerContext, user: User, requestId: string): void {

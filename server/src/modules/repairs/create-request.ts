@@ -1,18 +1,18 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
-import { runTransaction } from '../../database/database.js';
 import { ProblemError } from '../../http/problem.js';
 import { noteSchema } from '../../http/text-schemas.js';
-import { getReadingsAround } from '../events/readings-around.js';
 import { authorizeStation } from '../auth/authorization.js';
 import type { User } from '../auth/tables.js';
 import { type EventRow, events } from '../events/tables.js';
 import { attachPhotos } from '../photos/photo-records.js';
 import { type StationRow, units } from '../stations/tables.js';
+import { commitRequestChange } from './request-changes.js';
 import { getRequest } from './request-queries.js';
+import { copyRequestReadings } from './request-readings.js';
 import { findRequest, saveRequest } from './request-records.js';
 import type { RequestCreation, RequestDetail } from './schemas.js';
-import { repairRequests, type RequestRow, requestReadings } from './tables.js';
+import { repairRequests, type RequestRow } from './tables.js';
 import { addTimelineEntry, findEntryByClientId } from './timeline.js';
 
 const MAX_PHOTOS_PER_REQUEST = 12;
@@ -38,13 +38,12 @@ export function createRequest(
     );
   const requestId = openRequest?.id ?? input.id;
   const change = openRequest ? 'amended' : 'created';
-  runTransaction(database, () => {
+  commitRequestChange(context, { requestId, change, actorId: user.id }, () => {
     if (openRequest) amendRequest(context, openRequest, input);
     else insertRequest(context, station, event, input);
     attachPhotos(context, user, input.photoKeys ?? [], { requestId, orderId: null });
     addTimelineEntry(context, { requestId, clientId: input.id, type: change, personId: user.id });
   });
-  context.domainEvents.emit('repair-request.changed', { requestId, change, actorId: user.id });
   return getRequest(context, user, requestId);
 }
 
@@ -107,8 +106,7 @@ function insertRequest(
     })
     .run();
   const submittedAt = input.occurredAt ? Math.min(Date.parse(input.occurredAt), now) : now;
-  const readings = getReadingsAround(context, station.id, event?.ts ?? submittedAt);
-  context.database.insert(requestReadings).values({ requestId: input.id, readings }).run();
+  copyRequestReadings(context, input.id, station.id, event?.ts ?? submittedAt);
 }
 
 function amendRequest(

@@ -7,9 +7,10 @@ import { type User, users } from '../auth/tables.js';
 import { stations } from '../stations/tables.js';
 import { isOverdue } from '../work-orders/order-rules.js';
 import { workOrders } from '../work-orders/tables.js';
+import { findRequestReadings } from './request-readings.js';
 import { loadRequests } from './request-records.js';
 import type { RepairRequest, RequestDetail, RequestQuery } from './schemas.js';
-import { repairRequests, requestReadings } from './tables.js';
+import { repairRequests } from './tables.js';
 import { getTimeline } from './timeline.js';
 
 const sortKeySchema = z.tuple([z.number(), z.string()]);
@@ -28,9 +29,7 @@ export function getRequest(context: ServerContext, user: User, requestId: string
   return {
     ...request,
     owner,
-    readings:
-      database.select().from(requestReadings).where(eq(requestReadings.requestId, requestId)).get()
-        ?.readings ?? null,
+    readings: findRequestReadings(context, requestId),
     timeline: getTimeline(context, requestId),
     orders: listRequestOrders(context, requestId),
   };

@@ -1,19 +1,18 @@
-import { and, eq, inArray, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import type { Database } from '../../database/database.js';
+import { definePreparedQuery, inJsonArray } from '../../database/prepared-query.js';
 import { toIsoTime } from '../../time/iso-time.js';
-import { listEvents } from '../events/event-queries.js';
+import { getUtcOffsetMinutes } from '../../time/time-zones.js';
+import { findEvent } from '../events/event-queries.js';
 import type { Event } from '../events/schemas.js';
-import { events } from '../events/tables.js';
 import { stations, units } from '../stations/tables.js';
 import { workOrders } from '../work-orders/tables.js';
 import type { RepairRequest } from './schemas.js';
 import { repairRequests, type RequestRow } from './tables.js';
 
-/** Reads the requests in two queries, however many they are. The caller has authorized them. */
-export function loadRequests(database: Database, requestIds: string[]): Map<string, RepairRequest> {
-  if (requestIds.length === 0) return new Map();
-  const rows = database
+const getRequestsQuery = definePreparedQuery(database =>
+  database
     .select({
       request: repairRequests,
       stationName: stations.name,
@@ -23,15 +22,18 @@ export function loadRequests(database: Database, requestIds: string[]): Map<stri
     .from(repairRequests)
     .innerJoin(stations, eq(stations.id, repairRequests.stationId))
     .leftJoin(units, eq(units.id, repairRequests.unitId))
-    .where(inArray(repairRequests.id, requestIds))
-    .all();
-  const eventIds = rows.flatMap(({ request }) => request.eventId ?? []);
-  const alarms = listEvents(database, inArray(events.id, eventIds), {
-    limit: eventIds.length,
-  }).items;
-  const alarmsById = new Map<string | null, Event>(alarms.map(alarm => [alarm.id, alarm]));
+    .where(inJsonArray(repairRequests.id, 'requestIds'))
+    .prepare(),
+);
+
+/** The caller has authorized the requests. */
+export function loadRequests(database: Database, requestIds: string[]): Map<string, RepairRequest> {
+  const rows = getRequestsQuery(database).all({ requestIds: JSON.stringify(requestIds) });
   return new Map(
-    rows.map(row => [row.request.id, toRequest(row, alarmsById.get(row.request.eventId) ?? null)]),
+    rows.map(row => {
+      const { id, eventId } = row.request;
+      return [id, toRequest(row, (eventId && findEvent(database, eventId)) || null)];
+    }),
   );
 }
 
@@ -50,13 +52,17 @@ export function saveRequest(
   database.update(repairRequests).set(changes).where(eq(repairRequests.id, requestId)).run();
 }
 
-export function hasOpenOrder({ database }: ServerContext, requestId: string): boolean {
-  const order = database
-    .select({ id: workOrders.id })
+export function listOpenOrders({ database }: ServerContext, requestId: string) {
+  const { id, stationId, technicianId } = workOrders;
+  return database
+    .select({ id, stationId, technicianId })
     .from(workOrders)
     .where(and(eq(workOrders.requestId, requestId), isNull(workOrders.closedAt)))
-    .get();
-  return order !== undefined;
+    .all();
+}
+
+export function hasOpenOrder(context: ServerContext, requestId: string): boolean {
+  return listOpenOrders(context, requestId).length > 0;
 }
 
 function toRequest(
@@ -72,6 +78,7 @@ function toRequest(
     stationId: request.stationId,
     stationName,
     stationTimeZone,
+    utcOffsetMinutes: getUtcOffsetMinutes(request.createdAt, stationTimeZone),
     unitId: request.unitId,
     unitName,
     eventId: request.eventId,

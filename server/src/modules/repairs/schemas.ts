@@ -33,6 +33,7 @@ export const requestSchema = z
     stationId: z.string(),
     stationName: z.string(),
     stationTimeZone: z.string(),
+    utcOffsetMinutes: z.int().describe("The station's offset at `createdAt`."),
     unitId: z.string().nullable(),
     unitName: z.string().nullable(),
     eventId: z.string().nullable(),

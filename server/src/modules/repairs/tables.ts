@@ -67,12 +67,22 @@ export const repairRequests = sqliteTable(
 );
 
 /** A table of its own, so that lists do not read these large values. */
-export const requestReadings = sqliteTable('request_readings', {
-  requestId: text()
-    .primaryKey()
-    .references(() => repairRequests.id, { onDelete: 'cascade' }),
-  readings: text({ mode: 'json' }).$type<ReadingsAround>().notNull(),
-});
+export const requestReadings = sqliteTable(
+  'request_readings',
+  {
+    requestId: text()
+      .primaryKey()
+      .references(() => repairRequests.id, { onDelete: 'cascade' }),
+    /** When to copy the readings again, because their window had not ended. Null for a final copy. */
+    finalizeAt: integer(),
+    readings: text({ mode: 'json' }).$type<ReadingsAround>().notNull(),
+  },
+  table => [
+    index('pending_request_readings')
+      .on(table.finalizeAt)
+      .where(sql`${table.finalizeAt} is not null`),
+  ],
+);
 
 /** People are referenced and never copied, so a deleted account leaves no name. */
 export const timelineEntries = sqliteTable(

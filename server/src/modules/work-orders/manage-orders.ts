@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
-import { runTransaction } from '../../database/database.js';
 import { ProblemError } from '../../http/problem.js';
 import { authorizeOrganization, authorizeStation, requireRole } from '../auth/authorization.js';
 import { authorizeOrder, authorizeRequest } from '../auth/service-authorization.js';
@@ -9,8 +8,10 @@ import type { User } from '../auth/tables.js';
 import { findUser } from '../auth/users.js';
 import { saveDiagnosis } from '../repairs/answer-request.js';
 import { assertUnitOfStation } from '../repairs/create-request.js';
+import { notifyRequestChange } from '../repairs/request-changes.js';
 import { saveRequest } from '../repairs/request-records.js';
 import type { RequestRow } from '../repairs/tables.js';
+import { commitOrderChange } from './order-changes.js';
 import { getOrder } from './order-queries.js';
 import {
   addOrderTimelineEntry,
@@ -35,8 +36,8 @@ export function createOrder(context: ServerContext, user: User, input: OrderCrea
   assertUnitOfStation(context, stationId, input.unitId);
   assertOwnTechnician(context, user, technicianId);
 
-  const order = runTransaction(database, () => {
-    const savedOrder = database
+  commitOrderChange(context, () => {
+    const order = database
       .insert(workOrders)
       .values({
         id,
@@ -61,10 +62,9 @@ export function createOrder(context: ServerContext, user: User, input: OrderCrea
       saveDiagnosis(context, user, request, diagnosis);
       saveRequest(database, request.id, { status: 'assigned' });
     }
-    addOrderTimelineEntry(context, savedOrder, { type: 'assigned' });
-    return savedOrder;
+    addOrderTimelineEntry(context, order, { type: 'assigned' });
+    return { order, change: 'assigned' };
   });
-  context.domainEvents.emit('work-order.changed', { order, change: 'assigned' });
   return getOrder(context, user, id);
 }
 
@@ -81,18 +81,15 @@ export function changeOrder(
   if (isReassignment) assertOwnTechnician(context, user, technicianId);
   const dueDate = input.dueDate ?? order.dueDate;
 
-  const savedOrder = runTransaction(context.database, () => {
+  commitOrderChange(context, () => {
     if (isReassignment) replaceTechnician(context, order, technicianId);
     if (diagnosis !== undefined) saveOrderDiagnosis(context, user, order, diagnosis);
     const overdueAt = getOverdueTime(dueDate, station.timeZone);
-    return saveOrder(context.database, orderId, { dueDate, overdueAt });
-  });
-  context.domainEvents.emit(
-    'work-order.changed',
-    isReassignment
+    const savedOrder = saveOrder(context.database, orderId, { dueDate, overdueAt });
+    return isReassignment
       ? { order: savedOrder, change: 'reassigned', previousTechnicianId: order.technicianId }
-      : { order: savedOrder, change: 'edited' },
-  );
+      : { order: savedOrder, change: 'edited' };
+  });
   return getOrder(context, user, orderId);
 }
 
@@ -107,10 +104,10 @@ export function cancelOrder(
   if (order.status !== 'cancelled') {
     assertOrderOpen(order);
     const cancellation = { cancellationCause: 'dispatcher', cancellationNote: note } as const;
-    const savedOrder = runTransaction(context.database, () =>
-      markOrderCancelled(context, orderId, cancellation, user.id),
-    );
-    context.domainEvents.emit('work-order.changed', { order: savedOrder, change: 'cancelled' });
+    commitOrderChange(context, () => ({
+      order: markOrderCancelled(context, orderId, cancellation, user.id),
+      change: 'cancelled',
+    }));
   }
   return getOrder(context, user, orderId);
 }
@@ -121,10 +118,11 @@ function saveOrderDiagnosis(
   order: OrderRow,
   diagnosis: string,
 ) {
-  if (order.requestId === null) {
-    saveOrder(context.database, order.id, { diagnosis: diagnosis || null });
-  } else {
-    saveDiagnosis(context, user, authorizeRequest(context, user, order.requestId), diagnosis);
+  const { id, requestId } = order;
+  if (requestId === null) {
+    saveOrder(context.database, id, { diagnosis: diagnosis || null });
+  } else if (saveDiagnosis(context, user, authorizeRequest(context, user, requestId), diagnosis)) {
+    notifyRequestChange(context, { requestId, change: 'diagnosed', actorId: user.id });
   }
 }
 

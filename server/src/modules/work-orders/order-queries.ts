@@ -4,6 +4,8 @@ import type { ServerContext } from '../../context.js';
 import { createPage, type Page, parseCursor } from '../../http/pagination.js';
 import { authorizeOrder, whereOrderReadable } from '../auth/service-authorization.js';
 import type { User } from '../auth/tables.js';
+import type { ReadingsAround } from '../events/readings-schemas.js';
+import { findRequestReadings } from '../repairs/request-readings.js';
 import { stations } from '../stations/tables.js';
 import { loadOrders } from './order-serializer.js';
 import type { OrderQuery, WorkOrder } from './schemas.js';
@@ -17,6 +19,16 @@ export function getOrder(context: ServerContext, user: User, orderId: string): W
   const [order] = loadOrders(context, [orderId]);
   if (!order) throw new Error(`Work order ${orderId} has no station or owner`);
   return order;
+}
+
+/** The readings of the order's request, for as long as the order shows that request. */
+export function findOrderReadings(
+  context: ServerContext,
+  user: User,
+  orderId: string,
+): ReadingsAround | null {
+  const { request } = getOrder(context, user, orderId);
+  return request && findRequestReadings(context, request.id);
 }
 
 /** Open orders by due date, then closed ones, most recent first. */

@@ -1,7 +1,8 @@
-import { and, asc, eq, inArray, isNotNull } from 'drizzle-orm';
+import { and, asc, eq, isNotNull } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import type { ServerContext } from '../../context.js';
 import type { Database } from '../../database/database.js';
+import { definePreparedQuery, inJsonArray } from '../../database/prepared-query.js';
 import { toIsoTime } from '../../time/iso-time.js';
 import { users } from '../auth/tables.js';
 import { loadRequests } from '../repairs/request-records.js';
@@ -13,14 +14,23 @@ import { type OrderRow, orderUpdates, workOrders } from './tables.js';
 
 const owners = alias(users, 'owners');
 
-/** Reads the orders in four queries, in the order of `orderIds`. The caller has authorized them. */
+const getOrdersQuery = definePreparedQuery(prepareOrdersQuery);
+const getFlaggedUpdatesQuery = definePreparedQuery(prepareFlaggedUpdatesQuery);
+
+type JoinedOrderRow = ReturnType<ReturnType<typeof prepareOrdersQuery>['all']>[number];
+type FlaggedUpdateRows = ReturnType<ReturnType<typeof prepareFlaggedUpdatesQuery>['all']>;
+
+/** The result is sorted like `orderIds`. The caller has authorized them. */
 export function loadOrders({ database, clock }: ServerContext, orderIds: string[]): WorkOrder[] {
-  const rows = selectOrders(database, orderIds);
+  const parameters = { orderIds: JSON.stringify(orderIds) };
+  const rows = getOrdersQuery(database)
+    .all(parameters)
+    .sort((a, b) => orderIds.indexOf(a.order.id) - orderIds.indexOf(b.order.id));
   const requests = loadRequests(
     database,
     rows.flatMap(({ order }) => order.requestId ?? []),
   );
-  const flaggedUpdates = selectFlaggedUpdates(database, orderIds);
+  const flaggedUpdates = getFlaggedUpdatesQuery(database).all(parameters);
 
   return rows.map(row => {
     const { id, requestId, organizationId } = row.order;
@@ -32,7 +42,7 @@ export function loadOrders({ database, clock }: ServerContext, orderIds: string[
   });
 }
 
-function selectOrders(database: Database, orderIds: string[]) {
+function prepareOrdersQuery(database: Database) {
   const { name, lat, lon, timeZone } = stations;
   return database
     .select({
@@ -48,12 +58,11 @@ function selectOrders(database: Database, orderIds: string[]) {
     .innerJoin(owners, eq(owners.id, stations.ownerId))
     .leftJoin(units, eq(units.id, workOrders.unitId))
     .leftJoin(users, eq(users.id, workOrders.technicianId))
-    .where(inArray(workOrders.id, orderIds))
-    .all()
-    .sort((a, b) => orderIds.indexOf(a.order.id) - orderIds.indexOf(b.order.id));
+    .where(inJsonArray(workOrders.id, 'orderIds'))
+    .prepare();
 }
 
-function selectFlaggedUpdates(database: Database, orderIds: string[]) {
+function prepareFlaggedUpdatesQuery(database: Database) {
   const { orderId, flag, content } = orderUpdates;
   return database
     .select({
@@ -64,16 +73,13 @@ function selectFlaggedUpdates(database: Database, orderIds: string[]) {
     })
     .from(orderUpdates)
     .leftJoin(users, eq(users.id, orderUpdates.technicianId))
-    .where(and(inArray(orderId, orderIds), isNotNull(flag)))
+    .where(and(inJsonArray(orderId, 'orderIds'), isNotNull(flag)))
     .orderBy(asc(orderUpdates.sequence))
-    .all();
+    .prepare();
 }
 
 /** One report for each technician and flag. */
-function groupFlaggedWork(
-  order: OrderRow,
-  updates: ReturnType<typeof selectFlaggedUpdates>,
-): FlaggedWork[] {
+function groupFlaggedWork(order: OrderRow, updates: FlaggedUpdateRows): FlaggedWork[] {
   const workByKey = new Map<string, FlaggedWork>();
   for (const { flag, technician, content } of updates) {
     if (flag === null) continue;
@@ -85,7 +91,7 @@ function groupFlaggedWork(
 }
 
 function toWorkOrder(
-  { order, station, owner, unitName, technician }: ReturnType<typeof selectOrders>[number],
+  { order, station, owner, unitName, technician }: JoinedOrderRow,
   request: RepairRequest | null,
   flaggedWork: FlaggedWork[],
   now: number,

@@ -1,12 +1,12 @@
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
-import { runTransaction } from '../../database/database.js';
 import { ProblemError } from '../../http/problem.js';
 import { toIsoTime } from '../../time/iso-time.js';
 import { authorizeOrderUpdate } from '../auth/service-authorization.js';
 import type { User } from '../auth/tables.js';
 import { attachPhotos, detachPhoto } from '../photos/photo-records.js';
 import { completeOrder } from './complete-order.js';
+import { commitOrderChange } from './order-changes.js';
 import { getOrder } from './order-queries.js';
 import { addOrderTimelineEntry, type OrderChangeEvent, saveOrder } from './order-records.js';
 import { applyUpdate, getNextStatus } from './order-rules.js';
@@ -27,11 +27,10 @@ export function submitOrderUpdate(
   if (!repeatedUpdate) {
     assertChecklistItem(order, input);
     const update = clampOccurrenceTime(input, order.createdAt, context.clock.now());
-    const event = runTransaction(context.database, (): OrderChangeEvent => {
+    commitOrderChange(context, () => {
       storeUpdate(context, user, orderId, update, flag);
       return flag ? { order, change: 'flagged_work' } : applyToOrder(context, order, update);
     });
-    context.domainEvents.emit('work-order.changed', event);
   }
   const isReadable = order.technicianId === user.id;
   return { id: input.id, flag, order: isReadable ? getOrder(context, user, orderId) : null };

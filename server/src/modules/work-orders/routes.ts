@@ -7,7 +7,7 @@ import {
 } from '../../http/openapi.js';
 import { createRouter } from '../../http/router.js';
 import { cancelOrder, changeOrder, createOrder } from './manage-orders.js';
-import { getOrder, listOrders } from './order-queries.js';
+import { findOrderReadings, getOrder, listOrders } from './order-queries.js';
 import { submitOrderUpdate } from './order-updates.js';
 import { orderUpdateSchema } from './report-schemas.js';
 import {
@@ -16,6 +16,7 @@ import {
   orderCreationSchema,
   orderPageSchema,
   orderQuerySchema,
+  orderReadingsSchema,
   orderSchema,
   updateReceiptSchema,
 } from './schemas.js';
@@ -61,6 +62,23 @@ workOrderRoutes.openapi(
     responses: { 200: orderResponse, ...problemResponses },
   }),
   c => c.json(getOrder(c.var.context, c.var.user, c.req.valid('param').id), 200),
+);
+
+workOrderRoutes.openapi(
+  createRoute({
+    method: 'get',
+    path: '/work-orders/{id}/readings',
+    operationId: 'getWorkOrderReadings',
+    request: { params: idParametersSchema },
+    responses: {
+      200: describeJsonResponse(orderReadingsSchema, "The readings that the order's request keeps"),
+      ...problemResponses,
+    },
+  }),
+  c => {
+    const { id } = c.req.valid('param');
+    return c.json({ readings: findOrderReadings(c.var.context, c.var.user, id) }, 200);
+  },
 );
 
 workOrderRoutes.openapi(

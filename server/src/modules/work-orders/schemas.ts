@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { createPageSchema } from '../../http/pagination.js';
 import { noteSchema } from '../../http/text-schemas.js';
+import { readingsAroundSchema } from '../events/readings-schemas.js';
 import { eventLevelSchema } from '../events/schemas.js';
 import { clientIdSchema } from '../photos/schemas.js';
 import { contactSchema, requestSchema, servicePageQuerySchema } from '../repairs/schemas.js';
@@ -63,6 +64,12 @@ export const orderSchema = workReportSchema
   .openapi('WorkOrder');
 
 export const orderPageSchema = createPageSchema(orderSchema).openapi('WorkOrderPage');
+
+export const orderReadingsSchema = z.object({
+  readings: z
+    .union([readingsAroundSchema, z.null()])
+    .describe('Null without a request, or for a follow-up.'),
+});
 
 export const orderQuerySchema = servicePageQuerySchema.extend({
   state: z.enum(['open', 'closed']).optional(),

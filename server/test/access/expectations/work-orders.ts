@@ -45,6 +45,7 @@ export const expectations: AccessExpectations = {
       }),
     },
     'GET /work-orders/{id}': expectOrderHidden('technician'),
+    'GET /work-orders/{id}/readings': expectOrderHidden('technician'),
     'PATCH /work-orders/{id}': expectOrderHidden('dispatcher', { dueDate: '2099-01-02' }),
     'POST /work-orders/{id}/cancel': expectOrderHidden('dispatcher', {}),
     'POST /work-orders/{id}/updates': expectOrderHidden('technician', {

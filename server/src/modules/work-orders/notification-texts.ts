@@ -1,5 +1,5 @@
 import type { LocalizedText } from '../notifications/localized-text.js';
-import type { OrderRow } from '../work-orders/tables.js';
+import type { OrderRow } from './tables.js';
 
 const ORDER_TYPE_NAMES = {
   repair: { en: 'repair', zh: '维修' },
@@ -8,18 +8,6 @@ const ORDER_TYPE_NAMES = {
 };
 
 /** They name no person, because a stored notification can outlive an account. */
-export const REQUEST_TEXTS = {
-  repair: { en: 'New repair request.', zh: '有新的报修。' },
-  diagnosis: { en: 'New diagnosis request.', zh: '有新的诊断请求。' },
-  amended: { en: 'The owner added to a request.', zh: '业主补充了请求内容。' },
-  diagnosed: { en: 'A remote diagnosis is ready to read.', zh: '远程诊断已出，请查看。' },
-  closed: { en: 'The request was closed without a visit.', zh: '请求已关闭，无需上门。' },
-  followUp: {
-    en: 'A check failed, so a follow-up request was opened.',
-    zh: '有检查项未通过，已生成跟进报修。',
-  },
-} satisfies Record<string, LocalizedText>;
-
 export function getOrderTexts({ type, dueDate }: OrderRow) {
   const { en, zh } = ORDER_TYPE_NAMES[type];
   const formatDueDate = (locale: string) =>
@@ -52,6 +40,10 @@ export function getOrderTexts({ type, dueDate }: OrderRow) {
     completed: {
       en: `The ${en} is complete. The report is ready.`,
       zh: `${zh}已完成，可查看报告。`,
+    },
+    followUp: {
+      en: 'A check failed, so a follow-up request was opened.',
+      zh: '有检查项未通过，已生成跟进报修。',
     },
     cancelled: { en: `The ${en} order was cancelled.`, zh: `${zh}工单已取消。` },
     flagged: {
