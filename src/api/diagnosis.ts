@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { MINUTE_MS } from '../format/times';
+import { MINUTE_MS, SECOND_MS } from '../format/times';
 import { api } from './client';
 import type { Schemas, Unit } from './types';
 
@@ -7,6 +7,9 @@ export type Diagnosis = Schemas['Diagnosis'];
 export type DiagnosisSpan = Schemas['DiagnosisSpan'];
 export type TemperatureStatus = Schemas['TemperatureStatus'];
 
+const REFETCH_INTERVAL_MS = 15 * SECOND_MS;
+/** Readings keep arriving for the close-up until this long after the event. */
+const CLOSE_UP_AFTER_MS = 15 * MINUTE_MS;
 const LOAD_STEP_COUNT = 10;
 
 /** Without `span`, the server picks the one that suits the event. A new event refetches it. */
@@ -16,6 +19,10 @@ export function useDiagnosis(eventId: string, span: DiagnosisSpan | undefined) {
     queryFn: ({ signal }) =>
       api.get('/events/{id}/diagnosis', { path: { id: eventId }, query: { span }, signal }),
     placeholderData: keepPreviousData,
+    refetchInterval: ({ state: { data, dataUpdatedAt } }) =>
+      data?.span === 'close' &&
+      dataUpdatedAt < Date.parse(data.event.ts) + CLOSE_UP_AFTER_MS &&
+      REFETCH_INTERVAL_MS,
   });
 }
 

@@ -1,3 +1,4 @@
+import { waitForNextFrame } from './diagnosisSteps';
 import { createOrganization, raiseAlarm } from './dispatchSteps';
 import { expect, test } from './harness/fixtures';
 
@@ -8,12 +9,14 @@ test('the dispatcher goes from a request to its causes and synchronized charts',
 }) => {
   const { dispatcher, addStation, createRequest } = await createOrganization(backend, operator);
   const station = await addStation();
+  await waitForNextFrame(operator, station);
   const event = await raiseAlarm(backend, operator, station);
   await createRequest(station, { eventId: event.id, kind: 'diagnosis' });
   const page = await openPhone({ account: dispatcher });
   await page.getByRole('button', { name: station.name }).first().click();
   await page.getByRole('button', { name: 'Find the cause' }).click();
 
+  await expect(page.getByText('Faulty temperature sensor or wiring')).toBeVisible();
   await expect(page.getByText('A cooling or bearing problem of this unit')).toBeVisible();
   await expect(page.getByText(/^It was at 75 °C; Unit 1 was at \d+ °C/)).toBeVisible();
   await expect(page.getByText('This alarm', { exact: true })).toBeVisible();
@@ -23,7 +26,7 @@ test('the dispatcher goes from a request to its causes and synchronized charts',
   await page.getByRole('radio', { name: 'Week' }).click();
   await expect(page.getByText('Hourly averages.')).toBeVisible();
   await page.getByRole('radio', { name: 'Close-up' }).click();
-  await charts.click({ position: { x: 50, y: 440 } });
+  await charts.click({ position: { x: 50, y: 480 } });
   // A touch on the third chart moves the cursor of the first to before the jump.
   await expect(charts).not.toContainText(/Unit 275 °C/);
 });

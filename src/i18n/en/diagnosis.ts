@@ -41,7 +41,7 @@ export const diagnosis = {
     title: 'The units at that moment',
     load: '{{load}} load',
     usual: 'usually {{usual}}',
-    waterUse: 'Water per kWh {{change}}',
+    waterUse: 'Water per kWh: {{change}} on earlier days',
     noNormal: 'No usual yet',
   },
   timeline: {

@@ -43,7 +43,7 @@ export const diagnosis: Translation<typeof english> = {
     title: '当时各机组对比',
     load: '负荷 {{load}}',
     usual: '正常 {{usual}}',
-    waterUse: '每度电耗水 {{change}}',
+    waterUse: '每度电耗水较前几天 {{change}}',
     noNormal: '暂无正常值',
   },
   timeline: {

@@ -14,8 +14,8 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 import type { Panel } from './chartPanels';
 
-const CHART_HEIGHT = 132;
-export const PANEL_HEIGHT = 176;
+const CHART_HEIGHT = 144;
+export const PANEL_HEIGHT = 190;
 
 interface TimeAxis {
   alarmX: number;
@@ -103,6 +103,7 @@ const PanelLines = memo(function PanelLines({ panel, plot, timeAxis }: PanelLine
   const { colors } = useTheme();
   const { scaleX } = timeAxis;
   const alarmX = scaleX(timeAxis.alarmX);
+  const isLabelLeft = alarmX > (plot.left + plot.right) / 2;
   return (
     <G>
       <ChartAxes plot={plot} unit="" xLabels={timeAxis.labels} />
@@ -123,7 +124,12 @@ const PanelLines = memo(function PanelLines({ panel, plot, timeAxis }: PanelLine
         stroke={colors.critical}
         strokeDasharray="3 3"
       />
-      <ChartLabel x={alarmX - 4} y={plot.top - 4} anchor="end" color="critical">
+      <ChartLabel
+        x={alarmX + (isLabelLeft ? -4 : 4)}
+        y={plot.top - 4}
+        anchor={isLabelLeft ? 'end' : 'start'}
+        color="critical"
+      >
         {t('diagnosis.charts.alarm')}
       </ChartLabel>
     </G>

@@ -5,7 +5,7 @@ import { ChartSurface } from '../../components/charts/ChartSurface';
 import { describeSeries } from '../../components/charts/describeSeries';
 import { createLinearScale, findNearest, getExtent } from '../../components/charts/scales';
 import { formatMetricValue } from '../../events/metrics';
-import { formatDateTime } from '../../format/times';
+import { formatDateTime, SECOND_MS } from '../../format/times';
 import { getServerTime } from '../../store/serverClock';
 import { ChartPanel, PANEL_HEIGHT } from './ChartPanel';
 import { createAxisLabels, createPanels, type Panel } from './chartPanels';
@@ -42,6 +42,8 @@ export function SynchronizedCharts({ diagnosis }: SynchronizedChartsProps) {
 /** Fits a level such as `1,286.25`, and is the same for every panel so that their times align. */
 const AXIS_WIDTH = 48;
 const RIGHT_MARGIN = 4;
+/** A gateway's clock may be ahead, which dates the frame that raised an alarm after that alarm. */
+const ALARM_FRAME_DELAY_MS = 10 * SECOND_MS;
 
 interface PanelStackProps extends SynchronizedChartsProps {
   panels: Panel[];
@@ -61,7 +63,7 @@ function PanelStack({ diagnosis: { event, readings }, panels, width, touchX }: P
   const { alarmX, times, scaleX } = timeAxis;
   const cursorX =
     touchX === null
-      ? (times.filter(x => x <= alarmX).pop() ?? alarmX)
+      ? (times.filter(x => x <= alarmX + ALARM_FRAME_DELAY_MS).pop() ?? alarmX)
       : (findNearest(times, x => Math.abs(scaleX(x) - touchX)) ?? alarmX);
   const cursor = { x: cursorX, label: formatDateTime(cursorX, event, getServerTime()) };
   return panels.map(panel => (

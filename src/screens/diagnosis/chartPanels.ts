@@ -1,4 +1,5 @@
 import type { Diagnosis } from '../../api/diagnosis';
+import type { Schemas } from '../../api/types';
 import type { LimitLine } from '../../components/charts/ChartAxes';
 import type { Series } from '../../components/charts/SeriesShape';
 import { describeEvent } from '../../events/describeEvent';
@@ -63,7 +64,10 @@ function createSeries(
       dashed: true,
     });
   }
-  const sisters = candidates.filter(item => item !== own);
+  const sisters = candidates
+    .filter(item => item !== own)
+    .map(item => ({ ...item, values: maskStoppedTimes(readings, item) }))
+    .filter(({ values }) => values.some(value => value !== null));
   if (sisters.length > 0) {
     const maxima = readings.times.map((_, index) => {
       const values = sisters.flatMap(sister => sister.values[index] ?? []);
@@ -74,6 +78,15 @@ function createSeries(
     series.push({ label, color: 'neutral', points: createPoints(readings, maxima) });
   }
   return series;
+}
+
+/** A stopped unit is no comparison, and its cold readings would flatten the chart. */
+function maskStoppedTimes(
+  { series }: Diagnosis['readings'],
+  { unitId, values }: Schemas['ReadingSeries'],
+) {
+  const output = series.find(item => item.metric === 'kw' && item.unitId === unitId);
+  return values.map((value, index) => ((output?.values[index] ?? 0) > 0 ? value : null));
 }
 
 /** Dates over several days, else times of day. */

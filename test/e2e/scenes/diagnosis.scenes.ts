@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { waitForNextFrame } from '../diagnosisSteps';
 import { createOrganization } from '../dispatchSteps';
 import { test } from '../harness/fixtures';
 import { defineScene } from '../harness/scenes';
@@ -18,7 +19,7 @@ defineScene('early warning', async ({ backend, openPhone, t, capture }) => {
     );
   await expect.poll(findWarning, { timeout: 60_000 }).toBeTruthy();
   const { stationName, unitName } = await findWarning();
-  const page = await openPhone({ account: dispatcher, height: 1900 });
+  const page = await openPhone({ account: dispatcher, height: 2000 });
   await page.getByRole('tab', { name: t('common.tabs.Stations') }).click();
   await page.getByRole('button', { name: stationName }).click();
   const tile = page.getByRole('button', { name: t('temperature.spokenAlarm') }).first();
@@ -40,6 +41,7 @@ defineScene('early warning', async ({ backend, openPhone, t, capture }) => {
 
 defineScene('trip', async ({ backend, operator, openPhone, t, capture }) => {
   const station = await (await createOrganization(backend, operator)).addStation();
+  await waitForNextFrame(operator, station);
   const command = { id: crypto.randomUUID(), action: 'set_output', valuePct: 95 };
   await operator.api.post(`/units/${station.units[0].id}/commands`, command);
   await expect

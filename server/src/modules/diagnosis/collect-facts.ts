@@ -1,5 +1,5 @@
 import type { ServerContext } from '../../context.js';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../time/durations.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../time/durations.js';
 import { listCommandsBetween } from '../commands/command-records.js';
 import { listEventsBetween } from '../events/event-queries.js';
 import { findSamplesAround, sumValues, toMeanSample } from '../events/readings-around.js';
@@ -20,6 +20,8 @@ const HISTORY_MS = 7 * DAY_MS;
 const TREND_MS = 6 * HOUR_MS;
 /** A controller's own event may arrive after the alarm. */
 const LATE_EVENT_MS = 2 * MINUTE_MS;
+/** A gateway's clock may be ahead, which dates the frame that raised an alarm after that alarm. */
+const ALARM_FRAME_DELAY_MS = 10 * SECOND_MS;
 const ITEM_LIMIT = 100;
 
 export function collectFacts(
@@ -36,8 +38,9 @@ export function collectFacts(
 
   const nearby = findSamplesAround(context, stationId, ts);
   // A rollup that spans the alarm would mix the readings before and after it.
-  const intervalMs = nearby && nearby.resolution !== 'raw' ? nearby.maxGapMs : 0;
-  const recent = nearby?.samples.filter(sample => sample.ts + intervalMs <= ts) ?? [];
+  const lastTs =
+    nearby?.resolution === 'raw' ? ts + ALARM_FRAME_DELAY_MS : ts - (nearby?.maxGapMs ?? 0);
+  const recent = nearby?.samples.filter(sample => sample.ts <= lastTs) ?? [];
   const hourRollups = telemetry.getRollups(stationId, 'hour', ts - HISTORY_MS, ts - HOUR_MS + 1);
   const hourly = hourRollups.map(toMeanSample);
   const trend = [...hourly, ...recent]

@@ -2,6 +2,7 @@ import type { ServerContext } from '../../context.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../time/durations.js';
 import { toIsoTime } from '../../time/iso-time.js';
 import { listUnits } from '../stations/equipment.js';
+import { MAX_READING_INTERVAL_MS } from '../telemetry/limits.js';
 import type { RawSample, Rollup, Statistics } from '../telemetry/telemetry-types.js';
 import type { ReadingSeries, ReadingsAround } from './readings-schemas.js';
 
@@ -16,7 +17,7 @@ type SampledWindow = ReadingWindow & { samples: RawSample[] };
 
 /** Finest first. */
 export const CLOSE_WINDOWS: readonly ReadingWindow[] = [
-  { resolution: 'raw', beforeMs: 30 * MINUTE_MS, maxGapMs: 90 * SECOND_MS },
+  { resolution: 'raw', beforeMs: 30 * MINUTE_MS, maxGapMs: MAX_READING_INTERVAL_MS },
   { resolution: '5m', beforeMs: 4 * HOUR_MS, maxGapMs: 5 * MINUTE_MS },
   { resolution: 'hour', beforeMs: DAY_MS, maxGapMs: HOUR_MS },
 ];
