@@ -1,18 +1,7 @@
 import { z } from '@hono/zod-openapi';
-import {
-  and,
-  asc,
-  between,
-  desc,
-  eq,
-  inArray,
-  isNotNull,
-  isNull,
-  ne,
-  type SQL,
-  sql,
-} from 'drizzle-orm';
+import { and, asc, between, desc, eq, isNotNull, isNull, ne, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database.js';
+import { definePreparedQuery, inJsonArray } from '../../database/prepared-query.js';
 import type { RangeQuery } from '../../database/range-query.js';
 import { createPage, type Page, parseCursor } from '../../http/pagination.js';
 import { toIsoTime } from '../../time/iso-time.js';
@@ -29,6 +18,17 @@ const STATE_CONDITIONS = {
   cleared: isNotNull(events.clearedAt),
   unacknowledged: and(isNull(events.ackAt), ne(events.level, 'info')),
 };
+
+const getQueries = definePreparedQuery(database => ({
+  selectById: selectEvents(database)
+    .where(eq(events.id, sql.placeholder('eventId')))
+    .prepare(),
+  selectActiveLevels: database
+    .select({ stationId: events.stationId, level: events.level })
+    .from(events)
+    .where(and(inJsonArray(events.stationId, 'stationIds'), isNull(events.clearedAt)))
+    .prepare(),
+}));
 
 /** Newest first. `scope` is a condition on `events` or `stations` that the caller has authorized. */
 export function listEvents(database: Database, scope: SQL, query: EventQuery): Page<Event> {
@@ -65,7 +65,7 @@ export function listEventsBetween(
 }
 
 export function findEvent(database: Database, eventId: string): Event | undefined {
-  const row = selectEvents(database).where(eq(events.id, eventId)).get();
+  const row = getQueries(database).selectById.get({ eventId });
   return row && toEvent(row);
 }
 
@@ -74,11 +74,9 @@ export function getWorstActiveLevels(
   database: Database,
   stationIds: string[],
 ): Map<string, EventLevel> {
-  const rows = database
-    .select({ stationId: events.stationId, level: events.level })
-    .from(events)
-    .where(and(inArray(events.stationId, stationIds), isNull(events.clearedAt)))
-    .all();
+  const rows = getQueries(database).selectActiveLevels.all({
+    stationIds: JSON.stringify(stationIds),
+  });
   rows.sort((a, b) => EVENT_LEVELS.indexOf(a.level) - EVENT_LEVELS.indexOf(b.level));
   return new Map(rows.map(row => [row.stationId, row.level]));
 }

@@ -1,7 +1,7 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import type { Database } from '../../database/database.js';
-import { definePreparedQuery } from '../../database/prepared-query.js';
+import { definePreparedQuery, inJsonArray } from '../../database/prepared-query.js';
 import type { UnitRow } from '../stations/tables.js';
 import {
   EXCLUSION_REASONS,
@@ -20,16 +20,20 @@ const getExclusionQuery = definePreparedQuery(database =>
     .prepare(),
 );
 
+const getStationExclusionsQuery = definePreparedQuery(database =>
+  database
+    .select()
+    .from(unitExclusions)
+    .where(inJsonArray(unitExclusions.stationId, 'stationIds'))
+    .prepare(),
+);
+
 export function findExclusion(database: Database, unitId: string): ExclusionRow | undefined {
   return getExclusionQuery(database).get({ unitId });
 }
 
 export function listExclusions(database: Database, stationIds: string[]): ExclusionRow[] {
-  return database
-    .select()
-    .from(unitExclusions)
-    .where(inArray(unitExclusions.stationId, stationIds))
-    .all();
+  return getStationExclusionsQuery(database).all({ stationIds: JSON.stringify(stationIds) });
 }
 
 /** Keeps an exclusion of the same or higher precedence. Emits `station.changed` after a change. */

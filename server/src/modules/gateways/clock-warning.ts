@@ -1,5 +1,6 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
+import { definePreparedQuery } from '../../database/prepared-query.js';
 import { HOUR_MS } from '../../time/durations.js';
 import { clearCondition, recordEvent } from '../events/event-log.js';
 import { events } from '../events/tables.js';
@@ -9,23 +10,27 @@ const CLOCK_ERROR_CODE = 'gateway_clock_error';
 /** A clock that is wrong now and then keeps one warning active, and does not raise one each time. */
 const CLEAR_AFTER_MS = HOUR_MS;
 
+const getWarningQuery = definePreparedQuery(database =>
+  database
+    .select({ id: events.id })
+    .from(events)
+    .where(
+      and(
+        eq(events.stationId, sql.placeholder('stationId')),
+        eq(events.conditionKey, CLOCK_ERROR_CODE),
+        isNull(events.clearedAt),
+      ),
+    )
+    .prepare(),
+);
+
 /** Takes over a warning that an earlier connection raised, so that this one can clear it. */
 export function loadClockWarning(
   { database, clock }: ServerContext,
   session: GatewaySession,
   stationId: string,
 ): void {
-  const warning = database
-    .select({ id: events.id })
-    .from(events)
-    .where(
-      and(
-        eq(events.stationId, stationId),
-        eq(events.conditionKey, CLOCK_ERROR_CODE),
-        isNull(events.clearedAt),
-      ),
-    )
-    .get();
+  const warning = getWarningQuery(database).get({ stationId });
   session.clockErrorAt = warning ? clock.now() : null;
 }
 

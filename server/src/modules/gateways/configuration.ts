@@ -1,7 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import type { Database } from '../../database/database.js';
+import { definePreparedQuery } from '../../database/prepared-query.js';
 import { listLockedOutUnitKeys } from '../lockouts/lockout-records.js';
 import { stations } from '../stations/tables.js';
 import { getGatewayState, updateGatewayState } from './gateway-state.js';
@@ -12,12 +13,17 @@ interface GatewayConfiguration {
   lockedOutUnitKeys: string[];
 }
 
+const getStationQuery = definePreparedQuery(database =>
+  database
+    .select({ id: stations.id, mode: stations.mode, levelMin: stations.levelMin })
+    .from(stations)
+    .where(eq(stations.id, sql.placeholder('stationId')))
+    .prepare(),
+);
+
 /** What the gateway enforces by itself. It is read on every connection and every `station.changed`. */
 function buildConfiguration(database: Database, stationId: string | null): GatewayConfiguration {
-  const station =
-    stationId === null
-      ? undefined
-      : database.select().from(stations).where(eq(stations.id, stationId)).get();
+  const station = stationId === null ? undefined : getStationQuery(database).get({ stationId });
   return {
     stopLevelM: station && station.mode !== 'manual' ? station.levelMin : null,
     lockedOutUnitKeys: station ? listLockedOutUnitKeys(database, station.id) : [],

@@ -1,5 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database.js';
+import { definePreparedQuery } from '../../database/prepared-query.js';
 import { type GatewayState, gatewayStates } from './state-tables.js';
 
 // The first configuration restricts nothing, so it counts as acked.
@@ -11,9 +12,16 @@ const INITIAL_STATE = {
   lockedOutUnitKeys: [],
 };
 
+const getStateQuery = definePreparedQuery(database =>
+  database
+    .select()
+    .from(gatewayStates)
+    .where(eq(gatewayStates.serial, sql.placeholder('serial')))
+    .prepare(),
+);
+
 export function getGatewayState(database: Database, serial: string): GatewayState {
-  const state = database.select().from(gatewayStates).where(eq(gatewayStates.serial, serial)).get();
-  return state ?? { ...INITIAL_STATE, serial };
+  return getStateQuery(database).get({ serial }) ?? { ...INITIAL_STATE, serial };
 }
 
 export function updateGatewayState(

@@ -1,6 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import type { Database } from '../../database/database.js';
+import { definePreparedQuery } from '../../database/prepared-query.js';
 import { OFFLINE_AFTER_MS } from '../live/live-values.js';
 import { stations } from '../stations/tables.js';
 import { loadClockWarning } from './clock-warning.js';
@@ -11,6 +12,14 @@ import { closePairingWindow, setPairingWindow } from './pairing.js';
 import type { GatewayMessageOf } from './protocol.js';
 import type { GatewaySession } from './session.js';
 import type { GatewayRow } from './tables.js';
+
+const getClaimingStationQuery = definePreparedQuery(database =>
+  database
+    .select({ id: stations.id })
+    .from(stations)
+    .where(eq(stations.gatewaySerial, sql.placeholder('serial')))
+    .prepare(),
+);
 
 export function createSession(
   socket: GatewaySocket,
@@ -93,12 +102,7 @@ export function findStationSerial(database: Database, stationId: string): string
 }
 
 function findClaimingStationId(database: Database, serial: string): string | null {
-  const station = database
-    .select({ id: stations.id })
-    .from(stations)
-    .where(eq(stations.gatewaySerial, serial))
-    .get();
-  return station?.id ?? null;
+  return getClaimingStationQuery(database).get({ serial })?.id ?? null;
 }
 
 function assignStation(

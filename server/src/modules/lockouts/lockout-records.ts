@@ -1,6 +1,6 @@
-import { asc, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { asc, eq, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../database/database.js';
-import { definePreparedQuery } from '../../database/prepared-query.js';
+import { definePreparedQuery, inJsonArray } from '../../database/prepared-query.js';
 import { ProblemError } from '../../http/problem.js';
 import { toIsoTime } from '../../time/iso-time.js';
 import { users } from '../auth/tables.js';
@@ -15,6 +15,10 @@ const getQueries = definePreparedQuery(database => ({
     .from(lockouts)
     .where(eq(lockouts.unitId, sql.placeholder('unitId')))
     .prepare(),
+  selectByStations: buildLockoutQuery(
+    database,
+    inJsonArray(lockouts.stationId, 'stationIds'),
+  ).prepare(),
   selectUnitKeys: database
     .selectDistinct({ key: units.key })
     .from(lockouts)
@@ -39,7 +43,9 @@ export function listLockedOutUnitKeys(database: Database, stationId: string): st
 }
 
 export function listStationLockouts(database: Database, stationIds: string[]): Lockout[] {
-  return selectLockouts(database, inArray(lockouts.stationId, stationIds));
+  return getQueries(database)
+    .selectByStations.all({ stationIds: JSON.stringify(stationIds) })
+    .map(toLockout);
 }
 
 /** Oldest first. A `limit` of -1 means none. */
@@ -48,6 +54,10 @@ export function selectLockouts(
   condition: SQL | undefined,
   limit = -1,
 ): Lockout[] {
+  return buildLockoutQuery(database, condition).limit(limit).all().map(toLockout);
+}
+
+function buildLockoutQuery(database: Database, condition: SQL | undefined) {
   return database
     .select({
       row: lockouts,
@@ -62,18 +72,21 @@ export function selectLockouts(
     .leftJoin(users, eq(users.id, lockouts.userId))
     .leftJoin(gatewayStates, eq(gatewayStates.serial, stations.gatewaySerial))
     .where(condition)
-    .orderBy(asc(lockouts.createdAt), asc(lockouts.id))
-    .limit(limit)
-    .all()
-    .map(({ row, stationName, unit, userName, gateway }) => ({
-      ...row,
-      stationName,
-      unitName: unit.name,
-      userName,
-      createdAt: toIsoTime(row.createdAt),
-      acked:
-        gateway !== null &&
-        gateway.ackedConfigurationVersion === gateway.configurationVersion &&
-        gateway.lockedOutUnitKeys.includes(unit.key),
-    }));
+    .orderBy(asc(lockouts.createdAt), asc(lockouts.id));
+}
+
+type JoinedLockoutRow = Awaited<ReturnType<typeof buildLockoutQuery>>[number];
+
+function toLockout({ row, stationName, unit, userName, gateway }: JoinedLockoutRow): Lockout {
+  return {
+    ...row,
+    stationName,
+    unitName: unit.name,
+    userName,
+    createdAt: toIsoTime(row.createdAt),
+    acked:
+      gateway !== null &&
+      gateway.ackedConfigurationVersion === gateway.configurationVersion &&
+      gateway.lockedOutUnitKeys.includes(unit.key),
+  };
 }

@@ -1,11 +1,12 @@
-import { and, eq, isNull, ne } from 'drizzle-orm';
+import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import type { Database } from '../../database/database.js';
+import { definePreparedQuery } from '../../database/prepared-query.js';
 import { commands } from '../commands/tables.js';
 import { listExclusions } from '../exclusions/exclusions.js';
-import { listUnits } from '../stations/equipment.js';
+import { listStorageSystems, listUnits } from '../stations/equipment.js';
 import { resolveLevelSettings } from '../stations/level-settings.js';
-import { type StationRow, stations, storageSystems } from '../stations/tables.js';
+import { type StationRow, stations } from '../stations/tables.js';
 import { trackCommand } from './control/command-tracking.js';
 import {
   type Controller,
@@ -19,6 +20,30 @@ export interface StoredController extends Controller {
   stationId: string;
   savedStateJson: string | undefined;
 }
+
+const getQueries = definePreparedQuery(database => {
+  const stationId = sql.placeholder('stationId');
+  return {
+    selectState: database
+      .select()
+      .from(modeStates)
+      .where(eq(modeStates.stationId, stationId))
+      .prepare(),
+    upsertState: database
+      .insert(modeStates)
+      .values({ stationId, stateJson: sql.placeholder('stateJson') })
+      .onConflictDoUpdate({
+        target: modeStates.stationId,
+        set: { stateJson: sql`excluded.state_json` },
+      })
+      .prepare(),
+    selectOpenCommands: database
+      .select()
+      .from(commands)
+      .where(and(eq(commands.stationId, stationId), isNull(commands.finishedAt)))
+      .prepare(),
+  };
+});
 
 /** The stations in an automatic mode, and those whose controller has not finished its work. */
 export function listControlledStationIds(database: Database): string[] {
@@ -45,18 +70,13 @@ export function loadConfiguration(
       minKw: Math.min(minKw, ratedKw),
       exclusionReason: exclusions.find(({ unitId }) => unitId === id)?.reason ?? null,
     }));
-  const storage = database
-    .select({
-      maxChargeKw: storageSystems.maxChargeKw,
-      maxDischargeKw: storageSystems.maxDischargeKw,
-    })
-    .from(storageSystems)
-    .where(eq(storageSystems.stationId, stationId))
-    .get();
+  const [storage] = listStorageSystems(database, [stationId]);
   return {
     settings: { mode, targetKw: targetKw ?? 0, levelMin, ...resolveLevelSettings(station) },
     units,
-    storage: storage ?? null,
+    storage: storage
+      ? { maxChargeKw: storage.maxChargeKw, maxDischargeKw: storage.maxDischargeKw }
+      : null,
   };
 }
 
@@ -65,20 +85,12 @@ export function loadController(
   station: StationRow,
 ): StoredController {
   const stationId = station.id;
-  const savedStateJson = database
-    .select()
-    .from(modeStates)
-    .where(eq(modeStates.stationId, stationId))
-    .get()?.stateJson;
+  const savedStateJson = getQueries(database).selectState.get({ stationId })?.stateJson;
   const controller = createController(
     loadConfiguration(database, station),
     savedStateJson === undefined ? undefined : (JSON.parse(savedStateJson) as DurableState),
   );
-  const openCommands = database
-    .select()
-    .from(commands)
-    .where(and(eq(commands.stationId, stationId), isNull(commands.finishedAt)))
-    .all();
+  const openCommands = getQueries(database).selectOpenCommands.all({ stationId });
   for (const command of openCommands) trackCommand(controller, command, clock.now());
   return { ...controller, stationId, savedStateJson };
 }
@@ -87,11 +99,7 @@ export function loadController(
 export function saveController(database: Database, controller: StoredController): void {
   const stateJson = JSON.stringify(controller.durable);
   if (stateJson === controller.savedStateJson) return;
-  database
-    .insert(modeStates)
-    .values({ stationId: controller.stationId, stateJson })
-    .onConflictDoUpdate({ target: modeStates.stationId, set: { stateJson } })
-    .run();
+  getQueries(database).upsertState.run({ stationId: controller.stationId, stateJson });
   controller.savedStateJson = stateJson;
 }
 

@@ -1,21 +1,40 @@
 import { randomUUID } from 'node:crypto';
-import { and, asc, eq, inArray, isNull } from 'drizzle-orm';
+import { and, asc, eq, isNull, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import { type Database, runTransaction } from '../../database/database.js';
+import { definePreparedQuery, inJsonArray } from '../../database/prepared-query.js';
 import type { GatewayConnection } from '../gateways/gateway-connections.js';
 import type { UnitDeclaration } from '../gateways/protocol.js';
-import { stations, storageSystems, type UnitRow, units } from './tables.js';
+import { stations, type StorageSystemRow, storageSystems, type UnitRow, units } from './tables.js';
 
 type DeclaredEquipment = Pick<GatewayConnection, 'units' | 'storage'>;
 
-/** The stations' current units, in the order that their gateways declare them. */
-export function listUnits(database: Database, stationIds: string[]): UnitRow[] {
-  return database
+const getQueries = definePreparedQuery(database => ({
+  selectCurrentUnits: database
     .select()
     .from(units)
-    .where(and(inArray(units.stationId, stationIds), isNull(units.retiredAt)))
+    .where(and(inJsonArray(units.stationId, 'stationIds'), isNull(units.retiredAt)))
     .orderBy(asc(units.sortIndex))
-    .all();
+    .prepare(),
+  selectAllUnits: database
+    .select()
+    .from(units)
+    .where(eq(units.stationId, sql.placeholder('stationId')))
+    .prepare(),
+  selectStorageSystems: database
+    .select()
+    .from(storageSystems)
+    .where(inJsonArray(storageSystems.stationId, 'stationIds'))
+    .prepare(),
+}));
+
+/** The stations' current units, in the order that their gateways declare them. */
+export function listUnits(database: Database, stationIds: string[]): UnitRow[] {
+  return getQueries(database).selectCurrentUnits.all({ stationIds: JSON.stringify(stationIds) });
+}
+
+export function listStorageSystems(database: Database, stationIds: string[]): StorageSystemRow[] {
+  return getQueries(database).selectStorageSystems.all({ stationIds: JSON.stringify(stationIds) });
 }
 
 /** Follows what claimed gateways declare. An unchanged declaration, the usual one, writes nothing. */
@@ -46,7 +65,7 @@ function saveUnits(
   stationId: string,
   declaredUnits: UnitDeclaration[],
 ): boolean {
-  const rows = database.select().from(units).where(eq(units.stationId, stationId)).all();
+  const rows = getQueries(database).selectAllUnits.all({ stationId });
   const changedUnits = declaredUnits
     .map(toUnitSettings)
     .filter(settings => !rows.some(row => hasValues(row, settings)));
@@ -97,10 +116,9 @@ function saveStorage(
   stationId: string,
   storage: DeclaredEquipment['storage'],
 ): boolean {
-  const isOfStation = eq(storageSystems.stationId, stationId);
-  const row = database.select().from(storageSystems).where(isOfStation).get();
+  const [row] = listStorageSystems(database, [stationId]);
   if (!storage) {
-    if (row) database.delete(storageSystems).where(isOfStation).run();
+    if (row) database.delete(storageSystems).where(eq(storageSystems.id, row.id)).run();
     return row !== undefined;
   }
   const { capacityKwh, maxChargeKw, maxDischargeKw } = storage;

@@ -2,6 +2,7 @@ import { z } from '@hono/zod-openapi';
 import { and, asc, eq, or, type SQL, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import type { Database } from '../../database/database.js';
+import { definePreparedQuery } from '../../database/prepared-query.js';
 import { createPage, type Page, type PageQuery, parseCursor } from '../../http/pagination.js';
 import { authorizeStation, whereStationReadable } from '../auth/authorization.js';
 import type { User } from '../auth/tables.js';
@@ -14,8 +15,16 @@ import { type StationRow, stations } from './tables.js';
 
 const sortKeySchema = z.tuple([z.string(), z.string()]);
 
+const getStationQuery = definePreparedQuery(database =>
+  database
+    .select()
+    .from(stations)
+    .where(eq(stations.id, sql.placeholder('stationId')))
+    .prepare(),
+);
+
 export function findStation(database: Database, stationId: string): StationRow | undefined {
-  return database.select().from(stations).where(eq(stations.id, stationId)).get();
+  return getStationQuery(database).get({ stationId });
 }
 
 export function getStation(context: ServerContext, user: User, stationId: string): Station {

@@ -1,5 +1,5 @@
-import { inArray } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
+import { definePreparedQuery, inJsonArray } from '../../database/prepared-query.js';
 import { toIsoTime } from '../../time/iso-time.js';
 import { getWorstActiveLevels } from '../events/event-queries.js';
 import { listExclusions } from '../exclusions/exclusions.js';
@@ -7,14 +7,22 @@ import type { ExclusionRow } from '../exclusions/tables.js';
 import { createLiveStation } from '../live/live-values.js';
 import { listStationLockouts } from '../lockouts/lockout-records.js';
 import { organizations } from '../organizations/tables.js';
-import { listUnits } from './equipment.js';
+import { listStorageSystems, listUnits } from './equipment.js';
 import { resolveLevelSettings } from './level-settings.js';
 import type { LiveStationValues } from './live-schemas.js';
 import { getLiveValues } from './live-values.js';
 import type { Station } from './schemas.js';
-import { type StationRow, storageSystems, type UnitRow } from './tables.js';
+import type { StationRow, UnitRow } from './tables.js';
 
 const NO_STORAGE_VALUES = { state: null, socPct: null, powerKw: null };
+
+const getOrganizationsQuery = definePreparedQuery(database =>
+  database
+    .select({ id: organizations.id, name: organizations.name })
+    .from(organizations)
+    .where(inJsonArray(organizations.id, 'organizationIds'))
+    .prepare(),
+);
 
 /** Reads what all `rows` need in a fixed number of queries, and returns their serializer. */
 export function createStationSerializer(context: ServerContext, rows: StationRow[]) {
@@ -24,21 +32,10 @@ export function createStationSerializer(context: ServerContext, rows: StationRow
   const worstLevels = getWorstActiveLevels(database, stationIds);
   const exclusions = listExclusions(database, stationIds);
   const stationLockouts = listStationLockouts(database, stationIds);
-  const storageRows = database
-    .select()
-    .from(storageSystems)
-    .where(inArray(storageSystems.stationId, stationIds))
-    .all();
-  const organizationRows = database
-    .select({ id: organizations.id, name: organizations.name })
-    .from(organizations)
-    .where(
-      inArray(
-        organizations.id,
-        rows.flatMap(row => row.serviceOrganizationId ?? []),
-      ),
-    )
-    .all();
+  const storageRows = listStorageSystems(database, stationIds);
+  const organizationRows = getOrganizationsQuery(database).all({
+    organizationIds: JSON.stringify(rows.map(row => row.serviceOrganizationId)),
+  });
 
   return (row: StationRow): Station => {
     const live = getLiveValues(
