@@ -32,6 +32,7 @@ export function createPlantUnit(id: string, overrides: Partial<PlantUnit> = {}):
     openAction: null,
     settledAt: null,
     retryAt: 0,
+    hasStopFailed: false,
     ...overrides,
   };
 }

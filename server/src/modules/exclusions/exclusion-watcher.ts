@@ -17,8 +17,9 @@ export function registerExclusionWatcher(context: ServerContext): void {
       const condition = findUnitCondition(unit);
       if (condition === null) recordedConditions.delete(unit);
       else if (recordedConditions.get(unit) !== condition) {
-        recordedConditions.set(unit, condition);
         excludeUnit(context, { id: unit.id, stationId: station.id }, condition);
+        // Set last, so that the next frame repeats a write that has failed.
+        recordedConditions.set(unit, condition);
       }
     }
   }

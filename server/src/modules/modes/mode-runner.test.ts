@@ -93,6 +93,32 @@ test('stops at levelMin, and coordinated restarts at the stop level', async () =
   expect(await runFrames(60)).toEqual(['start u1 80']);
 });
 
+test('stops at levelMin without waiting for the backoff of a failed output change', async () => {
+  const { values, setMode, runFrames } = await startCoordinatedStation(400);
+  await setMode({ mode: 'coordinated', targetKw: 300 });
+  await runFrames(45, 'failed');
+  values.levelM = 100;
+  expect(await runFrames(10)).toEqual(['stop u1']);
+});
+
+test('repeats a failed stop at levelMin only after the backoff', async () => {
+  const { values, runFrames } = await startCoordinatedStation(400);
+  values.levelM = 100;
+  expect(await runFrames(45, 'failed')).toEqual(['stop u1', 'stop u1']);
+});
+
+test('excludes a tripped unit although the first attempt to store that failed', async () => {
+  const { server, values, runFrames, listExclusionReasons } = await startCoordinatedStation(400);
+  const connection = server.context.database.$client;
+  connection.exec(`CREATE TEMP TRIGGER write_error BEFORE INSERT ON unit_exclusions
+    BEGIN SELECT RAISE(ABORT, 'write error'); END`);
+  Object.assign(values.unitsByKey.u1, { state: 'fault', kw: 0 });
+  await runFrames(5);
+  connection.exec('DROP TRIGGER write_error');
+  await runFrames(5);
+  expect(await listExclusionReasons()).toEqual(['fault', null]);
+});
+
 test('freezes on a stale level with one alarm, and stops after 15 min across a restart', async () => {
   const { values, runFrames, listEvents, restartServer } = await startCoordinatedStation(400);
   values.levelM = null;

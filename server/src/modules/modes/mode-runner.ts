@@ -118,7 +118,7 @@ function runController(context: ServerContext, controller: StoredController, liv
       sendCommand(context, live.id, command);
     } catch (error) {
       if (!(error instanceof ProblemError)) throw error;
-      recordRefusal(controller, 'unitId' in command ? command.unitId : null, context.clock.now());
+      recordRefusal(controller, command, context.clock.now());
     }
   }
   updateModeAlarms(context, controller, plant);

@@ -122,6 +122,7 @@ function listPlantUnits({ database }: ServerContext, live: LiveStation): PlantUn
       openAction: null,
       settledAt: null,
       retryAt: 0,
+      hasStopFailed: false,
     };
   });
 }

@@ -6,6 +6,7 @@ import {
   recordSettledState,
   type RetryState,
 } from './controller-state.js';
+import type { PlannedCommand } from './planner.js';
 
 const RETRY_DELAYS_MS = [10 * SECOND_MS, 30 * SECOND_MS, 90 * SECOND_MS];
 /** Stops and the storage's return to 0 are repeated for as long as they are needed. */
@@ -40,8 +41,18 @@ export function trackCommand(
 }
 
 /** Delays the next attempt after the server itself refused a command, which is not a failure. */
-export function recordRefusal(controller: Controller, unitId: string | null, now: number): void {
-  getRetryState(controller, unitId).retryAt = now + REFUSAL_DELAY_MS;
+export function recordRefusal(controller: Controller, command: PlannedCommand, now: number): void {
+  const unitId = 'unitId' in command ? command.unitId : null;
+  delayRetry(controller, { unitId, action: command.action }, now + REFUSAL_DELAY_MS);
+}
+
+function delayRetry(
+  controller: Controller,
+  { unitId, action }: Pick<TrackedCommand, 'unitId' | 'action'>,
+  retryAt: number,
+): void {
+  getRetryState(controller, unitId).retryAt = retryAt;
+  if (unitId !== null) getUnitState(controller, unitId).hasStopFailed = action === 'stop';
 }
 
 function recordSuccess(controller: Controller, command: TrackedCommand, now: number): void {
@@ -64,7 +75,8 @@ function recordFailure(controller: Controller, command: TrackedCommand, now: num
   controller.setpointsKw.delete(unitId);
   if (origin !== 'mode' || failureCode === 'superseded') return false;
   const retryState = getRetryState(controller, unitId);
-  retryState.retryAt = now + (RETRY_DELAYS_MS[retryState.failureCount] ?? FINAL_RETRY_DELAY_MS);
+  const delayMs = RETRY_DELAYS_MS[retryState.failureCount] ?? FINAL_RETRY_DELAY_MS;
+  delayRetry(controller, command, now + delayMs);
   retryState.failureCount += 1;
   if (retryState.failureCount !== RETRY_DELAYS_MS.length + 1) return false;
   if (unitId === null) controller.durable.storage.isSuspended = true;

@@ -18,6 +18,7 @@ export interface DurableUnitState extends RetryState {
   settledState: 'running' | 'stopped' | null;
   settledAt: number | null;
   isExcluded: boolean;
+  hasStopFailed: boolean;
 }
 
 /** What must survive a restart. It changes with commands and alarms, not with each frame. */
@@ -75,6 +76,7 @@ export function getUnitState({ durable }: Controller, unitId: string): DurableUn
     settledState: null,
     settledAt: null,
     isExcluded: false,
+    hasStopFailed: false,
     failureCount: 0,
     retryAt: 0,
   });

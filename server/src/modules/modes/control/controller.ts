@@ -58,7 +58,7 @@ function toPlantUnit(
   live: LiveValues,
 ): PlantUnit {
   const liveUnit = live.units.find(unit => unit.id === id);
-  const { settledAt, retryAt } = getUnitState(controller, id);
+  const { settledAt, retryAt, hasStopFailed } = getUnitState(controller, id);
   return {
     id,
     ratedKw,
@@ -71,6 +71,7 @@ function toPlantUnit(
     openAction: controller.openActionsByUnitId.get(id) ?? null,
     settledAt,
     retryAt,
+    hasStopFailed,
   };
 }
 

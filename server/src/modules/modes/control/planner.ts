@@ -34,7 +34,7 @@ export function planCommands(settings: ModeSettings, plant: Plant, now: number):
     if (outputKw === undefined) continue;
     const isInPlannedState = outputKw === null ? !isActive(unit) : unit.state === 'running';
     if (!isInPlannedState) isSettled = false;
-    if (now < unit.retryAt) continue;
+    if (now < unit.retryAt && (!isProtectiveStop || unit.hasStopFailed)) continue;
     const command =
       outputKw === null ? planStop(unit, isProtectiveStop) : planOutput(unit, outputKw, canStart);
     if (command) commands.push(command);

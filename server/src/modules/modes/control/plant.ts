@@ -26,8 +26,10 @@ export interface PlantUnit {
   openAction: UnitAction | null;
   /** When the unit last reached `running` or `stopped`; null when that was not observed. */
   settledAt: number | null;
-  /** No command is sent before this time. */
+  /** No command is sent before this time, except the first attempt of a protective stop. */
   retryAt: number;
+  /** True when the attempt that set `retryAt` was a stop. */
+  hasStopFailed: boolean;
 }
 
 export interface PlantStorage {
