@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { setUpAlarms } from '../../../test/alarm-fixture.js';
+import { createTemperatureValues, setUpAlarms } from '../../../test/alarm-fixture.js';
 
 async function setUpRule() {
   const fixture = await setUpAlarms();
@@ -89,5 +89,46 @@ describe('backfilled readings', () => {
     ]);
     for (let index = 0; index < 3; index++) await sendTemperature(75);
     expect(server.sentPushes).toHaveLength(1);
+  });
+});
+
+describe('an excursion that begins in an outage and lasts after it', () => {
+  const EARLIER_READINGS = [
+    [600, 75],
+    [540, 75],
+    [480, 75],
+  ];
+  const LATER_READINGS = [420, 360, 300, 240, 180, 120, 60].map(secondsAgo => [secondsAgo, 75]);
+
+  it('is one alarm from its start, when the backfill arrives first', async () => {
+    const { server, sendTemperature, sendPastTemperatures, listEvents, getIsoTime } =
+      await setUpRule();
+    const raisedAt = getIsoTime(540);
+    await sendPastTemperatures([...EARLIER_READINGS, ...LATER_READINGS]);
+    for (let index = 0; index < 3; index++) await sendTemperature(75);
+    expect(await listEvents()).toMatchObject([{ ts: raisedAt, active: true }]);
+    expect(server.sentPushes).toHaveLength(1);
+  });
+
+  it('is one alarm from its start, when the live frames arrive first', async () => {
+    const { server, sendFrame, sendPastTemperatures, listEvents, getIsoTime } = await setUpRule();
+    // A live frame has no sequence while the gateway still has frames to backfill.
+    const values = { ...createTemperatureValues(75), sequence: null };
+    for (let index = 0; index < 3; index++) await sendFrame(values);
+    await sendPastTemperatures(EARLIER_READINGS);
+    await sendPastTemperatures(LATER_READINGS);
+    expect(await listEvents()).toMatchObject([{ ts: getIsoTime(540), active: true }]);
+    expect(server.sentPushes).toHaveLength(1);
+  });
+
+  it('stays apart from an excursion that had ended', async () => {
+    const { sendTemperature, sendPastTemperatures, listEvents } = await setUpRule();
+    await sendPastTemperatures([
+      [60, 75],
+      [40, 75],
+    ]);
+    await sendPastTemperatures([[10, 60]]);
+    for (let index = 0; index < 3; index++) await sendTemperature(75);
+    expect(await listEvents()).toMatchObject([{ active: true }, { active: false }]);
   });
 });

@@ -1,35 +1,24 @@
-import { and, desc, eq, lte } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import { runTransaction } from '../../database/database.js';
 import type { CancelTimer } from '../../time/clock.js';
-import { MINUTE_MS, SECOND_MS } from '../../time/durations.js';
-import { isBackfilledEvent } from '../events/event-codes.js';
-import { recordEvent } from '../events/event-log.js';
-import { events } from '../events/tables.js';
+import { MINUTE_MS } from '../../time/durations.js';
 import type { Frame } from '../gateways/protocol.js';
 import type { LiveStation } from '../live/live-station.js';
 import { applyFrame, createLiveStation, expireValues, setLiveUnits } from '../live/live-values.js';
 import type { ConditionLoader } from './condition-loader.js';
-import { type Condition, createEventInput, getConditionKey } from './conditions.js';
+import type { Condition } from './conditions.js';
+import {
+  type Excursion,
+  logExcursion,
+  MAX_BACKFILL_GAP_MS,
+  mergeOpenExcursion,
+} from './excursion-log.js';
 import { createRainWindow, type RainWindow } from './rain-window.js';
 import { readSignal } from './signals.js';
 import { advanceThresholdState, NORMAL, type ThresholdState } from './threshold-state.js';
 
-/** Frames older than an hour arrive one a minute. */
-const MAX_GAP_MS = 90 * SECOND_MS;
 /** How long a replay waits for the next backfill message. */
 const REPLAY_TIMEOUT_MS = 2 * MINUTE_MS;
-
-interface Excursion {
-  condition: Condition;
-  value: number;
-  /** A backfilled event of the same condition that lasted until this time is the same excursion. */
-  earliestStart: number;
-  raisedAt: number;
-  /** The reading that cleared it, or the latest one while it lasts. */
-  endedAt: number;
-  isOpen: boolean;
-}
 
 interface ReplayCondition extends Condition {
   state: ThresholdState;
@@ -53,15 +42,13 @@ export function startBackfillAlarms(context: ServerContext, loader: ConditionLoa
   function createReplay(stationId: string): Replay {
     const station = createLiveStation(stationId);
     setLiveUnits(station, liveStations.get(stationId)?.units ?? []);
-    const conditions = loader
-      .loadConditions(station)
-      .map(({ definition, unit }) => ({
-        definition,
-        unit,
-        state: NORMAL,
-        excursion: null,
-        hasBeenNormal: false,
-      }));
+    const conditions = loader.loadConditions(station).map(({ definition, unit }) => ({
+      definition,
+      unit,
+      state: NORMAL,
+      excursion: null,
+      hasBeenNormal: false,
+    }));
     return { station, conditions, rainWindow: createRainWindow() };
   }
 
@@ -81,6 +68,7 @@ export function startBackfillAlarms(context: ServerContext, loader: ConditionLoa
       for (const excursion of excursions) logExcursion(context, stationId, excursion);
     });
   });
+  domainEvents.on('event.created', event => mergeOpenExcursion(context, event));
   domainEvents.on('station.changed', discardReplay);
   domainEvents.on('station.deleted', discardReplay);
   domainEvents.on('alarm-rules.changed', discardReplay);
@@ -110,45 +98,25 @@ function findExcursions({ station, conditions, rainWindow }: Replay, frames: Fra
 /** Returns the excursion that the reading belongs to. */
 function applyReading(condition: ReplayCondition, value: number | null, ts: number) {
   const { threshold } = condition.definition;
-  condition.state = advanceThresholdState(condition.state, threshold, value, ts, MAX_GAP_MS);
+  condition.state = advanceThresholdState(
+    condition.state,
+    threshold,
+    value,
+    ts,
+    MAX_BACKFILL_GAP_MS,
+  );
   if (value === null) return null;
   if (condition.state.phase === 'normal') condition.hasBeenNormal = true;
   const isOpen = condition.state.phase === 'active';
   if (isOpen && !condition.excursion) {
     // A replay that starts inside an excursion, as after a restart, must find the event logged before.
-    const earliestStart = condition.hasBeenNormal ? ts : ts - threshold.durationMs - 2 * MAX_GAP_MS;
+    const earliestStart = condition.hasBeenNormal
+      ? ts
+      : ts - threshold.durationMs - 2 * MAX_BACKFILL_GAP_MS;
     condition.excursion = { condition, value, earliestStart, raisedAt: ts, endedAt: ts, isOpen };
   }
   const { excursion } = condition;
   if (excursion) Object.assign(excursion, { endedAt: ts, isOpen });
   if (!isOpen) condition.excursion = null;
   return excursion;
-}
-
-/** Idempotent: an excursion that overlaps a stored event of its condition adds no second one. */
-function logExcursion(context: ServerContext, stationId: string, excursion: Excursion): void {
-  const { database } = context;
-  const { condition, value, earliestStart, raisedAt, endedAt } = excursion;
-  // Live frames run beside the backfill, and raise an open excursion's alarm up to one duration later.
-  const toleranceMs = excursion.isOpen ? condition.definition.threshold.durationMs + MAX_GAP_MS : 0;
-  const latestEvent = database
-    .select()
-    .from(events)
-    .where(
-      and(
-        eq(events.stationId, stationId),
-        eq(events.conditionKey, getConditionKey(condition)),
-        lte(events.ts, endedAt + toleranceMs),
-      ),
-    )
-    .orderBy(desc(events.ts))
-    .get();
-  const isLatestBackfilled = latestEvent !== undefined && isBackfilledEvent(latestEvent);
-  const start = isLatestBackfilled ? earliestStart : raisedAt;
-  if (!latestEvent || (latestEvent.clearedAt ?? Infinity) < start) {
-    const input = createEventInput(stationId, condition, value, true);
-    recordEvent(context, { ...input, ts: raisedAt, clearedAt: endedAt });
-  } else if (isLatestBackfilled) {
-    database.update(events).set({ clearedAt: endedAt }).where(eq(events.id, latestEvent.id)).run();
-  }
 }

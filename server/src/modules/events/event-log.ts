@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, gt, isNull, type SQL } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import { runTransaction } from '../../database/database.js';
 import type { CodedEvent } from './event-codes.js';
@@ -82,6 +82,11 @@ export function clearCondition(
     eq(events.conditionKey, conditionKey),
     isNull(events.clearedAt),
   ]);
+}
+
+/** Moves an alarm's start back, when backfilled readings show that it began earlier. */
+export function backdateEvent(context: ServerContext, eventId: string, ts: number): void {
+  updateEvent(context, { ts }, [eq(events.id, eventId), gt(events.ts, ts)]);
 }
 
 /** Keeps the first acknowledgement. It clears a one-off event, but never an alarm. */
