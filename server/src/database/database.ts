@@ -7,6 +7,9 @@ export const DATABASE_FILE_NAME = 'headrace.sqlite';
 /** The business data. Telemetry has a file of its own. */
 export type Database = ReturnType<typeof openDatabase>;
 
+/** Those of the innermost open transaction. */
+const commitCallbacksByDatabase = new WeakMap<Database, (() => void)[] | undefined>();
+
 export function openDatabase(dataDirectory: string) {
   const connection = openSqlite(
     join(dataDirectory, DATABASE_FILE_NAME),
@@ -20,7 +23,24 @@ export function openDatabase(dataDirectory: string) {
  * The write lock is taken first, because admin commands write from another process.
  */
 export function runTransaction<Result>(database: Database, work: () => Result): Result {
-  return database.$client.transaction(work).immediate();
+  const outerCallbacks = commitCallbacksByDatabase.get(database);
+  const callbacks: (() => void)[] = [];
+  commitCallbacksByDatabase.set(database, callbacks);
+  let result: Result;
+  try {
+    result = database.$client.transaction(work).immediate();
+  } finally {
+    commitCallbacksByDatabase.set(database, outerCallbacks);
+  }
+  for (const callback of callbacks) runAfterCommit(database, callback);
+  return result;
+}
+
+/** Runs `callback` after the outermost commit, at once outside a transaction, and never after a rollback. */
+export function runAfterCommit(database: Database, callback: () => void): void {
+  const callbacks = commitCallbacksByDatabase.get(database);
+  if (callbacks) callbacks.push(callback);
+  else callback();
 }
 
 /**
@@ -28,10 +48,10 @@ export function runTransaction<Result>(database: Database, work: () => Result): 
  * the next ordinary commit. SQLite refuses the change of `synchronous` inside a transaction.
  */
 export function runWithoutSync(database: Database, work: () => void): void {
-  database.$client.pragma('synchronous = NORMAL');
+  database.$client.exec('PRAGMA synchronous = NORMAL');
   try {
     work();
   } finally {
-    database.$client.pragma('synchronous = FULL');
+    database.$client.exec('PRAGMA synchronous = FULL');
   }
 }

@@ -27,6 +27,11 @@ export class ProblemError extends Error {
   }
 }
 
+/** For one invalid field that its schema alone cannot detect. */
+export function createFieldProblem(field: string, message: string): ProblemError {
+  return new ProblemError('validation_failed', message, { errors: [{ field, message }] });
+}
+
 export function createProblemResponse({ code, message, values }: ProblemError): Response {
   const status = PROBLEM_STATUSES[code];
   return Response.json(

@@ -114,9 +114,11 @@ export function startOfflineAlarms(context: ServerContext): () => void {
     else if (!outagesByStationId.has(id)) beginOutage(id, lastSeenAt ?? clock.now());
   });
   domainEvents.on('station.changed', ({ stationId }) => {
-    const isNew = !stationIds.has(stationId);
+    // A gateway's release is announced up to a second late, when its station may be deleted.
+    const station = stationIds.has(stationId) ? undefined : liveStations.get(stationId);
+    if (!station) return;
     stationIds.add(stationId);
-    if (isNew && !liveStations.get(stationId)?.online) beginOutage(stationId, clock.now());
+    if (!station.online) beginOutage(stationId, clock.now());
   });
   domainEvents.on('station.deleted', ({ stationId }) => {
     stationIds.delete(stationId);

@@ -24,6 +24,13 @@ type PendingCommand = Pick<
   | 'createdAt'
 >;
 
+interface CommandOutcome extends Partial<
+  Pick<CommandRow, 'failureCode' | 'resultCode' | 'resultText'>
+> {
+  status: 'done' | 'failed' | 'timeout';
+  finishedAt: number;
+}
+
 const getQueries = definePreparedQuery(database => {
   const hasId = eq(commands.id, sql.placeholder('id'));
   const isOpen = and(
@@ -53,6 +60,22 @@ const getQueries = definePreparedQuery(database => {
       .update(commands)
       .set({ status: 'sent', sentAt: sql`${sql.placeholder('sentAt')}` })
       .where(and(hasId, isNull(commands.finishedAt)))
+      .prepare(),
+    markAcked: database
+      .update(commands)
+      .set({ status: 'acked', ackedAt: sql`${sql.placeholder('ackedAt')}` })
+      .where(hasId)
+      .prepare(),
+    markFinished: database
+      .update(commands)
+      .set({
+        status: sql`${sql.placeholder('status')}`,
+        failureCode: sql`${sql.placeholder('failureCode')}`,
+        resultCode: sql`${sql.placeholder('resultCode')}`,
+        resultText: sql`${sql.placeholder('resultText')}`,
+        finishedAt: sql`${sql.placeholder('finishedAt')}`,
+      })
+      .where(hasId)
       .prepare(),
   };
 });
@@ -90,6 +113,15 @@ export function markCommandSent(database: Database, id: string, sentAt: number):
   getQueries(database).markSent.run({ id, sentAt });
 }
 
+export function markCommandAcked(database: Database, id: string, ackedAt: number): void {
+  getQueries(database).markAcked.run({ id, ackedAt });
+}
+
+export function markCommandFinished(database: Database, id: string, outcome: CommandOutcome): void {
+  const defaults = { failureCode: null, resultCode: null, resultText: null };
+  getQueries(database).markFinished.run({ ...defaults, ...outcome, id });
+}
+
 export function listCommandsOfUnit(
   database: Database,
   unitId: string,
@@ -120,10 +152,6 @@ export function listCommandsBetween(
     .limit(limit)
     .all()
     .map(toCommand);
-}
-
-export function updateCommand(database: Database, id: string, changes: Partial<CommandRow>): void {
-  database.update(commands).set(changes).where(eq(commands.id, id)).run();
 }
 
 /** Tells other modules and the station's subscribers. Call it after the change is committed. */

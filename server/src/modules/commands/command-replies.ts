@@ -1,13 +1,38 @@
-import { and, eq, gt, isNotNull } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, notExists, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import { type Database, runTransaction, runWithoutSync } from '../../database/database.js';
+import { definePreparedQuery } from '../../database/prepared-query.js';
 import { recordEvent } from '../events/event-log.js';
 import type { GatewayMessageOf } from '../gateways/protocol.js';
 import { units } from '../stations/tables.js';
-import { findCommandRow, publishCommand, updateCommand } from './command-records.js';
+import {
+  findCommandRow,
+  markCommandAcked,
+  markCommandFinished,
+  publishCommand,
+} from './command-records.js';
 import { type CommandRow, commands } from './tables.js';
 
 type CommandResult = GatewayMessageOf<'command.result'>;
+
+const getSaveLastOutputQuery = definePreparedQuery(database => {
+  const newerCommands = database
+    .select({ id: commands.id })
+    .from(commands)
+    .where(
+      and(
+        eq(commands.unitId, sql.placeholder('unitId')),
+        gt(commands.sequence, sql.placeholder('sequence')),
+        eq(commands.status, 'done'),
+        isNotNull(commands.valuePct),
+      ),
+    );
+  return database
+    .update(units)
+    .set({ lastOutputPct: sql`${sql.placeholder('valuePct')}` })
+    .where(and(eq(units.id, sql.placeholder('unitId')), notExists(newerCommands)))
+    .prepare();
+});
 
 /** Ignores a repeated or late ack, and one for another station's command. */
 export function recordCommandAck(
@@ -20,7 +45,7 @@ export function recordCommandAck(
   if (command.ackedAt !== null || command.finishedAt !== null) return;
   // Thousands arrive together in a schedule minute. A lost ack only makes its command time out sooner.
   runWithoutSync(context.database, () =>
-    updateCommand(context.database, commandId, { status: 'acked', ackedAt: context.clock.now() }),
+    markCommandAcked(context.database, commandId, context.clock.now()),
   );
   publishCommand(context, commandId);
 }
@@ -33,14 +58,18 @@ export function recordCommandResult(
 ): void {
   const command = findCommandRow(context.database, result.commandId);
   if (command?.stationId !== stationId) return;
-  if (command.finishedAt === null) finishCommand(context, command, result);
-  else if (command.status !== result.status) recordLateResult(context, command, result);
+  if (command.finishedAt === null) {
+    // A result that a power loss undoes leaves its command open, so it times out as "outcome unknown".
+    runWithoutSync(context.database, () => finishCommand(context, command, result));
+  } else if (command.status !== result.status) {
+    recordLateResult(context, command, result);
+  }
 }
 
 function finishCommand(context: ServerContext, command: CommandRow, result: CommandResult): void {
   const { database } = context;
   runTransaction(database, () => {
-    updateCommand(database, command.id, {
+    markCommandFinished(database, command.id, {
       status: result.status,
       failureCode: result.status === 'failed' ? 'gateway_failure' : null,
       resultCode: result.resultCode ?? null,
@@ -80,18 +109,5 @@ function recordLateResult(
 /** Remembers the output for the next Start, unless a newer command has already set one. */
 function saveLastOutput(database: Database, { unitId, valuePct, sequence }: CommandRow): void {
   if (unitId === null || valuePct === null) return;
-  const newerCommand = database
-    .select({ id: commands.id })
-    .from(commands)
-    .where(
-      and(
-        eq(commands.unitId, unitId),
-        gt(commands.sequence, sequence),
-        eq(commands.status, 'done'),
-        isNotNull(commands.valuePct),
-      ),
-    )
-    .get();
-  if (newerCommand) return;
-  database.update(units).set({ lastOutputPct: valuePct }).where(eq(units.id, unitId)).run();
+  getSaveLastOutputQuery(database).run({ unitId, valuePct, sequence });
 }

@@ -1,8 +1,9 @@
 import { isNull } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
+import { runWithoutSync } from '../../database/database.js';
 import type { CancelTimer } from '../../time/clock.js';
 import { SECOND_MS } from '../../time/durations.js';
-import { findCommandRow, publishCommand, updateCommand } from './command-records.js';
+import { findCommandRow, markCommandFinished, publishCommand } from './command-records.js';
 import { getTimeoutAt } from './command-rules.js';
 import { type CommandRow, commands } from './tables.js';
 
@@ -22,7 +23,8 @@ export function startCommandTimeouts(context: ServerContext): () => void {
   function setTimer(id: string, delayMs: number): void {
     cancelTimerByCommandId.set(
       id,
-      clock.setTimeout(() => timeOutCommand(id), delayMs),
+      // Thousands can time out together, and the next start repeats a timeout that a power loss undid.
+      clock.setTimeout(() => runWithoutSync(database, () => timeOutCommand(id)), delayMs),
     );
   }
 
@@ -31,7 +33,7 @@ export function startCommandTimeouts(context: ServerContext): () => void {
     // The command was deleted if its station was.
     if (!findCommandRow(database, id)) return;
     try {
-      updateCommand(database, id, { status: 'timeout', finishedAt: clock.now() });
+      markCommandFinished(database, id, { status: 'timeout', finishedAt: clock.now() });
     } catch (error) {
       // Left open, the command would block every later one for its unit.
       context.logger.error({ err: error, commandId: id }, 'Saving a command timeout failed');

@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
-import { runTransaction } from '../../database/database.js';
+import { runAfterCommit, runTransaction } from '../../database/database.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
 import { ProblemError } from '../../http/problem.js';
 import { deleteExclusion, findExclusion, saveExclusion } from '../exclusions/exclusions.js';
@@ -13,8 +13,8 @@ import {
   findOpenCommand,
   getStoredCommand,
   insertPendingCommand,
+  markCommandFinished,
   publishCommand,
-  updateCommand,
 } from './command-records.js';
 import {
   ACK_TIMEOUT_MS,
@@ -23,10 +23,10 @@ import {
   resolveOutputPct,
   type UnitAction,
 } from './command-rules.js';
+import { storeModeChange } from './mode-changes.js';
 import { assertOriginAllowed, getExclusionChange, type OriginRequest } from './origin-rules.js';
 import type { Command } from './schemas.js';
 import { sendCommands, type StoredCommand } from './send-commands.js';
-import { commands } from './tables.js';
 
 interface CommonInput {
   /** Repeating an id returns the existing command and sends nothing. */
@@ -114,7 +114,7 @@ export function storeCommand(
 
   const createdAt = clock.now();
   if (openCommand) {
-    updateCommand(database, openCommand.id, {
+    markCommandFinished(database, openCommand.id, {
       status: 'failed',
       failureCode: 'superseded',
       finishedAt: createdAt,
@@ -222,12 +222,9 @@ function resolveStorageTarget(
   return { unitId: null, powerKw };
 }
 
-/** Modes run on the server, so the record is done at once and nothing goes to the gateway. */
 function recordModeChange(context: ServerContext, input: ModeInput): Command {
-  const now = context.clock.now();
-  context.database
-    .insert(commands)
-    .values({ ...input, status: 'done', createdAt: now, finishedAt: now })
-    .run();
-  return publishCommand(context, input.id);
+  const { database, clock } = context;
+  storeModeChange(database, input, clock.now());
+  runAfterCommit(database, () => publishCommand(context, input.id));
+  return getStoredCommand(database, input.id);
 }

@@ -1,5 +1,5 @@
 import type { ServerContext } from '../../context.js';
-import { runTransaction } from '../../database/database.js';
+import { runTransaction, runWithoutSync } from '../../database/database.js';
 import type { GatewayConnection } from '../gateways/gateway-connections.js';
 import type { ServerMessageOf } from '../gateways/protocol.js';
 import { markCommandSent, publishCommand } from './command-records.js';
@@ -28,9 +28,9 @@ export function sendCommands(context: ServerContext, storedCommands: StoredComma
     sentIds.push(id);
   }
   try {
-    runTransaction(database, () =>
-      sentIds.forEach(id => markCommandSent(database, id, clock.now())),
-    );
+    const markAllSent = () => sentIds.forEach(id => markCommandSent(database, id, clock.now()));
+    // `pending` and `sent` time out alike, so the difference needs no fsync.
+    runWithoutSync(database, () => runTransaction(database, markAllSent));
   } catch (error) {
     // The commands are stored and on their way, so the caller must not report them as refused.
     context.logger.error({ err: error }, 'Marking commands as sent failed');

@@ -1,8 +1,9 @@
-import { createHash, randomBytes, randomInt, timingSafeEqual } from 'node:crypto';
+import { createHash, randomBytes, randomInt, randomUUID, timingSafeEqual } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { type Database, runTransaction } from '../../database/database.js';
 import { ProblemError } from '../../http/problem.js';
 import type { Clock } from '../../time/clock.js';
+import { storeModeChange } from '../commands/mode-changes.js';
 import { organizations } from '../organizations/tables.js';
 import { stations } from '../stations/tables.js';
 import { gatewaySerialSchema } from './serial-schemas.js';
@@ -49,20 +50,25 @@ export function addGateway(
 
 /** Undoes a claim. The station keeps its history and waits, in Manual, for another gateway. */
 export function releaseGateway(
-  { database }: ProvisioningContext,
+  { database, clock }: ProvisioningContext,
   serialInput: string,
 ): { serial: string; stationId: string | null } {
   const { serial } = getGateway(database, serialInput);
   return runTransaction(database, () => {
-    const [station] = database
-      .update(stations)
-      .set({ gatewaySerial: null, mode: 'manual' })
-      .where(eq(stations.gatewaySerial, serial))
-      .returning({ id: stations.id })
-      .all();
-    if (station)
-      database.insert(gatewayChanges).values({ serial, releasedStationId: station.id }).run();
-    return { serial, stationId: station?.id ?? null };
+    const hasSerial = eq(stations.gatewaySerial, serial);
+    const station = database.select().from(stations).where(hasSerial).get();
+    if (!station) return { serial, stationId: null };
+    const stationId = station.id;
+    database.update(stations).set({ gatewaySerial: null, mode: 'manual' }).where(hasSerial).run();
+    if (station.mode !== 'manual') {
+      storeModeChange(
+        database,
+        { id: randomUUID(), stationId, origin: 'user', userId: null, mode: 'manual' },
+        clock.now(),
+      );
+    }
+    database.insert(gatewayChanges).values({ serial, releasedStationId: stationId }).run();
+    return { serial, stationId };
   });
 }
 

@@ -3,6 +3,8 @@ import type { User } from '../auth/tables.js';
 import { recordEvent } from '../events/event-log.js';
 import { notifyUser } from '../notifications/notify-user.js';
 import { findStation } from '../stations/station-queries.js';
+import type { StationRow } from '../stations/tables.js';
+import { listStationLockouts } from './lockout-records.js';
 import type { Lockout } from './schemas.js';
 
 /** Events outlive accounts, so they store the lock owner's id and never a name. */
@@ -76,6 +78,25 @@ export function recordLockoutOverride(
       zh: `业主已强制解除您的锁，该机组可能启动。原因：${reason}`,
     },
   });
+}
+
+/** Call it in the transaction that deletes the station, before the deletion removes its locks. */
+export function notifyLockOwnersOfDeletion(context: ServerContext, station: StationRow): void {
+  for (const lockout of listStationLockouts(context.database, [station.id])) {
+    if (lockout.userId === null || lockout.userId === station.ownerId) continue;
+    notifyUser(context, {
+      ...getNotificationAttributes(lockout),
+      // A notification that targets the station would be deleted with it.
+      target: undefined,
+      userId: lockout.userId,
+      id: `lockout_deleted:${lockout.id}`,
+      level: 'critical',
+      body: {
+        en: 'The owner deleted this station, which removed your lock. This unit can be started.',
+        zh: '业主已删除该电站，您的锁随之解除，该机组可能启动。',
+      },
+    });
+  }
 }
 
 function getEventAttributes({ stationId, unitId }: Lockout) {

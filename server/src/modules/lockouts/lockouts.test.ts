@@ -148,6 +148,17 @@ describe('override', () => {
   });
 });
 
+it('notifies a lock owner when the station is deleted', async () => {
+  const { server, operator, technician, station, order, completeOrder, postLock } = await setUp();
+  await postLock();
+  await postLock(operator);
+  await completeOrder(order);
+  await operator.delete(`/stations/${station.id}?name=${encodeURIComponent(station.name)}`);
+  expect(server.sentPushes.filter(({ level }) => level === 'critical')).toMatchObject([
+    { userId: technician.user.id, body: expect.stringContaining('deleted this station') },
+  ]);
+});
+
 describe('a lock survives', () => {
   it("the lock owner's account deletion, without the name", async () => {
     const { technician, postLock, postCommand, fetchUnit } = await setUp();

@@ -7,7 +7,11 @@ import { createPage, type Page, type PageQuery, parseCursor } from '../../http/p
 import { ProblemError } from '../../http/problem.js';
 import { authorizeStation, authorizeUnit, canReadStation } from '../auth/authorization.js';
 import type { User } from '../auth/tables.js';
-import { findOpenCommand, publishCommand, updateCommand } from '../commands/command-records.js';
+import {
+  findOpenCommand,
+  markCommandFinished,
+  publishCommand,
+} from '../commands/command-records.js';
 import { saveExclusion } from '../exclusions/exclusions.js';
 import type { UnitRow } from '../stations/tables.js';
 import { recordLockoutChange, recordLockoutOverride } from './lockout-events.js';
@@ -111,7 +115,7 @@ function deleteLockout(
 function failOpenStart({ database, clock }: ServerContext, unit: UnitRow): string | undefined {
   const command = findOpenCommand(database, unit.stationId, unit.id);
   if (command?.action !== 'start') return undefined;
-  updateCommand(database, command.id, {
+  markCommandFinished(database, command.id, {
     status: 'failed',
     failureCode: 'locked_out',
     finishedAt: clock.now(),

@@ -2,11 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import { runTransaction } from '../../database/database.js';
-import { ProblemError } from '../../http/problem.js';
+import { createFieldProblem, ProblemError } from '../../http/problem.js';
 import { authorizeStation } from '../auth/authorization.js';
 import type { User } from '../auth/tables.js';
 import { createCommand, getOnlineStation } from '../commands/create-command.js';
-import { deleteCommandExclusions } from '../exclusions/exclusions.js';
 import type { LiveStation } from '../live/live-station.js';
 import { createLiveStation } from '../live/live-values.js';
 import { areLevelSettingsValid } from '../stations/level-settings.js';
@@ -37,10 +36,8 @@ export function setMode(
       .set({ mode, targetKw, unitPriority, levelSettings })
       .where(eq(stations.id, stationId))
       .run();
-    if (mode === 'manual') deleteCommandExclusions(database, stationId);
-    const id = randomUUID();
     createCommand(context, {
-      id,
+      id: randomUUID(),
       stationId,
       origin: 'user',
       userId: user.id,
@@ -140,8 +137,4 @@ function assertTargetValid(
     `targetKw ${targetKw} exceeds ${maxTargetKw}, the rated power of the units that are not in fault`,
     { maxTargetKw },
   );
-}
-
-function createFieldProblem(field: string, message: string): ProblemError {
-  return new ProblemError('validation_failed', message, { errors: [{ field, message }] });
 }

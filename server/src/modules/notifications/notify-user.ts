@@ -16,7 +16,8 @@ export interface NotificationInput {
   /** `critical` ignores switches and quiet hours. `info` is dropped in the category `alarm` only. */
   level: EventLevel;
   category: NotificationCategory;
-  target: NotificationTarget;
+  /** Without it, a tap only opens the app. */
+  target?: NotificationTarget;
   /** A string is text that a user wrote, which is not translated. */
   title: LocalizedText | string;
   body: LocalizedText | string;

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { connectPhone, setUpNotifications } from '../../../test/test-notifications.js';
+import { runTransaction } from '../../database/database.js';
 import { DAY_MS, HOUR_MS } from '../../time/durations.js';
 import { issueToken } from '../auth/tokens.js';
 import { notifications, pushClients } from './tables.js';
@@ -19,6 +20,22 @@ describe('stored delivery', () => {
     expect(await listBodies(secondSocket)).toEqual(['Alarm 1']);
     await secondSocket.confirmNotification(event.id);
     expect(await listBodies(await connectPhone(server, operator))).toEqual([]);
+  });
+
+  it('sends nothing for an event whose transaction rolls back', async () => {
+    const { server, operator, addEvent } = await setUpDelivery();
+    const { database } = server.context;
+    const phone = await connectPhone(server, operator);
+    function addEventAndThrow() {
+      addEvent();
+      throw new Error('write error');
+    }
+    expect(() => runTransaction(database, addEventAndThrow)).toThrow('write error');
+    runTransaction(database, () => {
+      addEvent();
+      expect(() => runTransaction(database, addEventAndThrow)).toThrow('write error');
+    });
+    expect(await listBodies(phone)).toEqual(['Alarm 2']);
   });
 
   it("delivers to each of a user's two phones", async () => {

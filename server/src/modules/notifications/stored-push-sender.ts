@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq, ne } from 'drizzle-orm';
-import { type Database, runTransaction } from '../../database/database.js';
+import { type Database, runAfterCommit, runTransaction } from '../../database/database.js';
 import type { Clock } from '../../time/clock.js';
 import { toIsoTime } from '../../time/iso-time.js';
 import type { RealtimeHub } from '../realtime/realtime-hub.js';
@@ -32,7 +32,7 @@ export function createStoredPushSender(
       if (!notification) return;
       const clients = database.select().from(pushClients).where(eq(pushClients.userId, userId));
       for (const { tokenHash } of clients.all()) {
-        publishNotification(realtime, tokenHash, notification);
+        runAfterCommit(database, () => publishNotification(realtime, tokenHash, notification));
       }
     },
   };

@@ -1,4 +1,5 @@
 import type { ServerContext } from '../../context.js';
+import { runAfterCommit } from '../../database/database.js';
 import { findEvent } from '../events/event-queries.js';
 import { findStation } from '../stations/station-queries.js';
 import { publishStationChange } from '../stations/station-change.js';
@@ -37,7 +38,9 @@ export function registerPublishers(context: ServerContext): void {
 
   domainEvents.on('event.created', ({ id, stationId }) => {
     const event = findEvent(database, id);
-    if (event) realtime.publish(getEventAudience(stationId), { type: 'event.new', event });
+    if (!event) return;
+    const audience = getEventAudience(stationId);
+    runAfterCommit(database, () => realtime.publish(audience, { type: 'event.new', event }));
   });
   domainEvents.on('event.changed', ({ id, stationId }) => {
     realtime.publish(getEventAudience(stationId), {

@@ -22,7 +22,7 @@ import {
 
 export const MAX_RUN_DELAY_MS = 2 * MINUTE_MS;
 
-export interface DueRun {
+interface DueRun {
   schedule: ScheduleRow;
   dueAt: number;
   unit: UnitRow;

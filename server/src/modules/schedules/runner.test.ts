@@ -133,6 +133,17 @@ describe('restarts', () => {
     expect(await fixture.listRunEvents()).toMatchObject([toFailure('missed')]);
   });
 
+  it('keeps a Start before its later Stop when an outage has lasted days', async () => {
+    const fixture = await startScheduleStation();
+    await fixture.addSchedule({ days: [1, 2] });
+    await fixture.addSchedule({ action: 'stop', time: '06:01', days: [2] });
+    await fixture.server.restart(DAY_MS + 6.5 * MINUTE_MS);
+    await fixture.reconnectGateway();
+    fixture.server.clock.advance(5000);
+    expect(await fixture.listSentCommands()).toMatchObject([{ action: 'stop' }]);
+    expect(await fixture.listRunEvents()).toMatchObject([toFailure('missed')]);
+  });
+
   it('sends only the Stop when a late Start and a later Stop are due together', async () => {
     const fixture = await startScheduleStation();
     await fixture.addSchedule({ action: 'stop', time: '06:01' });

@@ -1,63 +1,80 @@
-import { asc, eq, lte, sql } from 'drizzle-orm';
+import { and, asc, eq, lte, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import { runTransaction } from '../../database/database.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
 import { MINUTE_MS, SECOND_MS } from '../../time/durations.js';
 import { sendCommands } from '../commands/send-commands.js';
 import { stations, units } from '../stations/tables.js';
-import { type DueRun, storeRun } from './run-schedule.js';
+import { MAX_RUN_DELAY_MS, storeRun } from './run-schedule.js';
 import { publishScheduleChange } from './schedule-records.js';
-import { schedules } from './tables.js';
+import { type ScheduleRow, schedules } from './tables.js';
 
-/** Runs that share one commit. Between batches, the gateways' replies delay the remaining runs. */
-const BATCH_SIZE = 2500;
+/** Runs that share one commit. Frames, and so alarms, are handled between two batches. */
+const BATCH_SIZE = 100;
 /** After a server start, gateways get this long to reconnect before they count as offline. */
 const RECONNECT_TIMEOUT_MS = MINUTE_MS;
 const RETRY_INTERVAL_MS = 2 * SECOND_MS;
 
-const getDueRunsQuery = definePreparedQuery(database =>
-  database
-    .select({
-      schedule: schedules,
-      dueAt: sql<number>`${schedules.nextRunAt}`,
-      unit: units,
-      station: { mode: stations.mode, levelMin: stations.levelMin },
-    })
-    .from(schedules)
-    .innerJoin(units, eq(units.id, schedules.unitId))
-    .innerJoin(stations, eq(stations.id, schedules.stationId))
-    .where(lte(schedules.nextRunAt, sql.placeholder('now')))
-    .orderBy(asc(schedules.nextRunAt), asc(schedules.time))
-    .limit(BATCH_SIZE)
-    .offset(sql.placeholder('offset'))
-    .prepare(),
-);
+interface DueSchedule extends Pick<ScheduleRow, 'id' | 'stationId' | 'unitId'> {
+  dueAt: number;
+}
 
-/** Makes one indexed query at the start of each minute, and runs what is due. */
+const getQueries = definePreparedQuery(database => {
+  const { id, stationId, unitId, nextRunAt, time } = schedules;
+  const dueAt = sql<number>`${nextRunAt}`;
+  const isDue = lte(nextRunAt, sql.placeholder('now'));
+  return {
+    selectDueSchedules: database
+      .select({ id, stationId, unitId, dueAt })
+      .from(schedules)
+      .where(isDue)
+      .orderBy(asc(nextRunAt), asc(time))
+      .prepare(),
+    selectDueRun: database
+      .select({
+        schedule: schedules,
+        dueAt,
+        unit: units,
+        station: { mode: stations.mode, levelMin: stations.levelMin },
+      })
+      .from(schedules)
+      .innerJoin(units, eq(units.id, unitId))
+      .innerJoin(stations, eq(stations.id, stationId))
+      .where(and(eq(id, sql.placeholder('id')), isDue))
+      .prepare(),
+  };
+});
+
+/** Makes one indexed query at the start of each minute, and runs what is due in batches. */
 export function startScheduleRunner(context: ServerContext): () => void {
   const { clock, database, logger } = context;
   const reconnectEndsAt = clock.now() + RECONNECT_TIMEOUT_MS;
-  let cancelTimer = clock.setTimeout(() => runNextBatch(0), 0);
+  let queue: DueSchedule[] = [];
+  let cancelTimer = clock.setTimeout(runNextStep, 0);
 
-  /** Deferred runs stay due and sort first, so `deferredCount` is the query's offset. */
-  function runNextBatch(deferredCount: number): void {
+  function runNextStep(): void {
+    let delayMs = 0;
     try {
-      const now = clock.now();
-      const dueRuns = getDueRunsQuery(database).all({ now, offset: deferredCount });
-      if (dueRuns.length === 0) {
-        return scheduleBatch(deferredCount > 0 ? RETRY_INTERVAL_MS : MINUTE_MS - (now % MINUTE_MS));
-      }
-      const runs = dueRuns.filter(run => now >= reconnectEndsAt || isUnitReporting(context, run));
-      executeRuns(context, runs);
-      scheduleBatch(0, deferredCount + dueRuns.length - runs.length);
+      if (queue.length === 0) delayMs = fillQueue(clock.now());
+      else executeRuns(context, queue.splice(0, BATCH_SIZE));
     } catch (error) {
       logger.error({ err: error }, 'Schedule batch failed');
-      scheduleBatch(RETRY_INTERVAL_MS);
+      // The failed runs are still due, and must stay ahead of their units' later runs.
+      queue = [];
+      delayMs = RETRY_INTERVAL_MS;
     }
+    cancelTimer = clock.setTimeout(runNextStep, delayMs);
   }
 
-  function scheduleBatch(delayMs: number, deferredCount = 0): void {
-    cancelTimer = clock.setTimeout(() => runNextBatch(deferredCount), delayMs);
+  /** Returns the delay before the next step. */
+  function fillQueue(now: number): number {
+    const dueSchedules = getQueries(database).selectDueSchedules.all({ now });
+    if (dueSchedules.length === 0) return MINUTE_MS - (now % MINUTE_MS);
+    // Missed runs come first: the next run of their schedule may precede others that are due.
+    queue = dueSchedules.filter(({ dueAt }) => dueAt < now - MAX_RUN_DELAY_MS);
+    if (queue.length > 0) return 0;
+    queue = dueSchedules.filter(due => now >= reconnectEndsAt || isUnitReporting(context, due));
+    return queue.length > 0 ? 0 : RETRY_INTERVAL_MS;
   }
 
   return () => cancelTimer();
@@ -66,21 +83,31 @@ export function startScheduleRunner(context: ServerContext): () => void {
 /** Records every run that is due as missed, however recent it is. */
 export function skipDueRuns(context: ServerContext): void {
   const now = context.clock.now();
-  const listDueRuns = () => getDueRunsQuery(context.database).all({ now, offset: 0 });
-  for (let runs = listDueRuns(); runs.length > 0; runs = listDueRuns()) {
-    runTransaction(context.database, () => runs.forEach(run => storeRun(context, run, now + 1)));
-  }
+  const { selectDueSchedules, selectDueRun } = getQueries(context.database);
+  runTransaction(context.database, () => {
+    for (const { id } of selectDueSchedules.all({ now })) {
+      const run = selectDueRun.get({ id, now });
+      if (run) storeRun(context, run, now + 1);
+    }
+  });
 }
 
-function isUnitReporting({ liveStations }: ServerContext, { unit }: DueRun): boolean {
-  const liveUnit = liveStations.get(unit.stationId)?.units.find(({ id }) => id === unit.id);
+/** The connection is checked first, because `liveStations.get` may load a snapshot from the database. */
+function isUnitReporting(context: ServerContext, { stationId, unitId }: DueSchedule): boolean {
+  if (!context.gatewayConnections.getByStation(stationId)) return false;
+  const liveUnit = context.liveStations.get(stationId)?.units.find(({ id }) => id === unitId);
   return liveUnit !== undefined && liveUnit.state !== 'offline';
 }
 
 /** Nothing is sent before the commit, so a crash can lose a command but never repeat one. */
-function executeRuns(context: ServerContext, runs: DueRun[]): void {
+function executeRuns(context: ServerContext, dueSchedules: DueSchedule[]): void {
+  const { selectDueRun } = getQueries(context.database);
   const results = runTransaction(context.database, () =>
-    runs.map(run => ({ ...storeRun(context, run), stationId: run.schedule.stationId })),
+    dueSchedules.flatMap(({ id, stationId }) => {
+      // The schedule may have been edited or deleted since it was queued.
+      const run = selectDueRun.get({ id, now: context.clock.now() });
+      return run ? [{ ...storeRun(context, run), stationId }] : [];
+    }),
   );
   sendCommands(
     context,

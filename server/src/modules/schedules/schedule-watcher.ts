@@ -1,12 +1,30 @@
-import { and, eq, ne, type SQL } from 'drizzle-orm';
+import { and, eq, ne, type SQL, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import { runTransaction } from '../../database/database.js';
+import { definePreparedQuery } from '../../database/prepared-query.js';
 import type { Command } from '../commands/schemas.js';
 import { stations } from '../stations/tables.js';
 import { recordFailedRun } from './run-events.js';
 import { publishScheduleChange } from './schedule-records.js';
 import { planNextRun } from './schedule-times.js';
 import { type RunFailureReason, schedules } from './tables.js';
+
+const getSaveResultQuery = definePreparedQuery(database =>
+  database
+    .update(schedules)
+    .set({
+      lastStatus: sql`${sql.placeholder('status')}`,
+      lastFailureReason: sql`${sql.placeholder('reason')}`,
+    })
+    .where(
+      and(
+        eq(schedules.lastCommandId, sql.placeholder('commandId')),
+        eq(schedules.lastStatus, 'sent'),
+      ),
+    )
+    .returning()
+    .prepare(),
+);
 
 /** Follows command results and time zone changes. Register it before open commands can time out. */
 export function registerScheduleWatcher(context: ServerContext): void {
@@ -30,12 +48,12 @@ function getFailureReason({ status, failureCode }: Command): RunFailureReason | 
 function saveResult(context: ServerContext, command: Command): void {
   const reason = getFailureReason(command);
   runTransaction(context.database, () => {
-    const [schedule] = context.database
-      .update(schedules)
-      .set({ lastStatus: reason ? 'failed' : 'done', lastFailureReason: reason })
-      .where(and(eq(schedules.lastCommandId, command.id), eq(schedules.lastStatus, 'sent')))
-      .returning()
-      .all();
+    const status = reason ? 'failed' : 'done';
+    const [schedule] = getSaveResultQuery(context.database).all({
+      commandId: command.id,
+      status,
+      reason,
+    });
     // A superseding Stop is intended, so it raises no warning.
     if (schedule && reason && reason !== 'superseded') recordFailedRun(context, schedule, reason);
   });

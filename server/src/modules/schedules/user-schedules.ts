@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { ServerContext } from '../../context.js';
 import type { Database } from '../../database/database.js';
 import { createPage, type Page, type PageQuery, parseCursor } from '../../http/pagination.js';
-import { ProblemError } from '../../http/problem.js';
+import { createFieldProblem, ProblemError } from '../../http/problem.js';
 import { authorizeStation, authorizeUnit, canReadStation } from '../auth/authorization.js';
 import type { User } from '../auth/tables.js';
 import { resolveOutputPct } from '../commands/command-rules.js';
@@ -70,7 +70,7 @@ export function updateSchedule(
   const schedule = { ...previous, ...(keepsAction ? {} : { valuePct: null }), ...input };
   const { unit } = authorizeUnit(context, user, schedule.unitId, 'control');
   if (unit.stationId !== previous.stationId) {
-    throw createFieldError('unitId', `Unit ${unit.id} belongs to another station`);
+    throw createFieldProblem('unitId', `Unit ${unit.id} belongs to another station`);
   }
   const getTiming = ({ time, days, enabled }: ScheduleRow) => ({ time, days, enabled });
   // With the same timing, a run that is due at this moment must not be lost.
@@ -98,7 +98,7 @@ function authorizeSchedule(context: ServerContext, user: User, id: string): Sche
 function saveSchedule(context: ServerContext, unit: UnitRow, input: ScheduleRow): Schedule {
   const row = { ...input, valuePct: input.action === 'stop' ? null : input.valuePct };
   if (row.action === 'set_output' && row.valuePct === null) {
-    throw createFieldError('valuePct', 'valuePct is required for action "set_output"');
+    throw createFieldProblem('valuePct', 'valuePct is required for action "set_output"');
   }
   // Disabling always succeeds, also after the unit was retired or its minKw was raised.
   if (row.enabled) {
@@ -151,8 +151,4 @@ function assertBelowLimit(database: Database, stationId: string): void {
     `Station ${stationId} already has the maximum of ${MAX_SCHEDULES_PER_STATION} schedules`,
     { maxScheduleCount: MAX_SCHEDULES_PER_STATION },
   );
-}
-
-function createFieldError(field: string, message: string): ProblemError {
-  return new ProblemError('validation_failed', message, { errors: [{ field, message }] });
 }

@@ -4,6 +4,7 @@ import { runTransaction } from '../../database/database.js';
 import { ProblemError } from '../../http/problem.js';
 import { authorizeStation } from '../auth/authorization.js';
 import type { User } from '../auth/tables.js';
+import { notifyLockOwnersOfDeletion } from '../lockouts/lockout-events.js';
 import { workOrders } from '../work-orders/tables.js';
 import { normalizeSearchText } from './search-text.js';
 import { publishStationChange } from './station-change.js';
@@ -26,6 +27,7 @@ export function deleteStation(
   assertNoOpenOrder(context, stationId);
   const { database } = context;
   runTransaction(database, () => {
+    notifyLockOwnersOfDeletion(context, station);
     database.delete(stations).where(eq(stations.id, stationId)).run();
     database.insert(pendingStationDeletions).values({ stationId }).run();
   });

@@ -7,7 +7,6 @@ import { ProblemError } from '../../http/problem.js';
 import { authorizeStation } from '../auth/authorization.js';
 import type { User } from '../auth/tables.js';
 import { createCommand } from '../commands/create-command.js';
-import { deleteCommandExclusions } from '../exclusions/exclusions.js';
 import { findGateway } from '../gateways/provisioning.js';
 import { findDefaultOrganization, getOrganizationByCode } from '../organizations/organizations.js';
 import { getPairableGateway } from './discovery.js';
@@ -104,7 +103,6 @@ export function changeServiceOrganization(
 
 function recordReturnToManual(context: ServerContext, user: User, station: StationRow): void {
   if (station.mode === 'manual') return;
-  deleteCommandExclusions(context.database, station.id);
   createCommand(context, {
     id: randomUUID(),
     stationId: station.id,
