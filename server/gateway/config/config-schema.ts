@@ -12,7 +12,14 @@ import {
   storageSetpointSchema,
   unitSetpointSchema,
 } from './point-schemas.js';
-import { defineInteger, defineNumber, defineText, identifierSchema } from './scalar-schemas.js';
+import {
+  defineInteger,
+  defineKeyword,
+  defineNumber,
+  defineText,
+  identifierSchema,
+  normalizeKeyword,
+} from './scalar-schemas.js';
 
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 
@@ -37,7 +44,7 @@ const serverSchema = z.strictObject({
 });
 
 const deviceShape = {
-  wordOrder: z.enum(WORD_ORDERS),
+  wordOrder: defineKeyword(WORD_ORDERS),
   timeoutMs: defineInteger(100, 3000).default(1000),
   maxReadGap: defineInteger(0, 100).default(0),
   maxReadCount: defineInteger(4, 125).default(125),
@@ -58,7 +65,7 @@ const deviceSchema = z.discriminatedUnion(
       protocol: z.literal('rtu'),
       path: defineText(300),
       baudRate: defineInteger(1200, 921_600),
-      parity: z.enum(['none', 'even', 'odd']),
+      parity: defineKeyword(['none', 'even', 'odd']),
       stopBits: defineInteger(1, 2).default(1),
       // 0 is the broadcast address, which would start every unit on the line.
       unitId: defineInteger(1, 247),
@@ -66,6 +73,11 @@ const deviceSchema = z.discriminatedUnion(
   ],
   'Expected "protocol: tcp" or "protocol: rtu"',
 );
+
+function normalizeProtocol(device: unknown): unknown {
+  if (typeof device !== 'object' || device === null || !('protocol' in device)) return device;
+  return { ...device, protocol: normalizeKeyword(device.protocol, ['tcp', 'rtu']) };
+}
 
 const unitSchema = z.strictObject({
   key: identifierSchema,
@@ -111,7 +123,7 @@ const storageSchema = z.strictObject({
 export const configSchema = z.strictObject({
   server: serverSchema,
   dataDirectory: defineText(300),
-  devices: z.record(identifierSchema, deviceSchema),
+  devices: z.record(identifierSchema, z.preprocess(normalizeProtocol, deviceSchema)),
   units: z.array(unitSchema).min(1).max(MAX_UNIT_COUNT),
   station: stationSchema.optional(),
   storage: storageSchema.optional(),

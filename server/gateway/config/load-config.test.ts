@@ -25,6 +25,12 @@ test('accepts the example', () => {
 
 test.each([
   ['a byte-order mark and CRLF', text => `\uFEFF${text.replaceAll('\n', '\r\n')}`],
+  ['CR line ends', text => text.replaceAll('\n', '\r')],
+  ['no-break spaces', text => text.replaceAll(' ', '\u00A0')],
+  [
+    'keywords in upper case',
+    text => text.replace(/tcp|rtu|float32|lowFirst|running/g, each => each.toUpperCase()),
+  ],
   ['trailing spaces', text => text.replaceAll('\n', '  \n')],
   ['a lower-case serial', text => text.replace('ABCD2345EFGH', 'abcd2345efgh')],
   ['full-width digits', text => text.replace('ratedKw: 500', 'ratedKw: ５００')],

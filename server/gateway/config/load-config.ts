@@ -20,13 +20,15 @@ const SYNTAX_MESSAGES: Partial<Record<ErrorCode, string>> = {
   BLOCK_AS_IMPLICIT_KEY: 'Check the indentation of the next line, and quote a text that has ": "',
 };
 const DEFAULT_SYNTAX_MESSAGE =
-  'Invalid YAML. Check the indentation, brackets and quotes, and that each key ends in ": " (ASCII colon, space)';
+  'Invalid YAML. Check the indentation (spaces, not tabs), brackets and quotes, and that each key ends in ": " (ASCII colon, space)';
 const TYPE_NAMES: Record<string, string> = { array: 'a list', string: 'a single value' };
 
 /** Throws an error with one `FILE:LINE: key: cause` line per problem. It never quotes a value. */
 export function loadConfig(filePath: string): GatewayConfig {
   const lineCounter = new LineCounter();
-  const document = parseDocument(readText(filePath), {
+  // Text copied from a web page or a PDF has no-break spaces, which YAML does not treat as spaces.
+  const text = readText(filePath).replaceAll('\u00A0', ' ').replace(/\r\n?/g, '\n');
+  const document = parseDocument(text, {
     schema: 'failsafe',
     merge: true,
     logLevel: 'error',

@@ -3,6 +3,7 @@ import { DATA_TYPES, getWordCount, WORD_ORDERS } from '../modbus/register-codec.
 import {
   defineCodeTable,
   defineInteger,
+  defineKeyword,
   defineNumber,
   defineText,
   identifierSchema,
@@ -18,12 +19,12 @@ export function isBitTable(table: Table): boolean {
 }
 
 const addressSchema = defineInteger(0, MAX_ADDRESS).optional();
-const levelSchema = z.enum(['info', 'warning', 'critical']);
+const levelSchema = defineKeyword(['info', 'warning', 'critical']);
 
 const locationShape = { device: identifierSchema.optional(), holding: addressSchema };
 const formatShape = {
-  type: z.enum(DATA_TYPES).optional(),
-  wordOrder: z.enum(WORD_ORDERS).optional(),
+  type: defineKeyword(DATA_TYPES).optional(),
+  wordOrder: defineKeyword(WORD_ORDERS).optional(),
 };
 const scalingShape = {
   scale: defineNumber(z.number().refine(scale => scale !== 0, 'Must not be 0')).optional(),
@@ -76,7 +77,7 @@ export const measurementSchema = z
 
 export function defineStatusPoint<const Name extends string>(names: readonly [Name, ...Name[]]) {
   return z
-    .strictObject({ ...statusShape, values: defineCodeTable(z.enum(names)) })
+    .strictObject({ ...statusShape, values: defineCodeTable(defineKeyword(names)) })
     .transform(resolveAddress);
 }
 
@@ -125,7 +126,7 @@ const setpointShape = { ...locationShape, ...formatShape, ...scalingShape };
 export const storageSetpointSchema = z.strictObject(setpointShape).transform(resolveAddress);
 
 export const unitSetpointSchema = z
-  .strictObject({ ...setpointShape, unit: z.enum(['kw', 'percent']) })
+  .strictObject({ ...setpointShape, unit: defineKeyword(['kw', 'percent']) })
   .transform(resolveAddress);
 
 export type Measurement = z.output<typeof measurementSchema>;

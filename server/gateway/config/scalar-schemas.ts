@@ -23,6 +23,17 @@ export function defineText(maxLength: number) {
   return z.string().trim().min(1, 'Expected a value').max(maxLength);
 }
 
+/** Returns the spelling in `keywords` of a keyword typed in another case or at full width. */
+export function normalizeKeyword(value: unknown, keywords: readonly string[]): unknown {
+  if (typeof value !== 'string') return value;
+  const lowerCase = value.normalize('NFKC').toLowerCase();
+  return keywords.find(keyword => keyword.toLowerCase() === lowerCase) ?? value;
+}
+
+export function defineKeyword<const Keyword extends string>(keywords: readonly Keyword[]) {
+  return z.preprocess(value => normalizeKeyword(value, keywords), z.enum(keywords));
+}
+
 export const identifierSchema = z
   .string()
   .regex(/^[\w-]{1,64}$/, 'Expected up to 64 letters (A-Z), digits, "_" or "-"');
