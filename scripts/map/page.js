@@ -1,5 +1,5 @@
 // Runs inside the web view. Its messages are typed in src/map/mapMessages.ts.
-/* global document, window, L, MAP_DATA */
+/* global L, MAP_DATA */
 
 const PIN_ZOOM = 6;
 const PIN_SVG =
