@@ -3,7 +3,7 @@ import { expect, test } from './harness/fixtures';
 // A weather switch applies to a whole cell, so each test has its own latitude.
 
 async function openWeather(page, station) {
-  await page.getByRole('button', { name: station.name }).click();
+  await page.getByRole('button', { name: `${station.name}.` }).click();
   await page.getByRole('button', { name: /Weather & water/ }).click();
 }
 

@@ -47,8 +47,8 @@ export const weather: Translation<typeof english> = {
     maximum: '最高 {{level}}',
     minimum: '最低 {{level}}',
     empty: '有一小时的数据后即显示水位趋势。',
-    assumesManual: '按机组保持当前出力推算，阴影为可能范围。',
-    assumesMode: '按当前模式和可用机组推算，阴影为可能范围。',
+    assumesManual: '按机组保持当前出力推算，色带为可能范围。',
+    assumesMode: '按当前模式和可用机组推算，色带为可能范围。',
   },
   outlook: {
     title: '预报',

@@ -13,7 +13,7 @@ defineScene('demo forecast', async ({ backend, openPhone, t, capture }) => {
   await backend.setWeather(serial, 'heavy_rain');
   const page = await openPhone({ account, height: 1600 });
   await page.getByRole('tab', { name: t('common.tabs.Stations') }).click();
-  await page.getByRole('button', { name: stationName }).click();
+  await page.getByRole('button', { name: stationName }).first().click();
   const strip = page.getByRole('button', { name: t('weather.title') });
   await strip.getByText('°C').waitFor();
   await capture(page, 'dashboard');
@@ -30,7 +30,7 @@ defineScene('new station in an outage', async ({ backend, operator, openPhone, t
   const station = await backend.createStation(operator, { settings: { lat: 26.51 } });
   await backend.setWeather(station.gatewaySerial, 'outage');
   const page = await openPhone({ account: operator, width: 360, height: 1000 });
-  await page.getByRole('button', { name: station.name }).click();
+  await page.getByRole('button', { name: station.name }).first().click();
   await page.getByRole('button', { name: t('weather.title') }).click();
   await page.getByText(t('weather.improvements.title')).waitFor();
   await capture(page, 'outage');

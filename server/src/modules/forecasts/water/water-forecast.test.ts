@@ -12,7 +12,7 @@ const POLL_OPTIONS = { timeout: 50_000, interval: 200 };
 
 /** The unit passes the whole river, at 200 kW per m³/s. */
 function createValues(flowM3s: number, levelM = 103) {
-  const unit = createUnitFrame('u1', { state: 'running', kw: 200 * flowM3s, flowM3s });
+  const unit = createUnitFrame('u1', { state: 'running', kw: 200 * flowM3s, flowM3s, tempC: null });
   return { units: [unit], levelM, spillM3s: 0 };
 }
 
