@@ -1,7 +1,6 @@
+import { MAX_OVERLOAD_FACTOR } from '../telemetry/limits.js';
 import type { GatewayConnection } from './gateway-connections.js';
 import type { PlantValues } from './protocol.js';
-
-const MAX_OVERLOAD_FACTOR = 1.5;
 
 /** Sets power beyond the declared ratings to null, in place. The schemas check the fixed ranges. */
 export function nullifyImplausiblePower(

@@ -69,6 +69,29 @@ describe('a counter', () => {
   });
 });
 
+describe('a counter at standstill', () => {
+  const createDay = (energyKwh, kw) =>
+    Array.from({ length: 1440 }, (_, minute) => [60 * minute, energyKwh, kw]);
+
+  test.each([
+    ['a spike', 12000, 20000, null],
+    ['a drop to zero that looks like a rollover', 3000, 0, 6553.6],
+  ])('skips %s after a day', (_name, value, wrongValue, modulus) => {
+    const readings = [...createDay(value, 0), [86_400, wrongValue, 0], [86_405, value, 0]];
+    expect(measureAll(readings, modulus)).toEqual({ kwh: 0, isIncomplete: false });
+  });
+
+  test('still counts a delta across a gap', () => {
+    expect(measureAll([...createDay(3000, 0), [2 * 86_400, 15_000, 0]]).kwh).toBe(12_000);
+  });
+
+  test('still counts what a frozen counter missed before the stop', () => {
+    const stoppedDay = createDay(3000, 0).map(([seconds, ...rest]) => [86_400 + seconds, ...rest]);
+    const readings = [...createDay(3000, 500), ...stoppedDay, [2 * 86_400, 15_000, 0]];
+    expect(measureAll(readings).kwh).toBe(12_000);
+  });
+});
+
 test('the auxiliary load of a stopped unit is not negative generation', () => {
   expect(measureAll(everyFiveSeconds([null, null, null], -3)).kwh).toBe(0);
 });

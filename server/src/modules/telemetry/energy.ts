@@ -1,8 +1,9 @@
 import { HOUR_MS } from '../../time/durations.js';
 import { advanceCounter, type Counter, type CounterLimits } from './counter.js';
-import { MAX_READING_INTERVAL_MS } from './limits.js';
+import { MAX_OVERLOAD_FACTOR, MAX_READING_INTERVAL_MS } from './limits.js';
 
-const MAX_OVERLOAD_FACTOR = 1.5;
+/** A meter may publish the energy from before a stop this much later. */
+const MAX_COUNTER_DELAY_MS = HOUR_MS;
 /** Water density times gravity, in kN/m³. */
 const WATER_SPECIFIC_WEIGHT = 9.81;
 
@@ -55,8 +56,9 @@ export function measureEnergy(
   const { ts, kw, energyKwh } = reading;
   // A stopped unit that draws auxiliary power generates nothing.
   const power = kw === null ? meter.power : { ts, value: Math.max(0, kw) };
-  const step = energyKwh === null ? null : advanceCounter(meter.counter, energyKwh, ts, limits);
-  const counter = step?.counter ?? meter.counter;
+  const previousCounter = excludeStandstill(meter, kw, ts);
+  const step = energyKwh === null ? null : advanceCounter(previousCounter, energyKwh, ts, limits);
+  const counter = step?.counter ?? previousCounter;
 
   if (step && step.amount !== null) {
     return {
@@ -76,6 +78,20 @@ export function measureEnergy(
     since: meter.power?.ts ?? ts,
     isIncomplete: isCounterLost && meter.integratedKwh === 0,
   };
+}
+
+/**
+ * Time at 0 kW does not raise the counter's plausible delta. Otherwise one wrong value during a dry
+ * season would count as weeks at full power.
+ */
+function excludeStandstill(
+  { counter, power }: EnergyMeter,
+  kw: number | null,
+  ts: number,
+): Counter | null {
+  if (!counter || !power || integratePower(power, kw, ts) !== 0) return counter;
+  const excludedMs = Math.min(ts - power.ts, ts - counter.changedAt - MAX_COUNTER_DELAY_MS);
+  return excludedMs > 0 ? { ...counter, changedAt: counter.changedAt + excludedMs } : counter;
 }
 
 function integratePower(previous: RateSample | null, kw: number | null, ts: number): number | null {
