@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { expect, test } from 'vitest';
 import { startTestServer } from '../test/test-server.js';
 import { apiRoutes } from './api-routes.js';
@@ -33,6 +35,22 @@ test.each([
   expect(response.headers.get('Content-Type')).toBe('application/problem+json');
   expect(response.headers.get('Cache-Control')).toBe('no-store');
   expect(await response.json()).toMatchObject({ status });
+});
+
+test('the connection serves the next request after a body over 256 KB', async () => {
+  const { hostname, port } = new URL((await startTestServer()).url);
+  const body = 'a'.repeat(1024 * 1024);
+  const socket = connect(Number(port), hostname);
+  let responses = '';
+  socket.on('data', chunk => (responses += chunk));
+
+  socket.write(
+    `POST /auth/request HTTP/1.1\r\nHost: test\r\nContent-Length: ${body.length}\r\n\r\n${body}` +
+      'GET /health HTTP/1.1\r\nHost: test\r\nConnection: close\r\n\r\n',
+  );
+  await once(socket, 'close');
+
+  expect(responses.match(/(?<=HTTP\/1.1 )\d+/g)).toEqual(['413', '200']);
 });
 
 test.each([
