@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { isValidTimeZone } from '../time/time-zones.js';
+import { isValidTimeZone, normalizeTimeZone } from '../time/time-zones.js';
 
 const MAX_CODE_UNITS_PER_CHARACTER = 16;
 const MAX_NOTE_LENGTH = 4000;
@@ -45,4 +45,8 @@ export const timeZoneSchema = z
   .string()
   .trim()
   .max(100)
-  .refine(isValidTimeZone, 'Must be an IANA time zone, such as Asia/Shanghai');
+  .refine(isValidTimeZone, {
+    error: 'Must be an IANA time zone, such as Asia/Shanghai',
+    abort: true,
+  })
+  .overwrite(normalizeTimeZone);

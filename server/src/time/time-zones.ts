@@ -15,6 +15,12 @@ export function isValidTimeZone(timeZone: string): boolean {
   }
 }
 
+/** Corrects the letter case of a valid zone, and keeps an alias that ICU would rename. */
+export function normalizeTimeZone(timeZone: string): string {
+  const canonicalName = new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+  return canonicalName.toLowerCase() === timeZone.toLowerCase() ? canonicalName : timeZone;
+}
+
 export function getUtcOffsetMinutes(timeMs: number, timeZone: string): number {
   const dayIndex = Math.floor(timeMs / DAY_MS);
   const offset = getCachedOffset(dayIndex, timeZone);

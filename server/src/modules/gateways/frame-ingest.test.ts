@@ -136,6 +136,12 @@ describe('backfill', () => {
     expect(await fetchEvents()).toEqual([]);
   });
 
+  it('acks a message without frames', async () => {
+    const { gateway } = await setUp();
+    await gateway.sendFrame();
+    expect((await gateway.sendBackfill([])).sequence).toBe(1);
+  });
+
   it('never changes live values', async () => {
     const { gateway, now, fetchStation } = await setUp();
     await gateway.sendFrame({ sequence: undefined, levelM: 103 });

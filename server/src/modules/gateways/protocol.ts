@@ -98,7 +98,7 @@ export const gatewayMessageSchema = z.discriminatedUnion('type', [
   frameSchema.extend({ type: z.literal('telemetry'), sequence: sequenceSchema.nullish() }),
   z.object({
     type: z.literal('telemetry.backfill'),
-    frames: z.array(frameSchema).min(1).max(MAX_BACKFILL_FRAMES),
+    frames: z.array(frameSchema).max(MAX_BACKFILL_FRAMES),
   }),
   z.object({ type: z.literal('command.ack'), commandId: idSchema }),
   z.object({

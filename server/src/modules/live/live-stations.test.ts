@@ -39,6 +39,20 @@ describe('live values', () => {
     });
   });
 
+  it('counts a generating unit that reports no state as running', async () => {
+    const { gateway, fetchStation } = await createTestStation(await startTestServer());
+    await gateway.sendFrame({
+      units: [
+        { key: 'u1', kw: 470 },
+        { key: 'u2', kw: 0 },
+      ],
+    });
+    expect(await fetchStation()).toMatchObject({
+      totalKw: 470,
+      units: [{ state: 'running' }, { state: 'offline' }],
+    });
+  });
+
   it('goes offline after 60 s of silence and keeps the last values', async () => {
     const { server, fetchStation } = await setUp();
     server.clock.advance(59_999);

@@ -54,10 +54,15 @@ function applyUnitFrame(unit: LiveUnit, reading: UnitFrame, receivedAt: number):
   unit.kw = reading.kw;
   unit.flowM3s = reading.flowM3s;
   unit.tempC = reading.tempC;
-  unit.state = reading.state ?? unit.state;
+  unit.state = reading.state ?? inferState(unit);
   unit.controlMode = reading.controlMode ?? unit.controlMode;
   const hasState = reading.state !== null && reading.state !== 'offline';
   if (hasState || (unit.kw ?? unit.flowM3s ?? unit.tempC) !== null) unit.updatedAt = receivedAt;
+}
+
+/** Without a reported state the last one holds, but a unit that generates is not offline. */
+function inferState({ state, kw }: LiveUnit): LiveUnit['state'] {
+  return state === 'offline' && kw !== null && kw > 0 ? 'running' : state;
 }
 
 function applyStorageFrame(

@@ -149,3 +149,11 @@ describe('GET /time-zone', () => {
     expect((await operator.get('/time-zone?lat=&lon=13.4')).status).toBe(422);
   });
 });
+
+it.each([
+  [' asia/shanghai', 'Asia/Shanghai'],
+  ['Asia/Kathmandu', 'Asia/Kathmandu'],
+])('stores the time zone "%s" as %s', async (timeZone, expectedTimeZone) => {
+  const { station } = await createTestStation(await startTestServer(), { settings: { timeZone } });
+  expect(station.timeZone).toBe(expectedTimeZone);
+});
