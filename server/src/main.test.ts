@@ -1,12 +1,11 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { SMTPServer } from 'smtp-server';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { createApiClient } from '../test/api-client.js';
+import { startSmtpServer } from '../test/faults/mock-services.js';
 import { createTemporaryDirectory } from '../test/temporary-directory.js';
 
 const PACKAGE_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
@@ -17,22 +16,6 @@ const runNpm = (args, settings = {}) =>
     cwd: PACKAGE_DIRECTORY,
     env: { PATH: process.env.PATH, npm_config_update_notifier: 'false', ...settings },
   });
-
-async function startSmtpServer() {
-  const messages = [];
-  const server = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    async onData(stream, session, callback) {
-      messages.push({ to: session.envelope.rcptTo[0].address, source: await text(stream) });
-      callback();
-    },
-  });
-  const listener = server.listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  onTestFinished(() => server.close());
-  return { url: `smtp://127.0.0.1:${listener.address().port}`, messages };
-}
 
 async function startProductionServer(settings) {
   const child = spawn(process.execPath, ['dist/main.js'], {

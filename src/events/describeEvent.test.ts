@@ -23,6 +23,12 @@ test('shows the start of an outage in station time', () => {
   expect(describeEvent(event).message).toBe('No data since 11:55');
 });
 
+test('says how much a restore lost', () => {
+  const parameters = { backupAgeS: 7200 };
+  const event = createEvent({ code: 'server_restored', source: 'system', parameters });
+  expect(describeEvent(event).message).toBe('Changes from the 2 h before it may be lost');
+});
+
 test.each([
   ['device', 'unit_fault'],
   ['device', 'constructor'],

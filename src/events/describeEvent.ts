@@ -5,6 +5,7 @@ import type { EventDescription } from './eventDescription';
 import { GATEWAY_EVENTS, GATEWAY_PROGRAM_EVENTS } from './gatewayEvents';
 import { LOCKOUT_EVENTS } from './lockoutEvents';
 import { MODE_EVENTS } from './modeEvents';
+import { RESTORE_EVENTS } from './restoreEvents';
 import { SCHEDULE_EVENTS } from './scheduleEvents';
 import { TEMPERATURE_EVENTS } from './temperatureEvents';
 import { WEATHER_EVENTS } from './weatherEvents';
@@ -19,6 +20,7 @@ const SERVER_DESCRIBERS = new Map(
     ...LOCKOUT_EVENTS,
     ...TEMPERATURE_EVENTS,
     ...WEATHER_EVENTS,
+    ...RESTORE_EVENTS,
   }),
 );
 

@@ -138,6 +138,13 @@ export const events = {
     checks:
       'Power cuts in the area\nThe gateway’s power supply\nThe router, antenna and SIM card credit',
   },
+  serverRestored: {
+    title: 'The server was restored from a backup',
+    message: 'Changes from the {{duration}} before it may be lost',
+    cause: 'Lockouts and settings are back to how they were when the backup was made.',
+    checks:
+      'Every unit that someone is working on is locked out\nThe generation mode\nSchedules and alarm rules',
+  },
   clockError: {
     title: 'The gateway’s clock is wrong',
     cause: 'The gateway lost its time, often after a power cut with an empty clock battery.',

@@ -125,6 +125,12 @@ export const events: Translation<typeof english> = {
     cause: '网关断电或网络中断。机组可能仍在运行。',
     checks: '当地是否停电\n网关电源\n路由器、天线和 SIM 卡余额',
   },
+  serverRestored: {
+    title: '服务器已从备份恢复',
+    message: '此前 {{duration}} 内的更改可能已丢失',
+    cause: '挂牌上锁和各项设置已回到备份时的状态。',
+    checks: '正在检修的机组是否已挂牌上锁\n发电模式\n定时任务和告警规则',
+  },
   clockError: {
     title: '网关时钟不准',
     cause: '网关时间丢失，多因断电且时钟电池耗尽。',

@@ -3,6 +3,7 @@ import type { Event } from '../events/schemas.js';
 import { alarmTexts } from './event-texts/alarm-texts.js';
 import type { EventTextMap } from './event-texts/event-text-map.js';
 import { GATEWAY_PROGRAM_TEXTS, gatewayTexts } from './event-texts/gateway-texts.js';
+import { restoreTexts } from './event-texts/restore-texts.js';
 import { scheduleTexts } from './event-texts/schedule-texts.js';
 import { modeTexts } from './event-texts/mode-texts.js';
 import { temperatureTexts } from './event-texts/temperature-texts.js';
@@ -17,6 +18,7 @@ const TEXTS_BY_CODE: EventTextMap = {
   ...modeTexts,
   ...weatherTexts,
   ...temperatureTexts,
+  ...restoreTexts,
 };
 
 export function getEventTitle({ stationName, unitName }: Event): string {

@@ -37,12 +37,8 @@ export function handleConnection(context: ServerContext, socket: WebSocket): voi
 
   function sendText(text: string): void {
     socket.send(text);
-    terminateIfNotReading();
-  }
-
-  /** The app refetches after a reconnect, so dropping a socket that stopped reading loses nothing. */
-  function terminateIfNotReading(): void {
     if (socket.bufferedAmount <= MAX_BUFFERED_BYTES || socket.readyState !== socket.OPEN) return;
+    // The app refetches after a reconnect, so dropping a socket that stopped reading loses nothing.
     logger.warn({ userId: client?.session.user.id }, 'App socket stopped reading');
     socket.terminate();
   }
@@ -117,8 +113,6 @@ export function handleConnection(context: ServerContext, socket: WebSocket): voi
       closeSocket(CLOSE_CODES.internalError, 'Internal error');
     }
   });
-  // ws answers each ping by itself, and those pongs are buffered too.
-  socket.on('ping', terminateIfNotReading);
   socket.on('error', error => logger.debug({ err: error }, 'Realtime socket failed'));
   socket.on('close', releaseResources);
 }
