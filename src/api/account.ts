@@ -1,8 +1,8 @@
 import { focusManager, useMutation } from '@tanstack/react-query';
 import { getDeviceZone } from '../format/times';
-import { chatDraftStore, chatOutboxStore } from '../offline/chatOutbox';
-import { queueStore } from '../offline/offlineQueue';
-import { draftStore } from '../offline/orderDrafts';
+import { eraseOfflineData } from '../offline/offlineServices';
+import { usePlatform } from '../platform/PlatformContext';
+import type { PlatformServices } from '../platform/platformServices';
 import { endSession, setUser, useAuthenticationStore } from '../store/authentication';
 import { usePreferencesStore } from '../store/preferences';
 import { api } from './client';
@@ -60,17 +60,18 @@ export function useJoinOrganization() {
   });
 }
 
-async function deleteAccount(): Promise<void> {
-  const { session } = useAuthenticationStore.getState();
+async function deleteAccount(platform: PlatformServices): Promise<void> {
+  const { session, user } = useAuthenticationStore.getState();
   await api.delete('/me');
   // The closed socket can have ended the session already.
-  if (useAuthenticationStore.getState().session !== session) return;
-  // Sign-out keeps unsent work, which a deleted account can never send.
-  queueStore.write({ items: [] });
-  [queueStore, draftStore, chatOutboxStore, chatDraftStore].forEach(store => store.erase());
-  await endSession();
+  const isCurrentSession = useAuthenticationStore.getState().session === session;
+  await Promise.all([
+    isCurrentSession && endSession(),
+    user && eraseOfflineData(platform, user.id),
+  ]);
 }
 
 export function useDeleteAccount() {
-  return useMutation({ mutationFn: deleteAccount });
+  const platform = usePlatform();
+  return useMutation({ mutationFn: () => deleteAccount(platform) });
 }

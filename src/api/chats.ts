@@ -1,5 +1,6 @@
 import { useInfiniteQuery, useQuery, type InfiniteData } from '@tanstack/react-query';
 import { api } from './client';
+import { flattenPages } from './pages';
 import { queryClient } from './queryClient';
 import type { Schemas } from './types';
 
@@ -21,10 +22,6 @@ const chatKeys = {
   messages: (chatId: string) => ['chatMessage', chatId] as const,
 };
 
-const flattenChats = ({ pages }: InfiniteData<Schemas['ChatPage']>) =>
-  pages.flatMap(page => page.items);
-const flattenMessages = ({ pages }: MessagePages) => pages.flatMap(page => page.items);
-
 export function useChats(filter: ChatFilter = 'all') {
   return useInfiniteQuery({
     queryKey: chatKeys.list(filter),
@@ -32,7 +29,7 @@ export function useChats(filter: ChatFilter = 'all') {
       api.get('/chats', { query: { filter, cursor: pageParam, limit: PAGE_SIZE }, signal }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.nextCursor,
-    select: flattenChats,
+    select: flattenPages,
   });
 }
 
@@ -44,7 +41,7 @@ export function useChat(chatId: string) {
     initialData: () =>
       queryClient
         .getQueriesData<InfiniteData<Schemas['ChatPage']>>({ queryKey: chatKeys.lists })
-        .flatMap(([, list]) => (list ? flattenChats(list) : []))
+        .flatMap(([, list]) => (list ? flattenPages(list) : []))
         .find(chat => chat.id === chatId),
     initialDataUpdatedAt: 0,
   });
@@ -62,7 +59,7 @@ export function useChatMessages(chatId: string) {
       }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.nextCursor,
-    select: flattenMessages,
+    select: flattenPages,
   });
 }
 

@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { MINUTE_MS } from '../format/times';
 import { api } from './client';
+import { fetchAllPages, flattenPages } from './pages';
 import { invalidateFieldService } from './repairRequests';
 import type { Schemas } from './types';
 
@@ -20,19 +21,20 @@ const PAGE_SIZE = 30;
 /** An order becomes overdue at its station's midnight, which no message announces. */
 const BOARD_REFETCH_INTERVAL_MS = 5 * MINUTE_MS;
 
-const flattenBoard = ({ pages }: InfiniteData<Schemas['DispatchBoard']>) => ({
-  items: pages.flatMap(page => page.items),
-  counts: pages[0]?.counts,
+const flattenBoard = (board: InfiniteData<Schemas['DispatchBoard']>) => ({
+  items: flattenPages(board),
+  counts: board.pages[0]?.counts,
 });
 
-export function useBoard(filter: BoardFilter, sort: BoardSort) {
+export function useBoard(filter: BoardFilter, sort: BoardSort, technicianId?: string) {
   return useInfiniteQuery({
-    queryKey: ['work-order', 'board', filter, sort],
+    queryKey: ['work-order', 'board', filter, sort, technicianId],
     queryFn: ({ pageParam, signal }) =>
       api.get('/dispatch-board', {
         query: {
           filter: filter === 'all' ? undefined : filter,
           sort,
+          technicianId,
           cursor: pageParam,
           limit: PAGE_SIZE,
         },
@@ -46,22 +48,12 @@ export function useBoard(filter: BoardFilter, sort: BoardSort) {
   });
 }
 
-async function fetchWorkloads(signal: AbortSignal): Promise<Workload[]> {
-  const workloads: Workload[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await api.get('/technicians', { query: { cursor }, signal });
-    workloads.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return workloads;
-}
-
 /** Every technician of the organization. Always refetches, because joining sends no message. */
 export function useWorkloads() {
   return useQuery({
     queryKey: ['work-order', 'workloads'],
-    queryFn: ({ signal }) => fetchWorkloads(signal),
+    queryFn: ({ signal }) =>
+      fetchAllPages(cursor => api.get('/technicians', { query: { cursor }, signal })),
     refetchOnMount: 'always',
   });
 }

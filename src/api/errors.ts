@@ -20,12 +20,15 @@ export function isRefusal(error: unknown): boolean {
   return problem !== undefined && problem.status < 500;
 }
 
+export function describeProblem(problem: Problem): string {
+  // A newer server can send a code that this version of the app has no text for.
+  if (!(problem.code in problems)) return i18n.t('problems.unexpected');
+  return i18n.t(`problems.${problem.code}`, { replace: problem });
+}
+
 /** The text to show the user for any error. */
 export function describeError(error: unknown): string {
   const problem = getProblem(error);
-  // A newer server can send a code that this version of the app has no text for.
-  if (problem && problem.code in problems) {
-    return i18n.t(`problems.${problem.code}`, { replace: problem });
-  }
+  if (problem) return describeProblem(problem);
   return i18n.t(isUnreachable(error) ? 'problems.unreachable' : 'problems.unexpected');
 }

@@ -1,5 +1,6 @@
 import { useInfiniteQuery, useMutation, useQuery, type InfiniteData } from '@tanstack/react-query';
 import { api } from './client';
+import { flattenPages } from './pages';
 import { queryClient } from './queryClient';
 import type { Schemas } from './types';
 
@@ -14,8 +15,6 @@ const newsKeys = {
   list: ['news', 'list'] as const,
   detail: (newsId: string) => ['news', newsId] as const,
 };
-
-const flattenPages = ({ pages }: NewsPages) => pages.flatMap(page => page.items);
 
 export function useNews() {
   return useInfiniteQuery({

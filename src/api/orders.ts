@@ -2,6 +2,7 @@ import { queryOptions, useInfiniteQuery, useQuery, type InfiniteData } from '@ta
 import { MINUTE_MS } from '../format/times';
 import { useAuthenticationStore } from '../store/authentication';
 import { api } from './client';
+import { fetchAllPages, flattenPages } from './pages';
 import { orderKeys, type WorkOrder } from './orderCache';
 import { queryClient } from './queryClient';
 import type { Schemas } from './types';
@@ -10,28 +11,28 @@ type OrderPages = InfiniteData<Schemas['WorkOrderPage']>;
 
 const MAX_PAGE_SIZE = 100;
 
-async function fetchAssignedOrders(signal: AbortSignal): Promise<WorkOrder[]> {
-  const orders: WorkOrder[] = [];
-  let cursor: string | undefined;
-  do {
-    const query = { state: 'open', limit: MAX_PAGE_SIZE, cursor } as const;
-    const page = await api.get('/work-orders', { query, signal });
-    orders.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return orders;
-}
-
 /** All of a technician's open orders, complete with their requests. */
 export const assignedOrdersQuery = queryOptions({
   queryKey: orderKeys.assigned,
-  queryFn: ({ signal }) => fetchAssignedOrders(signal),
+  queryFn: ({ signal }) =>
+    fetchAllPages(cursor =>
+      api.get('/work-orders', { query: { state: 'open', limit: MAX_PAGE_SIZE, cursor }, signal }),
+    ),
   refetchInterval: 5 * MINUTE_MS,
 });
 
 export const useAssignedOrders = () => useQuery(assignedOrdersQuery);
 
-const flattenPages = ({ pages }: OrderPages) => pages.flatMap(page => page.items);
+/** Outside `orderKeys.all`, because the readings are large and no order update changes them. */
+export const getOrderReadingsQuery = (orderId: string) =>
+  queryOptions({
+    queryKey: ['orderReadings', orderId],
+    queryFn: ({ signal }) =>
+      api.get('/work-orders/{id}/readings', { path: { id: orderId }, signal }),
+    staleTime: 15 * MINUTE_MS,
+  });
+
+export const useOrderReadings = (orderId: string) => useQuery(getOrderReadingsQuery(orderId));
 
 export function useClosedOrders() {
   return useInfiniteQuery({

@@ -1,5 +1,6 @@
-import { useInfiniteQuery, useMutation, useQuery, type InfiniteData } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { api } from './client';
+import { flattenPages } from './pages';
 import { queryClient } from './queryClient';
 import type { paths } from './schema';
 import type { Schemas } from './types';
@@ -13,9 +14,6 @@ const organizationKeys = {
   detail: ['organization', 'detail'] as const,
   members: ['organization', 'members'] as const,
 };
-
-const flattenPages = ({ pages }: InfiniteData<{ items: Member[] }>) =>
-  pages.flatMap(page => page.items);
 
 export function invalidateOrganization(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: organizationKeys.all });

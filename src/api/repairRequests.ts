@@ -1,5 +1,6 @@
-import { useInfiniteQuery, useMutation, useQuery, type InfiniteData } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { api } from './client';
+import { flattenPages } from './pages';
 import { queryClient } from './queryClient';
 import type { Schemas } from './types';
 
@@ -18,9 +19,6 @@ const requestKeys = {
   list: (filter: RequestFilter) => ['repair-request', 'list', filter] as const,
   detail: (requestId: string) => ['repair-request', 'detail', requestId] as const,
 };
-
-const flattenPages = ({ pages }: InfiniteData<Schemas['RepairRequestPage']>) =>
-  pages.flatMap(page => page.items);
 
 /** Requests embed orders, orders embed requests, and the board lists both. */
 export async function invalidateFieldService(): Promise<void> {

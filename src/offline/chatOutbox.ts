@@ -1,7 +1,8 @@
 import uuid from 'react-native-uuid';
 import { applyChatMessage, invalidateChats } from '../api/chats';
 import { api } from '../api/client';
-import { describeError, isRefusal } from '../api/errors';
+import { getProblem, isRefusal } from '../api/errors';
+import type { Problem } from '../api/types';
 import { useConnectionStore } from '../store/connection';
 import { getServerTime } from '../store/serverClock';
 import { createUserStore } from './userStore';
@@ -13,7 +14,7 @@ export interface UnsentMessage {
   createdAt: number;
   /** `failed` is sent again after a reconnect; `refused` only when the user asks. */
   status: 'sending' | 'failed' | 'refused';
-  refusalText?: string;
+  refusal?: Problem;
 }
 
 /** Oldest first. */
@@ -74,8 +75,7 @@ function recordFailure(messageId: string, error: unknown): void {
   if (!isRefusal(error)) {
     return updateMessages(({ status }) => status === 'sending', { status: 'failed' });
   }
-  const refusalText = describeError(error);
-  updateMessages(({ id }) => id === messageId, { status: 'refused', refusalText });
+  updateMessages(({ id }) => id === messageId, { status: 'refused', refusal: getProblem(error) });
   invalidateChats();
 }
 

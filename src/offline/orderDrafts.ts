@@ -1,7 +1,8 @@
 import type { WorkOrder } from '../api/orderCache';
 import { parseNumberInput } from '../format/numberInput';
 import { SITE_READING_CODES, type SiteReadingCode } from '../format/siteReadings';
-import { enqueueOrderUpdate } from './offlineQueue';
+import { applyQueuedUpdates } from './applyQueuedUpdates';
+import { enqueueOrderUpdate, getQueueItems } from './offlineQueue';
 import { createUserStore } from './userStore';
 
 /** Text as typed, before it becomes a queued update. */
@@ -21,14 +22,16 @@ export function saveDraft(orderId: string, changes: OrderDraft): void {
   draftStore.write({ ...drafts, [orderId]: { ...drafts[orderId], ...changes } });
 }
 
-/** Queues whatever differs from `order`, then deletes the draft. An empty reading removes it. */
-export function submitDraft(order: WorkOrder): void {
-  const draft = getDraft(order.id);
+/** Queues whatever differs from the order, then deletes the draft. An empty reading removes it. */
+export function submitDraft(savedOrder: WorkOrder): void {
+  const draft = getDraft(savedOrder.id);
   if (!draft) return;
+  const order = applyQueuedUpdates(savedOrder, getQueueItems());
   for (const code of SITE_READING_CODES) {
     const text = draft[code];
     if (text === undefined) continue;
     const value = parseNumberInput(text);
+    if (value === null && text.trim() !== '') continue;
     const currentValue = order.readings.find(reading => reading.code === code)?.value ?? null;
     if (value !== currentValue) enqueueOrderUpdate(order, { type: 'reading', code, value });
   }

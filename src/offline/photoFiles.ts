@@ -62,9 +62,12 @@ export function loadPhotoUri(key: string, size: PhotoSize): Promise<string> {
   return uri;
 }
 
-/** Deletes the current user's files, except those of `retainedKeys`. */
-export async function prunePhotoFiles(retainedKeys: string[]): Promise<void> {
-  const { photos, userId } = owner;
+/** Deletes the user's files, except those of `retainedKeys`. */
+export async function prunePhotoFiles(
+  photos: PhotoService,
+  userId: string,
+  retainedKeys: string[],
+): Promise<void> {
   for (const fileName of await photos.listFileNames()) {
     const isRetained = retainedKeys.some(key => fileName.includes(key));
     if (fileName.startsWith(`${userId}.`) && !isRetained) await photos.deleteFile(fileName);

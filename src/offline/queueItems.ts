@@ -1,4 +1,6 @@
-import type { Schemas } from '../api/types';
+import { describeProblem } from '../api/errors';
+import type { Problem, Schemas } from '../api/types';
+import { i18n } from '../i18n/i18n';
 
 export type OrderUpdate = Schemas['WorkOrderUpdate'];
 
@@ -6,12 +8,15 @@ export type QueuedWork =
   | { kind: 'repairRequest'; body: Schemas['RepairRequestCreation'] }
   | { kind: 'orderUpdate'; orderId: string; body: OrderUpdate };
 
+/** Stored as data and translated on display, so that it follows a change of language. */
+export type RefusalReason = Problem | 'photoMissing' | 'tooLarge';
+
 /** `body.id` identifies the item, on the phone and on the server. */
 export type QueueItem = QueuedWork & {
   stationName: string;
   uploadedPhotoKeys: string[];
   /** `photoKey` is set when that photo's upload was refused. */
-  refusal?: { reason: string; photoKey?: string };
+  refusal?: { reason: RefusalReason; photoKey?: string };
   /** The server stored the update, but the order had been cancelled or reassigned. */
   flag?: Schemas['WorkOrderUpdateFlag'];
 };
@@ -24,6 +29,9 @@ export const getPartitionKey = (item: QueuedWork) =>
   item.kind === 'orderUpdate' ? item.orderId : item.body.id;
 
 export const isUnsent = (item: QueueItem) => item.flag === undefined;
+
+export const describeRefusal = (reason: RefusalReason) =>
+  typeof reason === 'string' ? i18n.t(`queue.${reason}`) : describeProblem(reason);
 
 export function listPhotoKeys(item: QueuedWork): string[] {
   if (item.kind === 'repairRequest') return item.body.photoKeys ?? [];

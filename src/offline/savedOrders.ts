@@ -1,6 +1,6 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { orderKeys, type WorkOrder } from '../api/orderCache';
-import { assignedOrdersQuery } from '../api/orders';
+import { assignedOrdersQuery, getOrderReadingsQuery } from '../api/orders';
 import { queryClient } from '../api/queryClient';
 import { submitDraft } from './orderDrafts';
 import { loadPhotoUri } from './photoFiles';
@@ -25,7 +25,13 @@ async function downloadPhotos(signal: AbortSignal): Promise<void> {
   }
 }
 
-/** Keeps the open orders and their photos on the phone, whichever screen shows. Returns a stop function. */
+async function prefetchReadings(orders: WorkOrder[], signal: AbortSignal): Promise<void> {
+  for (const { id, request } of orders) {
+    if (request && !signal.aborted) await queryClient.prefetchQuery(getOrderReadingsQuery(id));
+  }
+}
+
+/** Keeps the open orders, their photos and readings on the phone, whichever screen shows. Returns a stop function. */
 export function startOrderSync(): () => void {
   const controller = new AbortController();
   const { orders, updatedAt } = orderStore.useStore.getState();
@@ -42,6 +48,7 @@ export function startOrderSync(): () => void {
     previousOrders.filter(({ id }) => !data.some(order => order.id === id)).forEach(submitDraft);
     orderStore.write({ orders: data, updatedAt: dataUpdatedAt });
     void downloadPhotos(controller.signal);
+    void prefetchReadings(data, controller.signal);
   });
   return () => {
     controller.abort();

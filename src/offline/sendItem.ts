@@ -1,23 +1,22 @@
 import { isAxiosError } from 'axios';
 import { api } from '../api/client';
-import { describeError, isRefusal } from '../api/errors';
+import { getProblem, isRefusal } from '../api/errors';
 import { storeOrder } from '../api/orderCache';
 import { queryClient } from '../api/queryClient';
-import { i18n } from '../i18n/i18n';
 import { removeItem, updateItem } from './offlineQueue';
 import { MissingPhotoError, uploadPhoto } from './photoFiles';
-import { listPhotoKeys, type QueueItem } from './queueItems';
+import { listPhotoKeys, type QueueItem, type RefusalReason } from './queueItems';
 
 /** An expired token, a timeout and a rate limit are no judgement on the item. */
 const TEMPORARY_STATUSES = [401, 408, 429];
 
 /** Undefined when a later attempt can succeed. */
-function describeRefusal(error: unknown): string | undefined {
-  if (error instanceof MissingPhotoError) return i18n.t('queue.photoMissing');
+function getRefusalReason(error: unknown): RefusalReason | undefined {
+  if (error instanceof MissingPhotoError) return 'photoMissing';
   const status = (isAxiosError(error) && error.response?.status) || 0;
-  if (isRefusal(error) && !TEMPORARY_STATUSES.includes(status)) return describeError(error);
+  if (isRefusal(error) && !TEMPORARY_STATUSES.includes(status)) return getProblem(error);
   // A reverse proxy's own size limit.
-  return status === 413 ? i18n.t('queue.tooLarge') : undefined;
+  return status === 413 ? 'tooLarge' : undefined;
 }
 
 async function submitItem(item: QueueItem, signal: AbortSignal): Promise<void> {
@@ -49,7 +48,7 @@ export async function sendItem(item: QueueItem, signal: AbortSignal): Promise<vo
     }
     await submitItem(item, signal);
   } catch (error) {
-    const reason = describeRefusal(error);
+    const reason = getRefusalReason(error);
     if (reason === undefined) throw error;
     const refusal = { reason, photoKey: pendingKeys[0] };
     updateItem(item.body.id, current => ({ ...current, refusal }));

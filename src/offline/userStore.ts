@@ -11,12 +11,13 @@ export function createUserStore<State extends object>(
   initialState: State,
 ) {
   const useStore = create<State>(() => initialState);
+  const getKey = (userId: string) => `${name}.v${formatVersion}.${userId}`;
   let target: { storage: KeyValueStorage; key: string } | undefined;
 
   return {
     useStore,
     open(storage: KeyValueStorage, userId: string): void {
-      target = { storage, key: `${name}.v${formatVersion}.${userId}` };
+      target = { storage, key: getKey(userId) };
       useStore.setState(JSON.parse(storage.getItem(target.key) ?? 'null') ?? initialState, true);
     },
     write(state: State): void {
@@ -24,8 +25,8 @@ export function createUserStore<State extends object>(
       target.storage.setItem(target.key, JSON.stringify(state));
       useStore.setState(state, true);
     },
-    erase(): void {
-      target?.storage.removeItem(target.key);
+    erase(storage: KeyValueStorage, userId: string): void {
+      storage.removeItem(getKey(userId));
     },
     close(): void {
       target = undefined;

@@ -9,6 +9,7 @@ import {
   useQueueItems,
 } from '../../offline/offlineQueue';
 import {
+  describeRefusal,
   getItemState,
   listPhotoKeys,
   type QueueItem,
@@ -59,7 +60,7 @@ export function QueueItemCard({ item }: { item: QueueItem }) {
       )}
       {item.refusal && (
         <>
-          <Notice tone="critical" message={item.refusal.reason} />
+          <Notice tone="critical" message={describeRefusal(item.refusal.reason)} />
           <RefusalActions item={item} />
         </>
       )}

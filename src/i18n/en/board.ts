@@ -17,6 +17,7 @@ export const board = {
     overdue: 'Overdue',
     critical: 'Critical',
     unassigned: 'Unassigned',
+    technician: 'By technician',
   },
   sorts: { oldest: 'Oldest first', newest: 'Newest first' },
   sortAction: '{{sort}}. Change the order',

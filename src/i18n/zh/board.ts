@@ -19,6 +19,7 @@ export const board: Translation<typeof english> = {
     overdue: '逾期',
     critical: '严重',
     unassigned: '待改派',
+    technician: '按技术员',
   },
   sorts: { oldest: '最早在前', newest: '最新在前' },
   sortAction: '{{sort}}，切换排序',

@@ -6,6 +6,8 @@ import { BoardScreen } from './BoardScreen';
 
 const ROUTE = 'GET /dispatch-board';
 
+const workload = { id: 'technician-1', displayName: 'Technician 1', openOrderCount: 0 };
+
 const createBoard = items => ({
   ...createPage(items),
   counts: createBoardCounts({ requests: items.length }),
@@ -14,7 +16,7 @@ const createBoard = items => ({
 const renderBoard = items =>
   renderScreen(BoardScreen, {
     user: createUser({ role: 'dispatcher', orgId: 'organization-1' }),
-    routes: { [ROUTE]: createBoard(items) },
+    routes: { [ROUTE]: createBoard(items), 'GET /technicians': createPage([workload]) },
   });
 
 test.each(['repair-request', 'work-order'])('refetches when a %s changes', async resource => {
@@ -34,6 +36,15 @@ test('sends the selected filter and sort order', async () => {
       filter: 'overdue',
       sort: 'newest',
     }),
+  );
+});
+
+test('filters by technician', async () => {
+  const { server } = await renderBoard([createBoardItem()]);
+  fireEvent.press(await screen.findByRole('radio', { name: 'By technician' }));
+  fireEvent.press(await screen.findByText('Technician 1'));
+  await waitFor(() =>
+    expect(server.listRequests(ROUTE).at(-1).query.get('technicianId')).toBe('technician-1'),
   );
 });
 

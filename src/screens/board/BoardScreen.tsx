@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useBoard, type BoardFilter, type BoardSort } from '../../api/dispatch';
-import { ChipGroup } from '../../components/ChipGroup';
+import { useBoard, type BoardSort } from '../../api/dispatch';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { PagedList } from '../../components/PagedList';
@@ -14,7 +13,7 @@ import { useAuthenticationStore } from '../../store/authentication';
 import { radii, spacing } from '../../theme/tokens';
 import { JoinOrganizationForm } from '../orders/JoinOrganizationForm';
 import { BoardCard } from './BoardCard';
-import { listFilterOptions } from './boardDisplay';
+import { BoardFilters, type BoardSelection } from './BoardFilters';
 import { BoardSummary } from './BoardSummary';
 
 const SORT_ICONS = { oldest: 'arrow-down-wide-short', newest: 'arrow-up-short-wide' } as const;
@@ -34,12 +33,12 @@ export function BoardScreen() {
 function Board() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [filter, setFilter] = useState<BoardFilter>('all');
+  const [selection, setSelection] = useState<BoardSelection>({ filter: 'all' });
   const [sort, setSort] = useState<BoardSort>('oldest');
-  const query = useBoard(filter, sort);
+  const query = useBoard(selection.filter, sort, selection.technicianId);
   const counts = query.data?.counts;
   const hasWork = counts !== undefined && counts.requests + counts.orders > 0;
-  const isFiltered = filter !== 'all';
+  const isFiltered = selection.filter !== 'all';
   const createOrder = () => navigation.navigate('OrderStationChoice');
 
   function toggleSort() {
@@ -53,12 +52,7 @@ function Board() {
     <>
       {hasWork && <BoardSummary counts={counts} />}
       {(hasWork || isFiltered) && (
-        <ChipGroup
-          label={t('board.filters.label')}
-          options={listFilterOptions(counts, filter)}
-          value={filter}
-          onChange={setFilter}
-        />
+        <BoardFilters counts={counts} value={selection} onChange={setSelection} />
       )}
     </>
   );
@@ -67,7 +61,7 @@ function Board() {
       icon="filter"
       tone="neutral"
       title={t('board.empty.filtered')}
-      action={{ label: t('board.empty.showAll'), onPress: () => setFilter('all') }}
+      action={{ label: t('board.empty.showAll'), onPress: () => setSelection({ filter: 'all' }) }}
     />
   ) : (
     <EmptyState

@@ -10,7 +10,7 @@ import { SelectField } from '../../components/SelectField';
 import { SelectionSheet } from '../../components/SelectionSheet';
 import { Skeleton } from '../../components/Skeleton';
 import { radii, sizes } from '../../theme/tokens';
-import { describeWorkload, sortByWorkload } from './orderForm';
+import { listTechnicianOptions, sortByWorkload } from './orderForm';
 
 interface TechnicianFieldProps {
   value: string;
@@ -48,11 +48,7 @@ export function TechnicianField({ value, onChange, error }: TechnicianFieldProps
     );
   }
 
-  const options = sortByWorkload(query.data).map(workload => ({
-    value: workload.id,
-    label: workload.displayName,
-    description: describeWorkload(workload),
-  }));
+  const options = listTechnicianOptions(sortByWorkload(query.data));
   const selectedOption = options.find(option => option.value === value);
   const openSheet = () => {
     Keyboard.dismiss();

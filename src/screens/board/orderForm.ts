@@ -59,6 +59,14 @@ export function describeWorkload({ openOrderCount, overdueOrderCount, nextDueDat
   );
 }
 
+export function listTechnicianOptions(workloads: readonly Workload[]) {
+  return workloads.map(workload => ({
+    value: workload.id,
+    label: workload.displayName,
+    description: describeWorkload(workload),
+  }));
+}
+
 export function sortByWorkload(workloads: readonly Workload[]): Workload[] {
   return [...workloads].sort(
     (a, b) => a.openOrderCount - b.openOrderCount || a.overdueOrderCount - b.overdueOrderCount,

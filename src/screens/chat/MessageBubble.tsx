@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { describeProblem } from '../../api/errors';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { formatTime, type Zone } from '../../format/times';
@@ -49,7 +50,7 @@ export function MessageBubble({ item, zone }: { item: TimelineItem; zone: Zone }
         <View aria-live={hasFailed ? 'polite' : 'off'} style={[styles.status, styles.caption]}>
           <Icon name={STATUS_ICONS[status]} size={11} color={statusColor} />
           <Text variant="caption" color={statusColor} style={styles.statusText}>
-            {t(`chat.status.${status}`, { reason: item.refusalText })}
+            {t(`chat.status.${status}`, { reason: item.refusal && describeProblem(item.refusal) })}
           </Text>
         </View>
       )}

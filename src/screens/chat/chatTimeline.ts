@@ -22,7 +22,7 @@ export interface TimelineItem {
   date?: string;
   /** Set on unsent messages and on the last outgoing one. */
   status?: UnsentMessage['status'] | 'sent' | 'read';
-  refusalText?: string;
+  refusal?: UnsentMessage['refusal'];
 }
 
 interface TimelineInput {

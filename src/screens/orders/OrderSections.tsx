@@ -10,6 +10,7 @@ import { FlaggedWork } from './FlaggedWork';
 import { OrderBriefing } from './OrderBriefing';
 import { getOrderZone } from './orderDisplay';
 import { OrderLockout } from './OrderLockout';
+import { OrderReadings } from './OrderReadings';
 import { OrderSteps } from './OrderSteps';
 import { SiteWork } from './SiteWork';
 import { StationLinks } from './StationLinks';
@@ -59,6 +60,8 @@ export function OrderSections({ order, onEditNote }: { order: WorkOrder; onEditN
           <ChecklistCard checklist={order.checklist} hint={t('orders.checklistLocked')} />
         </>
       )}
+      {/* Below the checklist, which a late response would otherwise move during a tap. */}
+      {order.request && <OrderReadings orderId={order.id} request={order.request} />}
       <FlaggedWork order={order} />
     </>
   );

@@ -6,6 +6,7 @@ import { useRequests, type RepairRequest } from '../../api/repairRequests';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { useQueueItems } from '../../offline/offlineQueue';
+import { describeRefusal } from '../../offline/queueItems';
 import { useAuthenticationStore } from '../../store/authentication';
 import { spacing } from '../../theme/tokens';
 import { getStatusBadge, joinLabels, KIND_ICONS, selectQueuedRequests } from './requestDisplay';
@@ -49,7 +50,9 @@ function Actions({ event, canCreate }: { event: StationEvent; canCreate: boolean
         icon="cloud-arrow-up"
         tone={queuedItem.refusal ? 'critical' : 'warning'}
         title={t(`requests.kinds.${queuedItem.body.kind ?? 'repair'}`)}
-        message={queuedItem.refusal?.reason ?? t('orders.unsent')}
+        message={
+          queuedItem.refusal ? describeRefusal(queuedItem.refusal.reason) : t('orders.unsent')
+        }
         onPress={() => navigation.navigate('RequestList')}
       />
     );

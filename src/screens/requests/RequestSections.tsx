@@ -9,8 +9,6 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { SectionLabel } from '../../components/SectionLabel';
-import { describeEvent } from '../../events/describeEvent';
-import { ReadingsChart } from '../../events/ReadingsChart';
 import { DiagnosisLink } from '../diagnosis/DiagnosisLink';
 import { NoteCard } from '../orders/NoteCard';
 import { ORDER_TYPE_ICONS } from '../orders/orderDisplay';
@@ -21,6 +19,7 @@ import { LiveStationCard } from './LiveStationCard';
 import { OrderStatusRow } from './OrderStatusRow';
 import { RequestAlarm } from './RequestAlarm';
 import { getRequestZone, joinLabels } from './requestDisplay';
+import { RequestReadings } from './RequestReadings';
 import { RequestTimeline } from './RequestTimeline';
 
 interface RequestProps {
@@ -50,7 +49,7 @@ export function DispatcherSections({ request }: RequestProps) {
       <Cause request={request} />
       <Submission request={request} title={t('orders.request')} />
       <Response request={request} />
-      <Readings request={request} />
+      <RequestReadings request={request} readings={request.readings} />
       <LiveStationCard stationId={request.stationId} />
       <RequestTimeline request={request} zone={getRequestZone(request)} />
       <Reports request={request} />
@@ -112,24 +111,6 @@ function Response({ request: { diagnosis, orders } }: RequestProps) {
         </Card>
       ))}
     </>
-  );
-}
-
-function Readings({ request }: RequestProps) {
-  const { t } = useTranslation();
-  if (!request.readings) return null;
-  return (
-    <Card>
-      <SectionLabel>
-        {t(request.event ? 'requests.readings' : 'requests.readingsWithoutAlarm')}
-      </SectionLabel>
-      <ReadingsChart
-        readings={request.readings}
-        zone={getRequestZone(request)}
-        unitId={request.unitId}
-        chart={request.event ? describeEvent(request.event).chart : undefined}
-      />
-    </Card>
   );
 }
 

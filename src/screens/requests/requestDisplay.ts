@@ -2,7 +2,7 @@ import type { RepairRequest, RequestDetail } from '../../api/repairRequests';
 import type { Schemas } from '../../api/types';
 import type { IconName } from '../../components/Icon';
 import { describeEvent } from '../../events/describeEvent';
-import { getDeviceZone, type Zone } from '../../format/times';
+import type { Zone } from '../../format/times';
 import { i18n } from '../../i18n/i18n';
 import type { QueueItem } from '../../offline/queueItems';
 import type { Tone } from '../../theme/tokens';
@@ -65,9 +65,6 @@ export const selectQueuedRequests = (items: QueueItem[]) =>
   items.filter(item => item.kind === 'repairRequest');
 
 /** The offset applies only when the phone rejects the zone's name. */
-export function getRequestZone({ stationTimeZone, event }: RepairRequest): Zone {
-  return {
-    timeZone: stationTimeZone,
-    utcOffsetMinutes: (event ?? getDeviceZone()).utcOffsetMinutes,
-  };
+export function getRequestZone({ stationTimeZone, utcOffsetMinutes }: RepairRequest): Zone {
+  return { timeZone: stationTimeZone, utcOffsetMinutes };
 }
