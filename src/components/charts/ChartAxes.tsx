@@ -5,6 +5,8 @@ import { ChartLabel } from './ChartLabel';
 import type { Plot } from './plot';
 
 const EDGE_MARGIN = 12;
+/** Stays centred at the edge. Two Chinese characters are too wide for that. */
+const NARROW_LABEL = /^\w{0,2}$/;
 
 export interface LimitLine {
   value: number;
@@ -38,7 +40,7 @@ export function ChartAxes({ plot, unit, xLabels }: ChartAxesProps) {
           key={x}
           x={x}
           y={plot.bottom + 18}
-          anchor={label.length > 2 && x > plot.right - EDGE_MARGIN ? 'end' : 'middle'}
+          anchor={!NARROW_LABEL.test(label) && x > plot.right - EDGE_MARGIN ? 'end' : 'middle'}
         >
           {label}
         </ChartLabel>
