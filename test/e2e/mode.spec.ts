@@ -5,8 +5,8 @@ const COMMAND_TIMEOUT = { timeout: 45_000 };
 
 const test = baseTest.extend({
   openMode: ({ backend, operator, openPhone }, use) =>
-    use(async (switches = {}) => {
-      const station = await backend.createStation(operator);
+    use(async (switches = {}, plant = {}) => {
+      const station = await backend.createStation(operator, { plant });
       await backend.setSwitches(station.gatewaySerial, switches);
       const page = await openPhone({ account: operator });
       await page.getByRole('button', { name: station.name }).click();
@@ -59,6 +59,20 @@ test('a dragged order is previewed, saved and carried out', async ({ openMode })
   await applyMode(page);
   await expect(page.getByRole('button', { name: 'Holding the 800 kW target' })).toBeVisible();
   await expect.poll(listOutputs, COMMAND_TIMEOUT).toEqual([300, 500]);
+});
+
+test('the list of 16 units scrolls while a unit is held at its edge', async ({ openMode }) => {
+  const { page } = await openMode({}, { units: Array(16).fill({}) });
+  await enterTarget(page, '400');
+  await page.getByTestId('drag-handle-u1').hover();
+  const handle = await page.getByTestId('drag-handle-u1').boundingBox();
+  const footer = await getButton(page, 'Apply').boundingBox();
+  await page.mouse.down();
+  await page.waitForTimeout(300);
+  await page.mouse.move(handle.x + handle.width / 2, footer.y, { steps: 12 });
+  await expect(page.getByTestId('drag-handle-u16')).toBeInViewport();
+  await page.mouse.up();
+  await expect(page.getByLabel(/^1\d\. Unit 1,/)).toBeVisible();
 });
 
 test('the order changes without dragging, and an unavailable mode says why', async ({

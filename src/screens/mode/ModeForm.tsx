@@ -1,7 +1,8 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, type ScrollView } from 'react-native';
+import { useAnimatedRef } from 'react-native-reanimated';
 import { describeError } from '../../api/errors';
 import { useSetMode } from '../../api/modes';
 import { invalidateStation } from '../../api/stationCache';
@@ -34,6 +35,7 @@ export function ModeForm({ station, notice }: { station: Station; notice: ReactN
   const setMode = useSetMode(station.id);
   const { discardSheet, leaveScreen } = useDiscardGuard(form.formState.isDirty);
   const [isConfirming, setIsConfirming] = useState(false);
+  const scrollRef = useAnimatedRef<ScrollView>();
 
   // A trip can invalidate the target while the sheet is open; the field then names the maximum.
   if (isConfirming && request === null) setIsConfirming(false);
@@ -73,6 +75,7 @@ export function ModeForm({ station, notice }: { station: Station; notice: ReactN
       onBack={navigation.goBack}
       onRefresh={() => invalidateStation(station.id)}
       footer={footer}
+      scrollRef={scrollRef}
     >
       {notice}
       <ModeCards
@@ -90,6 +93,7 @@ export function ModeForm({ station, notice }: { station: Station; notice: ReactN
         <UnitOrderList
           units={orderUnits(station, values.unitPriority)}
           preview={preview}
+          scrollRef={scrollRef}
           onReorder={unitIds => form.setValue('unitPriority', unitIds, { shouldDirty: true })}
         />
       )}

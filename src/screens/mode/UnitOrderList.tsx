@@ -1,6 +1,7 @@
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, type ScrollView, StyleSheet } from 'react-native';
+import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import type { ModePreview } from '../../api/modes';
 import type { Unit } from '../../api/types';
@@ -12,10 +13,12 @@ import { UnitOrderRow } from './UnitOrderRow';
 interface UnitOrderListProps {
   units: Unit[];
   preview: ModePreview | undefined;
+  /** The enclosing view, which scrolls while a unit is held at its edge. */
+  scrollRef: AnimatedRef<ScrollView>;
   onReorder: (unitIds: string[]) => void;
 }
 
-export function UnitOrderList({ units, preview, onReorder }: UnitOrderListProps) {
+export function UnitOrderList({ units, preview, scrollRef, onReorder }: UnitOrderListProps) {
   const { t } = useTranslation();
   const setScrollLocked = use(ScrollLockContext);
   const isSortable = units.length > 1;
@@ -38,6 +41,7 @@ export function UnitOrderList({ units, preview, onReorder }: UnitOrderListProps)
         data={units}
         keyExtractor={unit => unit.id}
         rowGap={spacing.sm}
+        scrollableRef={scrollRef}
         customHandle
         overDrag="vertical"
         dragActivationDelay={0}
