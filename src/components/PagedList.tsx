@@ -31,6 +31,7 @@ interface PagedListProps<Item> extends Pick<
   query: QueryState<unknown> & Partial<Pagination>;
   items: readonly Item[];
   updatedAt?: CachedNoticeProps['updatedAt'];
+  zone?: CachedNoticeProps['zone'];
   skeleton: ReactNode;
   empty: ReactElement;
   /** Scrolls with the list and shows in every state. It remounts when the list becomes empty, so keep text fields outside. */
@@ -42,6 +43,7 @@ export function PagedList<Item extends { id: string }>({
   query,
   items,
   updatedAt,
+  zone,
   skeleton,
   empty,
   header,
@@ -61,7 +63,7 @@ export function PagedList<Item extends { id: string }>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.placeholder, padding]}
       >
-        {hasData && <CachedNotice query={query} />}
+        {hasData && <CachedNotice query={query} zone={zone} />}
         {header}
         {hasData ? empty : <QueryPlaceholder query={query} skeleton={skeleton} />}
       </ScrollView>
@@ -81,7 +83,7 @@ export function PagedList<Item extends { id: string }>({
       ListHeaderComponent={
         // The empty last child turns the gap into a bottom margin only when there is content.
         <View style={styles.header}>
-          <CachedNotice query={query} updatedAt={updatedAt} />
+          <CachedNotice query={query} updatedAt={updatedAt} zone={zone} />
           {header}
           <View />
         </View>

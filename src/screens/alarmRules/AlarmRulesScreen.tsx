@@ -60,6 +60,7 @@ export function AlarmRulesScreen({ navigation, route }: StackScreenProps<'AlarmR
       <PagedList
         query={query}
         items={query.data ?? []}
+        zone={station}
         renderItem={renderRule}
         skeleton={[0, 1, 2].map(index => (
           <Skeleton key={index} height={88} />

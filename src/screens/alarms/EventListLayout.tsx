@@ -79,6 +79,7 @@ export function EventListLayout({ stationId, stations, action, ...header }: Even
       <PagedList
         query={{ ...query, refetch: invalidateEvents }}
         items={query.data ?? []}
+        zone={stations.find(({ id }) => id === stationId)}
         header={listHeader}
         skeleton={[0, 1, 2].map(index => (
           <Skeleton key={index} height={120} />

@@ -84,6 +84,7 @@ function ScheduleList({ station, isOwner, onOpenForm }: ScheduleListProps) {
     <PagedList
       query={query}
       items={schedules}
+      zone={station}
       renderItem={({ item }) => renderCard(item)}
       skeleton={<ListSkeleton />}
       header={
