@@ -189,6 +189,12 @@ describe('client ids and open commands', () => {
     expect(gateway.getUnreadMessages('command')).toHaveLength(1);
   });
 
+  it('treats an id in upper case as the same command', async () => {
+    const { openCommand, postCommand } = await setUp();
+    const id = await openCommand('start');
+    expect((await postCommand('start', { id: id.toUpperCase() })).body.id).toBe(id);
+  });
+
   it('refuses an id that belongs to a different request', async () => {
     const { openCommand, postCommand } = await setUp();
     const id = await openCommand('start');

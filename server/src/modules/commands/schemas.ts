@@ -37,7 +37,10 @@ export const commandPageSchema = createPageSchema(commandSchema).openapi('Comman
 
 export const commandRequestSchema = z
   .object({
-    id: z.uuid().describe('Chosen by the client. A repeated request returns the same command.'),
+    id: z
+      .uuid()
+      .toLowerCase()
+      .describe('Chosen by the client. A repeated request returns the same command.'),
     action: z.enum(UNIT_ACTIONS).openapi('UnitAction'),
     valuePct: z.number().min(0).max(100).nullish(),
     supersede: z.boolean().optional().describe("With `stop`: fails the unit's open command first."),
