@@ -54,14 +54,15 @@ export function compareWithPrevious(
 
 /** The total of the hour that contains `cutoff` counts in proportion. */
 function summarizeHours(
-  { rows, boundaries }: ReturnType<typeof loadIntervals>,
+  { rows, intervals }: ReturnType<typeof loadIntervals>,
   column: Column,
   cutoff: number,
 ) {
   const values: number[] = [];
   let coveredMs = 0;
-  readValues(rows, column).forEach((value, index) => {
-    const [start = NaN, end = NaN] = boundaries.slice(index, index + 2);
+  const hourValues = readValues(rows, column);
+  intervals.forEach(({ start, end }, index) => {
+    const value = hourValues[index] ?? NaN;
     if (Number.isNaN(value) || start >= cutoff) return;
     const durationMs = Math.min(end, cutoff) - start;
     values.push(column.aggregation === 'total' ? (value * durationMs) / (end - start) : value);

@@ -99,6 +99,27 @@ describe('history', () => {
     expect(history.incompleteDates).toEqual([]);
   });
 
+  it.each([
+    ['UTC', 'Asia/Shanghai'],
+    ['Asia/Shanghai', 'UTC'],
+    ['America/Los_Angeles', 'Asia/Kathmandu'],
+  ])('hours add up to each day around a change from %s to %s', async (timeZone, newTimeZone) => {
+    const station = await setUpStation('2026-06-05T00:00:00Z', { timeZone });
+    const getValues = ts => ({ kw: (ts / FRAME_INTERVAL_MS) % 500 });
+    await station.storeFrames('2026-06-01T03:00:00Z', '2026-06-02T18:20:00Z', getValues);
+    await station.operator.patch(station.path, { timeZone: newTimeZone });
+    await station.storeFrames('2026-06-02T18:25:00Z', '2026-06-04T12:00:00Z', getValues);
+
+    for (const date of ['2026-06-01', '2026-06-02', '2026-06-03', '2026-06-04']) {
+      const query = `metric=kwh&range=day&date=${date}`;
+      const { series, totals, times } = await station.getHistory(query);
+      const csvValues = (await station.getCsvRows(query)).slice(1).flatMap(row => row.slice(1, 3));
+      expect(sumValues(series.values)).toBeCloseTo(totals.kwh, 2);
+      expect(sumValues(csvValues)).toBeCloseTo(totals.kwh, 2);
+      expect(times.filter(time => !time.startsWith(date))).toEqual([]);
+    }
+  });
+
   it('uses hours, with their extremes, for a day older than the 5-minute rollups', async () => {
     const { storeFrames, getHistory } = await setUpStation('2026-09-01T00:00:00Z');
     const getValues = ts => ({ kw: ts % (2 * FRAME_INTERVAL_MS) === 0 ? 0 : 200 });

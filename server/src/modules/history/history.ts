@@ -47,9 +47,8 @@ export function buildHistory(
   const dates = listDates(period);
   const days = loadDays(context, station, period);
   const resolution = selectResolution(query, now - getDayStart(period.firstDay, timeZone));
-  const intervals =
-    resolution === 'day' ? null : loadIntervals(context, station, period, resolution);
-  const rows = intervals?.rows ?? days.rows;
+  const subDay = resolution === 'day' ? null : loadIntervals(context, station, period, resolution);
+  const rows = subDay?.rows ?? days.rows;
 
   const { availableUnits, chosenUnits } = selectUnits(context, station.id, days, query.unitIds);
   const unitIndexes = chosenUnits.map(({ id }) => days.unitIds.indexOf(id));
@@ -71,7 +70,8 @@ export function buildHistory(
     from: toDate(period.firstDay),
     to: toDate(period.endDay - 1),
     resolution,
-    times: intervals?.boundaries.slice(0, -1).map(ts => formatStationTime(ts, timeZone)) ?? dates,
+    times:
+      subDay?.intervals.map(({ start, timeZone: zone }) => formatStationTime(start, zone)) ?? dates,
     series,
     units,
     availableUnits,

@@ -1,7 +1,8 @@
 import type { ServerContext } from '../../context.js';
 import type { StationRow } from '../stations/tables.js';
 import { createCells, mergeCells } from '../telemetry/rollup-cells.js';
-import { listBoundaries, type Period } from './periods.js';
+import type { RollupCells, TimeZoneSpan } from '../telemetry/telemetry-types.js';
+import { listIntervals, type Period } from './periods.js';
 
 /** The rollup cells of consecutive intervals. Undefined is an interval without data. */
 export type Rows = (Float64Array | undefined)[];
@@ -25,25 +26,35 @@ export function loadDays({ telemetry }: ServerContext, station: StationRow, peri
   return days;
 }
 
-/** `boundaries` has one more item than `rows`: the end of the last interval. */
+/** Each interval is in the time zone that it was stored under, so hours add up to their day. */
 export function loadIntervals(
   { telemetry }: ServerContext,
   station: StationRow,
   period: Period,
   resolution: '5m' | 'hour',
-): { rows: Rows; boundaries: number[] } {
-  const boundaries = listBoundaries(period, resolution, station.timeZone);
-  const [start, end] = [Math.min(...boundaries), Math.max(...boundaries)];
-  const stored = telemetry.getRollupCells(station.id, resolution, start, end);
-  const rows: Rows = boundaries.slice(1).map(() => undefined);
-  let index = 0;
-  // Hours that were stored under an earlier time zone may start between two boundaries.
-  for (const [time, cells] of [...stored.cellsByPeriod].sort(([left], [right]) => left - right)) {
-    while (time >= (boundaries[index + 1] ?? Infinity)) index++;
-    const earlierCells = rows[index];
-    rows[index] = earlierCells ? combineCells(stored.unitIds.length, earlierCells, cells) : cells;
+): { rows: Rows; intervals: TimeZoneSpan[] } {
+  const result: { rows: Rows; intervals: TimeZoneSpan[] } = { rows: [], intervals: [] };
+  for (const span of telemetry.getTimeZoneSpans(station.id)) {
+    const intervals = listIntervals(period, resolution, span);
+    const [first, last] = [intervals[0], intervals.at(-1)];
+    if (!first || !last) continue;
+    const stored = telemetry.getRollupCells(station.id, resolution, first.start, last.end);
+    result.rows.push(...groupByInterval(stored, intervals));
+    result.intervals.push(...intervals);
   }
-  return { rows, boundaries };
+  return result;
+}
+
+function groupByInterval({ unitIds, cellsByPeriod }: RollupCells, intervals: TimeZoneSpan[]): Rows {
+  const rows: Rows = intervals.map(() => undefined);
+  let index = 0;
+  // Where daylight saving shifts by half an hour, a stored hour starts inside an interval.
+  for (const [time, cells] of [...cellsByPeriod].sort(([left], [right]) => left - right)) {
+    while (time >= (intervals[index]?.end ?? Infinity)) index++;
+    const earlierCells = rows[index];
+    rows[index] = earlierCells ? combineCells(unitIds.length, earlierCells, cells) : cells;
+  }
+  return rows;
 }
 
 function combineCells(unitCount: number, ...parts: Float64Array[]): Float64Array {

@@ -9,6 +9,7 @@ import {
 } from '../../time/time-zones.js';
 import type { Resolution } from '../telemetry/buckets.js';
 import { BUCKET_MS } from '../telemetry/limits.js';
+import type { TimeZoneSpan } from '../telemetry/telemetry-types.js';
 import type { HistoryRange } from './schemas.js';
 
 const DAYS_PER_WEEK = 7;
@@ -59,19 +60,26 @@ export function listDates({ firstDay, endDay }: Period): string[] {
   return dates;
 }
 
-/** The start of each interval of `period`, followed by the end of the last, in Unix milliseconds. */
-export function listBoundaries(
+/** The intervals of `period` that lie in `span`, which is all of them unless the zone has changed. */
+export function listIntervals(
   { firstDay, endDay }: Period,
   resolution: Exclude<Resolution, 'day'>,
-  timeZone: string,
-): number[] {
-  const end = getDayStart(endDay, timeZone);
-  const boundaries = [];
-  for (let time = getDayStart(firstDay, timeZone); time < end;) {
-    boundaries.push(time);
-    time = resolution === '5m' ? time + BUCKET_MS : getLocalHourStart(time + HOUR_MS, timeZone);
+  span: TimeZoneSpan,
+): TimeZoneSpan[] {
+  const { timeZone } = span;
+  // A change of time zone splits an hour, but not a 5-minute bucket.
+  const alignTime = (time: number) =>
+    resolution === '5m' ? Math.ceil(time / BUCKET_MS) * BUCKET_MS : time;
+  const lastEnd = Math.min(getDayStart(endDay, timeZone), alignTime(span.end));
+  const intervals = [];
+  let start = Math.max(getDayStart(firstDay, timeZone), alignTime(span.start));
+  while (start < lastEnd) {
+    const end =
+      resolution === '5m' ? start + BUCKET_MS : getLocalHourStart(start + HOUR_MS, timeZone);
+    intervals.push({ timeZone, start, end: Math.min(end, lastEnd) });
+    start = end;
   }
-  return [...boundaries, end];
+  return intervals;
 }
 
 export function formatDayStart(date: string, timeZone: string): string {

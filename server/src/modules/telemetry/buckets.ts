@@ -2,7 +2,7 @@ import { HOUR_MS } from '../../time/durations.js';
 import { getDayStart, getLocalDayNumber, getLocalHourStart } from '../../time/time-zones.js';
 import { BUCKET_MS } from './limits.js';
 import { addTotal, createCells, mergeCells, STATION_CELL } from './rollup-cells.js';
-import type { Source } from './source.js';
+import type { Source, SourceState } from './source.js';
 
 export type Resolution = '5m' | 'hour' | 'day';
 
@@ -62,21 +62,24 @@ export function groupBuckets(
   resolution: Resolution,
   firstPeriod: number,
 ): Map<number, Float64Array> {
-  const { timeZone, units } = source.state;
+  const { state } = source;
   const cellsByPeriod = new Map<number, Float64Array>();
   for (const [bucketIndex, cells] of source.buckets) {
-    const period = getPeriod(bucketIndex * BUCKET_MS, resolution, timeZone);
+    const period = getPeriod(bucketIndex * BUCKET_MS, resolution, state);
     if (period < firstPeriod) continue;
-    const target = cellsByPeriod.get(period) ?? createCells(units.length);
+    const target = cellsByPeriod.get(period) ?? createCells(state.units.length);
     mergeCells(target, cells);
     cellsByPeriod.set(period, target);
   }
   return cellsByPeriod;
 }
 
-function getPeriod(bucketStart: number, resolution: Resolution, timeZone: string): number {
+function getPeriod(bucketStart: number, resolution: Resolution, state: SourceState): number {
   if (resolution === '5m') return bucketStart;
+  // A change of time zone starts a new hour, so that each stored hour belongs to exactly one day.
+  const timeZoneStart = state.earlierTimeZones.at(-1)?.end ?? -Infinity;
+  const time = Math.max(bucketStart, timeZoneStart);
   return resolution === 'hour'
-    ? getLocalHourStart(bucketStart, timeZone)
-    : getLocalDayNumber(bucketStart, timeZone);
+    ? Math.max(getLocalHourStart(time, state.timeZone), timeZoneStart)
+    : getLocalDayNumber(time, state.timeZone);
 }

@@ -17,6 +17,8 @@ export interface UnitState {
 /** What the frames up to log row `logId` have left behind. Saved as JSON by each compaction. */
 export interface SourceState {
   timeZone: string;
+  /** Oldest first. Each ends just after the last frame that was stored under it. */
+  earlierTimeZones: { timeZone: string; end: number }[];
   gatewaySerial: string | null;
   streamId: string | null;
   sequence: number;

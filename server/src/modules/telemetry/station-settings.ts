@@ -29,6 +29,7 @@ export function createSettingsLoader(database: Database) {
 export function createState({ timeZone, gatewaySerial, units }: StationSettings): SourceState {
   return {
     timeZone,
+    earlierTimeZones: [],
     gatewaySerial,
     streamId: null,
     sequence: 0,
@@ -50,10 +51,17 @@ export function applySettings(state: SourceState, settings: StationSettings): So
   const next = {
     ...state,
     timeZone: settings.timeZone,
+    earlierTimeZones: listEarlierTimeZones(state, settings.timeZone),
     gatewaySerial: settings.gatewaySerial,
     units: [...knownUnits, ...newRows.map(createUnitState)],
   };
   return settings.gatewaySerial === state.gatewaySerial ? next : rebaseCounters(next);
+}
+
+function listEarlierTimeZones(state: SourceState, newTimeZone: string) {
+  const { timeZone, earlierTimeZones, lastFrameAt } = state;
+  if (timeZone === newTimeZone || lastFrameAt === null) return earlierTimeZones;
+  return [...earlierTimeZones, { timeZone, end: lastFrameAt + 1 }];
 }
 
 /** Another gateway's counters and sequence have nothing to do with the previous one's. */

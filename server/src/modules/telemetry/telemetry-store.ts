@@ -133,6 +133,13 @@ export function openTelemetryStore(
       database.commitProbe();
     },
     getLogStatus: frameLog.getStatus,
+    getTimeZoneSpans(stationId) {
+      const { timeZone, earlierTimeZones } = getSource(stationId).state;
+      return [...earlierTimeZones, { timeZone, end: Infinity }].map((span, index) => ({
+        ...span,
+        start: earlierTimeZones[index - 1]?.end ?? -Infinity,
+      }));
+    },
     getToday: stationId => queryToday(database, getSource(stationId), clock.now()),
     getDailyGeneration: (stationId, from, to) =>
       queryDailyGeneration(database, getSource(stationId), { from, to }, clock.now()),

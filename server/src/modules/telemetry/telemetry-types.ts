@@ -45,6 +45,13 @@ export interface RollupCells {
   isDayComplete(dayNumber: number, cells: Float64Array): boolean;
 }
 
+/** The time in [`start`, `end`) whose hours and days were stored under `timeZone`. */
+export interface TimeZoneSpan {
+  timeZone: string;
+  start: number;
+  end: number;
+}
+
 export interface DayGeneration {
   date: string;
   kwh: number | null;
@@ -96,6 +103,8 @@ export interface TelemetryStore {
   /** `committedFrameCount` counts from the start of this process. */
   getLogStatus(): { queuedBytes: number; committedFrameCount: number };
 
+  /** Oldest first. Together they cover all time. */
+  getTimeZoneSpans(stationId: string): TimeZoneSpan[];
   getToday(stationId: string): TodayGeneration;
   /** One item for each date from `from` to `to`, both inclusive. */
   getDailyGeneration(stationId: string, from: string, to: string): DayGeneration[];
