@@ -23,6 +23,7 @@ export function createRainWindow(increments: { ts: number; mm: number }[] = []) 
       counter = result.counter;
       lastReadAt = ts;
       while (increments[0] && increments[0].ts <= ts - HOUR_MS) increments.shift();
+      if (increments.length === 0) return 0;
       return removeRoundingError(increments.reduce((totalMm, { mm }) => totalMm + mm, 0));
     },
   };

@@ -51,9 +51,11 @@ export function createRealtimeHub() {
   }
 
   function listClients(audience: Audience): RealtimeClient[] {
-    return [
-      ...new Set(getTopics(audience).flatMap(topic => [...(clientsByTopic.get(topic) ?? [])])),
-    ];
+    const clients = new Set<RealtimeClient>();
+    for (const topic of getTopics(audience)) {
+      for (const client of clientsByTopic.get(topic) ?? []) clients.add(client);
+    }
+    return [...clients];
   }
 
   function publish(audience: Audience, message: ServerMessage): void {
@@ -68,7 +70,7 @@ export function createRealtimeHub() {
     removeClient,
     listClients,
     countClients: () => topicsByClient.size,
-    hasSubscribers: (stationId: string) => clientsByTopic.has(`station:${stationId}`),
+    hasSubscribers: (stationId: string) => clientsByTopic.has(stationId),
     publish,
     publishToUser: (userId: string, message: ServerMessage) => publish({ userId }, message),
     publishToStation: (stationId: string, message: ServerMessage) =>
@@ -78,9 +80,10 @@ export function createRealtimeHub() {
   };
 }
 
+/** A station's topic is its bare id, so that the lookup for each frame builds no string. */
 function getTopics({ stationId, userId, tokenHash, organizationId }: Audience): string[] {
   const topics: string[] = [];
-  if (stationId) topics.push(`station:${stationId}`);
+  if (stationId) topics.push(stationId);
   if (userId) topics.push(`user:${userId}`);
   if (tokenHash) topics.push(`token:${tokenHash}`);
   if (organizationId) topics.push(`organization:${organizationId}`);

@@ -15,6 +15,7 @@ import {
   UNIT_CELL,
 } from './rollup-cells.js';
 import type { Source, UnitState } from './source.js';
+import { storeCounter, storeMeter, storeSample } from './stored-readings.js';
 
 /** Above the heaviest rain on record. */
 export const RAIN_LIMITS: CounterLimits = { maxRatePerHour: 500, step: 5, modulus: null };
@@ -64,7 +65,7 @@ function accumulateWater(source: Source, record: Float64Array, ts: number): void
   const rainTotalMm = readNumber(record, FIELD.rainTotalMm);
   if (rainTotalMm === null) return;
   const { counter, amount, since } = advanceCounter(state.rain, rainTotalMm, ts, RAIN_LIMITS);
-  state.rain = counter;
+  state.rain = storeCounter(state.rain, counter);
   if (amount !== null) spreadAmount(source, STATION_CELL.rainMm, amount, since, ts);
 }
 
@@ -87,7 +88,7 @@ function accumulateUnit(
   const energyKwh = readNumber(record, fields + UNIT_FIELD.energyKwh);
   if (kw === null && energyKwh === null) return;
   const step = measureEnergy(unit.meter, { ts, kw, energyKwh }, unit.limits);
-  unit.meter = step.meter;
+  storeMeter(unit.meter, step.meter);
   unit.readAt = ts;
   // A reading makes the total 0 rather than unknown, even before any energy can be measured.
   addTotal(getBucket(source, ts), offset + UNIT_CELL.kwh, 0);
@@ -119,5 +120,5 @@ function integrateRate(
   if (previous && meanRate !== null) {
     spreadAmount(source, cellIndex, (meanRate * (ts - previous.ts)) / SECOND_MS, previous.ts, ts);
   }
-  return { ts, value };
+  return storeSample(previous, ts, value);
 }

@@ -28,7 +28,7 @@ export interface EnergyStep {
   isIncomplete: boolean;
 }
 
-export const EMPTY_METER: EnergyMeter = { counter: null, power: null, integratedKwh: 0 };
+export const EMPTY_METER: Readonly<EnergyMeter> = { counter: null, power: null, integratedKwh: 0 };
 
 export function getEnergyLimits(unit: {
   ratedKw: number;

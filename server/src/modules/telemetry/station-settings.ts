@@ -84,7 +84,7 @@ function createUnitState(row: UnitRow): UnitState {
     key: row.key,
     isRetired: row.retiredAt !== null,
     limits: getEnergyLimits(row),
-    meter: EMPTY_METER,
+    meter: { ...EMPTY_METER },
     flow: null,
     running: null,
     readAt: null,

@@ -3,6 +3,9 @@ import { LEVEL_STALE_AFTER_MS } from './unit-outputs.js';
 /** Bounds the work per frame when a gateway sends far more often than every 5 s. */
 const MAX_SAMPLE_COUNT = 120;
 
+/** Reused, because a typed array sorts without a comparator and is costly to allocate. */
+const sortBuffer = new Float64Array(MAX_SAMPLE_COUNT);
+
 export interface LevelSample {
   receivedAt: number;
   levelM: number;
@@ -18,8 +21,9 @@ export function addLevelSample(samples: LevelSample[], levelM: number | null, no
 
 /** For an even count, the lower of the two middle values. */
 export function getMedianLevelM(samples: LevelSample[]): number | null {
-  const levelsM = samples.map(sample => sample.levelM).sort((first, second) => first - second);
-  return levelsM[(levelsM.length - 1) >> 1] ?? null;
+  const levelsM = sortBuffer.subarray(0, samples.length);
+  samples.forEach(({ levelM }, index) => (levelsM[index] = levelM));
+  return levelsM.sort()[(levelsM.length - 1) >> 1] ?? null;
 }
 
 /**
