@@ -1,6 +1,7 @@
 import { createHash, randomBytes, randomInt, randomUUID, timingSafeEqual } from 'node:crypto';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { type Database, runTransaction } from '../../database/database.js';
+import { definePreparedQuery } from '../../database/prepared-query.js';
 import { ProblemError } from '../../http/problem.js';
 import type { Clock } from '../../time/clock.js';
 import { storeModeChange } from '../commands/mode-changes.js';
@@ -23,6 +24,14 @@ export interface GatewayCredentials {
 // Omits 0, O, 1 and I, which are confused on a printed label.
 const SERIAL_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 const SERIAL_LENGTH = 12;
+
+const getGatewayQuery = definePreparedQuery(database =>
+  database
+    .select()
+    .from(gateways)
+    .where(eq(gateways.serial, sql.placeholder('serial')))
+    .prepare(),
+);
 
 export function addGateway(
   { database, clock }: ProvisioningContext,
@@ -102,7 +111,7 @@ export function verifyGatewaySecret(
 }
 
 export function findGateway(database: Database, serial: string): GatewayRow | undefined {
-  return database.select().from(gateways).where(eq(gateways.serial, serial)).get();
+  return getGatewayQuery(database).get({ serial });
 }
 
 function getGateway(database: Database, serialInput: string): GatewayRow {

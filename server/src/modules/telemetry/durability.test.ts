@@ -85,13 +85,23 @@ test('a failed commit makes nothing durable, and is retried', async () => {
   expect(getProgress(telemetry)).toEqual({ sequence: 11, kwh: 20 });
 });
 
-test('the queue of uncommitted frames is bounded', () => {
+test('a long queue is committed although no timer fires', () => {
   const { store, clock, createFrame } = openTestTelemetry();
+  const frame = createFrame(clock.now(), { kw: 1 });
+  for (; frame.sequence < 20_000; frame.sequence++) store.appendFrame(STATION_ID, STREAM_ID, frame);
+  expect(store.getDurableSequence(STATION_ID, STREAM_ID)).toBeGreaterThan(10_000);
+});
+
+test('the queue is bounded while commits fail', async () => {
+  const { store, clock, createFrame, failInserts, storeFrames } = openTestTelemetry();
+  const endFailure = failInserts('frame_log');
+  await expect(storeFrames([createFrame(clock.now(), { kw: 1 })])).rejects.toThrow('disk full');
   const frame = createFrame(clock.now(), { kw: 1 });
   expect(() => {
     for (; frame.sequence < 1e6; frame.sequence++) store.appendFrame(STATION_ID, STREAM_ID, frame);
   }).toThrow('queue is full');
   expect(store.getLastSequence(STATION_ID, STREAM_ID)).toBe(frame.sequence - 1);
+  endFailure();
 });
 
 test('a failed compaction loses nothing, and is retried', async () => {

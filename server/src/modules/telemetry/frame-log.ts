@@ -11,6 +11,8 @@ const RETRY_DELAY_MS = 1000;
 /** In doubles: 512 KB, and 32 MB or about 20 s of the largest fleet. */
 const INITIAL_QUEUE_LENGTH = 2 ** 16;
 const MAX_QUEUE_LENGTH = 2 ** 22;
+/** 1 MB. Sockets that are always readable delay timers, so a long queue is committed without one. */
+const COMMIT_QUEUE_LENGTH = 2 ** 17;
 
 /** Group commit. A failed commit keeps its frames queued and changes nothing else. */
 export function createFrameLog(
@@ -24,6 +26,7 @@ export function createFrameLog(
   let cancelTimer: CancelTimer | null = null;
   let pendingFlush: Promise<void> | null = null;
   let isClosed = false;
+  let hasCommitFailed = false;
   let committedFrameCount = 0;
 
   function scheduleCommit(delayMs: number): void {
@@ -48,11 +51,13 @@ export function createFrameLog(
 
   function commit(): void {
     if (queueLength === 0 || isClosed) return;
-    // Cancelled below, unless the insert throws.
+    // Both are undone below, unless the insert throws.
     scheduleCommit(RETRY_DELAY_MS);
+    hasCommitFailed = true;
     const records = queue.subarray(0, queueLength);
     const logId = database.insertLogRow(records);
     cancelCommit();
+    hasCommitFailed = false;
     queueLength = 0;
     committedFrameCount += accumulateRow(logId, records);
     compactor.compactOversized();
@@ -82,6 +87,7 @@ export function createFrameLog(
 
   return {
     append(entry: LogEntry): void {
+      if (queueLength >= COMMIT_QUEUE_LENGTH && !hasCommitFailed) commit();
       const length = getRecordLength(entry.source);
       reserve(length);
       writeRecord(queue, queueLength, entry);
