@@ -22,7 +22,7 @@ export function loadNormalPredictor(context: ServerContext, event: Event) {
   const getAirTempC = loadAirTemperatures(context, event, range, isRecent ? lastAirTempC : null);
   return {
     getAirTempC,
-    predictNormals(unitId: string | null, samples: RawSample[]): (number | null)[] {
+    predictNormals: (unitId: string | null, samples: RawSample[]): (number | null)[] => {
       const unit = units.find(({ id }) => id === unitId);
       if (!unit) return samples.map(() => null);
       const loadSamples = samples.map(({ ts, units: values }) => {
