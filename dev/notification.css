@@ -13,10 +13,14 @@
   color: #fafafa;
   box-shadow: 0 8px 24px #0006;
   font:
-    14px/1.35 system-ui,
+    13px/1.4 Poppins-Regular,
     sans-serif;
   text-align: left;
   cursor: pointer;
+}
+
+.notification strong {
+  font-family: Poppins-SemiBold, sans-serif;
 }
 
 .notification[data-level='warning'] {

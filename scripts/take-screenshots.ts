@@ -12,7 +12,7 @@ const { status } = spawnSync(
   ['test', ...playwrightArguments, '--project=screenshots'],
   {
     stdio: 'inherit',
-    env: { ...process.env, SCREENSHOT_DIRECTORY: resolve(directory) },
+    env: { DEMO_HISTORY_DAYS: '366', ...process.env, SCREENSHOT_DIRECTORY: resolve(directory) },
   },
 );
 process.exit(status ?? 1);

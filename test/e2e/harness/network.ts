@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 /** Matches API requests by path, without the query string: '/stations' or /daily-generation$/. */
-type PathPattern = string | RegExp;
+export type PathPattern = string | RegExp;
 
 async function interceptRequests(
   page: Page,
