@@ -65,12 +65,28 @@ export function createBackend() {
     return (await findCode())!;
   }
 
+  /** Signs in to an existing account, waiting out the resend interval if necessary. */
+  async function signIn(identifier: string) {
+    const api = createJsonClient(process.env.E2E_SERVER_URL!);
+    await expect(() => api.post('/auth/request', { identifier })).toPass({ intervals: [10_000] });
+    const code = await getSignInCode(identifier);
+    return api.post<{ token: string }>('/auth/verify', { identifier, code });
+  }
+
   /** Keeps the server's load from growing with the number of finished tests. */
   async function disconnectPlants() {
     await Promise.all(plantSerials.map(serial => control.setSwitches(serial, { linkUp: false })));
   }
 
-  return { ...control, createAccount, createPlant, createStation, getSignInCode, disconnectPlants };
+  return {
+    ...control,
+    createAccount,
+    createPlant,
+    createStation,
+    getSignInCode,
+    signIn,
+    disconnectPlants,
+  };
 }
 
 export type Backend = ReturnType<typeof createBackend>;

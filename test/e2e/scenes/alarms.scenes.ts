@@ -4,7 +4,7 @@ import { getButton } from '../harness/unitDetail';
 
 const PLANT = { units: [{ running: true }, { running: true }], storage: true };
 
-defineScene('alarms', async ({ backend, operator, openPhone, t, capture }) => {
+defineScene('alarms', async ({ backend, operator, openPhone, t, capture, captureStates }) => {
   const station = await backend.createStation(operator, { plant: PLANT });
   const rule = { metric: 'temp', op: 'gt', threshold: 70, durationS: 5, level: 'critical' };
   await operator.api.post(`/stations/${station.id}/alarm-rules`, rule);
@@ -20,37 +20,40 @@ defineScene('alarms', async ({ backend, operator, openPhone, t, capture }) => {
   const alarmTab = page.getByRole('tab', { name: t('common.tabs.Alarms') });
   const acknowledgeButtons = page.getByRole('button', { name: t('alarms.acknowledge') });
 
-  await page.getByTestId('notification').first().waitFor();
-  await page.reload();
-  await alarmTab.click();
+  await captureStates(page, 'active', { path: '/events', open: () => alarmTab.click() });
   await acknowledgeButtons.last().click();
   await page.getByText(t('alarms.acknowledged')).waitFor();
-  await capture(page, 'list');
+  await capture(page, 'list', { largeText: true });
   await getButton(page, t('alarms.filter.title')).click();
-  await capture(page, 'filter');
+  await capture(page, 'filter', { largeText: true });
   await getButton(page, t('common.done')).click();
-  await page.getByLabel('75 °C').click();
+  await page
+    .getByLabel(/^.+75 °C/)
+    .filter({ hasText: station.name })
+    .last()
+    .click();
   await page.getByRole('radio', { name: t('events.metrics.temp') }).waitFor();
   await capture(page, 'detail');
-  await page.getByRole('button', { name: t('alarms.detail.openStation') }).scrollIntoViewIfNeeded();
-  await capture(page, 'detail-advice');
+  await page.setViewportSize({ ...page.viewportSize(), height: 1500 });
+  await capture(page, 'detail-full', { largeText: true });
   await page.getByRole('button', { name: t('alarms.detail.openStation') }).click();
   await capture(page, 'dashboard');
 });
 
-defineScene('alarm rules', async ({ backend, operator, openPhone, t, capture }) => {
+defineScene('alarm rules', async ({ backend, operator, openPhone, t, capture, captureStates }) => {
   const station = await backend.createStation(operator, { plant: PLANT });
-  const page = await openPhone({ account: operator, width: 360 });
+  const page = await openPhone({ account: operator });
   await page.getByRole('button', { name: station.name }).click();
   await getButton(page, t('shortcuts.alarms')).click();
   await page.getByText(t('alarms.empty.activeTitle')).waitFor();
   await capture(page, 'empty');
-  await getButton(page, t('alarms.rules')).click();
-  await page.getByText(t('alarmRules.empty.title')).waitFor();
-  await capture(page, 'templates');
+  await captureStates(page, 'templates', {
+    path: /alarm-rules$/,
+    open: () => getButton(page, t('alarms.rules')).click(),
+  });
   await page.getByRole('button', { name: t('alarmRules.templates.hotUnit') }).click();
-  await capture(page, 'rule-editor');
+  await capture(page, 'rule-editor', { largeText: true });
   await getButton(page, t('common.save')).click();
   await page.getByText(t('alarmRules.saved')).waitFor();
-  await capture(page, 'rules');
+  await capture(page, 'rules', { largeText: true });
 });

@@ -12,7 +12,7 @@ defineScene('generation modes', async ({ backend, operator, openPhone, t, captur
   await getButton(page, t('shortcuts.mode')).click();
   await capture(page, 'manual');
   await selectMode('auto_level');
-  await capture(page, 'level');
+  await capture(page, 'level', { largeText: true });
   await selectMode('storage_priority');
   await capture(page, 'storage');
   await selectMode('coordinated');
@@ -21,9 +21,9 @@ defineScene('generation modes', async ({ backend, operator, openPhone, t, captur
   await target.fill('800');
   await target.blur();
   await page.getByText(t('mode.order.full'), { exact: true }).waitFor();
-  await capture(page, 'coordinated');
+  await capture(page, 'coordinated', { largeText: true });
   await getButton(page, t('mode.apply')).click();
-  await capture(page, 'confirmation');
+  await capture(page, 'confirmation', { largeText: true });
   await getButton(page, t('mode.confirmation.confirm')).click();
 
   await backend.setSwitches(station.gatewaySerial, { units: { u2: { tripped: true } } });

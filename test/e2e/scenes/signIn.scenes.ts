@@ -9,7 +9,7 @@ defineScene('sign-in and registration', async ({ backend, openPhone, t, capture 
   const phone = `+86138${randomInt(10_000_000, 100_000_000)}`;
 
   await getButton(t('signIn.sendCode')).waitFor();
-  await capture(page, 'phone');
+  await capture(page, 'phone', { largeText: true });
 
   await page.getByRole('button', { name: /\+\d+/ }).click();
   await capture(page, 'countries');
@@ -34,7 +34,7 @@ defineScene('sign-in and registration', async ({ backend, openPhone, t, capture 
   await getButton(t('common.retry')).click();
   const code = await backend.getSignInCode(phone);
   await getField(t('signIn.code.label')).fill(code.slice(0, 4));
-  await capture(page, 'code');
+  await capture(page, 'code', { largeText: true });
 
   await getField(t('signIn.code.label')).fill(code === '000000' ? '000001' : '000000');
   await page.getByRole('alert').waitFor();
@@ -42,7 +42,7 @@ defineScene('sign-in and registration', async ({ backend, openPhone, t, capture 
 
   await getField(t('signIn.code.label')).fill(code);
   await page.getByRole('radio', { name: t('common.roles.operator') }).waitFor();
-  await capture(page, 'role');
+  await capture(page, 'role', { largeText: true });
 
   await page.getByRole('radio', { name: t('common.roles.dispatcher') }).click();
   await getField(t('registration.displayName')).fill('Dispatcher');

@@ -22,12 +22,12 @@ defineScene('add', async ({ backend, operator, openPhone, t, capture }) => {
   await capture(page, 'checking');
   releaseRequests();
 
-  await page.setViewportSize({ width: 390, height: FULL_HEIGHT });
+  await page.setViewportSize({ ...page.viewportSize(), height: FULL_HEIGHT });
   await fillStationForm(page, t, plant.serial);
   await pressButton(page, t('stationForm.location.useGps'));
-  await capture(page, 'filled');
+  await capture(page, 'filled', { largeText: true });
 
-  await page.setViewportSize({ width: 390, height: 844 });
+  await page.setViewportSize({ ...page.viewportSize(), height: 844 });
   await page.getByRole('button', { name: t('stationForm.timeZone.label') }).click();
   await capture(page, 'time-zone');
   await pressButton(page, t('common.close'));
@@ -36,7 +36,7 @@ defineScene('add', async ({ backend, operator, openPhone, t, capture }) => {
 });
 
 defineScene('errors', async ({ operator, openPhone, t, capture }) => {
-  const page = await openPhone({ account: operator, width: 360, height: FULL_HEIGHT });
+  const page = await openPhone({ account: operator, height: FULL_HEIGHT });
   await openAddStation(page, t);
   await getField(page, t('stationForm.gateway.serial')).fill('HR12AB34CD5');
   await getField(page, t('stationForm.plant.levelMin')).fill('103');
@@ -45,7 +45,7 @@ defineScene('errors', async ({ operator, openPhone, t, capture }) => {
   await pressButton(page, t('stationForm.save'));
   await capture(page, 'invalid');
 
-  await page.setViewportSize({ width: 360, height: 740 });
+  await page.setViewportSize({ ...page.viewportSize(), height: 740 });
   await getField(page, t('stationForm.gateway.serial')).fill('ZZZZZZZZZZZZ');
   await page.getByText(t('stationForm.gateway.checkAgain')).waitFor();
   await capture(page, 'refused');

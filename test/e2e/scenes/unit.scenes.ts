@@ -21,25 +21,32 @@ defineScene('unit commands', async context => {
 
   await capture(page, 'stopped');
   await pressButton('unit.actions.start');
-  await capture(page, 'confirm-start');
+  await capture(page, 'confirm-start', { largeText: true });
   await pressButton('unit.confirmation.buttons.start');
   await capture(page, 'progress');
   await waitForText('unit.progress.results.start', UNIT);
-  await capture(page, 'done');
+  await capture(page, 'done', { largeText: true });
   await pressButton('common.close');
 
   await setSwitches({ commandResponse: 'silent' });
   await pressButton('unit.actions.set_output');
   await page.getByLabel(t('unit.confirmation.outputLabel')).fill('80');
-  await capture(page, 'set-output');
+  await capture(page, 'set-output', { largeText: true });
   await pressButton('unit.confirmation.buttons.set_output', { percent: '80 %' });
   await pressButton('unit.progress.background');
-  await capture(page, 'running');
+  await capture(page, 'running', { largeText: true });
   await pressButton('unit.actions.stop');
   await capture(page, 'stop-anyway');
   await pressButton('unit.confirmation.stopAnyway');
   await waitForText('unit.progress.timeoutTitle', UNIT);
   await capture(page, 'timeout');
+  await pressButton('common.close');
+
+  await setSwitches({ commandResponse: 'fail' });
+  await pressButton('unit.actions.stop');
+  await pressButton('unit.confirmation.buttons.stop');
+  await waitForText('unit.progress.failedTitle', UNIT);
+  await capture(page, 'failed');
 });
 
 defineScene('unit restrictions', async context => {
@@ -58,6 +65,8 @@ defineScene('unit restrictions', async context => {
   await captureRestriction('local');
   await setSwitches({ units: { u1: { controlMode: 'remote', tripped: true } } });
   await captureRestriction('fault');
+  await setSwitches({ units: { u1: { reporting: false } } });
+  await captureRestriction('unitOffline');
   await setSwitches({ linkUp: false });
   await captureRestriction('stationOffline');
 });
