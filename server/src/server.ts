@@ -5,7 +5,7 @@ import { createHttpServer } from './http/http-server.js';
 import { routeUpgrades, type UpgradeHandler } from './http/upgrade-router.js';
 import { startAlarms } from './modules/alarms/start-alarms.js';
 import { startAuth } from './modules/auth/start-auth.js';
-import { assertNotIncompleteBackup, finishRestore } from './modules/backup/restore.js';
+import { assertNotIncompleteBackup, startRestore } from './modules/backup/restore.js';
 import { startCommandTimeouts } from './modules/commands/command-timeouts.js';
 import { startDispatch } from './modules/dispatch/start-dispatch.js';
 import { startEarlyWarning } from './modules/early-warning/start-early-warning.js';
@@ -48,7 +48,6 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   // First, so that no event of a later startup step goes without its notification.
   const stopNotifications = startNotifications(context);
   finishStationDeletions(context);
-  finishRestore(context);
   registerEquipmentSync(context);
   registerExclusionWatcher(context);
   registerScheduleWatcher(context);
@@ -59,6 +58,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   // Started in this order and stopped in reverse.
   const stopTasks: StopTask[] = [
     stopNotifications,
+    startRestore(context),
     startAuth(context),
     startAlarms(context),
     startEarlyWarning(context),
