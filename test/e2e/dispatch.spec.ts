@@ -32,11 +32,11 @@ test('acceptance 9 and 10: an alarm becomes a request, an order and a report', a
   await test.step('the owner reports the alarm with no further input', async () => {
     await ownerPage.getByRole('tab', { name: /Alarms/ }).click();
     await openCard(ownerPage, /^Critical, .*Unit 2/);
-    await pressButton(ownerPage, 'Report for Repair');
+    await pressButton(ownerPage, 'Report for repair');
     await pressButton(ownerPage, 'Send request');
     await expect(ownerPage.getByRole('button', { name: /Unit 2.*Open/ })).toBeVisible();
     await pressButton(ownerPage, 'Back');
-    await expect(ownerPage.getByRole('button', { name: 'Report for Repair' })).toBeHidden();
+    await expect(ownerPage.getByRole('button', { name: 'Report for repair' })).toBeHidden();
     await openCard(ownerPage, /Already reported/);
     await expect(ownerPage.getByText('Waiting for a dispatcher')).toBeVisible();
   });

@@ -1,7 +1,15 @@
 import { G, Path } from 'react-native-svg';
 import { useTheme } from '../../theme/ThemeProvider';
 import type { ColorName } from '../../theme/tokens';
-import { buildAreaPath, buildBandPath, buildLinePath, type ChartPoint, type Scales } from './paths';
+import {
+  buildAreaPath,
+  buildBandPath,
+  buildDotPath,
+  buildLinePath,
+  DOT_DIAMETER,
+  type ChartPoint,
+  type Scales,
+} from './paths';
 
 export interface Series {
   /** Unique; names the series in the legend, the tooltip and the spoken summary. */
@@ -40,6 +48,12 @@ export function SeriesShape({
         strokeLinecap="round"
         strokeLinejoin="round"
         strokeDasharray={dashed ? '4 5' : undefined}
+      />
+      <Path
+        d={buildDotPath(points, scales)}
+        stroke={paint}
+        strokeWidth={DOT_DIAMETER}
+        strokeLinecap="round"
       />
     </G>
   );

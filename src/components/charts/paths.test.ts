@@ -1,10 +1,18 @@
-import { buildAreaPath, buildBandPath, buildLinePath } from './paths';
+import { buildAreaPath, buildBandPath, buildDotPath, buildLinePath } from './paths';
 
 const scales = { scaleX: x => x, scaleY: y => y };
 const createPoints = (...values) => values.map((y, x) => ({ x, y }));
 
-test('a line breaks at a gap and keeps an isolated point visible', () => {
-  expect(buildLinePath(createPoints(1, 0, null, 4), scales)).toBe('M0.0 1.0L1.0 0.0M3.0 4.0h0.1');
+test('a line breaks at a gap', () => {
+  expect(buildLinePath(createPoints(1, 0, null, 4), scales)).toBe('M0.0 1.0L1.0 0.0');
+});
+
+test.each([
+  ['an isolated point', 10, 'M30.0 4.0h0.1'],
+  ['every run narrower than a dot', 1, 'M1.0 0.0h0.1M3.0 4.0h0.1'],
+])('a dot marks %s', (_, pixelsPerStep, expected) => {
+  const scaleX = x => x * pixelsPerStep;
+  expect(buildDotPath(createPoints(1, 0, null, 4), { ...scales, scaleX })).toBe(expected);
 });
 
 test('a series without values has no path', () => {

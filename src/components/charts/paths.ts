@@ -1,4 +1,6 @@
-import type { Scale } from './scales';
+import { getExtent, type Scale } from './scales';
+
+export const DOT_DIAMETER = 7;
 
 export interface ChartPoint {
   x: number;
@@ -34,10 +36,24 @@ function joinCoordinates(coordinates: readonly Coordinate[], { scaleX, scaleY }:
   return `M${coordinates.map(([x, y]) => `${scaleX(x).toFixed(1)} ${scaleY(y).toFixed(1)}`).join('L')}`;
 }
 
-/** An isolated point becomes a very short segment, which round line caps draw as a dot. */
+const listRuns = (points: readonly ChartPoint[]) =>
+  splitAtGaps<Coordinate>(points, ({ x, y }) => (y === null ? null : [x, y]));
+
 export function buildLinePath(points: readonly ChartPoint[], scales: Scales): string {
-  return splitAtGaps<Coordinate>(points, ({ x, y }) => (y === null ? null : [x, y]))
-    .map(run => joinCoordinates(run, scales) + (run.length === 1 ? 'h0.1' : ''))
+  return listRuns(points)
+    .filter(run => run.length > 1)
+    .map(run => joinCoordinates(run, scales))
+    .join('');
+}
+
+/** Marks each run too narrow to see as a line with a short segment, which round caps draw as a dot. */
+export function buildDotPath(points: readonly ChartPoint[], scales: Scales): string {
+  return listRuns(points)
+    .filter(run => {
+      const [left, right] = getExtent(run.map(([x]) => scales.scaleX(x)));
+      return right - left < DOT_DIAMETER;
+    })
+    .map(run => `${joinCoordinates(run.slice(-1), scales)}h0.1`)
     .join('');
 }
 

@@ -17,7 +17,7 @@ export const requests = {
     message: 'Open an alarm, or tap Repair on a station, to ask your service company for help.',
     action: 'Go to stations',
   },
-  actions: { repair: 'Report for Repair', diagnosis: 'Request Diagnosis' },
+  actions: { repair: 'Report for repair', diagnosis: 'Request diagnosis' },
   sent: 'Sent',
   alreadyReported: 'Already reported',
   form: {

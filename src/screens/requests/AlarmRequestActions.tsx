@@ -62,6 +62,7 @@ function Actions({ event, canCreate }: { event: StationEvent; canCreate: boolean
     <View style={styles.row}>
       <Button
         size="small"
+        variant="outline"
         label={t('requests.actions.repair')}
         onPress={() => openForm('repair')}
         style={styles.action}

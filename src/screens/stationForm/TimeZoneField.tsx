@@ -6,6 +6,7 @@ import { Keyboard } from 'react-native';
 import { fetchTimeZone } from '../../api/stations';
 import { SelectField } from '../../components/SelectField';
 import { SelectionSheet } from '../../components/SelectionSheet';
+import { getLanguage } from '../../i18n/i18n';
 import type { Coordinates } from './coordinates';
 import { formatTimeZoneName, listTimeZoneOptions } from './timeZoneOptions';
 import type { StationFormState } from './useStationForm';
@@ -22,6 +23,7 @@ interface TimeZoneFieldProps {
  */
 export function TimeZoneField({ form, pin, isEditing }: TimeZoneFieldProps) {
   const { t } = useTranslation();
+  const language = getLanguage();
   const [isOpen, setIsOpen] = useState(false);
   const { field } = useController({ control: form.control, name: 'timeZone' });
   const lookup = useQuery({
@@ -30,13 +32,13 @@ export function TimeZoneField({ form, pin, isEditing }: TimeZoneFieldProps) {
     gcTime: 0,
   });
   const timeZone = field.value || (lookup.data ?? '');
-  const options = useMemo(() => listTimeZoneOptions(t, timeZone), [t, timeZone]);
+  const options = useMemo(() => listTimeZoneOptions(language, timeZone), [language, timeZone]);
 
   return (
     <>
       <SelectField
         label={t('stationForm.timeZone.label')}
-        value={formatTimeZoneName(t, timeZone)}
+        value={formatTimeZoneName(language, timeZone)}
         placeholder={t('stationForm.timeZone.automatic')}
         hint={t(isEditing ? 'stationForm.timeZone.editHint' : 'stationForm.timeZone.addHint')}
         onPress={() => {

@@ -1,13 +1,14 @@
 import { matchesSearch } from '../../components/matchesSearch';
-import { i18n } from '../../i18n/i18n';
 import { listTimeZoneOptions } from './timeZoneOptions';
 
 test.each([
   ['en', 'nepal', 'Asia/Kathmandu'],
   ['en', 'los angeles', 'America/Los_Angeles'],
+  ['zh', '尼泊尔时间', 'Asia/Kathmandu'],
+  ['zh', '法国', 'Europe/Paris'],
   ['zh', '北京', 'Asia/Shanghai'],
 ])('in %s, the search %j finds %s', (language, search, expected) => {
-  const options = listTimeZoneOptions(i18n.getFixedT(language), '');
+  const options = listTimeZoneOptions(language, '');
   const matches = options.filter(({ label, description }) =>
     matchesSearch(`${label} ${description}`, search),
   );
@@ -15,6 +16,6 @@ test.each([
 });
 
 test.each(['Europe/Paris', 'Etc/GMT+5'])('lists the selected zone %s first and once', name => {
-  const names = listTimeZoneOptions(i18n.t, name).map(option => option.value);
+  const names = listTimeZoneOptions('en', name).map(option => option.value);
   expect(names.lastIndexOf(name)).toBe(0);
 });
