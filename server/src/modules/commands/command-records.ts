@@ -156,7 +156,11 @@ export function listCommandsBetween(
 
 /** Tells other modules and the station's subscribers. Call it after the change is committed. */
 export function publishCommand(context: ServerContext, id: string): Command {
-  const command = getStoredCommand(context.database, id);
+  return publishCommandState(context, getStoredCommand(context.database, id));
+}
+
+/** For a caller that knows the stored state, which saves one read per status in a schedule minute. */
+export function publishCommandState(context: ServerContext, command: Command): Command {
   context.realtime.publishToStation(command.stationId, { type: 'command.status', command });
   context.domainEvents.emit('command.changed', command);
   return command;

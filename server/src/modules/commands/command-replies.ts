@@ -2,14 +2,17 @@ import { and, eq, gt, isNotNull, notExists, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import { type Database, runTransaction, runWithoutSync } from '../../database/database.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
+import { toIsoTime } from '../../time/iso-time.js';
 import { recordEvent } from '../events/event-log.js';
 import type { GatewayMessageOf } from '../gateways/protocol.js';
 import { units } from '../stations/tables.js';
 import {
+  findCommand,
   findCommandRow,
   markCommandAcked,
   markCommandFinished,
   publishCommand,
+  publishCommandState,
 } from './command-records.js';
 import { type CommandRow, commands } from './tables.js';
 
@@ -40,14 +43,13 @@ export function recordCommandAck(
   stationId: string,
   commandId: string,
 ): void {
-  const command = findCommandRow(context.database, commandId);
+  const command = findCommand(context.database, commandId);
   if (command?.stationId !== stationId) return;
   if (command.ackedAt !== null || command.finishedAt !== null) return;
+  const ackedAt = context.clock.now();
   // Thousands arrive together in a schedule minute. A lost ack only makes its command time out sooner.
-  runWithoutSync(context.database, () =>
-    markCommandAcked(context.database, commandId, context.clock.now()),
-  );
-  publishCommand(context, commandId);
+  runWithoutSync(context.database, () => markCommandAcked(context.database, commandId, ackedAt));
+  publishCommandState(context, { ...command, status: 'acked', ackedAt: toIsoTime(ackedAt) });
 }
 
 /** Idempotent, because the gateway sends a result until it is acked. */
