@@ -1,11 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
+import { definePreparedQuery } from '../../database/prepared-query.js';
 import type { Identifier } from './identifier.js';
 import { type Language, type User, users } from './tables.js';
 
+const getUserQuery = definePreparedQuery(database =>
+  database
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare(),
+);
+
 export function findUser({ database }: ServerContext, userId: string): User | undefined {
-  return database.select().from(users).where(eq(users.id, userId)).get();
+  return getUserQuery(database).get({ userId });
 }
 
 export function findUserByIdentifier(

@@ -1,5 +1,6 @@
-import { eq, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
+import { definePreparedQuery } from '../../database/prepared-query.js';
 import { ProblemError } from '../../http/problem.js';
 import type { User } from '../auth/tables.js';
 import { findEscalationChannel } from './escalation-channel.js';
@@ -19,9 +20,16 @@ export const DEFAULT_PREFERENCES: Preferences = {
 
 const { userId: userIdColumn, ...preferenceColumns } = getTableColumns(notificationPreferences);
 
+const getPreferencesQuery = definePreparedQuery(database =>
+  database
+    .select(preferenceColumns)
+    .from(notificationPreferences)
+    .where(eq(userIdColumn, sql.placeholder('userId')))
+    .prepare(),
+);
+
 export function getPreferences({ database }: ServerContext, userId: string): Preferences {
-  const query = database.select(preferenceColumns).from(notificationPreferences);
-  return query.where(eq(userIdColumn, userId)).get() ?? DEFAULT_PREFERENCES;
+  return getPreferencesQuery(database).get({ userId }) ?? DEFAULT_PREFERENCES;
 }
 
 export function getPreferencesResponse(context: ServerContext, user: User): PreferencesResponse {

@@ -1,11 +1,38 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import { type Database, runAfterCommit, runTransaction } from '../../database/database.js';
+import { definePreparedQuery } from '../../database/prepared-query.js';
 import type { Clock } from '../../time/clock.js';
 import { toIsoTime } from '../../time/iso-time.js';
 import type { RealtimeHub } from '../realtime/realtime-hub.js';
 import type { PushSender } from './push-sender.js';
 import { type NotificationRow, notifications, pushClients } from './tables.js';
+
+const getQueries = definePreparedQuery(database => ({
+  insertNotification: database
+    .insert(notifications)
+    .values({
+      userId: sql.placeholder('userId'),
+      id: sql.placeholder('id'),
+      groupId: sql.placeholder('groupId'),
+      authorId: sql.placeholder('authorId'),
+      stationId: sql.placeholder('stationId'),
+      level: sql.placeholder('level'),
+      category: sql.placeholder('category'),
+      title: sql.placeholder('title'),
+      body: sql.placeholder('body'),
+      target: sql.placeholder('target'),
+      createdAt: sql.placeholder('createdAt'),
+    })
+    .onConflictDoNothing()
+    .returning()
+    .prepare(),
+  selectClients: database
+    .select()
+    .from(pushClients)
+    .where(eq(pushClients.userId, sql.placeholder('userId')))
+    .prepare(),
+}));
 
 /** Stores each notification, and sends it to those of the user's phones that are connected. */
 export function createStoredPushSender(
@@ -30,8 +57,7 @@ export function createStoredPushSender(
         createdAt: clock.now(),
       });
       if (!notification) return;
-      const clients = database.select().from(pushClients).where(eq(pushClients.userId, userId));
-      for (const { tokenHash } of clients.all()) {
+      for (const { tokenHash } of getQueries(database).selectClients.all({ userId })) {
         runAfterCommit(database, () => publishNotification(realtime, tokenHash, notification));
       }
     },
@@ -56,12 +82,7 @@ export function publishNotification(
 /** Returns undefined when the user already has a notification with this id. */
 function storeNotification(database: Database, values: typeof notifications.$inferInsert) {
   return runTransaction(database, () => {
-    const [row] = database
-      .insert(notifications)
-      .values(values)
-      .onConflictDoNothing()
-      .returning()
-      .all();
+    const [row] = getQueries(database).insertNotification.all(values);
     if (row?.groupId) {
       const { userId, groupId, id } = notifications;
       database

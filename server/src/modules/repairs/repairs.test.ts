@@ -130,6 +130,11 @@ test('a refused request saves nothing, and its photos can be sent again', async 
   expect((await postRequest({ id, photoKeys: [key] })).body.photoKeys).toEqual([key]);
 });
 
+test('a null note is an empty note', async () => {
+  const { createRequest } = await createServiceFixture();
+  expect((await createRequest({ note: null })).note).toBe('');
+});
+
 test('a note has at most 4,000 characters, and a submission at most 4 photos', async () => {
   const { postRequest } = await createServiceFixture();
 

@@ -101,7 +101,7 @@ export const requestCreationSchema = z
     unitId: z.string().nullish().describe("Defaults to the alarm's unit."),
     eventId: z.string().nullish(),
     kind: requestKindSchema.optional().describe('Defaults to `repair`.'),
-    note: noteSchema.optional(),
+    note: noteSchema.nullish(),
     photoKeys: z.array(clientIdSchema).max(MAX_PHOTOS_PER_SUBMISSION).optional(),
     occurredAt: z.iso
       .datetime({ offset: true })
