@@ -17,6 +17,6 @@ export function describeQueuedWork(work: QueuedWork): string {
 }
 
 export function getQueuedNote(work: QueuedWork): string | undefined {
-  if (work.kind === 'repairRequest') return work.body.note;
+  if (work.kind === 'repairRequest') return work.body.note ?? undefined;
   return 'notes' in work.body ? work.body.notes : undefined;
 }
