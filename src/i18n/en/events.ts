@@ -141,7 +141,8 @@ export const events = {
   serverRestored: {
     title: 'The server was restored from a backup',
     message: 'Changes from the {{duration}} before it may be lost',
-    cause: 'Lockouts and settings are back to how they were when the backup was made.',
+    cause:
+      'Lockouts and settings are back to how they were when the backup was made. No mode or schedule starts a unit until you resume it.',
     checks:
       'Every unit that someone is working on is locked out\nThe generation mode\nSchedules and alarm rules',
   },

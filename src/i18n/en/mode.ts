@@ -85,6 +85,8 @@ export const mode = {
     reasons: {
       schedule: 'A schedule stopped it ({{time}}). It rejoins at its next scheduled start.',
       user_command: 'It was given a command by hand ({{time}}).',
+      server_restored:
+        'The server was restored from a backup ({{time}}). Make sure that nobody is working on it.',
       command_failures: 'It didn’t carry out a command after four tries ({{time}}).',
       local_control: 'It was switched to local control ({{time}}).',
       fault: 'It had a fault ({{time}}).',
@@ -93,6 +95,7 @@ export const mode = {
     shortReasons: {
       schedule: 'Stopped by a schedule',
       user_command: 'Left out by your command',
+      server_restored: 'Left out: server restored',
       command_failures: 'Left out: commands failed',
       local_control: 'Left out: local control',
       fault: 'Left out: fault',

@@ -128,7 +128,7 @@ export const events: Translation<typeof english> = {
   serverRestored: {
     title: '服务器已从备份恢复',
     message: '此前 {{duration}} 内的更改可能已丢失',
-    cause: '挂牌上锁和各项设置已回到备份时的状态。',
+    cause: '挂牌上锁和各项设置已回到备份时的状态。在您恢复机组之前，发电模式和定时任务都不会开机。',
     checks: '正在检修的机组是否已挂牌上锁\n发电模式\n定时任务和告警规则',
   },
   clockError: {

@@ -87,6 +87,7 @@ export const mode: Translation<typeof english> = {
     reasons: {
       schedule: '被定时任务停机（{{time}}），下次定时开机时恢复。',
       user_command: '收到过手动指令（{{time}}）。',
+      server_restored: '服务器已从备份恢复（{{time}}），请确认无人在该机组上作业。',
       command_failures: '指令连续四次未能执行（{{time}}）。',
       local_control: '曾切换到现地控制（{{time}}）。',
       fault: '发生过故障（{{time}}）。',
@@ -95,6 +96,7 @@ export const mode: Translation<typeof english> = {
     shortReasons: {
       schedule: '已定时停机',
       user_command: '已退出：手动指令',
+      server_restored: '已退出：服务器恢复',
       command_failures: '已退出：指令失败',
       local_control: '已退出：现地控制',
       fault: '已退出：故障',

@@ -144,3 +144,17 @@ test('a server refuses to start on an interrupted backup', async () => {
 
   await expect(startTestServer({ config: { dataDirectory } })).rejects.toThrow('did not finish');
 });
+
+test('a restore excludes every unit from modes and scheduled starts', async () => {
+  const server = await startTestServer();
+  const { operator, station } = await createTestStation(server);
+  const restored = await startRestoredServer(server, await runBackup(server));
+
+  const client = restored.createClient({ Authorization: `Bearer ${operator.token}` });
+  const { body } = await client.get(`/stations/${station.id}`);
+
+  expect(body.units.map(unit => unit.exclusion?.reason)).toEqual([
+    'server_restored',
+    'server_restored',
+  ]);
+});

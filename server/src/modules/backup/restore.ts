@@ -5,6 +5,7 @@ import type { ServerContext } from '../../context.js';
 import { runTransaction } from '../../database/database.js';
 import { SECOND_MS } from '../../time/durations.js';
 import { recordEvent } from '../events/event-log.js';
+import { excludeAllUnits } from '../exclusions/exclusions.js';
 import { skipDueRuns } from '../schedules/runner.js';
 import { stations } from '../stations/tables.js';
 import { COMPLETE_MARKER_NAME, INCOMPLETE_MARKER_NAME } from './backup-markers.js';
@@ -33,6 +34,8 @@ export function startRestore(context: ServerContext): () => void {
   logger.warn({ createdAt }, 'Restored from a backup');
   // The original server may have made these runs.
   skipDueRuns(context);
+  // A lockout or a Stop after the backup is lost, so no mode or schedule may start a unit unasked.
+  excludeAllUnits(context, 'server_restored');
 
   let lastStationId = '';
   const cancelTimer = clock.setInterval(runBatch, BATCH_INTERVAL_MS);

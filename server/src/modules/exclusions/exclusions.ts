@@ -1,8 +1,8 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
-import type { Database } from '../../database/database.js';
+import { type Database, runTransaction } from '../../database/database.js';
 import { definePreparedQuery, inJsonArray } from '../../database/prepared-query.js';
-import type { UnitRow } from '../stations/tables.js';
+import { type UnitRow, units } from '../stations/tables.js';
 import {
   EXCLUSION_REASONS,
   type ExclusionReason,
@@ -45,6 +45,15 @@ export function excludeUnit(
   if (saveExclusion(context, unit, reason)) {
     context.domainEvents.emit('station.changed', { stationId: unit.stationId });
   }
+}
+
+/** For use at start, before any station is loaded into memory. */
+export function excludeAllUnits(context: ServerContext, reason: ExclusionReason): void {
+  const { database } = context;
+  const allUnits = database.select({ id: units.id, stationId: units.stationId }).from(units).all();
+  runTransaction(database, () => {
+    for (const unit of allUnits) saveExclusion(context, unit, reason);
+  });
 }
 
 /** Ends the unit's exclusion, whatever its reason. Emits `station.changed` after a change. */

@@ -5,6 +5,7 @@ import { stations, units } from '../stations/tables.js';
 export const EXCLUSION_REASONS = [
   'schedule',
   'user_command',
+  'server_restored',
   'command_failures',
   'local_control',
   'fault',
