@@ -7,10 +7,15 @@ interface Schema {
   properties?: Record<string, { enum?: string[] }>;
 }
 
+interface Operation {
+  parameters?: { name: string; in: string }[];
+  requestBody?: { content: Record<string, { schema: Schema }> };
+}
+
 const openApi = JSON.parse(
   readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8'),
 ) as {
-  paths: Record<string, object>;
+  paths: Record<string, Record<string, Operation>>;
   components: { schemas: Record<string, Schema> };
 };
 
@@ -40,11 +45,30 @@ export function listDocumentedRoutes(): string[] {
   );
 }
 
+/** The names of a route's query parameters and top-level JSON body fields. */
+export function listDocumentedFields(route: string): { query: string[]; body: string[] } {
+  const [method = '', path = ''] = route.split(' ');
+  const operation = openApi.paths[path]?.[method.toLowerCase()];
+  const bodySchema = resolveSchema(
+    operation?.requestBody?.content['application/json']?.schema ?? {},
+  );
+  const variants = (bodySchema.oneOf ?? [bodySchema]).map(resolveSchema);
+  return {
+    query: (operation?.parameters ?? [])
+      .filter(parameter => parameter.in === 'query')
+      .map(({ name }) => name),
+    body: variants.flatMap(({ properties }) => Object.keys(properties ?? {})),
+  };
+}
+
+function resolveSchema(schema: Schema): Schema {
+  return openApi.components.schemas[schema.$ref?.split('/').at(-1) ?? ''] ?? schema;
+}
+
 /** Each resource of `resource.changed` counts as a message of its own. */
 export function listDocumentedMessages(unionName: string): string[] {
-  const { schemas } = openApi.components;
-  return (schemas[unionName]?.oneOf ?? []).flatMap(member => {
-    const { properties } = schemas[member.$ref?.split('/').at(-1) ?? ''] ?? member;
+  return (openApi.components.schemas[unionName]?.oneOf ?? []).flatMap(member => {
+    const { properties } = resolveSchema(member);
     const type = String(properties?.type?.enum);
     return properties?.resource?.enum?.map(resource => `${type} ${resource}`) ?? type;
   });

@@ -1,36 +1,7 @@
 import { expect, test } from 'vitest';
-import {
-  type AccessFixture,
-  createAccessFixture,
-  findLeaks,
-  listOutsiders,
-} from './access-fixture.js';
-import type { RouteRequest } from './expectation-types.js';
+import { createAccessFixture, findLeaks, listOutsiders } from './access-fixture.js';
 import { listDocumentedRoutes, routeExpectations } from './load-expectations.js';
-
-async function sendRequest(
-  { server }: AccessFixture,
-  route: string,
-  request: RouteRequest,
-  token?: string,
-) {
-  const [method, template = ''] = route.split(' ');
-  const path = template.replace(/\{\w+\}/, request.id ?? '');
-  const { body } = request;
-  const isImage = body instanceof Uint8Array;
-  const response = await fetch(
-    `${server.url}${path}?${new URLSearchParams(request.query).toString()}`,
-    {
-      method,
-      headers: {
-        ...(token && { Authorization: `Bearer ${token}` }),
-        ...(body && { 'Content-Type': isImage ? 'image/jpeg' : 'application/json' }),
-      },
-      body: isImage ? body : JSON.stringify(body),
-    },
-  );
-  return { status: response.status, text: await response.text() };
-}
+import { sendRequest } from './send-request.js';
 
 test('every route in the OpenAPI file has an access expectation', () => {
   expect(routeExpectations.map(([route]) => route).sort()).toEqual(listDocumentedRoutes().sort());
