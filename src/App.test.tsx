@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { addCleanup } from '../test/cleanups';
 import { createPage, createUser } from '../test/factories';
@@ -32,6 +33,19 @@ test.each([
   await screen.findByRole('tab', { name: 'Settings' });
   expect(navigationRef.getCurrentRoute().name).toBe(routeName);
   expect(navigationRef.getRootState().routeNames.includes('StationForm')).toBe(canEdit);
+});
+
+test('a relaunch in the same runtime restores the focus and waits for the session', async () => {
+  const { platform } = await installApp(createUser());
+  const destroyScreen = launchApp(platform);
+  await screen.findByRole('tab', { name: 'Settings' });
+  focusManager.setFocused(false);
+  destroyScreen();
+
+  launchApp(platform);
+  expect(screen.queryByRole('tab', { name: 'Settings' })).not.toBeOnTheScreen();
+  await screen.findByRole('tab', { name: 'Settings' });
+  expect(focusManager.isFocused()).toBe(true);
 });
 
 test('the language choice survives a restart', async () => {

@@ -48,6 +48,9 @@ function startUserServices(platform: PlatformServices, session: Session, user: U
 export function startAppServices(platform: PlatformServices): () => void {
   let userServices: ReturnType<typeof startUserServices> | undefined;
 
+  // Android keeps the JavaScript runtime after the screen is destroyed, and reports a relaunch
+  // before the next listener exists.
+  focusManager.setFocused(AppState.currentState !== 'background');
   const appStateSubscription = AppState.addEventListener('change', state =>
     focusManager.setFocused(state === 'active'),
   );
@@ -69,6 +72,8 @@ export function startAppServices(platform: PlatformServices): () => void {
     unsubscribeAuthentication();
     appStateSubscription.remove();
     userServices?.stop();
+    // After a relaunch in the same runtime, no screen may render before its services have started.
+    useAuthenticationStore.setState({ isRestored: false });
   };
 }
 

@@ -1,8 +1,9 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { sizes, spacing } from '../theme/tokens';
+import { FormScrollView } from './FormScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScrollLockContext } from './ScrollLockContext';
 import { useBottomInset } from './useBottomInset';
@@ -40,18 +41,17 @@ export function Screen({
     >
       {title !== undefined && <ScreenHeader title={title} {...header} />}
       {scroll ? (
-        <ScrollView
+        <FormScrollView
           ref={scrollRef}
           scrollEnabled={!isScrollLocked}
           refreshControl={refreshControl}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.content,
             { paddingBottom: spacing.xxl + (footer ? 0 : bottomInset) },
           ]}
         >
           <ScrollLockContext value={setIsScrollLocked}>{children}</ScrollLockContext>
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={styles.body}>{children}</View>
       )}

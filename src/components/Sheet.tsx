@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { useTheme } from '../theme/ThemeProvider';
 import { motion, radii, spacing } from '../theme/tokens';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useIsScreenFocused } from './useIsScreenFocused';
 
 export interface SheetProps {
   visible: boolean;
@@ -40,12 +42,16 @@ export function Sheet({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
+  // A native modal covers every screen, including the one that a tapped notification opens.
+  const isScreenFocused = useIsScreenFocused();
   return (
     <Modal
-      isVisible={visible}
+      isVisible={visible && isScreenFocused}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={() => onHidden?.()}
+      // KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+      onModalWillShow={Keyboard.dismiss}
+      onModalHide={() => !visible && onHidden?.()}
       animationInTiming={motion.slowMs}
       animationOutTiming={motion.normalMs}
       backdropTransitionOutTiming={1}
@@ -77,13 +83,9 @@ export function Sheet({
             <IconButton icon="xmark" variant="plain" label={t('common.close')} onPress={onClose} />
           </View>
           {scroll ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
-            >
+            <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
               {children}
-            </ScrollView>
+            </FormScrollView>
           ) : (
             <View style={[styles.content, styles.fill]}>{children}</View>
           )}

@@ -1,9 +1,10 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { use, useRef, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { useTheme } from '../theme/ThemeProvider';
 import { fonts, MAX_FONT_SCALE, radii, sizes, spacing, typography } from '../theme/tokens';
 import { Field } from './Field';
+import { FocusedFieldContext } from './FormScrollView';
 import { Text } from './Text';
 
 export interface TextFieldProps extends TextInputProps {
@@ -34,9 +35,12 @@ export function TextField({
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const boxRef = useRef<View>(null);
+  const focusedFieldRef = use(FocusedFieldContext);
   return (
     <Field label={label} error={error} hint={hint} style={containerStyle}>
       <View
+        ref={boxRef}
         style={[
           styles.box,
           props.multiline && styles.multilineBox,
@@ -53,10 +57,12 @@ export function TextField({
           placeholderTextColor={colors.tertiary}
           onFocus={event => {
             setIsFocused(true);
+            focusedFieldRef.current = boxRef.current;
             onFocus?.(event);
           }}
           onBlur={event => {
             setIsFocused(false);
+            if (focusedFieldRef.current === boxRef.current) focusedFieldRef.current = null;
             onBlur?.(event);
           }}
           style={[styles.input, props.multiline && styles.multilineInput, style]}

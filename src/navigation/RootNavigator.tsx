@@ -44,6 +44,9 @@ import { navigationRef, type RootStackParamList } from './routes';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+// From iOS 26 a rightward drag anywhere goes back by default, also on a slider, chart or map.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 /** A screen that a role must not open is not registered for it. */
 function renderScreens(user: User | null) {
   if (user === null) {
@@ -122,9 +125,7 @@ export function RootNavigator() {
   if (session && !user) return <UserLoader />;
   return (
     <NavigationContainer ref={navigationRef} theme={theme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {renderScreens(user)}
-      </Stack.Navigator>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>{renderScreens(user)}</Stack.Navigator>
       {user?.role && <NotificationHost role={user.role} />}
     </NavigationContainer>
   );

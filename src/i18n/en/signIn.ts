@@ -34,6 +34,7 @@ export const signIn = {
     save: 'Check and save',
     useDefault: 'Use the default server',
     invalid: 'Enter an address such as headrace.example.com.',
+    unencrypted: 'This address is not secure. Use one that starts with https://.',
     noAnswer: 'No Headrace server answered. Check the address and your connection.',
   },
 };

@@ -37,6 +37,7 @@ export const signIn: Translation<typeof english> = {
     save: '检查并保存',
     useDefault: '使用默认服务器',
     invalid: '请输入地址，例如 headrace.example.com。',
+    unencrypted: '该地址不安全，请使用以 https:// 开头的地址。',
     noAnswer: '该地址没有 Headrace 服务器响应，请检查地址和网络。',
   },
 };

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Station } from '../../api/types';
 import { Card } from '../../components/Card';
 import { FormTextField } from '../../components/FormTextField';
+import { SIGNED_KEYBOARD } from '../../components/keyboardTypes';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
 import { formatQuantity } from '../../format/quantities';
@@ -29,8 +30,7 @@ export function LevelCard({ form, station }: { form: ModeFormState; station: Sta
             name={name}
             label={t(`mode.levels.${name}`)}
             unit="m"
-            // The iOS decimal pad has no minus key.
-            keyboardType={levelMin < 0 ? 'numbers-and-punctuation' : 'decimal-pad'}
+            keyboardType={levelMin < 0 ? SIGNED_KEYBOARD : 'decimal-pad'}
             containerStyle={styles.field}
           />
         ))}

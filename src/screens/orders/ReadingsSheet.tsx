@@ -2,18 +2,16 @@ import { joiResolver } from '@hookform/resolvers/joi';
 import Joi from 'joi';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { WorkOrder } from '../../api/orderCache';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
+import { SIGNED_KEYBOARD } from '../../components/keyboardTypes';
 import { Sheet } from '../../components/Sheet';
 import { createNumberField } from '../../format/numberField';
 import { SITE_READING_CODES, SITE_READING_UNITS } from '../../format/siteReadings';
 import { getDraft, saveDraft, submitDraft, type OrderDraft } from '../../offline/orderDrafts';
 import { spacing } from '../../theme/tokens';
-
-// The iOS decimal pad has no minus sign.
-const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 const readingsSchema = Joi.object<OrderDraft>({ notes: Joi.any() }).pattern(
   Joi.string(),

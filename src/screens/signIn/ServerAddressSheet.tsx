@@ -30,9 +30,13 @@ export function ServerAddressSheet({ visible, onClose, onSaved }: ServerAddressS
 
   const submit = handleSubmit(async ({ address }) => {
     const serverUrl = parseServerAddress(address);
-    if (serverUrl === null) setError('address', { message: t('signIn.server.invalid') });
+    const showError = (reason: 'invalid' | 'unencrypted' | 'noAnswer') =>
+      setError('address', { message: t(`signIn.server.${reason}`) });
+    if (serverUrl === null) showError('invalid');
+    // iOS would allow cleartext on the local network, which Metro needs in a debug build.
+    else if (!__DEV__ && serverUrl.startsWith('http:')) showError('unencrypted');
     else if (await isServerHealthy(serverUrl)) saveServerUrl(serverUrl);
-    else setError('address', { message: t('signIn.server.noAnswer') });
+    else showError('noAnswer');
   });
 
   return (

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addCleanup } from '../../../test/cleanups';
 import { createProblem, startFakeServer } from '../../../test/fakeServer';
 import { renderScreen } from '../../../test/testApp';
 import { usePreferencesStore } from '../../store/preferences';
@@ -61,6 +62,16 @@ test('a server address is saved once that server answers', async () => {
   submitServerAddress(` ${otherServer.url}/ `);
 
   await waitFor(() => expect(usePreferencesStore.getState().serverUrl).toBe(otherServer.url));
+});
+
+test('a release build refuses a cleartext address without contacting it', async () => {
+  await renderSignIn();
+  const otherServer = await startFakeServer({ 'GET /health': { status: 'ok' } });
+  addCleanup(jest.replaceProperty(globalThis, '__DEV__', false).restore);
+  submitServerAddress(otherServer.url);
+
+  await screen.findByText(/This address is not secure/);
+  expect(otherServer.listRequests('GET /health')).toEqual([]);
 });
 
 test('an address without a Headrace server is not saved', async () => {
