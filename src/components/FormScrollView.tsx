@@ -20,7 +20,7 @@ export function FormScrollView({ ref, children, ...props }: FormScrollViewProps)
   const contentRef = useRef<View>(null);
   const focusedFieldRef = useRef<View>(null);
   const scrollOffset = useRef(0);
-  useImperativeHandle(ref, () => scrollRef.current);
+  useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scrollRef.current);
 
   function revealFocusedField({ nativeEvent: { layout } }: LayoutChangeEvent) {
     if (contentRef.current === null) return;
