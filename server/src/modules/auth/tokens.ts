@@ -1,12 +1,11 @@
-import { createHash, randomBytes } from 'node:crypto';
 import { eq, lte, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import { runTransaction } from '../../database/database.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
 import { DAY_MS, HOUR_MS } from '../../time/durations.js';
+import { generateSecret, hashSecret } from './secrets.js';
 import { tokens, type User, users } from './tables.js';
 
-const TOKEN_BYTE_COUNT = 32;
 const TOKEN_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 /** `lastUsedAt` is updated at most this often, so that a request costs no disk write. */
 const LAST_USED_RESOLUTION_MS = HOUR_MS;
@@ -26,10 +25,10 @@ const getSessionQuery = definePreparedQuery(database =>
 );
 
 export function issueToken({ database, clock }: ServerContext, userId: string): string {
-  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  const token = generateSecret();
   database
     .insert(tokens)
-    .values({ tokenHash: hashToken(token), userId, lastUsedAt: clock.now() })
+    .values({ tokenHash: hashSecret(token), userId, lastUsedAt: clock.now() })
     .run();
   return token;
 }
@@ -37,7 +36,7 @@ export function issueToken({ database, clock }: ServerContext, userId: string): 
 /** Returns null for an unknown, revoked or expired token. */
 export function authenticateToken(context: ServerContext, token: string): Session | null {
   const { database, clock } = context;
-  const tokenHash = hashToken(token);
+  const tokenHash = hashSecret(token);
   const row = getSessionQuery(database).get({ tokenHash });
   if (!row) return null;
 
@@ -75,8 +74,4 @@ export function deleteExpiredTokens({ database, clock, domainEvents }: ServerCon
     .returning({ tokenHash: tokens.tokenHash })
     .all();
   for (const expiredToken of expiredTokens) domainEvents.emit('token.revoked', expiredToken);
-}
-
-function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('hex');
 }

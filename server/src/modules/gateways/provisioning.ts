@@ -1,10 +1,11 @@
-import { createHash, randomBytes, randomInt, randomUUID, timingSafeEqual } from 'node:crypto';
+import { randomInt, randomUUID, timingSafeEqual } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 import { type Database, runTransaction } from '../../database/database.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
 import { ProblemError } from '../../http/problem.js';
 import type { Clock } from '../../time/clock.js';
 import { storeModeChange } from '../commands/mode-changes.js';
+import { generateSecret, hashSecret } from '../auth/secrets.js';
 import { organizations } from '../organizations/tables.js';
 import { stations } from '../stations/tables.js';
 import { gatewaySerialSchema } from './serial-schemas.js';
@@ -139,13 +140,4 @@ function generateSerial(): string {
   return Array.from({ length: SERIAL_LENGTH }, () =>
     SERIAL_ALPHABET.charAt(randomInt(SERIAL_ALPHABET.length)),
   ).join('');
-}
-
-function generateSecret(): string {
-  return randomBytes(32).toString('base64url');
-}
-
-// A secret is 256 random bits, so a slow hash would add no safety and would stall mass reconnects.
-function hashSecret(secret: string): string {
-  return createHash('sha256').update(secret).digest('hex');
 }

@@ -75,8 +75,6 @@ export function createRealtimeHub() {
     publishToUser: (userId: string, message: ServerMessage) => publish({ userId }, message),
     publishToStation: (stationId: string, message: ServerMessage) =>
       publish({ stationId }, message),
-    publishToOrganization: (organizationId: string, message: ServerMessage) =>
-      publish({ organizationId }, message),
   };
 }
 

@@ -37,7 +37,7 @@ export function createCompactor(database: TelemetryDatabase, clock: Clock) {
     // Replaced below, unless the batch throws.
     scheduleBatch(RETRY_DELAY_MS);
     const dueSources = listDueSources();
-    const hasLogBacklog = compact(dueSources);
+    const hasLogBacklog = compactSources(dueSources);
     const [next] = openSources.values();
     if (hasLogBacklog || dueSources.length === BATCH_SOURCE_COUNT) scheduleBatch(BACKLOG_DELAY_MS);
     else if (next) scheduleBatch(Math.max(0, next.dueAt - clock.now()) + BATCH_DELAY_MS);
@@ -54,12 +54,12 @@ export function createCompactor(database: TelemetryDatabase, clock: Clock) {
   }
 
   /** Memory changes only after the commit. Returns whether obsolete log rows may remain. */
-  function compact(sources: Source[]): boolean {
+  function compactSources(sources: Source[]): boolean {
     const deletedRowCount = database.runTransaction(() => {
       for (const source of sources) saveSource(database, source, source.state, clock.now());
       return database.deleteLogRows(getFirstNeededLogId(sources), BATCH_LOG_ROW_COUNT);
     });
-    sources.forEach(release);
+    sources.forEach(releaseSource);
     return deletedRowCount === BATCH_LOG_ROW_COUNT;
   }
 
@@ -70,7 +70,7 @@ export function createCompactor(database: TelemetryDatabase, clock: Clock) {
     return lastLogId + 1;
   }
 
-  function release(source: Source): void {
+  function releaseSource(source: Source): void {
     source.buckets.clear();
     source.raw = null;
     source.cachedDay = null;
@@ -94,16 +94,16 @@ export function createCompactor(database: TelemetryDatabase, clock: Clock) {
     },
     /** Called before a backfill is acked, so a gateway cannot fill memory faster than the disk takes it. */
     compactOversized(): void {
-      if (oversizedSources.size > 0) compact([...oversizedSources]);
+      if (oversizedSources.size > 0) compactSources([...oversizedSources]);
     },
     /** Compacts under the old state, so that no log record is ever replayed under the new one. */
     replaceState(source: Source, state: SourceState): void {
       database.runUnsyncedTransaction(() => saveSource(database, source, state, clock.now()));
-      release(source);
+      releaseSource(source);
       source.state = state;
       source.queuedSequence = state.sequence;
     },
-    release,
+    releaseSource,
     stop,
   };
 }

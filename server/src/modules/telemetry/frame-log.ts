@@ -39,7 +39,7 @@ export function createFrameLog(
     cancelTimer = null;
   }
 
-  function reserve(length: number): void {
+  function reserveCapacity(length: number): void {
     if (queueLength + length <= queue.length) return;
     if (queue.length >= MAX_QUEUE_LENGTH) {
       throw new Error(`The frame queue is full: ${queue.byteLength} bytes are not committed`);
@@ -89,7 +89,7 @@ export function createFrameLog(
     append(entry: LogEntry): void {
       if (queueLength >= COMMIT_QUEUE_LENGTH && !hasCommitFailed) commit();
       const length = getRecordLength(entry.source);
-      reserve(length);
+      reserveCapacity(length);
       writeRecord(queue, queueLength, entry);
       queueLength += length;
       if (!cancelTimer) scheduleCommit(COMMIT_DELAY_MS);

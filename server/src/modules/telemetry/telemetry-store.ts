@@ -106,7 +106,7 @@ export function openTelemetryStore(
     sourcesByStationId.delete(stationId);
     const source = sourceId === undefined ? undefined : sourcesById.get(sourceId);
     if (!source) return;
-    compactor.release(source);
+    compactor.releaseSource(source);
     sourcesById.delete(source.id);
   }
 
