@@ -38,7 +38,7 @@ async function verifyCode(body: Schemas['CodeVerification']): Promise<void> {
   await startSession(await api.post('/auth/verify', { body }));
 }
 
-async function register(body: Schemas['Registration']): Promise<void> {
+async function registerUser(body: Schemas['Registration']): Promise<void> {
   try {
     setUser(await api.post('/me/registration', { body }));
   } catch (error) {
@@ -58,4 +58,4 @@ export function isServerHealthy(serverUrl: string): Promise<boolean> {
 
 export const useRequestCode = () => useMutation({ mutationFn: requestCode });
 export const useVerifyCode = () => useMutation({ mutationFn: verifyCode });
-export const useRegister = () => useMutation({ mutationFn: register });
+export const useRegister = () => useMutation({ mutationFn: registerUser });

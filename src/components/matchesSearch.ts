@@ -1,14 +1,9 @@
-function normalizeText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
+import { normalizeSearchText } from '../format/searchText';
 
 /** True when `text` contains every word of `search`, ignoring case, accents and character width. */
 export function matchesSearch(text: string, search: string): boolean {
-  const normalizedText = normalizeText(text);
-  return normalizeText(search)
-    .split(/\s+/)
+  const normalizedText = normalizeSearchText(text);
+  return normalizeSearchText(search)
+    .split(' ')
     .every(word => normalizedText.includes(word));
 }

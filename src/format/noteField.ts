@@ -3,7 +3,7 @@ import { i18n } from '../i18n/i18n';
 
 export const MAX_NOTE_LENGTH = 4000;
 
-/** Counts code points, as the server does. */
+/** Counts code points, because Hermes has no `Intl.Segmenter`. The server's count is never higher. */
 export const isNoteTooLong = (note: string) => [...note.trim()].length > MAX_NOTE_LENGTH;
 
 export function createNoteField({ isRequired = false } = {}) {

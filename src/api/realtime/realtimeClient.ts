@@ -34,7 +34,7 @@ export function startRealtimeClient(session: Session, listeners: RealtimeListene
   let scheduleTimer: Timer | undefined;
   let responseTimer: Timer | undefined;
 
-  function connect(): void {
+  function openSocket(): void {
     closeSocket();
     const opened = new WebSocket(`${session.serverUrl.replace(/^http/i, 'ws')}/realtime`);
     socket = opened;
@@ -69,7 +69,7 @@ export function startRealtimeClient(session: Session, listeners: RealtimeListene
   function dropConnection(): void {
     closeSocket();
     useConnectionStore.setState({ status: 'disconnected' });
-    scheduleTimer = setTimeout(connect, getReconnectDelay(failureCount++));
+    scheduleTimer = setTimeout(openSocket, getReconnectDelay(failureCount++));
   }
 
   function handleMessage(message: ServerMessage): void {
@@ -96,14 +96,14 @@ export function startRealtimeClient(session: Session, listeners: RealtimeListene
   }
 
   useConnectionStore.setState({ status: 'connecting' });
-  connect();
+  openSocket();
 
   return {
     /** Discards `message` while disconnected. */
     sendMessage,
     dropConnection,
     /** Probes an open socket, or reconnects without waiting for the backoff. */
-    checkConnection: () => (socket ? sendPing() : connect()),
+    checkConnection: () => (socket ? sendPing() : openSocket()),
     stop: closeSocket,
   };
 }

@@ -38,6 +38,8 @@ export const common = {
     minimum: 'Enter {{limit}} or more.',
     maximum: 'Enter {{limit}} or less.',
     greaterThan: 'Enter more than {{limit}}.',
+    maxLength: 'Use at most {{limit}} characters.',
+    singleLine: 'Keep the name on one line.',
   },
   crash: {
     title: 'This screen ran into a problem',

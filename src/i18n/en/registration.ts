@@ -16,5 +16,4 @@ export const registration = {
   dispatcherHint: 'From a dispatcher of the company, or its administrator.',
   organizationName: 'Company name',
   organizationNameHint: 'Your team and station owners see this name.',
-  tooLong: 'Use at most {{limit}} characters.',
 };

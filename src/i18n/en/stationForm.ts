@@ -6,8 +6,6 @@ export const stationForm = {
   saved: 'Changes saved',
   name: {
     label: 'Station name',
-    tooLong: 'Use {{limit}} characters or fewer.',
-    multiline: 'Keep the name on one line.',
   },
   gateway: {
     serial: 'Gateway serial',

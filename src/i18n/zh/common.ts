@@ -41,6 +41,8 @@ export const common: Translation<typeof english> = {
     minimum: '不能小于 {{limit}}。',
     maximum: '不能大于 {{limit}}。',
     greaterThan: '必须大于 {{limit}}。',
+    maxLength: '最多 {{limit}} 个字符。',
+    singleLine: '名称不能换行。',
   },
   crash: { title: '页面出现问题', message: '电站运行不受影响，请重新加载。', reload: '重新加载' },
 };

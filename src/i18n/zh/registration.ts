@@ -19,5 +19,4 @@ export const registration: Translation<typeof english> = {
   dispatcherHint: '请向该公司的调度员或管理员索取。',
   organizationName: '公司名称',
   organizationNameHint: '您的团队和电站业主会看到此名称。',
-  tooLong: '最多 {{limit}} 个字符。',
 };

@@ -9,8 +9,6 @@ export const stationForm: Translation<typeof english> = {
   saved: '修改已保存',
   name: {
     label: '电站名称',
-    tooLong: '名称不能超过 {{limit}} 个字。',
-    multiline: '名称不能换行。',
   },
   gateway: {
     serial: '网关序列号',

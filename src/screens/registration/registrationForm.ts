@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import Joi from 'joi';
 import type { Role, Schemas } from '../../api/types';
+import { createNameField } from '../../format/nameField';
 
 const MAX_DISPLAY_NAME_LENGTH = 40;
 const MAX_ORGANIZATION_NAME_LENGTH = 60;
@@ -28,24 +29,16 @@ export function createRequiredText(t: TFunction) {
     .messages({ 'string.empty': t('common.validation.required') });
 }
 
-function createNameField(t: TFunction, limit: number) {
-  return createRequiredText(t).custom((name: string, helpers) =>
-    [...name].length > limit
-      ? helpers.message({ custom: t('registration.tooLong', { limit }) })
-      : name,
-  );
-}
-
-export const createDisplayNameField = (t: TFunction) => createNameField(t, MAX_DISPLAY_NAME_LENGTH);
+export const displayNameField = createNameField(MAX_DISPLAY_NAME_LENGTH);
 
 export function createRegistrationSchema(t: TFunction) {
-  return Joi.object<RegistrationValues>({ displayName: createDisplayNameField(t) })
+  return Joi.object<RegistrationValues>({ displayName: displayNameField })
     .unknown()
     .when(Joi.object({ role: 'dispatcher', membership: 'join' }).unknown(), {
       then: Joi.object({ invitationCode: createRequiredText(t) }),
     })
     .when(Joi.object({ role: 'dispatcher', membership: 'create' }).unknown(), {
-      then: Joi.object({ organizationName: createNameField(t, MAX_ORGANIZATION_NAME_LENGTH) }),
+      then: Joi.object({ organizationName: createNameField(MAX_ORGANIZATION_NAME_LENGTH) }),
     });
 }
 

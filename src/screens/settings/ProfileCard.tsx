@@ -8,7 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { IconSquare } from '../../components/IconSquare';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme/tokens';
-import { createDisplayNameField } from '../registration/registrationForm';
+import { displayNameField } from '../registration/registrationForm';
 import { TextEntrySheet } from './TextEntrySheet';
 
 export function ProfileCard({ user, role }: { user: User; role: Role }) {
@@ -33,7 +33,7 @@ export function ProfileCard({ user, role }: { user: User; role: Role }) {
         onClose={() => setIsEditing(false)}
         title={t('settings.editName')}
         field={{ label: t('registration.displayName'), autoComplete: 'name' }}
-        schema={createDisplayNameField(t)}
+        schema={displayNameField}
         savedText={user.displayName}
         submitLabel={t('common.save')}
         mutation={update}

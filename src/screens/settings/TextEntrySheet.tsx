@@ -10,7 +10,7 @@ import type { TextFieldProps } from '../../components/TextField';
 
 interface TextEntrySheetProps extends Pick<SheetProps, 'visible' | 'onClose' | 'title'> {
   field: Omit<TextFieldProps, 'value' | 'onBlur' | 'error' | 'ref'>;
-  schema: Joi.StringSchema;
+  schema: Joi.AnySchema<string>;
   savedText?: string;
   submitLabel: string;
   mutation: UseMutationResult<unknown, Error, string>;

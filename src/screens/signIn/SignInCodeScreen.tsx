@@ -25,7 +25,7 @@ export function SignInCodeScreen({ navigation, route }: StackScreenProps<'SignIn
   const codeRequest = useRequestCode();
   const isCodeRefused = isRefusal(verification.error);
 
-  function verify(digits: string) {
+  function verifyCode(digits: string) {
     codeRequest.reset();
     verification.mutate(
       { identifier, code: digits },
@@ -37,11 +37,11 @@ export function SignInCodeScreen({ navigation, route }: StackScreenProps<'SignIn
     // Each verification uses one of the code's five attempts.
     if (verification.isPending || digits === code) return;
     setCode(digits);
-    if (digits.length === CODE_LENGTH) verify(digits);
+    if (digits.length === CODE_LENGTH) verifyCode(digits);
     else verification.reset();
   }
 
-  function resend() {
+  function resendCode() {
     verification.reset();
     setCode('');
     codeRequest.mutate({ identifier }, { onSuccess: sentCode => setResendAt(sentCode.resendAt) });
@@ -56,7 +56,7 @@ export function SignInCodeScreen({ navigation, route }: StackScreenProps<'SignIn
           label={t('signIn.code.submit')}
           disabled={code.length < CODE_LENGTH}
           loading={verification.isPending}
-          onPress={() => verify(code)}
+          onPress={() => verifyCode(code)}
         />
       }
     >
@@ -74,15 +74,15 @@ export function SignInCodeScreen({ navigation, route }: StackScreenProps<'SignIn
         error={isCodeRefused ? describeError(verification.error) : undefined}
       />
       {!isCodeRefused && (
-        <RequestErrorNotice error={verification.error} onRetry={() => verify(code)} />
+        <RequestErrorNotice error={verification.error} onRetry={() => verifyCode(code)} />
       )}
-      <RequestErrorNotice error={codeRequest.error} onRetry={resend} />
+      <RequestErrorNotice error={codeRequest.error} onRetry={resendCode} />
       {codeRequest.isSuccess && <Notice tone="success" message={t('signIn.code.resent')} />}
       <ResendButton
         key={resendAt}
         resendAt={resendAt}
         loading={codeRequest.isPending}
-        onPress={resend}
+        onPress={resendCode}
       />
       <Text variant="caption" color="tertiary" align="center">
         {t(isEmail ? 'signIn.email.help' : 'signIn.phone.help')}

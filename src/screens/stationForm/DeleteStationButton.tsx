@@ -9,9 +9,8 @@ import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { Notice } from '../../components/Notice';
 import { TextField } from '../../components/TextField';
 import { showToast } from '../../components/Toast';
+import { normalizeSearchText } from '../../format/searchText';
 import { spacing } from '../../theme/tokens';
-
-const normalizeName = (name: string) => name.normalize('NFKC').trim().toLowerCase();
 
 export function DeleteStationButton({
   station,
@@ -57,7 +56,7 @@ export function DeleteStationButton({
         title={t('stationForm.delete.title', { name })}
         message={t('stationForm.delete.message')}
         confirmLabel={t('stationForm.delete.confirm')}
-        confirmDisabled={normalizeName(typedName) !== normalizeName(name)}
+        confirmDisabled={normalizeSearchText(typedName) !== normalizeSearchText(name)}
         onConfirm={deleteStation}
         loading={deletion.isPending}
         error={deletion.error ? describeError(deletion.error) : undefined}

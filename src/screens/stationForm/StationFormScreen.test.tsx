@@ -38,3 +38,14 @@ test('shows an error instead of the form for a deleted station', async () => {
   expect(await screen.findByText(/This no longer exists/)).toBeTruthy();
   expect(screen.queryByLabelText('Station name')).toBeNull();
 });
+
+test('accepts the name for deletion with the apostrophe that iOS types', async () => {
+  const station = createStation({ name: "Miller's Weir" });
+  await renderScreen(StationFormScreen, {
+    params: { stationId: station.id },
+    routes: { [`GET /stations/${station.id}`]: station },
+  });
+  fireEvent.press(await screen.findByRole('button', { name: 'Delete station' }));
+  fireEvent.changeText(await screen.findByLabelText(/Type .*Miller/), 'Miller’s  Weir');
+  expect(screen.queryAllByRole('button', { name: /^Delete/, disabled: true })).toEqual([]);
+});

@@ -44,7 +44,7 @@ test('counts the name in characters', () => {
 
 test.each([
   ['name', ' ', 'Fill in this field.'],
-  ['name', '站'.repeat(41), 'Use 40 characters or fewer.'],
+  ['name', '站'.repeat(41), 'Use at most 40 characters.'],
   ['name', 'Stone\nCreek', 'Keep the name on one line.'],
   ['gatewaySerial', '', 'Fill in this field.'],
   ['gatewaySerial', 'HR12AB34CD5', 'A serial has 12 characters. This one has 11.'],

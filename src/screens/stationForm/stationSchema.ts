@@ -1,5 +1,6 @@
 import Joi from 'joi';
 import type { Schemas, Station } from '../../api/types';
+import { createNameField } from '../../format/nameField';
 import { createNumberField } from '../../format/numberField';
 import { i18n } from '../../i18n/i18n';
 import { COORDINATE_LIMITS, formatCoordinate, parseCoordinate, type Axis } from './coordinates';
@@ -12,19 +13,6 @@ export type StationInput = Schemas['StationCreation'];
 
 /** The text of each field. An empty `timeZone` lets the server derive it from the coordinates. */
 export type StationFormValues = Record<keyof StationInput, string>;
-
-const nameField = Joi.any().custom((text: string, helpers) => {
-  const name = text.normalize('NFC').trim();
-  if (name === '') return helpers.message({ custom: i18n.t('common.validation.required') });
-  if ([...name].length > MAX_NAME_LENGTH) {
-    return helpers.message({
-      custom: i18n.t('stationForm.name.tooLong', { limit: MAX_NAME_LENGTH }),
-    });
-  }
-  return /\p{Cc}/u.test(name)
-    ? helpers.message({ custom: i18n.t('stationForm.name.multiline') })
-    : name;
-});
 
 const serialField = Joi.any().custom((text: string, helpers) => {
   const serial = normalizeSerial(text);
@@ -57,7 +45,7 @@ const levelMaxField = createNumberField(LEVEL_RANGE_M).custom((levelMax: unknown
 /** `station` is the one being edited; without a gateway, it may stay without one. */
 export function createStationSchema(station?: Station) {
   return Joi.object<StationInput>({
-    name: nameField,
+    name: createNameField(MAX_NAME_LENGTH),
     gatewaySerial: station?.gatewaySerial === null ? serialField.empty('') : serialField,
     lat: createCoordinateField('lat'),
     lon: createCoordinateField('lon'),
