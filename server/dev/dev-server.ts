@@ -9,6 +9,7 @@ import { startServer } from '../src/server.js';
 import { systemClock } from '../src/time/clock.js';
 import { createControlApp } from './control/control-app.js';
 import type { SentMessage } from './control/schemas.js';
+import { startOverheatingLink } from './demo/demo-overheating.js';
 import { seedDemoSchedules } from './demo/demo-schedules.js';
 import { seedDemo } from './demo/seed-demo.js';
 import { createFakeSenders } from './fake-senders.js';
@@ -40,6 +41,7 @@ export async function startDevServer(options: DevServerOptions) {
 
   const server = await startServer(serverOptions);
   seedDemoSchedules(server.context);
+  startOverheatingLink(server.context);
   const fleet = createFleet(server);
   const plants = loadPlantRecords(server.context).map(record => fleet.add(record));
   const isHistoryLoaded = () =>

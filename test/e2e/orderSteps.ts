@@ -32,8 +32,8 @@ export const getStationDate = dayOffset =>
   });
 
 /** A station with a dispatcher and a technician of the organization that serves it. */
-export async function createServiceTeam(backend, operator) {
-  const station = await backend.createStation(operator);
+export async function createServiceTeam(backend, operator, settings = {}) {
+  const station = await backend.createStation(operator, { settings });
   const dispatcher = await backend.createAccount({ role: 'dispatcher' });
   const technician = await backend.createAccount({ role: 'technician' });
   const { id: technicianId } = await technician.api.get('/me');

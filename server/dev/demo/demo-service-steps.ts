@@ -1,16 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
-import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../src/context.js';
 import { createDomainEvents } from '../../src/domain-events.js';
 import type { User } from '../../src/modules/auth/tables.js';
-import type { EventRow } from '../../src/modules/events/tables.js';
 import { uploadPhoto } from '../../src/modules/photos/photo-upload.js';
 import { requestReadings } from '../../src/modules/repairs/tables.js';
 import { submitOrderUpdate } from '../../src/modules/work-orders/order-updates.js';
 import { orderUpdateSchema } from '../../src/modules/work-orders/report-schemas.js';
 import type { WorkOrder } from '../../src/modules/work-orders/schemas.js';
-import { HOUR_MS, MINUTE_MS } from '../../src/time/durations.js';
+import { HOUR_MS } from '../../src/time/durations.js';
 import { toIsoTime } from '../../src/time/iso-time.js';
 import { drawGaugeImage } from './gauge-image.js';
 
@@ -63,32 +61,10 @@ export async function completeVisit(context: ServerContext, order: WorkOrder, vi
   submitAfter(2.7, { type: 'complete', notes });
 }
 
-/** The plants upload their history only after seeding, so the request had nothing to copy. */
-export function storeOverheatingReadings(
-  { database }: ServerContext,
-  requestId: string,
-  alarm: EventRow,
-  unit: { id: string; name: string; ratedKw: number },
-): void {
-  const minutes = Array.from({ length: 46 }, (_, index) => index - 30);
-  const createSeries = (metric: 'temp' | 'kw', getValue: (minute: number) => number) => ({
-    metric,
-    unitId: unit.id,
-    unitName: unit.name,
-    values: minutes.map(minute => Number(getValue(minute).toFixed(1))),
-  });
-  const readings = {
-    ts: toIsoTime(alarm.ts),
-    maxGapS: 90,
-    times: minutes.map(minute => toIsoTime(alarm.ts + minute * MINUTE_MS)),
-    series: [
-      createSeries('temp', minute => 58 + 20 / (1 + Math.exp(-(minute + 8) / 5))),
-      createSeries('kw', minute => unit.ratedKw * (0.9 + 0.01 * Math.sin(minute))),
-    ],
-  };
+/** The plants upload their history only after seeding, so the requests had nothing to copy yet. */
+export function deferRequestReadings({ database, clock }: ServerContext): void {
   database
     .update(requestReadings)
-    .set({ readings })
-    .where(eq(requestReadings.requestId, requestId))
+    .set({ finalizeAt: clock.now() + HOUR_MS })
     .run();
 }

@@ -14,10 +14,11 @@ import type { OrderCreation } from '../../src/modules/work-orders/schemas.js';
 import { HOUR_MS } from '../../src/time/durations.js';
 import { addDays, getLocalDate } from '../../src/time/time-zones.js';
 import { DEMO_LOGINS, findOrCreateAccount } from './accounts.js';
+import { OVERHEATING_REQUEST_ID } from './demo-overheating.js';
 import {
   completeVisit,
   createPastContext,
-  storeOverheatingReadings,
+  deferRequestReadings,
   submitUpdate,
   uploadGaugePhoto,
 } from './demo-service-steps.js';
@@ -59,30 +60,42 @@ export async function seedDemoService(context: ServerContext): Promise<void> {
   });
   const patrol = weir.addOrder(26, 1, { type: 'patrol', technicianId: colleague.id });
   submitUpdate(context, colleague, patrol, { type: 'start_trip' });
+  deferRequestReadings(context);
 }
 
+/** The unit really overheats. `startOverheatingLink` adds its warning to the request. */
 async function seedBearingRepair(scene: Scene): Promise<void> {
-  const { id: requestId } = await scene.addOverheatingRequest(
-    20,
-    1,
-    'warning',
-    'It runs hotter every afternoon, and hums louder than the others.',
-  );
+  scene.addRequest(6, {
+    id: OVERHEATING_REQUEST_ID,
+    unitId: scene.getUnitId(0),
+    note: 'It runs hotter every day, and hums louder than the others.',
+    photoKeys: [await scene.uploadPhoto(0.7)],
+  });
   scene.diagnose(
-    18.5,
-    requestId,
-    'The bearing is 11 °C above normal for this load. Check the oil level and the cooling water.',
+    5,
+    OVERHEATING_REQUEST_ID,
+    'It has been getting warmer for days at the same load. Check the bearing oil and the cooling water.',
   );
-  scene.addOrder(18, 0, { type: 'repair', requestId });
+  scene.addOrder(4.5, 0, { type: 'repair', requestId: OVERHEATING_REQUEST_ID });
 }
 
+/** Oil pressure is not in the telemetry, so no chart can contradict this alarm. */
 async function seedCriticalRequest(scene: Scene): Promise<void> {
-  await scene.addOverheatingRequest(
-    0.5,
-    2,
-    'critical',
-    'The gauge went into the red, and there is oil on the floor.',
-  );
+  const alarmContext = createPastContext(scene.context, 0.75);
+  const alarm = recordEvent(alarmContext, {
+    stationId: scene.stationId,
+    unitId: scene.getUnitId(0),
+    level: 'critical',
+    source: 'device',
+    code: 'oil_pressure_low',
+    text: 'Governor oil pressure is low',
+    clearedAt: alarmContext.clock.now() + HOUR_MS / 2,
+  });
+  scene.addRequest(0.5, {
+    eventId: alarm?.id,
+    note: 'The pressure keeps dropping, and there is oil on the floor.',
+    photoKeys: [await scene.uploadPhoto(0.1)],
+  });
 }
 
 async function seedFinishedWork(repairScene: Scene, patrolScene: Scene): Promise<void> {
@@ -140,37 +153,13 @@ function createScene(context: ServerContext, station: { id: string; timeZone: st
       ...fields,
     });
 
-  async function addOverheatingRequest(
-    hoursAgo: number,
-    unitIndex: number,
-    level: 'warning' | 'critical',
-    note: string,
-  ) {
-    const unit = listUnits(context.database, [stationId])[unitIndex];
-    const alarmContext = createPastContext(context, hoursAgo + 0.25);
-    const alarm = recordEvent(alarmContext, {
-      stationId,
-      unitId: unit?.id,
-      level,
-      source: 'device',
-      code: 'bearing_temperature_high',
-      text: 'Bearing temperature is high',
-      clearedAt: alarmContext.clock.now() + HOUR_MS / 2,
-    });
-    if (!unit || !alarm) throw new Error(`Station ${stationId} has no unit at index ${unitIndex}`);
-    const photoKeys = [
-      await uploadGaugePhoto(context, operator, level === 'critical' ? 0.9 : 0.75),
-    ];
-    const request = addRequest(hoursAgo, { eventId: alarm.id, note, photoKeys });
-    storeOverheatingReadings(context, request.id, alarm, unit);
-    return request;
-  }
-
   return {
     context,
+    stationId,
     technician,
     addRequest,
-    addOverheatingRequest,
+    getUnitId: (index: number) => listUnits(context.database, [stationId])[index]?.id,
+    uploadPhoto: (gaugeFraction: number) => uploadGaugePhoto(context, operator, gaugeFraction),
     diagnose: (hoursAgo: number, requestId: string, diagnosis: string, close = false) =>
       diagnoseRequest(createPastContext(context, hoursAgo), dispatcher, requestId, {
         diagnosis,

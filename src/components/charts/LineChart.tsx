@@ -8,6 +8,7 @@ import { ChartSurface } from './ChartSurface';
 import { ChartTooltip } from './ChartTooltip';
 import { describeSeries } from './describeSeries';
 import { createPlot } from './plot';
+import { PointMarkers } from './PointMarkers';
 import { createLinearScale, findNearest, getExtent } from './scales';
 import { SeriesShape, type Series } from './SeriesShape';
 
@@ -72,6 +73,7 @@ export function LineChart({
   const renderChart = (width: number, touchX: number | null) => {
     const plot = createPlot(yValues, width, height);
     const scaleX = createLinearScale(xDomain, [plot.left, plot.right]);
+    const scales = { scaleX, scaleY: plot.scaleY };
     const selected =
       touchX === null ? undefined : findNearest(allPoints, ({ x }) => Math.abs(scaleX(x) - touchX));
     const selectedX = selected ? scaleX(selected.x) : 0;
@@ -90,8 +92,17 @@ export function LineChart({
             <SeriesShape
               key={item.label}
               series={item}
-              scales={{ scaleX, scaleY: plot.scaleY }}
+              scales={scales}
               baseline={Math.max(0, plot.minimum)}
+            />
+          ))}
+          {series.map(item => (
+            <PointMarkers
+              key={item.label}
+              series={item}
+              plot={plot}
+              scales={scales}
+              formatValue={series.length === 1 ? formatValue : undefined}
             />
           ))}
           {markerX !== undefined && (

@@ -11,6 +11,8 @@ import {
   type Scales,
 } from './paths';
 
+const FORECAST_BAND_STROKE_WIDTH = 3;
+
 export interface Series {
   /** Unique; names the series in the legend, the tooltip and the spoken summary. */
   label: string;
@@ -39,7 +41,15 @@ export function SeriesShape({
   return (
     <G>
       {filled && <Path d={buildAreaPath(points, baseline, scales)} fill={paint} opacity={0.14} />}
-      <Path d={buildBandPath(points, scales)} fill={paint} opacity={0.16} />
+      {/* A forecast's band is often narrower than its line; the stroke keeps both edges visible. */}
+      <Path
+        d={buildBandPath(points, scales)}
+        fill={paint}
+        stroke={dashed ? paint : undefined}
+        strokeWidth={FORECAST_BAND_STROKE_WIDTH}
+        strokeLinejoin="round"
+        opacity={dashed ? 0.26 : 0.18}
+      />
       <Path
         d={buildLinePath(points, scales)}
         fill="none"

@@ -2,8 +2,9 @@ import { expect } from '@playwright/test';
 import { waitForNextFrame } from '../diagnosisSteps';
 import { createOrganization } from '../dispatchSteps';
 import { test } from '../harness/fixtures';
-import { defineScene } from '../harness/scenes';
+import { defineScene, waitForDemoHistory } from '../harness/scenes';
 import { getButton } from '../harness/unitDetail';
+import { LONG_STATION_NAME } from '../longNames';
 
 const MIN_HISTORY_DAYS = 14;
 
@@ -12,6 +13,7 @@ defineScene('early warning', async ({ backend, openPhone, t, capture }) => {
     Number(process.env.DEMO_HISTORY_DAYS ?? 0) < MIN_HISTORY_DAYS,
     `The demo unit learns its normal only with a DEMO_HISTORY_DAYS of ${MIN_HISTORY_DAYS} or more`,
   );
+  await waitForDemoHistory(backend);
   const dispatcher = await backend.createAccount({ role: 'dispatcher' });
   const findWarning = async () =>
     (await dispatcher.api.get('/events?state=active')).items.find(
@@ -36,11 +38,11 @@ defineScene('early warning', async ({ backend, openPhone, t, capture }) => {
   await capture(page, 'alarm');
   await page.getByRole('button', { name: t('diagnosis.link.title') }).click();
   await page.getByText(t('diagnosis.charts.title')).waitFor();
-  await capture(page, 'overheating');
+  await capture(page, 'overheating', { largeText: true });
 });
 
-defineScene('trip', async ({ backend, operator, openPhone, t, capture }) => {
-  const station = await (await createOrganization(backend, operator)).addStation();
+defineScene('trip', async ({ backend, operator, openPhone, t, captureStates }) => {
+  const station = await (await createOrganization(backend, operator)).addStation(LONG_STATION_NAME);
   await waitForNextFrame(operator, station);
   const command = { id: crypto.randomUUID(), action: 'set_output', valuePct: 95 };
   await operator.api.post(`/units/${station.units[0].id}/commands`, command);
@@ -48,12 +50,13 @@ defineScene('trip', async ({ backend, operator, openPhone, t, capture }) => {
     .poll(() => operator.api.get(`/units/${station.units[0].id}/commands`), { timeout: 20_000 })
     .toMatchObject({ items: [{ status: 'done' }] });
   await backend.setSwitches(station.gatewaySerial, { units: { u1: { tripped: true } } });
-  const page = await openPhone({ account: operator, width: 360, height: 2100 });
+  const page = await openPhone({ account: operator, height: 2100 });
   await page.getByTestId('notification').first().waitFor();
   await page.reload();
   await page.getByRole('tab', { name: t('common.tabs.Alarms') }).click();
   await page.getByLabel(new RegExp(`^${t('components.alarmLevels.critical')}.+Unit 1`)).click();
-  await page.getByRole('button', { name: t('diagnosis.link.title') }).click();
-  await page.getByText(t('diagnosis.charts.title')).waitFor();
-  await capture(page, 'trip');
+  await captureStates(page, 'trip', {
+    path: /diagnosis$/,
+    open: () => page.getByRole('button', { name: t('diagnosis.link.title') }).click(),
+  });
 });

@@ -1,24 +1,26 @@
 import { expect } from '../harness/fixtures';
-import { defineScene } from '../harness/scenes';
+import { defineScene, waitForDemoHistory } from '../harness/scenes';
 import { getButton } from '../harness/unitDetail';
 import { chooseOption, openHistory } from '../historySteps';
+import { LONG_STATION_NAME } from '../longNames';
 
 const VIEWS = [
-  ['kwh', 'month'],
   ['kwh', 'year'],
   ['kw', 'day'],
   ['temp', 'week'],
   ['level', 'month'],
 ];
 
-defineScene('demo history', async ({ backend, openPhone, t, capture }) => {
-  await expect
-    .poll(async () => (await backend.getState()).historyLoaded, { timeout: 90_000 })
-    .toBe(true);
+defineScene('demo history', async ({ backend, openPhone, t, capture, captureStates }) => {
+  await waitForDemoHistory(backend);
   const account = await backend.createAccount({ role: 'dispatcher' });
   const page = await openPhone({ account, height: 1000 });
   await page.getByRole('tab', { name: t('common.tabs.Stations') }).click();
-  await openHistory(page, 'Bamboo Creek', t('shortcuts.history'));
+  await captureStates(page, 'default', {
+    path: /history$/,
+    open: () => openHistory(page, 'Bamboo Creek', t('shortcuts.history')),
+    largeText: true,
+  });
   for (const [metric, range] of VIEWS) {
     await chooseOption(page, t(`history.metrics.${metric}`));
     await chooseOption(page, t(`history.ranges.${range}`));
@@ -30,16 +32,21 @@ defineScene('demo history', async ({ backend, openPhone, t, capture }) => {
 });
 
 defineScene('new station', async ({ backend, operator, openPhone, t, capture }) => {
-  const plant = { units: [{ running: true }, { running: true }] };
-  const station = await backend.createStation(operator, { plant });
+  const plant = { units: Array.from({ length: 16 }, () => ({ running: true })) };
+  const settings = { name: LONG_STATION_NAME };
+  const station = await backend.createStation(operator, { plant, settings });
   const getTodayKwh = async () => (await operator.api.get(`/stations/${station.id}`)).todayKwh;
   await expect
     .poll(async () => Number(await getTodayKwh()), { timeout: 20_000 })
     .toBeGreaterThan(0);
-  const page = await openPhone({ account: operator, width: 360, height: 1080 });
+  const page = await openPhone({ account: operator, height: 1900 });
   await openHistory(page, station.name, t('shortcuts.history'));
   await page.getByText(t('history.missingHead.title')).waitFor();
-  await capture(page, 'missing-head');
+  await capture(page, '16-units', { largeText: true });
+  await chooseOption(page, t('history.metrics.temp'));
+  await page.getByText(t('history.stats.lowest')).waitFor();
+  await capture(page, 'first-reading');
+  await page.setViewportSize({ ...page.viewportSize()!, height: 844 });
   await getButton(page, t('history.previous')).click();
   await page.getByText(t('history.empty.title')).waitFor();
   await capture(page, 'empty');

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { test } from '../harness/fixtures';
 import { goOffline, goOnline } from '../harness/network';
+import { reloadWithoutCache } from '../harness/queryStates';
 import { defineScene } from '../harness/scenes';
+import { LONG_STATION_NAME } from '../longNames';
 import {
   answerChecks,
   choosePhotos,
@@ -12,11 +13,10 @@ import {
   uploadPhoto,
 } from '../orderSteps';
 
-const HIDE_NOTIFICATIONS = '.notification { display: none }';
-
-defineScene('repair', async ({ backend, operator, openPhone, t, capture }) => {
-  test.slow();
-  const { station, technician, createOrder } = await createServiceTeam(backend, operator);
+defineScene('repair', async ({ backend, operator, openPhone, t, capture, captureStates }) => {
+  const { station, technician, createOrder } = await createServiceTeam(backend, operator, {
+    name: LONG_STATION_NAME,
+  });
   const request = await operator.api.post('/repair-requests', {
     id: randomUUID(),
     stationId: station.id,
@@ -32,12 +32,14 @@ defineScene('repair', async ({ backend, operator, openPhone, t, capture }) => {
   await createOrder({ type: 'patrol', dueDate: getStationDate(-2) });
   await createOrder({ dueDate: getStationDate(5) });
   const page = await openPhone({ account: technician, position: { lat: 27.99, lon: 119.64 } });
-  await page.addStyleTag({ content: HIDE_NOTIFICATIONS });
-  await page.getByText(request.note).waitFor();
-  await capture(page, 'list');
+  await captureStates(page, 'list', {
+    path: /work-orders$/,
+    open: () => reloadWithoutCache(page),
+    largeText: true,
+  });
 
   await page.getByText(request.note).click();
-  await capture(page, 'assigned');
+  await capture(page, 'assigned', { largeText: true });
 
   await goOffline(page);
   await pressButton(page, t('orders.arrive'));
@@ -49,9 +51,10 @@ defineScene('repair', async ({ backend, operator, openPhone, t, capture }) => {
   await pressButton(page, t('common.save'));
   await pressButton(page, t('photos.add'));
   await choosePhotos(page, [await createPhoto(140)], t);
-  await page.setViewportSize({ width: 390, height: 1700 });
-  await capture(page, 'on-site');
-  await page.setViewportSize({ width: 360, height: 780 });
+  const viewport = page.viewportSize()!;
+  await page.setViewportSize({ ...viewport, height: 1700 });
+  await capture(page, 'on-site', { largeText: true });
+  await page.setViewportSize(viewport);
 
   await pressButton(page, t('photos.position', { position: 1, total: 1 }));
   await capture(page, 'photo');
@@ -68,9 +71,10 @@ defineScene('repair', async ({ backend, operator, openPhone, t, capture }) => {
 
 defineScene('outbox', async ({ backend, operator, openPhone, t, capture }) => {
   const { technician, createOrder } = await createServiceTeam(backend, operator);
+  const page = await openPhone({ account: technician });
+  await page.getByText(t('orders.emptyTitle')).waitFor();
+  await capture(page, 'list-empty');
   await createOrder();
-  const page = await openPhone({ account: technician, width: 360 });
-  await page.addStyleTag({ content: HIDE_NOTIFICATIONS });
   await page.locator('#root').getByText('Stone Creek').click();
   await pressButton(page, t('orders.arrive'));
   await pressButton(page, t('photos.add'));

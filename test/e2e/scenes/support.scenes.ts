@@ -1,69 +1,98 @@
 import { goOffline } from '../harness/network';
 import { defineScene } from '../harness/scenes';
-import { findChatId, postMessage } from '../supportSteps';
+import { LONG_CREW_NAME, LONG_STATION_NAME } from '../longNames';
+import { createServiceTeam, findChatId, postMessage } from '../supportSteps';
 
-defineScene('operator chat', async ({ backend, operator, openPhone, t, capture }) => {
-  const { organization } = await backend.getState();
-  const dispatcher = await backend.createAccount({
-    role: 'dispatcher',
-    displayName: 'Service Desk',
+const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+defineScene(
+  'operator chat',
+  async ({ backend, operator, openPhone, t, capture, captureStates }) => {
+    const { organization } = await backend.getState();
+    const dispatcher = await backend.createAccount({
+      role: 'dispatcher',
+      displayName: 'Service Desk',
+    });
+    await backend.createStation(operator, { settings: { name: LONG_STATION_NAME } });
+    const chatId = await findChatId(operator, organization.id);
+    await postMessage(operator, chatId, 'Unit 2 sounds rough above 80 %. Should I stop it?');
+    await postMessage(dispatcher, chatId, 'Its temperature looks normal from here.');
+    await postMessage(dispatcher, chatId, 'Hold it at 70 % and check the trash rack first.');
+
+    const page = await openPhone({ account: operator });
+    await captureStates(page, 'tab', {
+      path: '/chats',
+      open: () => openTab(page, t('common.tabs.Support')),
+      largeText: true,
+    });
+
+    await page.getByRole('button', { name: t('chat.companies.title') }).click();
+    await page.getByRole('button', { name: LONG_STATION_NAME }).click();
+    await capture(page, 'service-code');
+    await page.getByRole('button', { name: t('common.close') }).click();
+    await page.getByRole('button', { name: t('common.back') }).click();
+
+    await page.getByRole('button', { name: `${organization.name}, ${LONG_STATION_NAME}` }).click();
+    const input = page.getByRole('textbox', { name: t('chat.message') });
+    await page.getByText('Service Desk', { exact: true }).waitFor();
+    await goOffline(page);
+    await input.fill('The rack is clear.');
+    await page.getByRole('button', { name: t('chat.send'), exact: true }).click();
+    await page.getByRole('button', { name: t('chat.sendAgain') }).waitFor();
+    await input.fill('It is quieter at 70 %, but I can still feel it in the floor.');
+    await capture(page, 'chat-unsent', { largeText: true });
+  },
+);
+
+defineScene('new organization', async ({ backend, openPhone, t, capture }) => {
+  const { dispatcher, organization } = await createServiceTeam(backend);
+  const page = await openPhone({ account: dispatcher });
+  await openTab(page, t('common.tabs.News'));
+  await page.getByText(t('news.empty.title')).waitFor();
+  await capture(page, 'news-empty');
+  await openTab(page, t('common.tabs.Chats'));
+  await page.getByText(t('chat.inbox.all.emptyTitle')).waitFor();
+  await capture(page, 'inbox-empty');
+
+  const technician = await backend.createAccount({
+    role: 'technician',
+    displayName: LONG_CREW_NAME,
+    organizationId: organization.id,
   });
-  await backend.createStation(operator);
-  const chatId = await findChatId(operator, organization.id);
-  await postMessage(operator, chatId, 'Unit 2 sounds rough above 80 %. Should I stop it?');
-  await postMessage(dispatcher, chatId, 'Its temperature looks normal from here.');
-  await postMessage(dispatcher, chatId, 'Hold it at 70 % and check the trash rack first.');
-
-  const page = await openPhone({ account: operator });
-  await page.getByRole('tab', { name: t('common.tabs.Support') }).click();
-  const card = page.getByRole('button', { name: `${organization.name}, Stone Creek` });
-  await card.waitFor();
-  await page.getByTestId('notification').waitFor({ state: 'detached' });
-  await capture(page, 'tab');
-
-  await page.getByRole('button', { name: t('chat.companies.title') }).click();
-  await page.getByRole('button', { name: 'Stone Creek' }).click();
-  await capture(page, 'service-code');
-  await page.getByRole('button', { name: t('common.close') }).click();
-  await page.getByRole('button', { name: t('common.back') }).click();
-
-  await card.click();
-  const input = page.getByRole('textbox', { name: t('chat.message') });
-  await page.getByText('Service Desk', { exact: true }).waitFor();
-  await goOffline(page);
-  await input.fill('The rack is clear.');
-  await page.getByRole('button', { name: t('chat.send'), exact: true }).click();
-  await page.getByRole('button', { name: t('chat.sendAgain') }).waitFor();
-  await input.fill('It is quieter at 70 %, but I can still feel it in the floor.');
-  await capture(page, 'chat-offline');
+  const chatId = await findChatId(technician, organization.id);
+  await postMessage(technician, chatId, 'The gate to the intake is locked. Who has the key?');
+  await page.getByRole('button', { name: LONG_CREW_NAME }).waitFor();
+  await capture(page, 'inbox-long-name', { largeText: true });
 });
 
 defineScene('technician chat', async ({ backend, openPhone, t, capture }) => {
   const account = await backend.createAccount({ role: 'technician' });
-  const page = await openPhone({ account, width: 360 });
-  await page.getByRole('tab', { name: t('common.tabs.Support') }).click();
+  const page = await openPhone({ account });
+  await openTab(page, t('common.tabs.Support'));
   await page.getByText(t('chat.empty.title')).waitFor();
   await capture(page, 'chat-empty');
 });
 
-defineScene('inbox and news', async ({ backend, openPhone, t, capture }) => {
+defineScene('inbox and news', async ({ backend, openPhone, t, capture, captureStates }) => {
   const page = await openPhone({ account: await backend.createAccount({ role: 'dispatcher' }) });
   const goBack = () => page.getByRole('button', { name: t('common.back') }).click();
-  await page.getByRole('tab', { name: t('common.tabs.Chats') }).click();
-  const card = page.getByRole('button', { name: /^Demo Operator/ });
-  await card.waitFor();
-  await capture(page, 'inbox');
-  await card.click();
-  await page.getByText('wet season').waitFor();
-  await capture(page, 'chat');
+  await captureStates(page, 'inbox', {
+    path: '/chats',
+    open: () => openTab(page, t('common.tabs.Chats')),
+  });
+  await captureStates(page, 'chat', {
+    path: /messages$/,
+    open: () => page.getByRole('button', { name: /^Demo Operator/ }).click(),
+  });
   await goBack();
 
-  await page.getByRole('tab', { name: t('common.tabs.News') }).click();
-  const article = page.getByRole('button', { name: 'heavy rain' });
-  await article.waitFor();
-  await capture(page, 'news');
-  await article.click();
-  await capture(page, 'article');
+  await captureStates(page, 'news', {
+    path: '/news',
+    open: () => openTab(page, t('common.tabs.News')),
+    largeText: true,
+  });
+  await page.getByRole('button', { name: 'heavy rain' }).click();
+  await capture(page, 'article', { largeText: true });
   await page.getByRole('button', { name: t('common.edit') }).click();
   await capture(page, 'editor');
 });

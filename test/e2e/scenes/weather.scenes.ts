@@ -1,5 +1,6 @@
 import { expect } from '../harness/fixtures';
 import { defineScene } from '../harness/scenes';
+import { LONG_STATION_NAME } from '../longNames';
 
 const MIN_CALIBRATION_DAY_COUNT = 190;
 
@@ -8,7 +9,7 @@ defineScene('demo forecast', async ({ backend, openPhone, t, capture }) => {
   const account = await backend.createAccount({ role: 'dispatcher' });
   if (Number(process.env.DEMO_HISTORY_DAYS) >= MIN_CALIBRATION_DAY_COUNT) {
     const getForecast = () => account.api.get(`/stations/${stationId}/water-forecast`);
-    await expect.poll(getForecast, { timeout: 150_000 }).toMatchObject({ improvements: [] });
+    await expect.poll(getForecast, { timeout: 240_000 }).toMatchObject({ improvements: [] });
   }
   await backend.setWeather(serial, 'heavy_rain');
   const page = await openPhone({ account, height: 1600 });
@@ -16,20 +17,34 @@ defineScene('demo forecast', async ({ backend, openPhone, t, capture }) => {
   await page.getByRole('button', { name: stationName }).first().click();
   const strip = page.getByRole('button', { name: t('weather.title') });
   await strip.getByText('°C').waitFor();
-  await capture(page, 'dashboard');
   await strip.click();
   await page.getByText(t('weather.level.title'), { exact: true }).waitFor();
-  await capture(page, 'forecast');
+  await capture(page, 'forecast', { largeText: true });
   await backend.setWeather(serial, 'normal');
   if (Number(process.env.DEMO_HISTORY_DAYS) < MIN_CALIBRATION_DAY_COUNT) return;
   await page.getByText(t('weather.outlook.generation'), { exact: true }).click();
   await capture(page, 'generation');
 });
 
+defineScene('states', async ({ backend, operator, openPhone, t, captureStates }) => {
+  const station = await backend.createStation(operator, {
+    plant: { units: [{ running: true }] },
+    settings: { name: LONG_STATION_NAME },
+  });
+  const page = await openPhone({ account: operator, height: 1300 });
+  await captureStates(page, 'new-station', {
+    path: /weather$/,
+    open: async () => {
+      await page.getByRole('button', { name: station.name }).first().click();
+      await page.getByRole('button', { name: t('weather.title') }).click();
+    },
+  });
+});
+
 defineScene('new station in an outage', async ({ backend, operator, openPhone, t, capture }) => {
   const station = await backend.createStation(operator, { settings: { lat: 26.51 } });
   await backend.setWeather(station.gatewaySerial, 'outage');
-  const page = await openPhone({ account: operator, width: 360, height: 1000 });
+  const page = await openPhone({ account: operator, height: 1000 });
   await page.getByRole('button', { name: station.name }).first().click();
   await page.getByRole('button', { name: t('weather.title') }).click();
   await page.getByText(t('weather.improvements.title')).waitFor();

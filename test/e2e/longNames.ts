@@ -1,0 +1,3 @@
+/** Each has 40 characters, the most that the forms accept. */
+export const LONG_STATION_NAME = 'Upper Whitewater Gorge Cascade Station 2';
+export const LONG_CREW_NAME = 'Southern Valley Electromechanical Crew 2';
