@@ -1,9 +1,14 @@
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { runNode } from './run-node';
 
+const ANDROID_MANIFEST_PATH = 'android/app/src/main/AndroidManifest.xml';
 const IOS_USAGE_KEYS = [
   'NSCameraUsageDescription',
+  'NSLocalNetworkUsageDescription',
+  // Never shown. The App Store requires it because the geolocation library links the API.
+  'NSLocationAlwaysAndWhenInUseUsageDescription',
   'NSLocationWhenInUseUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
@@ -17,7 +22,10 @@ const ANDROID_PERMISSIONS = [
 ];
 
 interface AutolinkingConfiguration {
-  dependencies: Record<string, { platforms: Record<'android' | 'ios', object | null> }>;
+  dependencies: Record<
+    string,
+    { root: string; platforms: Record<'android' | 'ios', object | null> }
+  >;
 }
 
 function assertFileMatches(filePath: string, pattern: RegExp): void {
@@ -27,11 +35,14 @@ function assertFileMatches(filePath: string, pattern: RegExp): void {
 function checkIos(): void {
   for (const key of IOS_USAGE_KEYS) {
     assertFileMatches('ios/Headrace/Info.plist', new RegExp(`<key>${key}</key>\\s*<string>[^<]`));
-    assertFileMatches(
-      'ios/Headrace/zh-Hans.lproj/InfoPlist.strings',
-      new RegExp(`"${key}" = "[^"]`),
-    );
+    for (const locale of ['en', 'zh-Hans']) {
+      assertFileMatches(
+        `ios/Headrace/${locale}.lproj/InfoPlist.strings`,
+        new RegExp(`"${key}" = "[^"]`),
+      );
+    }
   }
+  assertFileMatches('ios/Headrace/Info.plist', /NSAllowsArbitraryLoads<\/key>\s*<false/);
   for (const fontName of readdirSync('assets/fonts').filter(fileName =>
     fileName.endsWith('.ttf'),
   )) {
@@ -45,16 +56,43 @@ function checkIos(): void {
 
 function checkAndroid(): void {
   for (const permission of ANDROID_PERMISSIONS) {
-    assertFileMatches(
-      'android/app/src/main/AndroidManifest.xml',
-      new RegExp(`"android.permission.${permission}"`),
-    );
+    assertFileMatches(ANDROID_MANIFEST_PATH, new RegExp(`"android.permission.${permission}" />`));
+  }
+  // The image picker fails when CAMERA is declared and not granted, and the app never requests it.
+  assert.ok(
+    !readFileSync(ANDROID_MANIFEST_PATH, 'utf8').includes('permission.CAMERA'),
+    `${ANDROID_MANIFEST_PATH} must not declare CAMERA`,
+  );
+  // React Native's Gradle plugin sets this placeholder to true only in debug builds.
+  assertFileMatches(ANDROID_MANIFEST_PATH, /usesCleartextTraffic="\$\{usesCleartextTraffic}"/);
+  assertFileMatches(ANDROID_MANIFEST_PATH, /allowBackup="false"/);
+  // KeyboardAvoidingView pads every screen, which assumes that the window itself is not resized.
+  assertFileMatches('android/gradle.properties', /^edgeToEdgeEnabled=true$/m);
+  assertFileMatches('android/app/build.gradle', /assets\.srcDirs \+= "\.\.\/\.\.\/assets"/);
+  assertFileMatches('android/app/build.gradle', /signingConfigs\.findByName\("release"\)/);
+}
+
+/** The app's privacy manifest must name every required-reason API category that a library names. */
+function checkPrivacyManifest(libraryDirectory: string): void {
+  const manifestPaths = readdirSync(libraryDirectory, { recursive: true, encoding: 'utf8' }).filter(
+    path => path.endsWith('.xcprivacy'),
+  );
+  for (const path of manifestPaths) {
+    const manifest = readFileSync(join(libraryDirectory, path), 'utf8');
+    for (const [category] of manifest.matchAll(/NSPrivacyAccessedAPICategory\w+/g)) {
+      assertFileMatches('ios/Headrace/PrivacyInfo.xcprivacy', new RegExp(category));
+    }
   }
 }
 
 function checkForegroundService(): void {
+  // Notifee calls this getter by reflection, and without it takes a path that throws.
   assertFileMatches(
-    'android/app/src/main/AndroidManifest.xml',
+    'node_modules/react-native/ReactAndroid/src/main/java/com/facebook/react/defaults/DefaultNewArchitectureEntryPoint.kt',
+    /@JvmStatic\s+public val bridgelessEnabled/,
+  );
+  assertFileMatches(
+    ANDROID_MANIFEST_PATH,
     /"app\.notifee\.core\.ForegroundService"[^>]*Type="specialUse"[^>]*tools:replace="android:foregroundServiceType"[^>]*>\s*<property[^>]*PROPERTY_SPECIAL_USE_FGS_SUBTYPE/,
   );
   assertFileMatches('index.js', /^registerNotificationTasks\(/m);
@@ -68,7 +106,7 @@ function checkForegroundService(): void {
   );
 }
 
-/** Checks permissions, the foreground service, fonts and autolinking, and returns a summary line. */
+/** Checks the Android and iOS projects and autolinking, and returns a summary line. */
 export function checkConfiguration(): string {
   checkIos();
   checkAndroid();
@@ -76,8 +114,9 @@ export function checkConfiguration(): string {
   const { dependencies } = JSON.parse(
     runNode('node_modules/react-native/cli.js', ['config']),
   ) as AutolinkingConfiguration;
-  for (const [name, { platforms }] of Object.entries(dependencies)) {
+  for (const [name, { root, platforms }] of Object.entries(dependencies)) {
     assert.ok(platforms.android && platforms.ios, `${name} is not autolinked on both platforms`);
+    checkPrivacyManifest(root);
   }
   return `configuration: ${Object.keys(dependencies).length} native libraries autolinked on both platforms`;
 }

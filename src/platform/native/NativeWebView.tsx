@@ -1,4 +1,4 @@
-import { useImperativeHandle, useMemo, useRef } from 'react';
+import { useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { WebView } from 'react-native-webview';
 import type { WebViewProps } from '../webView';
 
@@ -9,6 +9,9 @@ const ALL_ORIGINS = ['*'];
 export function NativeWebView({ html, accessibilityLabel, onMessage, ref, style }: WebViewProps) {
   const webViewRef = useRef<WebView>(null);
   const source = useMemo(() => ({ html }), [html]);
+  // The system may end the page's process in the background, which leaves the view blank for good.
+  const [instanceKey, setInstanceKey] = useState(0);
+  const replaceWebView = () => setInstanceKey(key => key + 1);
 
   useImperativeHandle(ref, () => ({
     // The library's postMessage dispatches on `document` on Android and on `window` on iOS.
@@ -20,6 +23,7 @@ export function NativeWebView({ html, accessibilityLabel, onMessage, ref, style 
 
   return (
     <WebView
+      key={instanceKey}
       ref={webViewRef}
       source={source}
       accessibilityLabel={accessibilityLabel}
@@ -27,6 +31,8 @@ export function NativeWebView({ html, accessibilityLabel, onMessage, ref, style 
       originWhitelist={ALL_ORIGINS}
       onShouldStartLoadWithRequest={request => request.url === 'about:blank'}
       onMessage={event => onMessage(event.nativeEvent.data)}
+      onContentProcessDidTerminate={replaceWebView}
+      onRenderProcessGone={replaceWebView}
       nestedScrollEnabled
       bounces={false}
       overScrollMode="never"
