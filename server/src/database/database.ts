@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import { drizzle } from 'drizzle-orm/better-sqlite3';
+import { definePreparedQuery } from './prepared-query.js';
 import { getMigrationsDirectory, openSqlite } from './sqlite.js';
 
 export const DATABASE_FILE_NAME = 'headrace.sqlite';
@@ -9,6 +10,10 @@ export type Database = ReturnType<typeof openDatabase>;
 
 /** Those of the innermost open transaction. */
 const commitCallbacksByDatabase = new WeakMap<Database, (() => void)[] | undefined>();
+
+const getTransaction = definePreparedQuery(database =>
+  database.$client.transaction((work: () => unknown) => work()),
+);
 
 export function openDatabase(dataDirectory: string) {
   const connection = openSqlite(
@@ -28,7 +33,7 @@ export function runTransaction<Result>(database: Database, work: () => Result): 
   commitCallbacksByDatabase.set(database, callbacks);
   let result: Result;
   try {
-    result = database.$client.transaction(work).immediate();
+    result = getTransaction(database).immediate(work) as Result;
   } finally {
     commitCallbacksByDatabase.set(database, outerCallbacks);
   }
