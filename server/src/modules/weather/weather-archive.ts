@@ -1,5 +1,6 @@
 import { and, between, eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
+import { definePreparedQuery } from '../../database/prepared-query.js';
 import { weatherArchive } from './tables.js';
 import type { DailyWeather } from './weather-source.js';
 
@@ -9,6 +10,21 @@ export interface ArchivedWeather {
   meanTempC: number | null;
 }
 
+const getArchiveQuery = definePreparedQuery(database => {
+  const { stationId, date, precipMm, meanTempC } = weatherArchive;
+  return database
+    .select({ date, precipMm, meanTempC })
+    .from(weatherArchive)
+    .where(
+      and(
+        eq(stationId, sql.placeholder('stationId')),
+        between(date, sql.placeholder('from'), sql.placeholder('to')),
+      ),
+    )
+    .orderBy(date)
+    .prepare();
+});
+
 /** `from` and `to` are inclusive local dates. Oldest first; today and unknown days have no entry. */
 export function getArchivedWeather(
   context: ServerContext,
@@ -16,13 +32,7 @@ export function getArchivedWeather(
   from: string,
   to: string,
 ): ArchivedWeather[] {
-  const { date, precipMm, meanTempC } = weatherArchive;
-  return context.database
-    .select({ date, precipMm, meanTempC })
-    .from(weatherArchive)
-    .where(and(eq(weatherArchive.stationId, stationId), between(date, from, to)))
-    .orderBy(date)
-    .all();
+  return getArchiveQuery(context.database).all({ stationId, from, to });
 }
 
 export function toArchivedWeather(day: DailyWeather): ArchivedWeather {
