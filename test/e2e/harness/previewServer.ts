@@ -4,12 +4,15 @@ import type { Ports } from './devServer';
 
 const configFile = resolve(__dirname, '../../../dev/vite.config.mts');
 
-/** A page loads one bundle instead of the hundreds of modules that Vite's dev server would send. */
-export async function buildPreview(outDir: string) {
-  // React reports key, prop and state errors only in its development build.
-  process.env.NODE_ENV = 'development';
+/**
+ * A page loads one bundle instead of the hundreds of modules that Vite's dev server would send.
+ * React reports key, prop and state errors only when `mode` is `development`.
+ */
+export async function buildPreview(outDir: string, mode = 'development') {
+  process.env.NODE_ENV = mode;
   const { build } = await import('vite');
-  await build({ configFile, mode: 'development', logLevel: 'error', build: { outDir } });
+  const define = { __DEV__: String(mode === 'development') };
+  await build({ configFile, mode, define, logLevel: 'error', build: { outDir } });
 }
 
 export async function servePreview(outDir: string, ports: Ports) {
