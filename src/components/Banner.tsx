@@ -29,7 +29,7 @@ export function Banner({ title, message, icon, tone, onPress }: BannerProps) {
         { backgroundColor: tints[tone], borderColor: colors[tone] + BORDER_ALPHA },
       ]}
     >
-      <IconSquare icon={icon} tone={tone} />
+      <IconSquare icon={icon} tone={tone} isOnTint />
       <View style={styles.text}>
         <Text variant="bodyStrong">{title}</Text>
         {message ? (
@@ -47,9 +47,7 @@ const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    padding: spacing.md,
-    paddingRight: spacing.lg,
+    paddingVertical: spacing.md,
   },
   text: { flex: 1, gap: 2 },
 });

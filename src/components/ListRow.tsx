@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: sizes.touchTarget,
   },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, gap: 2, paddingVertical: spacing.xs },
   value: { maxWidth: '45%' },
 });

@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { sizes, spacing } from '../theme/tokens';
@@ -68,5 +68,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   body: { flex: 1 },
   content: { flexGrow: 1, gap: sizes.cardGap, paddingHorizontal: sizes.gutter },
-  footer: { gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingTop: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: sizes.gutter,
+    paddingTop: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+  },
 }));

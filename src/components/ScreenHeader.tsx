@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.gutter,
     paddingVertical: spacing.sm,
   },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, gap: 2, paddingVertical: spacing.xs },
 });

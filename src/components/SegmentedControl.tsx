@@ -49,7 +49,8 @@ export function SegmentedControl<Value extends string | number>({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   track: { flexDirection: 'row', borderRadius: radii.full, backgroundColor: colors.muted },
-  target: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
+  // A long label takes width from its neighbours instead of breaking.
+  target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -5,15 +5,27 @@ import { radii, spacing } from '../theme/tokens';
 import { Readout, type ReadoutProps } from './Readout';
 import { Text } from './Text';
 
+const MIN_LENGTH = 7;
+const MAX_LENGTH = 11;
+
 interface StatTileProps extends Pick<ReadoutProps, 'value' | 'unit' | 'color'> {
   label: string;
 }
 
 export function StatTile({ label, ...readout }: StatTileProps) {
   const styles = useStyles();
+  // Sized by character count, not by measured width, so that a live value does not move the tiles.
+  const readoutLength = [readout.value, readout.unit].filter(Boolean).join(' ').length;
+  const flex = Math.min(Math.max(MIN_LENGTH, label.length, readoutLength), MAX_LENGTH);
   return (
-    <View accessible style={styles.tile}>
-      <Text variant="caption" color="secondary">
+    <View accessible style={[styles.tile, { flex }]}>
+      {/* A single word shrinks to fit instead of breaking. */}
+      <Text
+        variant="caption"
+        color="secondary"
+        numberOfLines={label.includes(' ') ? 2 : 1}
+        adjustsFontSizeToFit
+      >
         {label}
       </Text>
       <Readout size="small" {...readout} />
@@ -29,5 +41,11 @@ export function StatRow({ children }: { children: ReactNode }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: spacing.sm },
-  tile: { flex: 1, gap: 2, padding: 10, borderRadius: radii.tile, backgroundColor: colors.muted },
+  tile: {
+    justifyContent: 'space-between',
+    gap: 2,
+    padding: 10,
+    borderRadius: radii.tile,
+    backgroundColor: colors.muted,
+  },
 }));

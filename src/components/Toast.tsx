@@ -71,6 +71,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.inverse,
+    // A halo of the page colour fades the text underneath.
+    boxShadow: `0 0 12px 10px ${colors.page}`,
   },
   message: { flexShrink: 1 },
 }));

@@ -8,6 +8,9 @@ export const dashboard = {
   },
   generatedToday: 'Generated today',
   generatedOn: 'Generated on {{date}}',
+  level: 'Water level',
+  sections: { generation: 'Generation', water: 'Water' },
+  runningUnits: '{{running}} of {{total}} running',
   week: {
     label: 'Generation in the last 7 days',
     incomplete: 'Outlined: some readings are missing',

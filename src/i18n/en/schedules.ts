@@ -8,7 +8,7 @@ export const schedules = {
   emptyReadOnly: 'The owner hasn’t set any timed tasks for this station.',
   nextRun: 'Next run',
   timeAtStation: 'It is {{time}} at the station',
-  stationTime: 'Station time ({{zone}})',
+  stationTime: 'At the station: {{zone}}',
   offline: 'The station is offline. A schedule that comes up now will fail.',
   inMode:
     'An automatic mode is on. Stop takes a unit out of it, Start hands the unit back, and output changes are skipped.',

@@ -10,7 +10,7 @@ export const schedules: Translation<typeof en> = {
   emptyReadOnly: '业主还没有为该电站设置定时任务。',
   nextRun: '下次执行',
   timeAtStation: '电站当前时间 {{time}}',
-  stationTime: '电站时间（{{zone}}）',
+  stationTime: '电站时区：{{zone}}',
   offline: '电站离线，此时到点的定时任务将会失败。',
   inMode: '当前为自动模式：定时停机使机组退出模式，定时开机将机组交回模式，调节出力会被跳过。',
   off: '已关闭',

@@ -32,15 +32,14 @@ function WorstAlarmBanner({ stationId, level }: { stationId: string; level: Even
     );
   }
   const { icon, title, message } = describeEvent(event);
-  const details = [message, age].filter(Boolean).join(' · ');
+  // The age has its own line, so that a tick never rewraps the message and moves the dashboard.
+  const status = otherCount > 0 ? `${age} · ${t('alarms.moreActive', { count: otherCount })}` : age;
   return (
     <Banner
       icon={icon}
       tone={level}
       title={title}
-      message={
-        otherCount > 0 ? `${details}\n${t('alarms.moreActive', { count: otherCount })}` : details
-      }
+      message={[message, status].filter(Boolean).join('\n')}
       onPress={
         otherCount > 0 ? openList : () => navigation.navigate('AlarmDetail', { eventId: event.id })
       }

@@ -13,10 +13,12 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { useAuthenticationStore } from '../../store/authentication';
 import { ActiveAlarmBanner } from '../alarms/ActiveAlarmBanner';
 import { ModeStatusCard } from '../mode/ModeStatusCard';
+import { countRunningUnits } from '../stations/stationSummary';
 import { WeatherStrip } from '../weather/WeatherStrip';
 import { DashboardSkeleton } from './DashboardSkeleton';
 import { GenerationSummary } from './GenerationSummary';
 import { PlantDiagram } from './PlantDiagram';
+import { SectionHeader } from './SectionHeader';
 import { ShortcutRow } from './ShortcutRow';
 import { StorageCard } from './StorageCard';
 import { UnitGrid } from './UnitGrid';
@@ -78,11 +80,17 @@ function DashboardSections({ station, onOpenUnit }: DashboardSectionsProps) {
       <ActiveAlarmBanner station={station} />
       <GenerationSummary station={station} isLive={isLive} />
       <ShortcutRow station={station} />
-      <ModeStatusCard station={station} isLive={isLive} />
+      <SectionHeader
+        title={t('dashboard.sections.generation')}
+        detail={isLive ? t('dashboard.runningUnits', countRunningUnits(station)) : undefined}
+      />
       <UnitGrid station={station} isLive={isLive} onOpenUnit={onOpenUnit} />
+      {/* Below the units, because its live text can wrap and must not move their touch targets. */}
+      <ModeStatusCard station={station} isLive={isLive} />
+      {station.storage && <StorageCard storage={station.storage} isLive={isLive} />}
+      <SectionHeader title={t('dashboard.sections.water')} />
       <PlantDiagram station={station} isLive={isLive} />
       <WeatherStrip station={station} />
-      {station.storage && <StorageCard storage={station.storage} isLive={isLive} />}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useDailyGeneration } from '../../api/stations';
 import type { Station } from '../../api/types';
 import { CompactBarChart } from '../../components/charts/CompactBarChart';
@@ -10,13 +10,16 @@ import { Text } from '../../components/Text';
 import { formatQuantity, formatQuantityParts, formatSpokenQuantity } from '../../format/quantities';
 import { formatCalendarDate, getCalendarDate } from '../../format/times';
 import { useServerClock } from '../../store/serverClock';
+import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/tokens';
+import { SummaryReading } from './SummaryReading';
 import { buildWeekBars, getWeekStart } from './weekBars';
 
-const CHART_HEIGHT = 108;
+const CHART_HEIGHT = 76;
 
 export function GenerationSummary({ station, isLive }: { station: Station; isLive: boolean }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { localDate, todayKwh, totalKw } = station;
   const week = useDailyGeneration(station.id, getWeekStart(localDate), localDate);
   const bars = buildWeekBars(station, week.data ?? []);
@@ -37,20 +40,13 @@ export function GenerationSummary({ station, isLive }: { station: Station; isLiv
   return (
     <SummaryCard variant={isLive ? 'brand' : 'neutral'}>
       <View style={styles.row}>
-        <View style={styles.values}>
-          <View
-            accessible
-            aria-label={`${energyLabel}: ${formatSpokenQuantity('energy', todayKwh)}`}
-          >
-            <SectionLabel color={secondaryColor}>{energyLabel}</SectionLabel>
-            <Readout size="large" {...valueColors} {...formatQuantityParts('energy', todayKwh)} />
-          </View>
-          <View accessible aria-label={`${powerLabel}: ${formatSpokenQuantity('power', totalKw)}`}>
-            <Text variant="caption" color={secondaryColor}>
-              {powerLabel}
-            </Text>
-            <Readout {...valueColors} {...formatQuantityParts('power', totalKw)} />
-          </View>
+        <View
+          accessible
+          aria-label={`${energyLabel}: ${formatSpokenQuantity('energy', todayKwh)}`}
+          style={styles.energy}
+        >
+          <SectionLabel color={secondaryColor}>{energyLabel}</SectionLabel>
+          <Readout size="large" {...valueColors} {...formatQuantityParts('energy', todayKwh)} />
         </View>
         <View style={styles.chart}>
           {week.data && (
@@ -75,12 +71,28 @@ export function GenerationSummary({ station, isLive }: { station: Station; isLiv
           {t('dashboard.week.incomplete')}
         </Text>
       )}
+      <View style={styles.divider} />
+      <View style={styles.row}>
+        <SummaryReading label={powerLabel} quantity="power" value={totalKw} {...valueColors} />
+        <SummaryReading
+          label={t('dashboard.level')}
+          quantity="level"
+          value={station.levelM}
+          {...valueColors}
+        />
+      </View>
     </SummaryCard>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: spacing.sm },
-  values: { flex: 1, justifyContent: 'space-between', gap: spacing.md },
+  energy: { flex: 1 },
   chart: { width: '47%', minHeight: CHART_HEIGHT, justifyContent: 'flex-end' },
-});
+  divider: {
+    height: 1,
+    marginVertical: spacing.xs,
+    opacity: 0.14,
+    backgroundColor: colors.onSummary,
+  },
+}));

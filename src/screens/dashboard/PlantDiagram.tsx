@@ -42,13 +42,13 @@ export function PlantDiagram({ station, isLive }: { station: Station; isLive: bo
         </View>
         <PlantSchematic station={station} isLive={isLive} />
         <View style={styles.row}>
-          <Text variant="caption" color="secondary" style={styles.side}>
+          <Text variant="caption" color="secondary">
             {t('dashboard.diagram.minimum', { level: formatQuantity('level', levelMin) })}
           </Text>
           <Text variant="captionStrong" color={valueColor} style={styles.flow}>
             {formatQuantity('flow', flowM3s)}
           </Text>
-          <Text variant="captionStrong" color={valueColor} align="right" style={styles.side}>
+          <Text variant="captionStrong" color={valueColor} align="right" style={styles.charge}>
             {storage && formatQuantity('percent', storage.socPct)}
           </Text>
         </View>
@@ -67,7 +67,7 @@ export function PlantDiagram({ station, isLive }: { station: Station; isLive: bo
 const styles = StyleSheet.create({
   diagram: { gap: 6 },
   row: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
-  side: { flex: 1 },
-  // The units stand to the right of the card's centre.
-  flow: { marginLeft: 38 },
+  // Centred between its neighbours, the flow sits under the units.
+  flow: { flex: 1, textAlign: 'center' },
+  charge: { width: 52 },
 });

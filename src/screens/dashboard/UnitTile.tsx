@@ -105,7 +105,7 @@ function Reading({ icon, color, text, textColor = 'secondary' }: ReadingProps) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexBasis: '40%', flexGrow: 1, gap: spacing.sm, padding: 14 },
+  tile: { flexBasis: '40%', flexGrow: 1, gap: spacing.sm, padding: spacing.md },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -115,5 +115,5 @@ const styles = StyleSheet.create({
   },
   name: { flexShrink: 1 },
   readings: { marginTop: 2 },
-  reading: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  reading: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 });

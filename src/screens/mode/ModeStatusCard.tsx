@@ -35,7 +35,7 @@ export function ModeStatusCard({ station, isLive }: { station: Station; isLive: 
           {description}
         </Text>
       </View>
-      {isOwner && <Icon name="chevron-right" size={12} color="secondary" />}
+      {isOwner && <Icon name="chevron-right" size={12} color="tertiary" />}
     </Card>
   );
 }
@@ -44,9 +44,7 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    padding: spacing.md,
-    paddingRight: spacing.lg,
+    paddingVertical: spacing.md,
   },
   text: { flex: 1, gap: 2 },
 });

@@ -9,7 +9,8 @@ import {
   type DateStyle,
   type Zone,
 } from '../../format/times';
-import { i18n } from '../../i18n/i18n';
+import { getLanguage, i18n } from '../../i18n/i18n';
+import { formatTimeZoneName } from '../stationForm/timeZoneOptions';
 
 export const ALL_DAYS = [1, 2, 3, 4, 5, 6, 7];
 
@@ -81,5 +82,5 @@ export function describeScheduleError(error: unknown): string {
 }
 
 export function formatZoneName({ timeZone }: Zone): string {
-  return i18n.t('schedules.stationTime', { zone: timeZone.replace(/_/g, ' ') });
+  return i18n.t('schedules.stationTime', { zone: formatTimeZoneName(getLanguage(), timeZone) });
 }

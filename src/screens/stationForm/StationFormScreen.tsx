@@ -21,7 +21,11 @@ function EditStationLoader({ stationId, onBack }: { stationId: string; onBack():
   const station = getDisplayableData(query);
   if (station)
     return (
-      <EditStationForm key={stationId} station={station} notice={<CachedNotice query={query} />} />
+      <EditStationForm
+        key={stationId}
+        station={station}
+        notice={<CachedNotice query={query} zone={station} />}
+      />
     );
 
   const skeleton = (

@@ -66,8 +66,8 @@ export function UnitPanel({ station, unit, history }: UnitPanelProps) {
           onPress={() => sheet.openProgress(openCommand)}
         />
       )}
-      <UsualTemperatureCard unit={unit} zone={station} />
       <LockoutCard station={station} unit={unit} />
+      <UsualTemperatureCard unit={unit} zone={station} />
       <CommandHistory history={history} zone={station} onSelect={sheet.openProgress} />
       {sheet.target && (
         <CommandSheet

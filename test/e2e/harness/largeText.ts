@@ -12,6 +12,8 @@ const LARGE_TEXT_CSS = Object.values(typography)
     createRule('font-size', fontSize),
     createRule('line-height', lineHeight),
   ])
+  // Inputs take their font size from a generated class.
+  .concat(`:is(input, textarea):not([style*='font-size']) { zoom: ${MAX_FONT_SCALE}; }`)
   .join('\n');
 
 /** Scales text by `MAX_FONT_SCALE`. Returns a function that undoes it. */

@@ -24,9 +24,9 @@ function findDefects() {
   function auditControl(control: HTMLElement) {
     const name = getName(control);
     if (!name) return [`No accessible name: ${control.outerHTML.slice(0, 120)}`];
-    const { offsetWidth, offsetHeight } = control;
-    if (Math.min(offsetWidth, offsetHeight) >= MIN_TARGET_SIZE) return [];
-    return [`Target of ${offsetWidth} x ${offsetHeight}: ${name}`];
+    const { width, height } = control.getBoundingClientRect();
+    if (Math.round(Math.min(width, height)) >= MIN_TARGET_SIZE) return [];
+    return [`Target of ${Math.round(width)} x ${Math.round(height)}: ${name}`];
   }
 
   /** Compares the text with every enclosing surface, up to a horizontal scroll view. */

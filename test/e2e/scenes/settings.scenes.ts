@@ -11,14 +11,16 @@ defineScene('operator', async ({ backend, operator, openPhone, t, capture, captu
   const beforeLoad = setNotificationStatus({ backgroundConnection: 'available' });
   const page = await openPhone({ account: operator, height: 1240, beforeLoad });
   const goBack = () => page.getByRole('button', { name: t('common.back') }).click();
-  await openSettings(page, t);
-  await capture(page, 'main', { largeText: true });
   await captureStates(page, 'notifications', {
     path: '/me/notification-preferences',
-    open: () => pressRow(page, t('settings.notificationsHint')),
+    open: async () => {
+      await openSettings(page, t);
+      await pressRow(page, t('settings.notificationsHint'));
+    },
     largeText: true,
   });
   await goBack();
+  await capture(page, 'main', { largeText: true });
   await pressRow(page, t('privacy.title'));
   await capture(page, 'privacy');
   await goBack();
