@@ -7,8 +7,8 @@ import { ChartLegend } from './ChartLegend';
 import { ChartSurface } from './ChartSurface';
 import { ChartTooltip } from './ChartTooltip';
 import { describeSeries } from './describeSeries';
+import { LatestValueMarker } from './LatestValueMarker';
 import { createPlot } from './plot';
-import { PointMarkers } from './PointMarkers';
 import { createLinearScale, findNearest, getExtent } from './scales';
 import { SeriesShape, type Series } from './SeriesShape';
 
@@ -96,15 +96,9 @@ export function LineChart({
               baseline={Math.max(0, plot.minimum)}
             />
           ))}
-          {series.map(item => (
-            <PointMarkers
-              key={item.label}
-              series={item}
-              plot={plot}
-              scales={scales}
-              formatValue={series.length === 1 ? formatValue : undefined}
-            />
-          ))}
+          {series.length === 1 && series[0] && (
+            <LatestValueMarker series={series[0]} {...{ plot, scales, formatValue }} />
+          )}
           {markerX !== undefined && (
             <Line
               x1={scaleX(markerX)}

@@ -19,6 +19,7 @@ export const requests = {
   },
   actions: { repair: 'Report for repair', diagnosis: 'Request diagnosis' },
   sent: 'Sent',
+  openedAge: 'Opened {{age}}',
   alreadyReported: 'Already reported',
   form: {
     kind: 'What do you need?',

@@ -13,7 +13,9 @@ export const orders: Translation<typeof english> = {
   summary: {
     label: '待办',
     unit_other: '张工单',
-    counts: '逾期 {{overdue}} · 今天 {{today}} · 之后 {{later}}',
+    overdue: '逾期 {{count}}',
+    today: '今天 {{count}}',
+    later: '之后 {{count}}',
   },
   groups: { overdue: '已逾期', today: '今天', later: '之后', done: '已结束' },
   types: { repair: '维修', patrol: '巡查', inspection: '检查' },
@@ -25,6 +27,7 @@ export const orders: Translation<typeof english> = {
     cancelled: '已取消',
   },
   due: { overdue: '应于{{date}}完成', today: '今天到期', later: '{{date}}到期' },
+  closedAt: '{{time}} 结束',
   unsent: '尚未发送',
   detailTitle: '工单',
   progress: '进度：{{status}}',

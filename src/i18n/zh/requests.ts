@@ -17,6 +17,7 @@ export const requests: Translation<typeof english> = {
   },
   actions: { repair: '一键报修', diagnosis: '申请远程诊断' },
   sent: '已发送',
+  openedAge: '{{age}}创建',
   alreadyReported: '已报修',
   form: {
     kind: '您需要什么帮助？',

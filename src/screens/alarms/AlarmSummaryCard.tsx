@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/types';
 import { Readout } from '../../components/Readout';
 import { SectionLabel } from '../../components/SectionLabel';
+import { SummaryBar } from '../../components/SummaryBar';
 import { SummaryCard } from '../../components/SummaryCard';
 import { Text } from '../../components/Text';
-import { radii, spacing, themes } from '../../theme/tokens';
 import { countActiveEvents, listActiveLevels } from './alarmDisplay';
 
 const SECONDARY_COLORS = {
@@ -48,23 +47,14 @@ export function AlarmSummaryCard({ summary, showsStationCount }: AlarmSummaryCar
         color="onSummary"
         unitColor={color}
       />
-      <View aria-hidden style={styles.bar}>
-        {levels.map(({ level, count }) => (
-          <View
-            key={level}
-            // The card is dark in both themes.
-            style={[styles.segment, { flex: count, backgroundColor: themes.dark.colors[level] }]}
-          />
-        ))}
-      </View>
-      <Text variant="caption" color={color}>
-        {levels.map(({ level, count }) => t(`alarms.summary.${level}`, { count })).join(' · ')}
-      </Text>
+      <SummaryBar
+        segments={levels.map(({ level, count }) => ({
+          count,
+          color: level,
+          label: t(`alarms.summary.${level}`, { count }),
+        }))}
+        labelColor={color}
+      />
     </SummaryCard>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: 3, marginBottom: spacing.xs },
-  segment: { height: 10, minWidth: 10, borderRadius: radii.full },
-});

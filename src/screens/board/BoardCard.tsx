@@ -69,7 +69,7 @@ function Marks({ item: { severity, order, request, createdAt } }: { item: BoardI
       {order?.overdue && <Badge icon="clock" tone="critical" label={t('board.overdue')} />}
       {severity && <Badge tone={severity} label={t(`components.alarmLevels.${severity}`)} />}
       {!order && !severity && <Badge label={t('requests.statuses.open')} />}
-      <AgeLabel instant={createdAt} />
+      <AgeLabel instant={createdAt} isQualified={Boolean(order)} />
       {photoCount > 0 && (
         <View
           accessible

@@ -14,6 +14,7 @@ import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useAuthenticationStore } from '../../store/authentication';
+import { ChecklistCard } from '../orders/ChecklistCard';
 import { FlaggedWork } from '../orders/FlaggedWork';
 import { openLink } from '../orders/openLink';
 import { OrderBriefing } from '../orders/OrderBriefing';
@@ -85,6 +86,10 @@ function OverviewSections({ order }: { order: WorkOrder }) {
       <WorkReport report={order} zone={getOrderZone(order)} />
       <FlaggedWork order={order} />
       <OrderBriefing order={order} />
+      {/* `WorkReport` shows the checklist from its first answer on. */}
+      {isOrderOpen(order) && order.checklist.every(({ ok }) => ok === null) && (
+        <ChecklistCard checklist={order.checklist} />
+      )}
       <ListGroup>
         {requestId && (
           <ListRow

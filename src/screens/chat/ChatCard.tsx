@@ -100,8 +100,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   time: { alignSelf: 'flex-start', paddingTop: 6 },
   count: {
     minWidth: 24,
+    minHeight: 24,
+    justifyContent: 'center',
     paddingHorizontal: 6,
-    paddingVertical: spacing.xs,
     borderRadius: radii.full,
     backgroundColor: colors.brand,
   },

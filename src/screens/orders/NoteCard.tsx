@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
-import type { IconName } from '../../components/Icon';
+import { Icon, type IconName } from '../../components/Icon';
 import { IconSquare } from '../../components/IconSquare';
 import { Text } from '../../components/Text';
 import { spacing, type Tone } from '../../theme/tokens';
@@ -25,6 +25,11 @@ export function NoteCard({ icon, tone, title, text, onPress, children }: NoteCar
           <Text variant="bodyStrong">{title}</Text>
           {text ? <Text color="secondary">{text}</Text> : null}
         </View>
+        {onPress && (
+          <View style={styles.chevron}>
+            <Icon name="chevron-right" size={12} color="tertiary" />
+          </View>
+        )}
       </View>
       {children}
     </Card>
@@ -34,4 +39,5 @@ export function NoteCard({ icon, tone, title, text, onPress, children }: NoteCar
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   text: { flex: 1, justifyContent: 'center', gap: 2 },
+  chevron: { justifyContent: 'center' },
 });

@@ -10,14 +10,14 @@ import { Readout } from '../../components/Readout';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Skeleton } from '../../components/Skeleton';
+import { SummaryBar } from '../../components/SummaryBar';
 import { SummaryCard } from '../../components/SummaryCard';
-import { Text } from '../../components/Text';
 import { MINUTE_MS } from '../../format/times';
 import { applyQueuedUpdates } from '../../offline/applyQueuedUpdates';
 import { useQueueItems } from '../../offline/offlineQueue';
 import { useAuthenticationStore } from '../../store/authentication';
 import { useServerClock } from '../../store/serverClock';
-import { spacing } from '../../theme/tokens';
+import { radii, spacing } from '../../theme/tokens';
 import { OwnLocksCard } from '../lockout/OwnLocksCard';
 import { JoinOrganizationForm } from './JoinOrganizationForm';
 import { OrderCard } from './OrderCard';
@@ -25,7 +25,20 @@ import { groupOrders, ORDER_GROUPS, type OrderGroup } from './orderDisplay';
 
 type Row = { id: string; order: WorkOrder } | { id: OrderGroup; order?: never };
 
-const skeleton = [0, 1, 2, 3].map(index => <Skeleton key={index} height={128} />);
+const OPEN_GROUPS = [
+  { group: 'overdue', color: 'critical' },
+  { group: 'today', color: 'warning' },
+  { group: 'later', color: 'success' },
+] as const;
+
+const skeleton = (
+  <>
+    <Skeleton height={136} radius={radii.sheet} />
+    {[0, 1, 2].map(index => (
+      <Skeleton key={index} height={116} />
+    ))}
+  </>
+);
 
 export function OrderListScreen() {
   const { t } = useTranslation();
@@ -109,12 +122,11 @@ function OrderList() {
 
 function OrderSummary({ groups }: { groups: Record<OrderGroup, WorkOrder[]> }) {
   const { t } = useTranslation();
-  const counts = {
-    overdue: groups.overdue.length,
-    today: groups.today.length,
-    later: groups.later.length,
-  };
-  const count = counts.overdue + counts.today + counts.later;
+  const segments = OPEN_GROUPS.map(({ group, color }) => {
+    const count = groups[group].length;
+    return { count, color, label: t(`orders.summary.${group}`, { count }) };
+  });
+  const count = segments.reduce((total, segment) => total + segment.count, 0);
   return (
     <SummaryCard accessible>
       <SectionLabel color="onSummarySecondary">{t('orders.summary.label')}</SectionLabel>
@@ -125,9 +137,7 @@ function OrderSummary({ groups }: { groups: Record<OrderGroup, WorkOrder[]> }) {
         color="onSummary"
         unitColor="onSummarySecondary"
       />
-      <Text variant="caption" color="onSummarySecondary">
-        {t('orders.summary.counts', counts)}
-      </Text>
+      <SummaryBar segments={segments} labelColor="onSummarySecondary" />
     </SummaryCard>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { WorkOrder } from '../../api/orderCache';
 import { useStation } from '../../api/stations';
 import { ChipGroup } from '../../components/ChipGroup';
+import { Field } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { Skeleton } from '../../components/Skeleton';
 import { LockoutCard } from '../lockout/LockoutCard';
@@ -28,12 +29,14 @@ export function OrderLockout({ order }: { order: WorkOrder }) {
   return (
     <>
       {order.unitId === null && station.units.length > 1 && (
-        <ChipGroup
-          label={t('orders.lockoutUnit')}
-          options={station.units.map(({ id, name }) => ({ value: id, label: name }))}
-          value={unit.id}
-          onChange={setSelectedUnitId}
-        />
+        <Field label={t('orders.lockoutUnit')}>
+          <ChipGroup
+            label={t('orders.lockoutUnit')}
+            options={station.units.map(({ id, name }) => ({ value: id, label: name }))}
+            value={unit.id}
+            onChange={setSelectedUnitId}
+          />
+        </Field>
       )}
       <LockoutCard key={unit.id} station={station} unit={unit} />
     </>

@@ -63,8 +63,11 @@ export function formatOrderTitle(order: WorkOrder): string {
 /** The due date of an open order, or the time at which it was closed. */
 export function formatOrderDate(order: WorkOrder, now: number): string {
   const group = getOrderGroup(order, now);
-  if (group === 'done') return formatDateTime(order.closedAt ?? now, getOrderZone(order), now);
-  return i18n.t(`orders.due.${group}`, { date: formatCalendarDate(order.dueDate, 'long') });
+  if (group === 'done') {
+    const time = formatDateTime(order.closedAt ?? now, getOrderZone(order), now);
+    return i18n.t('orders.closedAt', { time });
+  }
+  return i18n.t(`orders.due.${group}`, { date: formatCalendarDate(order.dueDate) });
 }
 
 /** Opens the phone's own choice of maps app. */

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import type { RepairRequest } from '../../api/repairRequests';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
 import { spacing } from '../../theme/tokens';
 import { AgeLabel } from './AgeLabel';
 import { CardHeading } from './CardHeading';
-import { describeRequest, getStatusBadge, joinLabels } from './requestDisplay';
+import { describeRequest, getStatusBadge } from './requestDisplay';
 
 /** Opens the request's detail. */
 export function RequestCard({ request }: { request: RepairRequest }) {
@@ -18,19 +18,26 @@ export function RequestCard({ request }: { request: RepairRequest }) {
   const { message, ...heading } = describeRequest(request);
   return (
     <Card onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}>
-      <CardHeading {...heading} subtitle={joinLabels(request.stationName, message)} />
+      <CardHeading {...heading} subtitle={request.stationName} />
+      {message ? (
+        <Text color="secondary" numberOfLines={2}>
+          {message}
+        </Text>
+      ) : null}
       <View style={styles.footer}>
         <Badge {...getStatusBadge(request)} />
-        <View style={styles.age}>
-          <AgeLabel instant={request.createdAt} />
-        </View>
-        <Icon name="chevron-right" size={12} color="tertiary" />
+        <AgeLabel instant={request.createdAt} isQualified />
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  age: { flex: 1 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
 });

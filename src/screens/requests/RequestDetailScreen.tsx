@@ -11,7 +11,7 @@ import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useAuthenticationStore } from '../../store/authentication';
-import { spacing } from '../../theme/tokens';
+import { sizes, spacing } from '../../theme/tokens';
 import { openLink } from '../orders/openLink';
 import { AgeLabel } from './AgeLabel';
 import { DiagnosisSheet } from './DiagnosisSheet';
@@ -58,9 +58,9 @@ export function RequestDetailScreen({ navigation, route }: StackScreenProps<'Req
       >
         {data => (
           <>
-            <View style={styles.row}>
+            <View style={styles.status}>
               <Badge {...getStatusBadge(data)} />
-              <AgeLabel instant={data.createdAt} />
+              <AgeLabel instant={data.createdAt} isQualified />
             </View>
             <Sections request={data} />
           </>
@@ -94,7 +94,6 @@ function DispatcherActions({ request, onDiagnose }: DispatcherActionsProps) {
       <Button
         size="small"
         variant={getVariant('diagnosis')}
-        icon="stethoscope"
         label={t(request.diagnosis ? 'requests.diagnosis.edit' : 'requests.diagnosis.add')}
         onPress={onDiagnose}
         style={styles.action}
@@ -102,7 +101,6 @@ function DispatcherActions({ request, onDiagnose }: DispatcherActionsProps) {
       <Button
         size="small"
         variant={getVariant('repair')}
-        icon="helmet-safety"
         label={t(status === 'open' ? 'board.createOrder' : 'board.addOrder')}
         onPress={() => navigation.navigate('OrderForm', { stationId, requestId })}
         style={styles.action}
@@ -113,5 +111,11 @@ function DispatcherActions({ request, onDiagnose }: DispatcherActionsProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  action: { flex: 1, alignSelf: 'stretch', paddingHorizontal: spacing.sm },
+  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  action: {
+    flex: 1,
+    alignSelf: 'stretch',
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.sm,
+  },
 });

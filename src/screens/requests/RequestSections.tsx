@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { isOrderOpen } from '../../api/orderCache';
 import type { RequestDetail } from '../../api/repairRequests';
 import { Banner } from '../../components/Banner';
@@ -9,6 +10,8 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { SectionLabel } from '../../components/SectionLabel';
+import { Text } from '../../components/Text';
+import { spacing } from '../../theme/tokens';
 import { DiagnosisLink } from '../diagnosis/DiagnosisLink';
 import { NoteCard } from '../orders/NoteCard';
 import { ORDER_TYPE_ICONS } from '../orders/orderDisplay';
@@ -120,11 +123,16 @@ function Reports({ request }: RequestProps) {
     .filter(order => order.status === 'completed')
     .map(order => (
       <Fragment key={order.id}>
-        <SectionLabel>
-          {joinLabels(t('requests.report'), order.technician?.displayName)}
-        </SectionLabel>
+        <View style={styles.reportHeading}>
+          <SectionLabel>{t('requests.report')}</SectionLabel>
+          {order.technician && <Text variant="bodyStrong">{order.technician.displayName}</Text>}
+        </View>
         <WorkReport report={order} zone={getRequestZone(request)} />
         {order.followUpRequestId && <FollowUpLink requestId={order.followUpRequestId} />}
       </Fragment>
     ));
 }
+
+const styles = StyleSheet.create({
+  reportHeading: { gap: 2, paddingTop: spacing.sm, paddingHorizontal: spacing.xs },
+});

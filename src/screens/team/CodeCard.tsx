@@ -72,7 +72,7 @@ export function CodeCard({ organization, kind }: CodeCardProps) {
       <View style={styles.actions}>
         <Button
           size="small"
-          variant="outline"
+          variant="secondary"
           icon="share-nodes"
           label={t('team.share')}
           aria-label={`${t('team.share')}, ${title}`}
@@ -81,7 +81,7 @@ export function CodeCard({ organization, kind }: CodeCardProps) {
         />
         <Button
           size="small"
-          variant="secondary"
+          variant="destructive"
           icon="rotate"
           label={t('team.rotation.action')}
           aria-label={`${t('team.rotation.action')}, ${title}`}
@@ -109,6 +109,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: spacing.lg,
+    paddingVertical: spacing.xs,
     borderRadius: radii.tile,
     backgroundColor: colors.muted,
   },

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { describeError } from '../../api/errors';
 import { useMembers, useRemoveMember, type Member } from '../../api/organization';
 import { Badge } from '../../components/Badge';
@@ -8,10 +8,12 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { EmptyState } from '../../components/EmptyState';
+import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
 import { Skeleton } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { useAuthenticationStore } from '../../store/authentication';
 import { spacing } from '../../theme/tokens';
@@ -51,7 +53,7 @@ export function MemberList({ onInvite }: { onInvite: () => void }) {
           <MemberCard member={item} onRemove={() => openConfirmation(item)} />
         )}
         skeleton={[0, 1, 2].map(index => (
-          <Skeleton key={index} height={74} />
+          <Skeleton key={index} height={92} />
         ))}
         empty={<EmptyState icon="users" title={t('team.empty')} />}
       />
@@ -82,7 +84,7 @@ function MemberCard({ member, onRemove }: { member: Member; onRemove: () => void
         icon={role === 'dispatcher' ? 'headset' : 'helmet-safety'}
         tone={role === 'dispatcher' ? 'info' : 'success'}
         title={member.displayName}
-        subtitle={`${t(`common.roles.${role}`)}\n${member.phone ?? member.email}`}
+        subtitle={t(`common.roles.${role}`)}
         trailing={
           isSelf ? (
             <Badge label={t('team.you')} />
@@ -95,8 +97,18 @@ function MemberCard({ member, onRemove }: { member: Member; onRemove: () => void
           )
         }
       />
+      <View style={styles.contact}>
+        <Icon name={member.phone ? 'phone' : 'envelope'} size={12} color="tertiary" />
+        <Text selectable variant="caption" color="secondary" style={styles.address}>
+          {member.phone ?? member.email}
+        </Text>
+      </View>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: spacing.md } });
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.md, gap: spacing.sm },
+  contact: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  address: { flex: 1 },
+});

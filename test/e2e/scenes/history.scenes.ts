@@ -44,7 +44,7 @@ defineScene('new station', async ({ backend, operator, openPhone, t, capture }) 
   await page.getByText(t('history.missingHead.title')).waitFor();
   await capture(page, '16-units', { largeText: true });
   await chooseOption(page, t('history.metrics.temp'));
-  await page.getByText(t('history.stats.lowest')).waitFor();
+  await page.getByText(t('history.stats.lowest'), { exact: true }).waitFor();
   await capture(page, 'first-reading');
   await page.setViewportSize({ ...page.viewportSize()!, height: 844 });
   await getButton(page, t('history.previous')).click();

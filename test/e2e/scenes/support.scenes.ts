@@ -47,6 +47,10 @@ defineScene(
 defineScene('new organization', async ({ backend, openPhone, t, capture }) => {
   const { dispatcher, organization } = await createServiceTeam(backend);
   const page = await openPhone({ account: dispatcher });
+  // The demo's articles reach every organization.
+  await page.route('**/api/news?*', route =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
   await openTab(page, t('common.tabs.News'));
   await page.getByText(t('news.empty.title')).waitFor();
   await capture(page, 'news-empty');
