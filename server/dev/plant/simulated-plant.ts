@@ -48,8 +48,6 @@ const TRIP_CONDITION: PlantCondition = {
   text: 'The overcurrent relay tripped the generator breaker.',
 };
 
-export type SimulatedPlant = ReturnType<typeof createSimulatedPlant>;
-
 /** Runs `simulation` in real time, behind the same interface as a real controller. */
 export function createSimulatedPlant(simulation: Simulation, clock: Clock) {
   const { design } = simulation;

@@ -132,4 +132,3 @@ export const configSchema = z.strictObject({
 export type GatewayConfig = z.output<typeof configSchema>;
 export type DeviceConfig = z.output<typeof deviceSchema>;
 export type UnitConfig = z.output<typeof unitSchema>;
-export type StorageConfig = z.output<typeof storageSchema>;

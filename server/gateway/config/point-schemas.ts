@@ -132,5 +132,4 @@ export const unitSetpointSchema = z
 export type Measurement = z.output<typeof measurementSchema>;
 export type Flag = z.output<typeof flagSchema>;
 export type Alarm = z.output<typeof alarmSchema>;
-export type FaultCode = z.output<typeof faultCodeSchema>;
 export type Signal = z.output<typeof signalSchema>;

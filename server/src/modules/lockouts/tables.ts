@@ -24,5 +24,3 @@ export const lockouts = sqliteTable(
     index('lockouts_by_user').on(table.userId, table.id),
   ],
 );
-
-export type LockoutRow = typeof lockouts.$inferSelect;

@@ -26,5 +26,3 @@ export const photos = sqliteTable(
       .where(sql`${table.requestId} is null and ${table.orderId} is null`),
   ],
 );
-
-export type PhotoRow = typeof photos.$inferSelect;

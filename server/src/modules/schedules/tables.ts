@@ -23,7 +23,6 @@ export const RUN_FAILURE_REASONS = [
 export const RUN_STATUSES = ['sent', 'done', 'returned_to_mode', 'skipped', 'failed'] as const;
 
 export type RunFailureReason = (typeof RUN_FAILURE_REASONS)[number];
-export type RunStatus = (typeof RUN_STATUSES)[number];
 
 export const schedules = sqliteTable(
   'schedules',

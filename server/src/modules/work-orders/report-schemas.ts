@@ -88,6 +88,5 @@ export const orderUpdateSchema = z
 
 export type OrderStatus = z.infer<typeof orderStatusSchema>;
 export type OrderUpdate = z.infer<typeof orderUpdateSchema>;
-export type Person = z.infer<typeof personSchema>;
 export type UpdateFlag = z.infer<typeof updateFlagSchema>;
 export type WorkReport = z.infer<typeof workReportSchema>;
