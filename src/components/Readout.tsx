@@ -20,6 +20,8 @@ export interface ReadoutProps {
   size?: keyof typeof VARIANTS;
   color?: ColorName;
   unitColor?: ColorName;
+  /** For a value that does not update, which needs no reserved width. */
+  isStatic?: boolean;
 }
 
 /** A number with a small unit. It reserves width per digit, so the unit stays put as values change. */
@@ -29,6 +31,7 @@ export function Readout({
   size = 'medium',
   color = 'primary',
   unitColor = 'secondary',
+  isStatic,
 }: ReadoutProps) {
   const variant = VARIANTS[size];
   const digitCount = value?.match(/\d/g)?.length ?? 0;
@@ -37,7 +40,7 @@ export function Readout({
     typography[variant].fontSize * (digitCount * DIGIT_WIDTH + separatorCount * SEPARATOR_WIDTH);
   return (
     <View style={styles.row}>
-      <Text variant={variant} color={color} style={{ minWidth }}>
+      <Text variant={variant} color={color} style={!isStatic && { minWidth }}>
         {value ?? '–'}
       </Text>
       {unit ? (

@@ -1,8 +1,14 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../src/context.js';
+import { type EventRow, events } from '../../src/modules/events/tables.js';
 import { copyRequestReadings } from '../../src/modules/repairs/request-readings.js';
-import { repairRequests, requestReadings } from '../../src/modules/repairs/tables.js';
-import { DAY_MS } from '../../src/time/durations.js';
+import { findRequest, saveRequest } from '../../src/modules/repairs/request-records.js';
+import {
+  repairRequests,
+  requestReadings,
+  type RequestRow,
+} from '../../src/modules/repairs/tables.js';
+import { DAY_MS, MINUTE_MS } from '../../src/time/durations.js';
 import type { PlantRecord } from '../fleet/plant-record.js';
 import { updateUnit } from '../plant/plant-model.js';
 
@@ -13,6 +19,7 @@ const SERIAL = 'DEMO00000001';
 const UNIT_KEY = 'u1';
 const DURATION_MS = 4 * DAY_MS;
 const RATE_C_PER_DAY = 2;
+const REPORT_DELAY_MS = 20 * MINUTE_MS;
 
 /** Call it before the history is generated. The server's own monitor then raises the warning. */
 export function seedOverheating(record: PlantRecord, now: number): void {
@@ -24,27 +31,24 @@ export function seedOverheating(record: PlantRecord, now: number): void {
   }));
 }
 
-/** The demo's request is seeded before the history arrives, and so before the warning exists. */
+/**
+ * The monitor raises its warning when the backfill ends, hours after the seeded request. The unit
+ * was already overheating then, so the warning is backdated and becomes that request's alarm.
+ */
 export function startOverheatingLink(context: ServerContext): void {
-  const { database } = context;
   context.domainEvents.on('event.created', event => {
-    if (event.code !== 'temperature_above_normal' || event.unitId === null) return;
-    const { changes } = database
-      .update(repairRequests)
-      .set({ eventId: event.id, severity: event.level })
-      .where(
-        and(
-          eq(repairRequests.id, OVERHEATING_REQUEST_ID),
-          eq(repairRequests.unitId, event.unitId),
-          isNull(repairRequests.eventId),
-        ),
-      )
-      .run();
-    if (changes === 0) return;
-    database
-      .delete(requestReadings)
-      .where(eq(requestReadings.requestId, OVERHEATING_REQUEST_ID))
-      .run();
-    copyRequestReadings(context, OVERHEATING_REQUEST_ID, event.stationId, event.ts);
+    if (event.code !== 'temperature_above_normal') return;
+    const request = findRequest(context.database, eq(repairRequests.id, OVERHEATING_REQUEST_ID));
+    if (request?.unitId !== event.unitId || request.eventId !== null) return;
+    if (event.ts - request.createdAt < DAY_MS) linkWarning(context, request, event);
   });
+}
+
+function linkWarning(context: ServerContext, request: RequestRow, event: EventRow): void {
+  const { database } = context;
+  const ts = request.createdAt - REPORT_DELAY_MS;
+  database.update(events).set({ ts }).where(eq(events.id, event.id)).run();
+  saveRequest(database, request.id, { eventId: event.id, severity: event.level });
+  database.delete(requestReadings).where(eq(requestReadings.requestId, request.id)).run();
+  copyRequestReadings(context, request.id, request.stationId, ts);
 }

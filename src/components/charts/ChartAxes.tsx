@@ -63,7 +63,7 @@ export function LimitLines({ plot, limits }: { plot: Plot; limits: readonly Limi
           stroke={colors[color]}
           strokeDasharray="3 4"
         />
-        <ChartLabel x={plot.left + 2} y={y - 5} anchor="start" color={color}>
+        <ChartLabel x={plot.left + 2} y={y - 5} anchor="start" color={color} outlined>
           {label}
         </ChartLabel>
       </G>

@@ -7,6 +7,8 @@ interface ChartLabelProps {
   y: number;
   anchor?: 'start' | 'middle' | 'end';
   color?: ColorName;
+  /** Masks the lines behind a label that lies inside the plot. */
+  outlined?: boolean;
   children: string;
 }
 
@@ -15,20 +17,22 @@ export function ChartLabel({
   y,
   anchor = 'middle',
   color = 'secondary',
+  outlined,
   children,
 }: ChartLabelProps) {
   const { colors } = useTheme();
   const { fontFamily, fontSize } = typography.label;
+  const textProps = { x, y, textAnchor: anchor, fontFamily, fontSize };
   return (
-    <SvgText
-      x={x}
-      y={y}
-      textAnchor={anchor}
-      fill={colors[color]}
-      fontFamily={fontFamily}
-      fontSize={fontSize}
-    >
-      {children}
-    </SvgText>
+    <>
+      {outlined && (
+        <SvgText {...textProps} stroke={colors.card} strokeWidth={4} strokeLinejoin="round">
+          {children}
+        </SvgText>
+      )}
+      <SvgText {...textProps} fill={colors[color]}>
+        {children}
+      </SvgText>
+    </>
   );
 }

@@ -23,6 +23,8 @@ export interface Series {
   dashed?: boolean;
   /** Tints the area under the line. */
   filled?: boolean;
+  /** Draws a dot on every point, for a few daily values. */
+  marksPoints?: boolean;
 }
 
 interface SeriesShapeProps {
@@ -33,11 +35,12 @@ interface SeriesShapeProps {
 }
 
 export function SeriesShape({
-  series: { points, color, dashed, filled },
+  series: { points, color, dashed, filled, marksPoints },
   scales,
   baseline,
 }: SeriesShapeProps) {
   const paint = useTheme().colors[color];
+  const dotGroups = marksPoints ? points.map(point => [point]) : [points];
   return (
     <G>
       {filled && <Path d={buildAreaPath(points, baseline, scales)} fill={paint} opacity={0.14} />}
@@ -60,7 +63,7 @@ export function SeriesShape({
         strokeDasharray={dashed ? '4 5' : undefined}
       />
       <Path
-        d={buildDotPath(points, scales)}
+        d={dotGroups.map(group => buildDotPath(group, scales)).join('')}
         stroke={paint}
         strokeWidth={DOT_DIAMETER}
         strokeLinecap="round"

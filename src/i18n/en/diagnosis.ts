@@ -41,8 +41,8 @@ export const diagnosis = {
     title: 'The units at that moment',
     load: '{{load}} load',
     usual: 'usually {{usual}}',
-    waterUse: 'Water per kWh: {{change}} on earlier days',
-    noNormal: 'No usual yet',
+    waterUse: 'Water per kWh: {{change}} vs. earlier days',
+    noNormal: 'Still learning',
   },
   timeline: {
     title: 'Commands and events',

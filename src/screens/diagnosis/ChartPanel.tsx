@@ -15,7 +15,7 @@ import { spacing } from '../../theme/tokens';
 import type { Panel } from './chartPanels';
 
 const CHART_HEIGHT = 144;
-export const PANEL_HEIGHT = 190;
+export const PANEL_HEIGHT = 208;
 
 interface TimeAxis {
   alarmX: number;
@@ -78,10 +78,10 @@ export function ChartPanel({ panel, timeAxis, cursor, width }: ChartPanelProps) 
       <View style={styles.readings}>
         {readings.map(({ label, color, text }) => (
           <View key={label} style={styles.reading}>
-            <Text variant="caption" color="secondary" numberOfLines={1} style={styles.label}>
+            <Text variant="caption" color="secondary" numberOfLines={1}>
               {label}
             </Text>
-            <Text variant="captionStrong" color={color}>
+            <Text variant="captionStrong" color={color} numberOfLines={1}>
               {text}
             </Text>
           </View>
@@ -141,6 +141,6 @@ const styles = StyleSheet.create({
   chart: { position: 'absolute', bottom: spacing.sm },
   heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   readings: { flexDirection: 'row', gap: spacing.sm },
-  reading: { flexDirection: 'row', flexShrink: 1, gap: spacing.xs },
-  label: { flexShrink: 1 },
+  // Equal columns, so that the values stay put during a drag.
+  reading: { flex: 1 },
 });

@@ -67,7 +67,7 @@ function MeanLines({ history, stationId, ...limits }: HistoryChartProps) {
   const rules = useAlarmRules(stationId).data ?? [];
   const { kind } = getMetricStyle(history.metric);
   const lines = buildLines(history);
-  const hasBand = lines.some(line => line.points[0]?.low !== undefined);
+  const hasBand = lines.some(line => line.points.some(({ low, high }) => low !== high));
   return (
     <>
       <LineChart

@@ -106,10 +106,10 @@ function HistorySections({ history, station }: { history: History; station: Stat
     <>
       <HistoryChart history={history} stationId={id} {...{ ratedKw, levelMin, levelMax }} />
       <HistoryStats history={history} hasHead={netHeadM !== null} />
-      {history.units.length > 1 && <UnitSplit history={history} />}
       {netHeadM === null && isGenerationMetric(history.metric) && (
         <MissingHeadNotice station={station} />
       )}
+      {history.units.length > 1 && <UnitSplit history={history} />}
     </>
   );
 }

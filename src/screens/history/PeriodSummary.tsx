@@ -8,7 +8,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { SummaryCard } from '../../components/SummaryCard';
 import { Text } from '../../components/Text';
 import { formatQuantityParts, formatSpokenQuantity } from '../../format/quantities';
-import { sizes, spacing } from '../../theme/tokens';
+import { sizes, spacing, typography } from '../../theme/tokens';
 import { describeChange, getMetricStyle } from './historyDisplay';
 
 interface PeriodSummaryProps {
@@ -27,7 +27,7 @@ export function PeriodSummary({ title, metric, history, isLatest, onStep }: Peri
   const headline = t(`history.headlines.${metric}`);
   const change = history && describeChange(history);
   return (
-    <SummaryCard>
+    <SummaryCard style={styles.card}>
       <View style={styles.navigation}>
         <StepButton side="left" label={t('history.previous')} onPress={() => onStep(-1)} />
         <Text
@@ -46,28 +46,27 @@ export function PeriodSummary({ title, metric, history, isLatest, onStep }: Peri
           onPress={() => onStep(1)}
         />
       </View>
-      <View style={styles.values}>
-        <View accessible aria-label={`${headline}: ${formatSpokenQuantity(kind, value)}`}>
-          <SectionLabel color="onSummarySecondary">{headline}</SectionLabel>
-          <Readout
-            size="large"
-            color="onSummary"
-            unitColor="onSummarySecondary"
-            {...formatQuantityParts(kind, value)}
-          />
-        </View>
+      <View accessible aria-label={`${headline}: ${formatSpokenQuantity(kind, value)}`}>
+        <SectionLabel color="onSummarySecondary">{headline}</SectionLabel>
+        <Readout
+          isStatic
+          size="large"
+          color="onSummary"
+          unitColor="onSummarySecondary"
+          {...formatQuantityParts(kind, value)}
+        />
+      </View>
+      <View accessible={Boolean(change)} style={styles.change}>
         {change && (
-          <View accessible style={styles.change}>
-            <View style={styles.amount}>
-              <Icon name={change.icon} size={12} color="onSummary" />
-              <Text variant="captionStrong" color="onSummary">
-                {change.amount}
-              </Text>
-            </View>
-            <Text variant="caption" color="onSummarySecondary" align="right">
+          <>
+            <Icon name={change.icon} size={12} color="onSummary" />
+            <Text variant="captionStrong" color="onSummary">
+              {change.amount}
+            </Text>
+            <Text variant="caption" color="onSummarySecondary">
               {change.reference}
             </Text>
-          </View>
+          </>
         )}
       </View>
     </SummaryCard>
@@ -95,6 +94,7 @@ function StepButton({ side, label, disabled, onPress }: StepButtonProps) {
 }
 
 const styles = StyleSheet.create({
+  card: { gap: 0, paddingBottom: spacing.lg },
   navigation: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -109,7 +109,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   disabled: { opacity: 0.3 },
-  values: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
-  change: { flex: 1, alignItems: 'flex-end', paddingBottom: spacing.xs },
-  amount: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  // The height is reserved, so that the chart stays put while a period loads.
+  change: {
+    minHeight: typography.caption.lineHeight,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.xs,
+  },
 });

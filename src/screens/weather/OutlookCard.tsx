@@ -58,7 +58,7 @@ export function OutlookCard({ station, forecast }: { station: Station; forecast:
       )}
       <View accessible>
         <SectionLabel>{label}</SectionLabel>
-        <Readout {...formatQuantityParts(kind, band.expected)} size="medium" />
+        <Readout {...formatQuantityParts(kind, band.expected)} size="medium" isStatic />
         <Text variant="caption" color="secondary">
           {t('weather.outlook.range', {
             lower: formatQuantity(kind, band.lower),
@@ -67,7 +67,9 @@ export function OutlookCard({ station, forecast }: { station: Station; forecast:
         </Text>
       </View>
       <LineChart
-        series={[{ label: t(`weather.outlook.${metric}`), color, dashed: true, points }]}
+        series={[
+          { label: t(`weather.outlook.${metric}`), color, dashed: true, marksPoints: true, points },
+        ]}
         unit={unit}
         height={180}
         includeZero

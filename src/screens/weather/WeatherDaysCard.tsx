@@ -22,6 +22,10 @@ import {
 const CREDIT_URL = 'https://open-meteo.com';
 /** A full bar is heavy rain, or the wettest day when that is more. */
 const MIN_FULL_BAR_MM = 50;
+/** Light rain still shows as a round dot. */
+const MIN_BAR_FRACTION = 0.1;
+/** In points at normal text size. Below it, the text columns leave the bars no room. */
+const MIN_WIDTH_FOR_BARS = 320;
 
 export function WeatherDaysCard({
   station,
@@ -58,7 +62,8 @@ export function WeatherDaysCard({
 
 function DayRow({ day, today, fullBarMm }: { day: WeatherDay; today: string; fullBarMm: number }) {
   const { t } = useTranslation();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const screen = useWindowDimensions();
+  const fontScale = Math.min(screen.fontScale, MAX_FONT_SCALE);
   const getColumnStyle = (width: number) => ({ minWidth: width * fontScale });
   const { date, conditions, precipMm, precipProb, heavyRain } = day;
   const { icon, tone } = getAppearance(conditions);
@@ -91,10 +96,12 @@ function DayRow({ day, today, fullBarMm }: { day: WeatherDay; today: string; ful
         {formatQuantity('percent', precipProb)}
       </Text>
       <View style={styles.bar}>
-        <ProgressBar
-          fraction={precipMm && precipMm / fullBarMm}
-          color={heavyRain ? 'warning' : 'info'}
-        />
+        {screen.width / fontScale >= MIN_WIDTH_FOR_BARS && (
+          <ProgressBar
+            fraction={precipMm && Math.max(MIN_BAR_FRACTION, precipMm / fullBarMm)}
+            color={heavyRain ? 'warning' : 'info'}
+          />
+        )}
       </View>
       <Text
         variant={heavyRain ? 'captionStrong' : 'caption'}

@@ -8,19 +8,23 @@ import { LONG_STATION_NAME } from '../longNames';
 
 const MIN_HISTORY_DAYS = 14;
 
-defineScene('early warning', async ({ backend, openPhone, t, capture }) => {
+async function waitForWarning(backend, dispatcher) {
   test.skip(
     Number(process.env.DEMO_HISTORY_DAYS ?? 0) < MIN_HISTORY_DAYS,
     `The demo unit learns its normal only with a DEMO_HISTORY_DAYS of ${MIN_HISTORY_DAYS} or more`,
   );
   await waitForDemoHistory(backend);
-  const dispatcher = await backend.createAccount({ role: 'dispatcher' });
   const findWarning = async () =>
     (await dispatcher.api.get('/events?state=active')).items.find(
       event => event.code === 'temperature_above_normal',
     );
   await expect.poll(findWarning, { timeout: 60_000 }).toBeTruthy();
-  const { stationName, unitName } = await findWarning();
+  return findWarning();
+}
+
+defineScene('early warning', async ({ backend, openPhone, t, capture }) => {
+  const dispatcher = await backend.createAccount({ role: 'dispatcher' });
+  const { stationName, unitName } = await waitForWarning(backend, dispatcher);
   const page = await openPhone({ account: dispatcher, height: 2000 });
   await page.getByRole('tab', { name: t('common.tabs.Stations') }).click();
   await page.getByRole('button', { name: stationName }).click();
@@ -39,6 +43,20 @@ defineScene('early warning', async ({ backend, openPhone, t, capture }) => {
   await page.getByRole('button', { name: t('diagnosis.link.title') }).click();
   await page.getByText(t('diagnosis.charts.title')).waitFor();
   await capture(page, 'overheating', { largeText: true });
+});
+
+defineScene('demo repair', async ({ backend, openPhone, t, capture }) => {
+  const dispatcher = await backend.createAccount({ role: 'dispatcher' });
+  const { unitName } = await waitForWarning(backend, dispatcher);
+  const page = await openPhone({ account: dispatcher, height: 1900 });
+  const title = t('temperature.aboveNormal.title', { unit: unitName });
+  const card = page.getByRole('button', { name: title }).first();
+  await card.waitFor();
+  await capture(page, 'demo-board');
+  await card.click();
+  await getButton(page, t('board.order.request')).click();
+  await page.getByText(t('requests.liveValues')).waitFor();
+  await capture(page, 'demo-request');
 });
 
 defineScene('trip', async ({ backend, operator, openPhone, t, captureStates }) => {

@@ -4,11 +4,13 @@ import { getButton } from '../harness/unitDetail';
 import { chooseOption, openHistory } from '../historySteps';
 import { LONG_STATION_NAME } from '../longNames';
 
+/** A finished period fills the chart. A change of range keeps the date that a step reached. */
 const VIEWS = [
-  ['kwh', 'year'],
-  ['kw', 'day'],
-  ['temp', 'week'],
-  ['level', 'month'],
+  { metric: 'temp', range: 'week' },
+  { metric: 'kw', range: 'day', stepsBack: true },
+  { metric: 'kwh', range: 'month', stepsBack: true },
+  { metric: 'level', range: 'month' },
+  { metric: 'kwh', range: 'year' },
 ];
 
 defineScene('demo history', async ({ backend, openPhone, t, capture, captureStates }) => {
@@ -21,9 +23,10 @@ defineScene('demo history', async ({ backend, openPhone, t, capture, captureStat
     open: () => openHistory(page, 'Bamboo Creek', t('shortcuts.history')),
     largeText: true,
   });
-  for (const [metric, range] of VIEWS) {
+  for (const { metric, range, stepsBack } of VIEWS) {
     await chooseOption(page, t(`history.metrics.${metric}`));
     await chooseOption(page, t(`history.ranges.${range}`));
+    if (stepsBack) await getButton(page, t('history.previous')).click();
     await page.getByRole('progressbar').waitFor({ state: 'hidden' });
     const chart = page.getByRole('img', { name: /\d/ }).last();
     await chart.click({ position: { x: 80, y: 100 } });
