@@ -17,7 +17,15 @@ export const stationKeys = {
 /** Outlives each request, so a response that an update overtook can still be corrected. */
 const latestUpdates = new Map<string, UnitUpdate>();
 
+/** A list re-renders for each patch, so it takes the updates of this interval together. */
+const LIST_PATCH_INTERVAL_MS = 1000;
+const pendingStationIds = new Set<string>();
+let listPatchTimer: ReturnType<typeof setTimeout> | undefined;
+
 export function clearLatestUpdates(): void {
+  clearTimeout(listPatchTimer);
+  listPatchTimer = undefined;
+  pendingStationIds.clear();
   latestUpdates.clear();
 }
 
@@ -35,10 +43,11 @@ export function mergeLatestUpdate(station: Station): Station {
 }
 
 export function findListedStation(stationId: string): Station | undefined {
-  return queryClient
+  const listedStation = queryClient
     .getQueriesData<StationPages>({ queryKey: stationKeys.lists })
     .flatMap(([, list]) => list?.pages.flatMap(page => page.items) ?? [])
     .find(station => station.id === stationId);
+  return listedStation && mergeLatestUpdate(listedStation);
 }
 
 /** Keeps the fetch time, so live updates do not postpone the refetch of the other fields. */
@@ -60,14 +69,25 @@ export function patchStationLists(patch: (stations: Station[]) => Station[]): vo
   }
 }
 
+function patchPendingStations(): void {
+  listPatchTimer = undefined;
+  if (pendingStationIds.size === 0) return;
+
+  patchStationLists(stations =>
+    stations.map(station =>
+      pendingStationIds.has(station.id) ? mergeLatestUpdate(station) : station,
+    ),
+  );
+  pendingStationIds.clear();
+  listPatchTimer = setTimeout(patchPendingStations, LIST_PATCH_INTERVAL_MS);
+}
+
+/** The station's own query, which the controls read, changes at once. */
 export function applyUnitUpdate(update: UnitUpdate): void {
   latestUpdates.set(update.stationId, update);
   patchQuery(stationKeys.detail(update.stationId), mergeLatestUpdate);
-  patchStationLists(stations =>
-    stations.map(station =>
-      station.id === update.stationId ? mergeLatestUpdate(station) : station,
-    ),
-  );
+  pendingStationIds.add(update.stationId);
+  if (listPatchTimer === undefined) patchPendingStations();
 }
 
 /** Refetches the lists and the station; every station when `stationId` is undefined. */

@@ -79,7 +79,7 @@ function DashboardSections({ station, onOpenUnit }: DashboardSectionsProps) {
       )}
       <ActiveAlarmBanner station={station} />
       <GenerationSummary station={station} isLive={isLive} />
-      <ShortcutRow station={station} />
+      <ShortcutRow stationId={station.id} ownerId={station.ownerId} />
       <SectionHeader
         title={t('dashboard.sections.generation')}
         detail={isLive ? t('dashboard.runningUnits', countRunningUnits(station)) : undefined}

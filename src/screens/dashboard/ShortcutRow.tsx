@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Station } from '../../api/types';
 import { Icon, type IconName } from '../../components/Icon';
 import { PressableScale } from '../../components/PressableScale';
 import { Text } from '../../components/Text';
@@ -51,18 +51,24 @@ const SHORTCUTS: Shortcut[] = [
   },
 ];
 
-export function ShortcutRow({ station }: { station: Station }) {
+interface ShortcutRowProps {
+  stationId: string;
+  ownerId: string;
+}
+
+/** Takes ids instead of the station, so that its live values do not re-render the row. */
+export const ShortcutRow = memo(function ShortcutRow({ stationId, ownerId }: ShortcutRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation<Navigation>();
-  const isOwner = useAuthenticationStore(state => state.user?.id === station.ownerId);
+  const isOwner = useAuthenticationStore(state => state.user?.id === ownerId);
   return (
     <View style={styles.row}>
       {SHORTCUTS.filter(({ isOwnerOnly }) => isOwner || !isOwnerOnly).map(shortcut => (
         <PressableScale
           key={shortcut.name}
           aria-label={t(`shortcuts.${shortcut.name}`)}
-          onPress={() => shortcut.openScreen(navigation, station.id)}
+          onPress={() => shortcut.openScreen(navigation, stationId)}
           style={styles.shortcut}
         >
           <View style={styles.circle}>
@@ -75,7 +81,7 @@ export function ShortcutRow({ station }: { station: Station }) {
       ))}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', paddingVertical: spacing.xs },

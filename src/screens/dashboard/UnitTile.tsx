@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import type { EventLevel } from '../../api/events';
 import type { Unit } from '../../api/types';
 import { Badge } from '../../components/Badge';
@@ -15,11 +16,21 @@ import { spacing, type ColorName } from '../../theme/tokens';
 import { getBadgeKey, LockoutBadge } from '../lockout/LockoutBadge';
 import { getLockoutStatus } from '../lockout/lockoutStatus';
 
+/** The tile shows neither field, and nearly every live update changes both for every unit. */
+const IGNORED_FIELDS = { updatedAt: null, todayKwh: null };
+
 interface UnitTileProps {
-  unit: Unit;
+  unit: Omit<Unit, keyof typeof IGNORED_FIELDS>;
   isStationLive: boolean;
   temperatureAlarmLevel: EventLevel | undefined;
   onOpen: (unitId: string) => void;
+}
+
+function arePropsEqual(previous: UnitTileProps, next: UnitTileProps): boolean {
+  return (
+    shallow({ ...previous, unit: null }, { ...next, unit: null }) &&
+    shallow({ ...previous.unit, ...IGNORED_FIELDS }, { ...next.unit, ...IGNORED_FIELDS })
+  );
 }
 
 export const UnitTile = memo(function UnitTile({
@@ -84,7 +95,7 @@ export const UnitTile = memo(function UnitTile({
       )}
     </Card>
   );
-});
+}, arePropsEqual);
 
 interface ReadingProps {
   icon: IconName;

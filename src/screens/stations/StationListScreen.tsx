@@ -50,6 +50,11 @@ export function StationListScreen({ navigation }: TabScreenProps<'Stations'>) {
     (stationId: string) => navigation.navigate('Dashboard', { stationId }),
     [navigation],
   );
+  // A new function would re-render every mounted row on each live update.
+  const renderStation = useCallback(
+    ({ item }: { item: Station }) => <StationCard station={item} onOpen={openStation} />,
+    [openStation],
+  );
   const addStation = () => navigation.navigate('StationForm');
 
   const renderEmptyState = () => {
@@ -117,7 +122,7 @@ export function StationListScreen({ navigation }: TabScreenProps<'Stations'>) {
         query={query}
         items={stations}
         updatedAt={getLatestServerTime(stations)}
-        renderItem={({ item }) => <StationCard station={item} onOpen={openStation} />}
+        renderItem={renderStation}
         getItemType={station => (station.online ? 'online' : 'offline')}
         onViewableItemsChanged={trackVisibleStations}
         skeleton={<StationListSkeleton />}
