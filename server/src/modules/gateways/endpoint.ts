@@ -1,4 +1,5 @@
 import type { IncomingMessage } from 'node:http';
+import type { Socket } from 'node:net';
 import { type WebSocket, WebSocketServer } from 'ws';
 import type { ServerContext } from '../../context.js';
 import { waitUntilClosed } from '../../http/http-server.js';
@@ -42,8 +43,10 @@ export function startGatewayEndpoint(context: ServerContext): {
   const webSocketServer = new WebSocketServer({ noServer: true, maxPayload: MAX_MESSAGE_BYTES });
   const linksBySerial = new Map<string, GatewayLink>();
 
-  function acceptSocket(webSocket: WebSocket, gateway: GatewayRow): void {
+  /** Its closures last as long as the socket, so it takes no request that they would retain. */
+  function acceptSocket(webSocket: WebSocket, tcpSocket: Socket, gateway: GatewayRow): void {
     const { serial } = gateway;
+    tcpSocket.setTimeout(IDLE_TIMEOUT_MS, () => webSocket.terminate());
     linksBySerial.get(serial)?.socket.close(CLOSE_CODES.replaced, 'Replaced by a new connection');
     const socket = createGatewaySocket(context, webSocket, serial, {
       onMessage(message, receivedAt) {
@@ -81,10 +84,9 @@ export function startGatewayEndpoint(context: ServerContext): {
     handleUpgrade(request, socket, head) {
       const gateway = authenticateGateway(context, request);
       if (!gateway) return refuseUpgrade(socket, 401);
-      webSocketServer.handleUpgrade(request, socket, head, webSocket => {
-        request.socket.setTimeout(IDLE_TIMEOUT_MS, () => webSocket.terminate());
-        acceptSocket(webSocket, gateway);
-      });
+      webSocketServer.handleUpgrade(request, socket, head, webSocket =>
+        acceptSocket(webSocket, request.socket, gateway),
+      );
     },
     async stop() {
       webSocketServer.close();
