@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { formatCalendarDate } from '../format/times';
 import type { DatePickerProps } from '../platform/datePicker';
 import { usePlatform } from '../platform/PlatformContext';
@@ -34,7 +34,6 @@ export function DateTimeField({
   const [draft, setDraft] = useState(value);
 
   const openSheet = () => {
-    Keyboard.dismiss();
     // The wheels cannot show a date before `minimumDate`.
     setDraft(minimumDate && value < minimumDate ? minimumDate : value);
     setIsSpinning(false);

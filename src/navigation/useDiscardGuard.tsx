@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { ConfirmationSheet } from '../components/ConfirmationSheet';
 
 /**
@@ -16,7 +15,6 @@ export function useDiscardGuard(hasChanges: boolean) {
 
   usePreventRemove(hasChanges, ({ data: { action } }) => {
     if (isLeaving.current) return navigation.dispatch(action);
-    Keyboard.dismiss();
     setBlockedAction(action);
   });
 

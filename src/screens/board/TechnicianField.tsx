@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { useWorkloads } from '../../api/dispatch';
 import { Banner } from '../../components/Banner';
 import { Field } from '../../components/Field';
@@ -50,10 +49,7 @@ export function TechnicianField({ value, onChange, error }: TechnicianFieldProps
 
   const options = listTechnicianOptions(sortByWorkload(query.data));
   const selectedOption = options.find(option => option.value === value);
-  const openSheet = () => {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  };
+  const openSheet = () => setIsOpen(true);
   return (
     <>
       <SelectField

@@ -1,7 +1,7 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 import { describeError } from '../../api/errors';
 import { useSetMode } from '../../api/modes';
@@ -41,7 +41,6 @@ export function ModeForm({ station, notice }: { station: Station; notice: ReactN
   if (isConfirming && request === null) setIsConfirming(false);
 
   function openConfirmation() {
-    Keyboard.dismiss();
     setMode.reset();
     setIsConfirming(true);
   }

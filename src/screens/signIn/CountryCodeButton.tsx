@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { PressableScale } from '../../components/PressableScale';
 import { SelectionSheet } from '../../components/SelectionSheet';
@@ -29,10 +29,7 @@ export function CountryCodeButton({ region, onChange }: CountryCodeButtonProps) 
           country: country?.[language],
           callingCode: country?.callingCode,
         })}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsPickerOpen(true);
-        }}
+        onPress={() => setIsPickerOpen(true)}
         style={styles.button}
       >
         <Text variant="captionStrong" color="secondary">

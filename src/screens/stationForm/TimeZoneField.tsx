@@ -2,7 +2,6 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { fetchTimeZone } from '../../api/stations';
 import { SelectField } from '../../components/SelectField';
 import { SelectionSheet } from '../../components/SelectionSheet';
@@ -41,10 +40,7 @@ export function TimeZoneField({ form, pin, isEditing }: TimeZoneFieldProps) {
         value={formatTimeZoneName(language, timeZone)}
         placeholder={t('stationForm.timeZone.automatic')}
         hint={t(isEditing ? 'stationForm.timeZone.editHint' : 'stationForm.timeZone.addHint')}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
+        onPress={() => setIsOpen(true)}
       />
       <SelectionSheet
         visible={isOpen}
