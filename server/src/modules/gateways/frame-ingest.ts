@@ -18,6 +18,7 @@ export function ingestLiveFrame(
   const { liveStations, telemetry } = context;
   const { stationId, streamId } = session;
   nullifyImplausiblePower(frame, session);
+  session.isBackfilling = !hasSequence(frame);
   if (hasSequence(frame)) scheduleAck(context, session, frame.sequence);
   if (!stationId) {
     session.unclaimedFrame = { values: frame, receivedAt };

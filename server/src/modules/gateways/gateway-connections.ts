@@ -11,6 +11,8 @@ export interface GatewayConnection {
   readonly units: UnitDeclaration[];
   readonly storage: StorageDeclaration | null;
   readonly pairingExpiresAt: number | null;
+  /** True while the gateway still holds frames from an outage, which may contain a fault. */
+  readonly isBackfilling: boolean;
   send(message: ServerMessage): void;
   disconnect(): void;
 }
@@ -30,6 +32,8 @@ export function createGatewayConnections(clock: Clock) {
       if (connection.stationId) connectionsByStationId.delete(connection.stationId);
     },
     getByStation: (stationId: string) => connectionsByStationId.get(stationId),
+    isBackfilling: (stationId: string) =>
+      connectionsByStationId.get(stationId)?.isBackfilling ?? false,
     get: (serial: string) => connectionsBySerial.get(serial),
     list: () => [...connectionsBySerial.values()],
     disconnect: (serial: string) => connectionsBySerial.get(serial)?.disconnect(),

@@ -34,6 +34,7 @@ export function createSession(
     storage: storage ?? null,
     stationId: null,
     isClosed: false,
+    isBackfilling: false,
     pairingExpiresAt: null,
     declaredPairingExpiresAt: null,
     receivedSequence: 0,

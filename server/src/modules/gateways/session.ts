@@ -7,6 +7,7 @@ export interface GatewaySession extends GatewayConnection {
   stationId: string | null;
   readonly streamId: string;
   isClosed: boolean;
+  isBackfilling: boolean;
   pairingExpiresAt: number | null;
   /** `pairingExpiresAt` as the gateway sent it, which identifies the window. */
   declaredPairingExpiresAt: number | null;

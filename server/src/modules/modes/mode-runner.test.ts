@@ -1,5 +1,6 @@
 import { expect, test, vi } from 'vitest';
 import { startModeStation } from '../../../test/mode-station.js';
+import { createUnitFrame } from '../../../test/test-gateway.js';
 
 const STORAGE = { capacityKwh: 800, maxChargeKw: 200, maxDischargeKw: 200 };
 
@@ -41,6 +42,20 @@ test('covers a trip, warns of the shortfall once and restarts only after Resume'
   await resumeUnit(0);
   expect(await runFrames(15)).toEqual(['start u1 100', 'set_output u2 60']);
   expect((await listEvents('mode_shortfall'))[0]?.clearedAt).not.toBeNull();
+});
+
+test('starts no unit until the backfill has shown which had a fault', async () => {
+  const { server, getGateway, setMode, runFrames } = await startModeStation();
+  const gateway = getGateway();
+  server.clock.advance(5000);
+  const faultFrame = gateway.createFrame({ units: [createUnitFrame('u1', { state: 'fault' })] });
+  server.clock.advance(5000);
+  await gateway.sendFrame({ sequence: undefined });
+  await setMode({ mode: 'coordinated', targetKw: 400 });
+  expect(await runFrames(0)).toEqual([]);
+
+  await gateway.sendBackfill([faultFrame]);
+  expect(await runFrames(10)).toEqual(['start u2 80']);
 });
 
 test('retries three times across a restart, then excludes the unit with one warning', async () => {

@@ -114,6 +114,8 @@ function runController(context: ServerContext, controller: StoredController, liv
   const { plant, plan } = stepController(controller, live, context.clock.now());
   if (plan.status) context.modeStatuses.set(live.id, plan.status);
   for (const command of plan.commands) {
+    // The backfill may yet exclude the unit. A later frame plans the start again.
+    if (command.action === 'start' && context.gatewayConnections.isBackfilling(live.id)) continue;
     try {
       sendCommand(context, live.id, command);
     } catch (error) {

@@ -96,6 +96,10 @@ function applyAction(context: ServerContext, { schedule, unit, station }: DueRun
     deleteExclusion(context.database, unit.id);
     return { status: 'returned_to_mode' };
   }
+  // The backfill may yet exclude the unit, so the outage counts as not over.
+  if (action === 'start' && context.gatewayConnections.isBackfilling(stationId)) {
+    return { status: 'failed', reason: 'station_offline' };
+  }
   const command = storeCommand(context, {
     id: randomUUID(),
     stationId,

@@ -46,7 +46,23 @@ it('follows a changed time zone', async () => {
   expect(await listSchedules()).toMatchObject([{ nextRunAt: '2026-06-01T00:15:00.000Z' }]);
 });
 
+it('holds a Start until the backfill has ended', async () => {
+  const { addSchedule, runUntil, listSentCommands } = await startScheduleStation();
+  await addSchedule();
+  await runUntil(DUE_AT + 20_000, {}, { sequence: null });
+  expect(await listSentCommands()).toEqual([]);
+  await runUntil(DUE_AT + 40_000);
+  expect(await listSentCommands()).toMatchObject([{ action: 'start' }]);
+});
+
 describe('failures', () => {
+  it('logs a Start whose station is still backfilling a minute later', async () => {
+    const { addSchedule, runUntil, listRunEvents } = await startScheduleStation();
+    await addSchedule();
+    await runUntil(DUE_AT + 80_000, {}, { sequence: null });
+    expect(await listRunEvents()).toMatchObject([toFailure('station_offline')]);
+  });
+
   it('logs a run while the station is offline and never sends it', async () => {
     const fixture = await startScheduleStation();
     await fixture.addSchedule();

@@ -13,6 +13,8 @@ import { type ScheduleRow, schedules } from './tables.js';
 const BATCH_SIZE = 100;
 /** After a server start, gateways get this long to reconnect before they count as offline. */
 const RECONNECT_TIMEOUT_MS = MINUTE_MS;
+/** How long past its time a run waits for the end of its station's backfill. */
+const BACKFILL_TIMEOUT_MS = MINUTE_MS;
 const RETRY_INTERVAL_MS = 2 * SECOND_MS;
 
 interface DueSchedule extends Pick<ScheduleRow, 'id' | 'stationId' | 'unitId'> {
@@ -73,8 +75,15 @@ export function startScheduleRunner(context: ServerContext): () => void {
     // Missed runs come first: the next run of their schedule may precede others that are due.
     queue = dueSchedules.filter(({ dueAt }) => dueAt < now - MAX_RUN_DELAY_MS);
     if (queue.length > 0) return 0;
-    queue = dueSchedules.filter(due => now >= reconnectEndsAt || isUnitReporting(context, due));
+    queue = dueSchedules.filter(due => isReadyToRun(due, now));
     return queue.length > 0 ? 0 : RETRY_INTERVAL_MS;
+  }
+
+  function isReadyToRun(due: DueSchedule, now: number): boolean {
+    if (context.gatewayConnections.isBackfilling(due.stationId)) {
+      return now >= Math.max(reconnectEndsAt, due.dueAt + BACKFILL_TIMEOUT_MS);
+    }
+    return now >= reconnectEndsAt || isUnitReporting(context, due);
   }
 
   return () => cancelTimer();
