@@ -15,6 +15,13 @@ import {
   type AlarmMetric,
 } from './metrics';
 
+/** Rainfall and energy are not stored per reading, so a related measurement is shown. */
+function selectChart(metric: AlarmMetric, limit: number | undefined): EventDescription['chart'] {
+  if (metric === 'rain_mm') return { metric: 'level' };
+  if (metric === 'kwh') return { metric: 'kw' };
+  return { metric, limit };
+}
+
 function describeExcursion(event: StationEvent, metric: AlarmMetric) {
   const threshold = getNumberParameter(event, 'threshold');
   const durationS = getNumberParameter(event, 'durationS') ?? 0;
@@ -26,8 +33,7 @@ function describeExcursion(event: StationEvent, metric: AlarmMetric) {
   return {
     icon: METRICS[metric].icon,
     message: i18n.t(durationS > 0 ? 'events.valueForDuration' : 'events.value', values),
-    // Rainfall is not stored per reading; the level shows its effect.
-    chart: metric === 'rain_mm' ? { metric: 'level' as const } : { metric, limit: threshold },
+    chart: selectChart(metric, threshold),
   };
 }
 

@@ -5,7 +5,7 @@ import { i18n } from '../i18n/i18n';
 import type { Tone } from '../theme/tokens';
 
 export type ReadingMetric = Schemas['ReadingSeries']['metric'];
-export type AlarmMetric = ReadingMetric | 'rain_mm';
+export type AlarmMetric = ReadingMetric | 'kwh' | 'rain_mm';
 
 interface MetricStyle {
   kind: QuantityKind;
@@ -22,6 +22,7 @@ export const METRICS: Record<AlarmMetric, MetricStyle> = {
     maxFractionDigits: 1,
   },
   kw: { kind: 'power', icon: 'bolt', tone: 'success', maxFractionDigits: 1 },
+  kwh: { kind: 'energy', icon: 'chart-column', tone: 'success', maxFractionDigits: 1 },
   flow: { kind: 'flow', icon: 'droplet', tone: 'water', maxFractionDigits: 2 },
   level: { kind: 'level', icon: 'water', tone: 'water', maxFractionDigits: 2 },
   soc: { kind: 'percent', icon: 'battery-half', tone: 'storage', maxFractionDigits: 1 },

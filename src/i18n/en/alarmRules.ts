@@ -32,11 +32,13 @@ export const alarmRules = {
     unitSubjects: {
       temp: 'the temperature of {{unit}}',
       kw: 'the output of {{unit}}',
+      kwh: 'the energy from {{unit}} in the last 24 hours',
       flow: 'the water flow of {{unit}}',
     },
     stationSubjects: {
       temp: 'the temperature of any unit',
       kw: 'the station’s total output',
+      kwh: 'the station’s energy in the last 24 hours',
       flow: 'the station’s total water flow',
       level: 'the water level',
       soc: 'the storage charge',

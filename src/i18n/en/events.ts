@@ -11,6 +11,7 @@ export const events = {
   metrics: {
     temp: 'Temperature',
     kw: 'Output',
+    kwh: 'Energy in 24 h',
     flow: 'Water flow',
     level: 'Water level',
     soc: 'Storage charge',
@@ -49,6 +50,20 @@ export const events = {
         cause: 'A unit has stopped, the intake is blocked, or there is too little water.',
         checks:
           'Whether a schedule or mode stopped a unit\nLeaves, branches or ice on the trash rack\nThe water level\nThe grid connection',
+      },
+    },
+    kwh: {
+      gt: {
+        title: '{{subject}} generated more than your limit',
+        cause: 'The last 24 hours had plenty of water, or more running time than planned.',
+        checks: 'Schedules and the generation mode\nYour export and water permits',
+      },
+      lt: {
+        title: '{{subject}} generated too little',
+        cause:
+          'In the last 24 hours a unit stood still, the intake was blocked, or water was short.',
+        checks:
+          'The last day in History\nUnits that wait for Resume\nLeaves, branches or ice on the trash rack',
       },
     },
     flow: {

@@ -34,11 +34,13 @@ export const alarmRules: Translation<typeof english> = {
     unitSubjects: {
       temp: '{{unit}}的温度',
       kw: '{{unit}}的出力',
+      kwh: '{{unit}}近 24 小时的发电量',
       flow: '{{unit}}的流量',
     },
     stationSubjects: {
       temp: '任一机组的温度',
       kw: '全站总出力',
+      kwh: '全站近 24 小时发电量',
       flow: '全站总流量',
       level: '水位',
       soc: '储能电量',

@@ -13,6 +13,7 @@ export const events: Translation<typeof english> = {
   metrics: {
     temp: '温度',
     kw: '出力',
+    kwh: '24 小时发电量',
     flow: '流量',
     level: '水位',
     soc: '储能电量',
@@ -47,6 +48,18 @@ export const events: Translation<typeof english> = {
         title: '{{subject}}出力过低',
         cause: '机组已停机、进水口堵塞或来水不足。',
         checks: '是否被定时任务或发电模式停机\n拦污栅上的树叶、树枝或冰\n水位\n并网情况',
+      },
+    },
+    kwh: {
+      gt: {
+        title: '{{subject}}发电量超过限值',
+        cause: '近 24 小时来水充足，或运行时间比计划长。',
+        checks: '定时任务和发电模式\n上网和取水许可',
+      },
+      lt: {
+        title: '{{subject}}发电量偏低',
+        cause: '近 24 小时内有机组停机、进水口堵塞或来水不足。',
+        checks: '“历史”中最近一天的数据\n是否有机组等待恢复\n拦污栅上的树叶、树枝或冰',
       },
     },
     flow: {

@@ -13,7 +13,7 @@ import { spacing } from '../../theme/tokens';
 import { NO_UNIT, THRESHOLD_RANGES, type RuleFormValues } from './ruleForm';
 import { isUnitMetric } from './ruleSentence';
 
-const METRIC_NAMES = ['temp', 'kw', 'flow', 'level', 'soc', 'rain_mm'] as const;
+const METRIC_NAMES = ['temp', 'kw', 'kwh', 'flow', 'level', 'soc', 'rain_mm'] as const;
 const OPERATORS = ['gt', 'lt'] as const;
 const LEVELS = ['info', 'warning', 'critical'] as const;
 

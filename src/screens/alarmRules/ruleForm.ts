@@ -13,6 +13,7 @@ const MAX_DURATION_S = 24 * 60 * 60;
 export const THRESHOLD_RANGES: Record<AlarmMetric, { min: number; max: number }> = {
   temp: { min: -60, max: 200 },
   kw: { min: -1_000_000, max: 1_000_000 },
+  kwh: { min: 0, max: 24_000_000 },
   flow: { min: 0, max: 10_000 },
   level: { min: -500, max: 9000 },
   soc: { min: 0, max: 100 },

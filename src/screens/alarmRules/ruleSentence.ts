@@ -4,8 +4,8 @@ import { i18n } from '../../i18n/i18n';
 
 type RuleDraft = Omit<AlarmRuleInput, 'threshold'> & { threshold: number | undefined };
 
-export function isUnitMetric(metric: AlarmMetric): metric is 'temp' | 'kw' | 'flow' {
-  return metric === 'temp' || metric === 'kw' || metric === 'flow';
+export function isUnitMetric(metric: AlarmMetric): metric is 'temp' | 'kw' | 'kwh' | 'flow' {
+  return metric === 'temp' || metric === 'kw' || metric === 'kwh' || metric === 'flow';
 }
 
 /** "Raise a critical alarm when the temperature of any unit stays above 70 °C for 10 s." */

@@ -9,7 +9,7 @@ describe('alarm rule routes', () => {
     [{ metric: 'soc', threshold: 101 }, 'threshold'],
     [{ metric: 'level', unitId: 'unit-1' }, 'unitId'],
     [{ durationS: -1 }, 'durationS'],
-    [{ metric: 'kwh' }, 'metric'],
+    [{ metric: 'voltage' }, 'metric'],
   ])('refuses %j and names %s', async (changes, field) => {
     const { postRule } = await setUpAlarms();
     expect(await postRule(changes)).toMatchObject({ status: 422, body: { errors: [{ field }] } });

@@ -86,9 +86,10 @@ function findExcursions({ station, conditions, rainWindow }: Replay, frames: Fra
     applyFrame(station, frame, ts);
     station.lastSeenAt = ts;
     expireValues(station, ts);
-    const hourlyRainMm = rainWindow.addReading(frame.rainTotalMm, ts);
+    // The backfilled energy reaches `kwh` rules through the live window.
+    const totals = { hourlyRainMm: rainWindow.addReading(frame.rainTotalMm, ts), energy: null };
     for (const condition of conditions) {
-      const excursion = applyReading(condition, readSignal(condition, station, hourlyRainMm), ts);
+      const excursion = applyReading(condition, readSignal(condition, station, totals), ts);
       if (excursion) excursions.add(excursion);
     }
   }

@@ -1,5 +1,9 @@
 import { describe, expect, it, vi } from 'vitest';
-import { HOT_UNIT_RULE, setUpAlarms } from '../../../test/alarm-fixture.js';
+import {
+  createTemperatureValues,
+  HOT_UNIT_RULE,
+  setUpAlarms,
+} from '../../../test/alarm-fixture.js';
 import { connectRealtimeClient } from '../../../test/realtime-client.js';
 import { createUnitFrame } from '../../../test/test-gateway.js';
 
@@ -115,6 +119,22 @@ describe('rule alarms', () => {
     expect(await listEvents()).toMatchObject([{ active: true, parameters: { value: 12 } }]);
     for (let index = 0; index < 72; index++) await sendFrame({ rainTotalMm: 312 }, 50);
     expect(await listEvents()).toMatchObject([{ active: false }]);
+  });
+
+  it('compares `kwh` with the energy of the last 24 full hours, once all are known', async () => {
+    const { postRule, sendFrame, listEvents } = await setUpAlarms();
+    await postRule({ metric: 'kwh', op: 'lt', threshold: 10_000 });
+    const runHours = async (hourCount: number) => {
+      for (let index = 0; index < hourCount * 15; index++) {
+        await sendFrame(createTemperatureValues(50), 240);
+      }
+    };
+    await runHours(23);
+    expect(await listEvents()).toEqual([]);
+    await runHours(3);
+    expect(await listEvents()).toMatchObject([
+      { active: true, parameters: { metric: 'kwh', value: expect.closeTo(9600, 0) } },
+    ]);
   });
 
   it('sends event.new to the owner', async () => {

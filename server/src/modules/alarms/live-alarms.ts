@@ -4,6 +4,7 @@ import { clearCondition, recordEvent } from '../events/event-log.js';
 import type { LiveStation } from '../live/live-station.js';
 import type { ConditionLoader } from './condition-loader.js';
 import { type Condition, createEventInput, getConditionKey } from './conditions.js';
+import { createEnergyWindow, type EnergyWindow } from './energy-window.js';
 import { createRainWindow, type RainWindow } from './rain-window.js';
 import { readSignal } from './signals.js';
 import { ACTIVE, advanceThresholdState, NORMAL, type ThresholdState } from './threshold-state.js';
@@ -19,6 +20,8 @@ interface StationMonitor {
   conditions: LiveCondition[];
   /** Null without a rain rule. */
   rainWindow: RainWindow | null;
+  /** Null without an energy rule. */
+  energyWindow: EnergyWindow | null;
 }
 
 /**
@@ -46,7 +49,9 @@ export function registerLiveAlarms(context: ServerContext, loader: ConditionLoad
 
     const hasRainRule = conditions.some(({ definition }) => definition.signal === 'rain_mm');
     const rainWindow = hasRainRule ? (previous?.rainWindow ?? loadRainWindow(station.id)) : null;
-    const monitor = { conditions, rainWindow };
+    const hasEnergyRule = conditions.some(({ definition }) => definition.signal === 'kwh');
+    const energyWindow = hasEnergyRule ? createEnergyWindow(telemetry, station.id) : null;
+    const monitor = { conditions, rainWindow, energyWindow };
     monitorsByStationId.set(station.id, monitor);
     return monitor;
   }
@@ -58,12 +63,18 @@ export function registerLiveAlarms(context: ServerContext, loader: ConditionLoad
   }
 
   function evaluateFrame(station: LiveStation): void {
-    const { conditions, rainWindow } = monitorsByStationId.get(station.id) ?? loadMonitor(station);
+    const { conditions, rainWindow, energyWindow } =
+      monitorsByStationId.get(station.id) ?? loadMonitor(station);
     const ts = station.lastSeenAt ?? clock.now();
-    const hourlyRainMm = rainWindow?.addReading(station.rainTotalMm, ts) ?? null;
+    // Until a backfill ends, the stored energy is too low.
+    const canReadEnergy = energyWindow && !context.gatewayConnections.isBackfilling(station.id);
+    const totals = {
+      hourlyRainMm: rainWindow?.addReading(station.rainTotalMm, ts) ?? null,
+      energy: canReadEnergy ? energyWindow.getTotals(ts) : null,
+    };
     for (const condition of conditions) {
       const { state, definition } = condition;
-      const value = readSignal(condition, station, hourlyRainMm);
+      const value = readSignal(condition, station, totals);
       const nextState = advanceThresholdState(state, definition.threshold, value, ts, MAX_GAP_MS);
       if (nextState === state) continue;
       if (nextState.phase === 'active' && value !== null) {

@@ -4,12 +4,13 @@ import { ALARM_METRICS, ALARM_OPERATORS, type AlarmMetric } from '../events/even
 import { eventLevelSchema } from '../events/schemas.js';
 
 const MAX_DURATION_S = 24 * 60 * 60;
-const UNIT_METRICS: AlarmMetric[] = ['temp', 'kw', 'flow'];
+const UNIT_METRICS: AlarmMetric[] = ['temp', 'kw', 'kwh', 'flow'];
 
 /** What a gateway can report. A threshold outside it would fire never or always. */
 const THRESHOLD_RANGES: Record<AlarmMetric, [number, number]> = {
   temp: [-60, 200],
   kw: [-1_000_000, 1_000_000],
+  kwh: [0, 24_000_000],
   flow: [0, 10_000],
   level: [-500, 9000],
   soc: [0, 100],
@@ -17,7 +18,11 @@ const THRESHOLD_RANGES: Record<AlarmMetric, [number, number]> = {
 };
 
 const conditionFields = {
-  metric: z.enum(ALARM_METRICS).describe('`rain_mm` is the rainfall of the last hour.'),
+  metric: z
+    .enum(ALARM_METRICS)
+    .describe(
+      '`kwh` is the energy of the last 24 full hours, and `rain_mm` the rainfall of the last hour.',
+    ),
   op: z.enum(ALARM_OPERATORS),
   threshold: z.number(),
   durationS: z.int().min(0).max(MAX_DURATION_S),
@@ -30,7 +35,9 @@ export const alarmRuleInputSchema = z
     unitId: z
       .string()
       .nullish()
-      .describe('Without it, `temp` applies to each unit, and `kw` and `flow` to their sum.'),
+      .describe(
+        'Without it, `temp` applies to each unit, and `kw`, `kwh` and `flow` to their sum.',
+      ),
     deadband: z.number().min(0).nullish().describe('By default it depends on `metric`.'),
   })
   .superRefine(({ metric, threshold, unitId }, refinement) => {

@@ -1,11 +1,18 @@
 import type { LiveStation, LiveUnit } from '../live/live-station.js';
 import type { Condition } from './conditions.js';
+import type { EnergyTotals } from './energy-window.js';
+
+/** The signals that one frame cannot give. Null when unknown. */
+export interface WindowTotals {
+  hourlyRainMm: number | null;
+  energy: EnergyTotals | null;
+}
 
 /** The condition's value in the station's latest frame; null when that frame lacks it. */
 export function readSignal(
   { definition, unit }: Condition,
   station: LiveStation,
-  hourlyRainMm: number | null,
+  { hourlyRainMm, energy }: WindowTotals,
 ): number | null {
   if (unit && !isInLatestFrame(unit, station)) return null;
   switch (definition.signal) {
@@ -13,6 +20,8 @@ export function readSignal(
       return unit && unit.tempC;
     case 'kw':
       return unit ? unit.kw : sumUnitValues(station, 'kw');
+    case 'kwh':
+      return (unit ? energy?.kwhByUnitId.get(unit.id) : energy?.stationKwh) ?? null;
     case 'flow':
       return unit ? unit.flowM3s : sumUnitValues(station, 'flowM3s');
     case 'level':

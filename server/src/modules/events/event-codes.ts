@@ -1,7 +1,7 @@
 import type { EventRow } from './tables.js';
 
-/** `rain_mm` is the rainfall of the last hour. */
-export const ALARM_METRICS = ['temp', 'kw', 'flow', 'level', 'soc', 'rain_mm'] as const;
+/** `kwh` is the energy of the last 24 full hours, and `rain_mm` the rainfall of the last hour. */
+export const ALARM_METRICS = ['temp', 'kw', 'kwh', 'flow', 'level', 'soc', 'rain_mm'] as const;
 export const ALARM_OPERATORS = ['gt', 'lt'] as const;
 
 export type AlarmMetric = (typeof ALARM_METRICS)[number];

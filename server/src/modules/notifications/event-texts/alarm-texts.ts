@@ -5,6 +5,7 @@ import type { EventTextMap } from './event-text-map.js';
 const METRICS: Record<AlarmMetric, LocalizedText & { unit: string }> = {
   temp: { en: 'Temperature', zh: '温度', unit: '°C' },
   kw: { en: 'Output', zh: '出力', unit: 'kW' },
+  kwh: { en: 'Energy in the last 24 hours', zh: '近 24 小时发电量', unit: 'kWh' },
   flow: { en: 'Water flow', zh: '流量', unit: 'm³/s' },
   level: { en: 'Water level', zh: '水位', unit: 'm' },
   soc: { en: 'Storage charge', zh: '储能电量', unit: '%' },
