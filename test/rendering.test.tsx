@@ -1,11 +1,11 @@
 // The counts of the app's benchmark that do not depend on timing.
 import '@shopify/flash-list/jestSetup';
 import { focusManager } from '@tanstack/react-query';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AlarmsScreen } from '../src/screens/alarms/AlarmsScreen';
 import { DashboardScreen } from '../src/screens/dashboard/DashboardScreen';
 import { StationListScreen } from '../src/screens/stations/StationListScreen';
-import { createArray, createFleetStation } from './benchmark/fleet';
+import { createArray, createFleetStation, getSubscribedIds } from './benchmark/fleet';
 import { createEvent } from './eventFactory';
 import { createPage, createUnitUpdate } from './factories';
 import { renderScreen } from './testApp';
@@ -55,6 +55,18 @@ test('an update of one station does not re-render the card of another', async ()
 test('200 stations mount a bounded number of rows', async () => {
   await renderStationList(200);
   expect(screen.getAllByText(/^Station \d+$/).length).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
+});
+
+test('a long list subscribes to its visible stations, also after a search', async () => {
+  const { server } = await renderStationList(200);
+  await waitFor(() => expect(getSubscribedIds(server)).toContain('station-0'));
+  expect(getSubscribedIds(server).length).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
+
+  const matches = createArray(100, index => createFleetStation(100 + index));
+  server.routes['GET /stations'] = createPage(matches);
+  fireEvent.changeText(screen.getByLabelText('Search stations'), 'Station 1');
+
+  await waitFor(() => expect(getSubscribedIds(server)).toContain('station-100'));
 });
 
 test('10,000 events mount a bounded number of rows', async () => {

@@ -33,16 +33,18 @@ export function StationListScreen({ navigation }: TabScreenProps<'Stations'>) {
   const query = useStations(search);
   const stations = query.data ?? [];
 
-  const [visibleIds, setVisibleIds] = useState<string[]>([]);
+  // FlashList reports only a change of indexes, and a search changes the stations at the same ones.
+  const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[]>([]);
   const isShortList = !query.hasNextPage && stations.length <= MAX_STATIONS_WITH_TOTALS;
-  useLiveStations(isShortList ? stations.map(station => station.id) : visibleIds);
+  const liveStations = stations.filter((_, index) => isShortList || visibleIndexes.includes(index));
+  useLiveStations(liveStations.map(station => station.id));
   const totals = useServerClock(now =>
     isShortList && search === '' ? formatFleetTotals(stations, connectionStatus, now) : null,
   );
 
   const trackVisibleStations = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<Station>[] }) => {
-      setVisibleIds(viewableItems.map(token => token.key));
+      setVisibleIndexes(viewableItems.map(token => token.index));
     },
     [],
   );
