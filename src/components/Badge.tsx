@@ -17,7 +17,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
     <View style={styles.row}>
       <View style={[styles.badge, { backgroundColor: tints[tone] }]}>
         {icon && <Icon name={icon} size={11} color={tone} />}
-        <Text variant="captionStrong" color={tone} numberOfLines={1}>
+        <Text variant="captionStrong" color={tone} numberOfLines={2} style={styles.label}>
           {label}
         </Text>
       </View>
@@ -27,12 +27,14 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
+  label: { flexShrink: 1 },
   badge: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
-    borderRadius: radii.full,
+    borderRadius: radii.tile,
   },
 });

@@ -42,7 +42,6 @@ export function StatRow({ children }: { children: ReactNode }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: spacing.sm },
   tile: {
-    justifyContent: 'space-between',
     gap: 2,
     padding: 10,
     borderRadius: radii.tile,

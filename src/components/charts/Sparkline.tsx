@@ -6,7 +6,8 @@ import { useLayoutWidth } from '../useLayoutWidth';
 import { createLinearScale, getExtent } from './scales';
 import { SeriesShape } from './SeriesShape';
 
-const INSET = 2;
+// Leaves room for the marker of an isolated value.
+const INSET = 4;
 
 interface SparklineProps {
   /** Non-negative and evenly spaced; `null` is a gap. */

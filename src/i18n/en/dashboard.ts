@@ -9,7 +9,7 @@ export const dashboard = {
   generatedToday: 'Generated today',
   generatedOn: 'Generated on {{date}}',
   level: 'Water level',
-  sections: { generation: 'Generation', water: 'Water' },
+  sections: { generation: 'Generation', water: 'Water', waterAndStorage: 'Water and storage' },
   runningUnits: '{{running}} of {{total}} running',
   week: {
     label: 'Generation in the last 7 days',

@@ -114,7 +114,7 @@ export const unit = {
     locked_out: 'A lockout cancelled this Start.',
     superseded: 'A Stop cancelled this command.',
     failed: 'The station couldn’t carry this out.',
-    failedWithReason: 'The station couldn’t carry this out: {{reason}}',
+    failedWithReason: 'The station couldn’t carry this out. {{reason}}',
     disconnected: 'This phone is offline. The result appears when it reconnects.',
     background: 'Continue in background',
     view: 'View progress',

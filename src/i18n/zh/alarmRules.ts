@@ -76,12 +76,12 @@ export const alarmRules: Translation<typeof english> = {
       warning: '在免打扰时段之外通知您。',
       critical: '任何时间都会通知您。',
     },
-    editNotice: '保存修改会清除此规则的活动告警；若仍满足新规则，会再次告警。',
+    editNotice: '保存修改会清除此规则的当前告警；若仍满足新规则，会再次告警。',
     missing: '此规则已被删除',
   },
   delete: {
     button: '删除规则',
     title: '删除此规则？',
-    message: '其活动告警将被清除，历史事件仍会保留。',
+    message: '其当前告警将被清除，历史事件仍会保留。',
   },
 };

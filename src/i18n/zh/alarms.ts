@@ -10,7 +10,7 @@ export const alarms: Translation<typeof english> = {
   acknowledged: '已确认',
   active: '未恢复',
   cleared: '已恢复',
-  moreActive_other: '另有 {{count}} 条活动告警',
+  moreActive_other: '另有 {{count}} 条当前告警',
   summary: {
     label: '当前告警',
     allClear: '一切正常',
@@ -43,7 +43,7 @@ export const alarms: Translation<typeof english> = {
     applied: '当前筛选：{{filters}}',
   },
   empty: {
-    activeTitle: '没有活动告警',
+    activeTitle: '没有当前告警',
     activeMessage: '新告警发生时会立即显示在这里。',
     showAll: '查看全部事件',
     filteredTitle: '没有符合条件的事件',

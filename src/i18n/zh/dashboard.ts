@@ -11,7 +11,7 @@ export const dashboard: Translation<typeof english> = {
   generatedToday: '今日发电量',
   generatedOn: '{{date}}发电量',
   level: '水位',
-  sections: { generation: '发电', water: '水情' },
+  sections: { generation: '发电', water: '水情', waterAndStorage: '水情与储能' },
   runningUnits: '{{running}} / {{total}} 台运行',
   week: {
     label: '近 7 天发电量',

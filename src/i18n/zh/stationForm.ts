@@ -68,7 +68,7 @@ export const stationForm: Translation<typeof english> = {
     added: '新增机组',
     removed: '新网关上没有的机组',
     manual: '发电模式恢复为手动',
-    manualDetail: '检修闭锁保持不变，发电量按新电表继续累计。',
+    manualDetail: '检修锁定保持不变，发电量按新电表继续累计。',
     confirm: '更换网关',
   },
   delete: {

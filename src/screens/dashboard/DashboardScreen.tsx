@@ -87,10 +87,12 @@ function DashboardSections({ station, onOpenUnit }: DashboardSectionsProps) {
       <UnitGrid station={station} isLive={isLive} onOpenUnit={onOpenUnit} />
       {/* Below the units, because its live text can wrap and must not move their touch targets. */}
       <ModeStatusCard station={station} isLive={isLive} />
-      {station.storage && <StorageCard storage={station.storage} isLive={isLive} />}
-      <SectionHeader title={t('dashboard.sections.water')} />
+      <SectionHeader
+        title={t(`dashboard.sections.${station.storage ? 'waterAndStorage' : 'water'}`)}
+      />
       <PlantDiagram station={station} isLive={isLive} />
       <WeatherStrip station={station} />
+      {station.storage && <StorageCard storage={station.storage} isLive={isLive} />}
     </>
   );
 }

@@ -1,19 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { describeError } from '../../api/errors';
 import { useResumeUnit } from '../../api/modes';
 import type { Schemas, Station, Unit } from '../../api/types';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
-import { IconSquare } from '../../components/IconSquare';
-import { Text } from '../../components/Text';
+import { ListRow } from '../../components/ListRow';
 import { showToast } from '../../components/Toast';
 import { formatDateTime } from '../../format/times';
 import { useAuthenticationStore } from '../../store/authentication';
 import { useServerClock } from '../../store/serverClock';
-import { spacing } from '../../theme/tokens';
 
 interface ExclusionCardProps {
   station: Station;
@@ -45,16 +42,13 @@ export function ExclusionCard({ station, unit, exclusion, canResume }: Exclusion
   }
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.header}>
-        <IconSquare icon="circle-pause" tone="warning" />
-        <View accessible style={styles.text}>
-          <Text variant="bodyStrong">{t(`mode.exclusion.titles.${modeKind}`)}</Text>
-          <Text variant="caption" color="secondary">
-            {t(`mode.exclusion.reasons.${exclusion.reason}`, { time })}
-          </Text>
-        </View>
-      </View>
+    <Card>
+      <ListRow
+        icon="circle-pause"
+        tone="warning"
+        title={t(`mode.exclusion.titles.${modeKind}`)}
+        subtitle={t(`mode.exclusion.reasons.${exclusion.reason}`, { time })}
+      />
       {isOwner && (
         <Button
           variant="outline"
@@ -79,9 +73,3 @@ export function ExclusionCard({ station, unit, exclusion, canResume }: Exclusion
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { padding: spacing.md },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { flex: 1, gap: 2 },
-});

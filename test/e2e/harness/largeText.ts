@@ -18,6 +18,8 @@ const LARGE_TEXT_CSS = Object.values(typography)
 
 /** Scales text by `MAX_FONT_SCALE`. Returns a function that undoes it. */
 export async function enableLargeText(page: Page) {
+  // Scroll anchoring would leave the page at another offset afterwards.
+  await page.addStyleTag({ content: '* { overflow-anchor: none; }' });
   const styleElement = await page.addStyleTag({ content: LARGE_TEXT_CSS });
   return () => styleElement.evaluate(element => element.parentNode?.removeChild(element));
 }
