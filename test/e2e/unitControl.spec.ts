@@ -30,7 +30,7 @@ test('acceptance 4: Start finishes within 30 s and the unit runs', async ({ open
   await getButton(page, 'Start').click();
   await getButton(page, 'Start unit').click();
 
-  await expect(page.getByText('Request received')).toBeVisible();
+  await expect(page.getByText('Command submitted')).toBeVisible();
   await expect(page.getByText('Unit 1 is running')).toBeVisible({ timeout: 30_000 });
   await getButton(page, 'Close').last().click();
   await expect(getVisibleText(page, 'Running')).toBeVisible();

@@ -52,7 +52,7 @@ test('acceptance 10: a completed inspection stores its status and GPS', async ({
       arriveLon: position.lon,
       arriveAccuracyM: 8,
     });
-  await expect(page.getByRole('img', { name: 'Progress: Done' })).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Progress: Completed' })).toBeVisible();
 });
 
 test('a whole order done offline reaches the server exactly once', async ({

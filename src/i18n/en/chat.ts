@@ -2,7 +2,7 @@ export const chat = {
   title: 'Chat',
   today: 'Today',
   yesterday: 'Yesterday',
-  serviceTeam: 'Service team',
+  serviceTeam: 'Service company',
   formerCompany: 'Former service company',
   moreStations: '{{name}} and {{count}} more',
   message: 'Message',
@@ -38,7 +38,7 @@ export const chat = {
     technician: 'This technician has left your team, so the chat is read-only.',
   },
   noOrganization: {
-    title: 'Join a service team to chat',
+    title: 'Join a service company to chat',
     message: 'Ask a dispatcher for the invitation code, and enter it in Settings.',
     action: 'Open Settings',
   },
@@ -56,7 +56,7 @@ export const chat = {
     },
   },
   support: {
-    chat: 'Chat with your service team',
+    chat: 'Chat with your service company',
     service: 'Service',
     requests: 'My requests',
     requestsDetail: 'Follow repairs and diagnoses',

@@ -2,9 +2,9 @@ export const mode = {
   title: 'Generation mode',
   names: {
     manual: 'Manual',
-    auto_level: 'By water level',
+    auto_level: 'Auto by water level',
     coordinated: 'Coordinated',
-    storage_priority: 'Storage first',
+    storage_priority: 'Storage priority',
   },
   descriptions: {
     manual: 'You run each unit',

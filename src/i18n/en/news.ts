@@ -5,7 +5,7 @@ export const news = {
   edited: 'Edited {{time}}',
   empty: {
     title: 'No news yet',
-    reader: 'Industry news and advice from your service team appear here.',
+    reader: 'Industry news and advice from your service company appear here.',
     publisher: 'Share industry news and advice with your customers and staff.',
   },
   unavailable: {
@@ -19,7 +19,7 @@ export const news = {
     tooLong: 'This has {{length}} characters. Shorten it to {{limit}}.',
     create: {
       title: 'New article',
-      effect: 'Publishing notifies everyone who receives your organization’s news.',
+      effect: 'Publishing notifies everyone who receives your company’s news.',
       submit: 'Publish',
       done: 'Article published',
     },

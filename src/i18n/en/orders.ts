@@ -4,9 +4,9 @@ export const orders = {
   emptyMessage:
     'Work that your dispatcher assigns to you appears here, ready for use without signal.',
   join: {
-    title: 'Join your service team',
+    title: 'Join your service company',
     message: 'Enter the invitation code from your dispatcher to receive work orders.',
-    action: 'Join team',
+    action: 'Join',
   },
   summary: {
     label: 'To do',
@@ -16,13 +16,13 @@ export const orders = {
     today: '{{count}} due today',
     later: '{{count}} later',
   },
-  groups: { overdue: 'Overdue', today: 'Today', later: 'Later', done: 'Done' },
+  groups: { overdue: 'Overdue', today: 'Today', later: 'Later', done: 'Finished' },
   types: { repair: 'Repair', patrol: 'Patrol', inspection: 'Inspection' },
   statuses: {
     assigned: 'Assigned',
     en_route: 'En route',
     on_site: 'On site',
-    completed: 'Done',
+    completed: 'Completed',
     cancelled: 'Cancelled',
   },
   due: { overdue: 'Was due {{date}}', today: 'Due today', later: 'Due {{date}}' },

@@ -5,7 +5,7 @@ export const schedules = {
   emptyTitle: 'No schedules yet',
   emptyMessage:
     'Start, stop or adjust a unit at set times, such as for peak prices. Schedules run even when your phone is off.',
-  emptyReadOnly: 'The owner hasn’t set any timed tasks for this station.',
+  emptyReadOnly: 'The owner hasn’t set any schedules for this station.',
   nextRun: 'Next run',
   timeAtStation: 'It is {{time}} at the station',
   stationTime: 'At the station: {{zone}}',

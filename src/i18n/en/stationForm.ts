@@ -46,10 +46,10 @@ export const stationForm = {
   },
   plant: {
     title: 'Reservoir and capacity',
-    levelMin: 'Lowest level',
-    levelMax: 'Highest level',
+    levelMin: 'Minimum level',
+    levelMax: 'Maximum level',
     levelHint: 'The reservoir’s operating limits, as its level sensor reads them.',
-    levelOrder: 'Must be above the lowest level.',
+    levelOrder: 'Must be above the minimum level.',
     ratedKw: 'Rated capacity',
   },
   optional: {

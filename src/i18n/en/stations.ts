@@ -19,6 +19,6 @@ export const stations = {
   },
   emptyServed: {
     title: 'No stations to serve yet',
-    message: 'A station appears here once its owner enters your organization’s service code.',
+    message: 'A station appears here once its owner enters your company’s service code.',
   },
 };

@@ -98,7 +98,7 @@ export const unit = {
     failedTitle: '{{unit}}: command failed',
     timeoutTitle: '{{unit}}: outcome unknown',
     steps: {
-      received: 'Request received',
+      received: 'Command submitted',
       sent: 'Sent to the station',
       accepted: 'Station accepted',
       awaitingAck: 'Waiting for the station',

@@ -30,8 +30,8 @@ export const dashboard: Translation<typeof english> = {
     stored: '{{stored}} / {{capacity}}',
   },
   diagram: {
-    maximum: '上限 {{level}}',
-    minimum: '下限 {{level}}',
+    maximum: '最高 {{level}}',
+    minimum: '最低 {{level}}',
     grid: '上网 {{power}}',
     gridImport: '下网 {{power}}',
     spill: '弃水 {{flow}}',

@@ -117,7 +117,7 @@ export const diagnosis: Translation<typeof english> = {
       checks: '进水口水位\n进水口是否吸入空气',
     },
     level_sensor: {
-      title: '水位传感器故障或涌浪',
+      title: '水位计故障或涌浪',
       checks: '立即查看水尺上的实际水位\n传感器处有无杂物或结冰',
     },
     heavy_rain: {

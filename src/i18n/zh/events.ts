@@ -112,18 +112,18 @@ export const events: Translation<typeof english> = {
     },
   },
   levelNearMaximum: {
-    title: '水位接近上限',
-    cause: '来水量大于机组用水量，水位距上限不足 0.3 m。',
+    title: '接近最高水位',
+    cause: '来水量大于机组用水量，距最高水位不足 0.3 m。',
     checks: '是否有停机的机组可以开机\n溢洪道和闸门\n降雨预报',
   },
   levelAtMaximum: {
-    title: '水位达到上限',
+    title: '已达最高水位',
     cause: '洪水、机组停机，或溢洪道、进水口堵塞。',
     checks:
       '执行防汛预案，并通知下游人员\n溢洪道和闸门是否畅通\n是否有停机的机组可以开机\n坝顶过水时切勿上坝',
   },
   levelAtMinimum: {
-    title: '水位达到下限',
+    title: '已降至最低水位',
     cause: '机组用水量大于来水量，继续运行可能吸入空气而损坏。',
     checks: '停止仍在运行的机组\n闸门是否开启或漏水\n若水位骤降，请检查水位计',
   },
@@ -141,8 +141,8 @@ export const events: Translation<typeof english> = {
   serverRestored: {
     title: '服务器已从备份恢复',
     message: '此前 {{duration}} 内的更改可能已丢失',
-    cause: '挂牌上锁和各项设置已回到备份时的状态。在您恢复机组之前，发电模式和定时任务都不会开机。',
-    checks: '正在检修的机组是否已挂牌上锁\n发电模式\n定时任务和告警规则',
+    cause: '检修锁定和各项设置已回到备份时的状态。在您恢复机组之前，发电模式和定时任务都不会开机。',
+    checks: '正在检修的机组是否已上锁\n发电模式\n定时任务和告警规则',
   },
   clockError: {
     title: '网关时钟不准',
@@ -153,7 +153,7 @@ export const events: Translation<typeof english> = {
     actions: {
       start: '开机',
       stop: '停机',
-      set_output: '调整出力',
+      set_output: '调节出力',
       other: '指令',
     },
     done: {

@@ -52,8 +52,8 @@ export const history: Translation<typeof english> = {
     missingInDay: '这一天的数据不完整',
     dayCount: '有 {{count}} 天',
     rated: '额定 {{value}}',
-    maximum: '上限 {{value}}',
-    minimum: '下限 {{value}}',
+    maximum: '最高 {{value}}',
+    minimum: '最低 {{value}}',
     limit: '告警 {{value}}',
   },
   stats: {

@@ -52,6 +52,6 @@ export const lockout: Translation<typeof english> = {
     released: '{{unit}} 的一把锁已解除',
     overridden: '业主强制解除了 {{unit}} 的一把锁',
     byOwner: '业主操作',
-    byTechnician: '维修人员操作',
+    byTechnician: '技术员操作',
   },
 };

@@ -129,13 +129,13 @@ export const mode: Translation<typeof english> = {
       title: '{{unit}}未执行指令',
       message: '已退出自动运行，需手动恢复',
       cause: '发电模式连续四次发送指令，均失败或没有回应。',
-      checks: '机组的操作记录\n机组控制柜\n排除问题后恢复机组',
+      checks: '机组的操作记录\n机组控制屏\n排除问题后恢复机组',
     },
     mode_storage_failed: {
       title: '储能未执行指令',
       message: '发电模式已暂停使用储能',
       cause: '发电模式连续四次设置储能功率，均失败或没有回应。',
-      checks: '储能控制柜\n排除问题后重新应用发电模式',
+      checks: '储能控制屏\n排除问题后重新应用发电模式',
     },
   },
 };

@@ -8,7 +8,7 @@ export const news: Translation<typeof english> = {
   edited: '编辑于 {{time}}',
   empty: {
     title: '暂无资讯',
-    reader: '服务团队发布的行业资讯和运维建议会显示在这里。',
+    reader: '服务公司发布的行业资讯和运维建议会显示在这里。',
     publisher: '向客户和员工发布行业资讯和运维建议。',
   },
   unavailable: { title: '文章已无法查看', message: '文章已被撤回，或发布方已不再与您合作。' },
@@ -19,7 +19,7 @@ export const news: Translation<typeof english> = {
     tooLong: '现有 {{length}} 个字，请缩短到 {{limit}} 字以内。',
     create: {
       title: '新文章',
-      effect: '发布后，将通知所有接收本单位资讯的用户。',
+      effect: '发布后，将通知所有接收本公司资讯的用户。',
       submit: '发布',
       done: '文章已发布',
     },

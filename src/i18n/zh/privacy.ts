@@ -11,7 +11,7 @@ export const privacy: Translation<typeof english> = {
     account: { title: '您的账号', text: '姓名、手机号或邮箱、身份、语言、时区和通知设置。' },
     stations: { title: '电站', text: '电站的设置、读数、告警和指令，业主及其服务公司可以查看。' },
     service: {
-      title: '报修和聊天',
+      title: '报修和对话',
       text: '报修单、工单、备注、消息和照片。照片中的位置和相机信息会被移除。',
     },
     location: { title: '位置', text: '仅在您定位电站或点击“到达”时读取，从不在后台读取。' },

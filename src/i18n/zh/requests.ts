@@ -5,7 +5,7 @@ export const requests: Translation<typeof english> = {
   title: '我的报修',
   detailTitle: '报修详情',
   kinds: { repair: '报修申请', diagnosis: '诊断申请' },
-  followUp: '不合格项跟进',
+  followUp: '未通过项跟进',
   statuses: { open: '待处理', assigned: '已派单', closed: '已关闭', answered: '已答复' },
   filters: { label: '筛选', all: '全部', active: '处理中', closed: '已关闭' },
   empty: {

@@ -128,12 +128,12 @@ export const schedules: Translation<typeof en> = {
     command_open: {
       summary: '未发送，另一条指令正在执行',
       cause: '机组尚未完成上一条指令。',
-      checks: '机组的指令记录\n定时任务之间的间隔',
+      checks: '机组的操作记录\n定时任务之间的间隔',
     },
     command_failed: {
       summary: '电站未能执行',
       cause: '电站已收到指令，但报告执行失败。',
-      checks: '机组指令记录中的原因',
+      checks: '机组操作记录中的原因',
     },
     command_timeout: {
       summary: '无响应，结果未知',
@@ -143,7 +143,7 @@ export const schedules: Translation<typeof en> = {
     superseded: {
       summary: '已被停机指令取代',
       cause: '该指令完成前又发出了停机指令。',
-      checks: '机组的指令记录',
+      checks: '机组的操作记录',
     },
     internal_error: {
       summary: '未发送，服务器出现问题',

@@ -22,6 +22,6 @@ export const stations: Translation<typeof english> = {
   },
   emptyServed: {
     title: '还没有服务的电站',
-    message: '业主输入贵单位的服务码后，电站就会显示在这里。',
+    message: '业主输入贵公司的服务码后，电站就会显示在这里。',
   },
 };

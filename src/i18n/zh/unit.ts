@@ -47,7 +47,7 @@ export const unit: Translation<typeof english> = {
   resultCodes: {
     expired: '指令到达电站时已过期。',
     unknown_unit: '网关中没有这台机组。',
-    local_control: '机组处于就地控制。',
+    local_control: '机组处于现地控制。',
     locked_out: '机组已上锁。',
     not_reporting: '机组没有上报数据。',
     unit_fault: '机组处于故障状态。',
@@ -81,7 +81,7 @@ export const unit: Translation<typeof english> = {
     failedTitle: '{{unit}}：指令失败',
     timeoutTitle: '{{unit}}：结果未知',
     steps: {
-      received: '请求已收到',
+      received: '指令已提交',
       sent: '已发往电站',
       accepted: '电站已接受',
       awaitingAck: '等待电站响应',

@@ -69,7 +69,7 @@ export const weather: Translation<typeof english> = {
     catchment_area: { title: '填写集雨面积', message: '用于预报来水。' },
     reservoir_area: { title: '填写水库水面面积', message: '用于预报水位和发电量。' },
     weather: { title: '降雨预报', message: '来水根据未来的降雨推算。' },
-    level_sensor: { title: '水位传感器', message: '电站没有上报水位。' },
+    level_sensor: { title: '水位计', message: '电站没有上报水位。' },
     flow_sensor: { title: '机组流量数据', message: '没有机组上报流量。' },
     spill_sensor: { title: '弃水流量数据', message: '缺少它，高水位的日子无法用于率定。' },
     history: { title: '更多天的数据', message: '数据足够后会自动开始预报。' },

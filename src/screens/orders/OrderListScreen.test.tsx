@@ -16,7 +16,7 @@ test('shows the orders once a technician without an organization has joined one'
   });
 
   fireEvent.changeText(screen.getByLabelText('Invitation code'), ' ABCDE ');
-  fireEvent.press(screen.getByRole('button', { name: 'Join team' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Join' }));
 
   expect(await screen.findByText('Stone Creek')).toBeOnTheScreen();
   expect(server.listRequests('POST /me/organization')[0].body).toEqual({ invitationCode: 'ABCDE' });

@@ -52,7 +52,7 @@ test.each([
   ['lat', '', 'Tap the map or type it.'],
   ['lon', '181', 'Enter degrees from -180 to 180.'],
   ['levelMin', '1,2.3', 'Enter a number, such as 102.5.'],
-  ['levelMax', '100', 'Must be above the lowest level.'],
+  ['levelMax', '100', 'Must be above the minimum level.'],
   ['ratedKw', '0', 'Enter more than 0.'],
   ['netHeadM', '-4', 'Enter more than 0.'],
 ])('reports only %s for %j', (field, text, message) => {

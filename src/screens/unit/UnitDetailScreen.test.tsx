@@ -160,7 +160,7 @@ test('a result that overtakes the response is kept', async () => {
 test('a result after "Continue in background" appears as a toast', async () => {
   const { publishStatus } = await renderSentStop();
   await pressButton('Continue in background');
-  await waitFor(() => expect(screen.queryByText('Request received')).not.toBeOnTheScreen());
+  await waitFor(() => expect(screen.queryByText('Command submitted')).not.toBeOnTheScreen());
   publishStatus('done');
   expect(await screen.findByText('Unit 1 has stopped')).toBeOnTheScreen();
 });

@@ -21,11 +21,11 @@ declare module '../events/event-codes.js' {
 const OWNER_TEXTS = {
   lockout_placed: {
     en: 'A technician has locked this unit out. It can’t be started remotely.',
-    zh: '维修人员已锁定该机组，无法远程开机。',
+    zh: '技术员已锁定该机组，无法远程开机。',
   },
   lockout_released: {
     en: 'A technician has released their lock. Resume the unit when it is safe to run.',
-    zh: '维修人员已解除自己的锁，确认安全后请恢复机组。',
+    zh: '技术员已解除自己的锁，确认安全后请恢复机组。',
   },
 };
 

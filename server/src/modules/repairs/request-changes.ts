@@ -15,10 +15,10 @@ type RequestChangeEvent = DomainEventPayloads['repair-request.changed'];
 /** They name no person, because a stored notification can outlive an account. */
 const REQUEST_TEXTS = {
   repair: { en: 'New repair request.', zh: '有新的报修。' },
-  diagnosis: { en: 'New diagnosis request.', zh: '有新的诊断请求。' },
-  amended: { en: 'The owner added to a request.', zh: '业主补充了请求内容。' },
+  diagnosis: { en: 'New diagnosis request.', zh: '有新的诊断申请。' },
+  amended: { en: 'The owner added to a request.', zh: '业主补充了申请内容。' },
   diagnosed: { en: 'A remote diagnosis is ready to read.', zh: '远程诊断已出，请查看。' },
-  closed: { en: 'The request was closed without a visit.', zh: '请求已关闭，无需上门。' },
+  closed: { en: 'The request was closed without a visit.', zh: '申请已关闭，无需上门。' },
 } satisfies Record<string, LocalizedText>;
 
 /** Commits `work` together with its notifications, then emits `event`. */

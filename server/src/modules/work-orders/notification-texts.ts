@@ -3,7 +3,7 @@ import type { OrderRow } from './tables.js';
 
 const ORDER_TYPE_NAMES = {
   repair: { en: 'repair', zh: '维修' },
-  patrol: { en: 'patrol', zh: '巡检' },
+  patrol: { en: 'patrol', zh: '巡查' },
   inspection: { en: 'inspection', zh: '检查' },
 };
 
@@ -43,7 +43,7 @@ export function getOrderTexts({ type, dueDate }: OrderRow) {
     },
     followUp: {
       en: 'A check failed, so a follow-up request was opened.',
-      zh: '有检查项未通过，已生成跟进报修。',
+      zh: '有检查项未通过，已生成跟进申请。',
     },
     cancelled: { en: `The ${en} order was cancelled.`, zh: `${zh}工单已取消。` },
     flagged: {

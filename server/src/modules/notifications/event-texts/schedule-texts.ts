@@ -16,10 +16,13 @@ const REASON_TEXTS: Record<RunFailureReason, LocalizedText> = {
   unit_offline: { en: 'The unit wasn’t reporting.', zh: '机组没有上报数据。' },
   unit_in_fault: { en: 'The unit is in fault.', zh: '机组故障。' },
   unit_in_local_control: { en: 'The unit is under local control.', zh: '机组处于现地控制。' },
-  unit_locked_out: { en: 'The unit is locked out.', zh: '机组已挂牌上锁。' },
+  unit_locked_out: { en: 'The unit is locked out.', zh: '机组已上锁。' },
   unit_not_running: { en: 'The unit wasn’t running.', zh: '机组未在运行。' },
   unit_awaits_resume: { en: 'The unit is waiting for you to resume it.', zh: '机组等待您恢复。' },
-  output_below_minimum: { en: 'The output is below the unit’s minimum.', zh: '出力低于机组下限。' },
+  output_below_minimum: {
+    en: 'The output is below the unit’s minimum.',
+    zh: '出力低于机组的最小出力。',
+  },
   command_open: { en: 'Another command was in progress.', zh: '另一条指令正在执行。' },
   command_failed: { en: 'The station couldn’t carry it out.', zh: '电站未能执行。' },
   command_timeout: {
