@@ -1,9 +1,9 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 /** Fills its parent, which clips it with `overflow: 'hidden'`, with a diagonal gradient. */
-export function GradientFill({ from, to }: { from: string; to: string }) {
+export const GradientFill = memo(function GradientFill({ from, to }: { from: string; to: string }) {
   const gradientId = useId();
   return (
     <View aria-hidden style={styles.fill}>
@@ -18,7 +18,7 @@ export function GradientFill({ from, to }: { from: string; to: string }) {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fill: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },

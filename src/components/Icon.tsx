@@ -2,6 +2,7 @@ import {
   FontAwesome6,
   type FontAwesome6SolidIconName,
 } from '@react-native-vector-icons/fontawesome6/static';
+import { memo } from 'react';
 import { useTheme } from '../theme/ThemeProvider';
 import type { ColorName } from '../theme/tokens';
 
@@ -14,9 +15,9 @@ interface IconProps {
 }
 
 /** Decorative: the surrounding text or control carries the accessible name. */
-export function Icon({ name, size = 16, color = 'primary' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 16, color = 'primary' }: IconProps) {
   const { colors } = useTheme();
   return (
     <FontAwesome6 aria-hidden iconStyle="solid" name={name} size={size} color={colors[color]} />
   );
-}
+});

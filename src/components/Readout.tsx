@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing, typography, type ColorName } from '../theme/tokens';
 import { Text } from './Text';
@@ -25,7 +26,7 @@ export interface ReadoutProps {
 }
 
 /** A number with a small unit. It reserves width per digit, so the unit stays put as values change. */
-export function Readout({
+export const Readout = memo(function Readout({
   value,
   unit,
   size = 'medium',
@@ -50,7 +51,7 @@ export function Readout({
       ) : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radii, spacing } from '../theme/tokens';
@@ -12,7 +12,7 @@ interface StatTileProps extends Pick<ReadoutProps, 'value' | 'unit' | 'color'> {
   label: string;
 }
 
-export function StatTile({ label, ...readout }: StatTileProps) {
+export const StatTile = memo(function StatTile({ label, ...readout }: StatTileProps) {
   const styles = useStyles();
   // Sized by character count, not by measured width, so that a live value does not move the tiles.
   const readoutLength = [readout.value, readout.unit].filter(Boolean).join(' ').length;
@@ -31,7 +31,7 @@ export function StatTile({ label, ...readout }: StatTileProps) {
       <Readout size="small" {...readout} />
     </View>
   );
-}
+});
 
 /** Lays out two or three `StatTile`s side by side. */
 export function StatRow({ children }: { children: ReactNode }) {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Unit } from '../api/types';
 import type { Tone } from '../theme/tokens';
@@ -17,7 +18,13 @@ export function getUnitTone(state: Unit['state'], isLive: boolean): Tone {
   return isLive ? TONES[state] : 'neutral';
 }
 
-export function UnitStateBadge({ state, isLive }: { state: Unit['state']; isLive: boolean }) {
+export const UnitStateBadge = memo(function UnitStateBadge({
+  state,
+  isLive,
+}: {
+  state: Unit['state'];
+  isLive: boolean;
+}) {
   const { t } = useTranslation();
   return <Badge label={t(`common.unitStates.${state}`)} tone={getUnitTone(state, isLive)} />;
-}
+});

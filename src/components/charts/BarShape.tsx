@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Rect } from 'react-native-svg';
 import { useTheme } from '../../theme/ThemeProvider';
 import type { ColorName } from '../../theme/tokens';
@@ -15,7 +16,7 @@ interface BarShapeProps {
   outlined?: boolean;
 }
 
-export function BarShape({
+export const BarShape = memo(function BarShape({
   centerX,
   width,
   valueY,
@@ -45,4 +46,4 @@ export function BarShape({
       {...appearance}
     />
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as SvgText } from 'react-native-svg';
 import { useTheme } from '../../theme/ThemeProvider';
 import { typography, type ColorName } from '../../theme/tokens';
@@ -12,7 +13,7 @@ interface ChartLabelProps {
   children: string;
 }
 
-export function ChartLabel({
+export const ChartLabel = memo(function ChartLabel({
   x,
   y,
   anchor = 'middle',
@@ -35,4 +36,4 @@ export function ChartLabel({
       </SvgText>
     </>
   );
-}
+});

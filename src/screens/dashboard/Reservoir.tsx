@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { G, Line, Path, Text as SvgText } from 'react-native-svg';
 import { useTheme } from '../../theme/ThemeProvider';
 import { typography } from '../../theme/tokens';
@@ -18,7 +19,12 @@ interface ReservoirProps {
 }
 
 /** The water between its two limit lines, and the dam. */
-export function Reservoir({ height, fraction, levelText, isLive }: ReservoirProps) {
+export const Reservoir = memo(function Reservoir({
+  height,
+  fraction,
+  levelText,
+  isLive,
+}: ReservoirProps) {
   const { colors } = useTheme();
   const minimumY = height - MINIMUM_OFFSET;
   const surfaceY = Math.min(
@@ -64,4 +70,4 @@ export function Reservoir({ height, fraction, levelText, isLive }: ReservoirProp
       </SvgText>
     </G>
   );
-}
+});

@@ -2,15 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { useHistory, type History } from '../../api/history';
 import { useStation } from '../../api/stations';
 import type { Station } from '../../api/types';
-import { ChipGroup } from '../../components/ChipGroup';
 import { EmptyState } from '../../components/EmptyState';
 import { getDisplayableData, QueryPlaceholder, QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { Skeleton } from '../../components/Skeleton';
 import type { StackScreenProps } from '../../navigation/routes';
 import { ExportButton } from './ExportButton';
 import { HistoryChart } from './HistoryChart';
+import { HistoryControls } from './HistoryControls';
 import { isGenerationMetric, isUnitMetric } from './historyDisplay';
 import { formatPeriod } from './historyPeriods';
 import { HistoryStats } from './HistoryStats';
@@ -19,9 +18,6 @@ import { PeriodSummary } from './PeriodSummary';
 import { UnitChips } from './UnitChips';
 import { UnitSplit } from './UnitSplit';
 import { useHistorySelection } from './useHistorySelection';
-
-const METRICS = ['kwh', 'kw', 'flow', 'temp', 'level', 'rain_mm', 'soc'] as const;
-const RANGES = ['day', 'week', 'month', 'year'] as const;
 
 const SKELETON = [280, 64, 120].map(height => <Skeleton key={height} height={height} />);
 
@@ -45,7 +41,6 @@ function StationHistory({ station, onBack }: { station: Station; onBack: () => v
   const { metric, range, date, unitIds } = selection;
   const query = useHistory(station.id, selection);
   const history = getDisplayableData(query);
-  const metrics = METRICS.filter(name => name !== 'soc' || station.storage !== null);
   const units =
     history?.availableUnits ?? station.units.map(({ id, name }) => ({ id, name, retired: false }));
   const emptyAction = isLatest
@@ -60,17 +55,12 @@ function StationHistory({ station, onBack }: { station: Station; onBack: () => v
       onRefresh={query.refetch}
       action={<ExportButton station={station} selection={selection} />}
     >
-      <ChipGroup
-        label={t('history.metric')}
-        options={metrics.map(value => ({ value, label: t(`history.metrics.${value}`) }))}
-        value={metric}
-        onChange={controls.setMetric}
-      />
-      <SegmentedControl
-        label={t('history.range')}
-        options={RANGES.map(value => ({ value, label: t(`history.ranges.${value}`) }))}
-        value={range}
-        onChange={controls.setRange}
+      <HistoryControls
+        metric={metric}
+        range={range}
+        hasStorage={station.storage !== null}
+        onMetricChange={controls.setMetric}
+        onRangeChange={controls.setRange}
       />
       <PeriodSummary
         title={formatPeriod(range, date, station.localDate)}
