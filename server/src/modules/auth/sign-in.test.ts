@@ -126,8 +126,9 @@ test('the data directory holds no token in plain text', async () => {
   const server = await startTestServer();
   const { token, user } = await signIn(server, EMAIL);
   const { dataDirectory } = server.context.config;
-  const contents = readdirSync(dataDirectory)
-    .map(fileName => readFileSync(join(dataDirectory, fileName), 'latin1'))
+  const contents = readdirSync(dataDirectory, { recursive: true, withFileTypes: true })
+    .filter(entry => entry.isFile())
+    .map(entry => readFileSync(join(entry.parentPath, entry.name), 'latin1'))
     .join('');
 
   expect(contents.includes(user.id)).toBe(true);
