@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useQuery, type InfiniteData } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery, type InfiniteData } from '@tanstack/react-query';
 import { api } from './client';
 import { flattenPages } from './pages';
 import { queryClient } from './queryClient';
@@ -44,6 +44,14 @@ export function useChat(chatId: string) {
         .flatMap(([, list]) => (list ? flattenPages(list) : []))
         .find(chat => chat.id === chatId),
     initialDataUpdatedAt: 0,
+  });
+}
+
+/** For a dispatcher who writes first. */
+export function useOpenChat() {
+  return useMutation({
+    mutationFn: (userId: string) => api.post('/chats', { body: { userId } }),
+    onSuccess: chat => queryClient.setQueryData(chatKeys.detail(chat.id), chat),
   });
 }
 

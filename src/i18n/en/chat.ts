@@ -5,6 +5,7 @@ export const chat = {
   serviceTeam: 'Service company',
   formerCompany: 'Former service company',
   moreStations: '{{name}} and {{count}} more',
+  openWith: 'Chat with {{name}}',
   message: 'Message',
   placeholder: 'Write a message',
   send: 'Send',
@@ -28,6 +29,8 @@ export const chat = {
     organization: 'Replied: {{text}}',
   },
   empty: {
+    dispatcherTitle: 'No messages yet',
+    dispatcher: 'They are notified of your message, and your whole team sees the reply.',
     title: 'How can we help?',
     operator: 'Say which station and unit it’s about, and what you see. A dispatcher replies here.',
     technician: 'Ask your dispatchers about an order, parts or site access. They reply here.',

@@ -8,6 +8,7 @@ export const chat: Translation<typeof english> = {
   serviceTeam: '服务公司',
   formerCompany: '原服务公司',
   moreStations: '{{name}}及另外 {{count}} 座电站',
+  openWith: '与{{name}}对话',
   message: '消息',
   placeholder: '输入消息',
   send: '发送',
@@ -30,6 +31,8 @@ export const chat: Translation<typeof english> = {
     organization: '已回复：{{text}}',
   },
   empty: {
+    dispatcherTitle: '还没有消息',
+    dispatcher: '对方会收到消息通知，本公司的调度员都能看到回复。',
     title: '需要什么帮助？',
     operator: '请说明是哪座电站、哪台机组，以及您看到的情况。调度员会在这里回复。',
     technician: '工单、备件或进站方面的问题都可以问调度员，回复会显示在这里。',

@@ -14,6 +14,7 @@ import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useAuthenticationStore } from '../../store/authentication';
+import { ChatRow } from '../chat/ChatRow';
 import { ChecklistCard } from '../orders/ChecklistCard';
 import { FlaggedWork } from '../orders/FlaggedWork';
 import { openLink } from '../orders/openLink';
@@ -57,14 +58,14 @@ export function OrderOverviewScreen({ navigation, route }: StackScreenProps<'Ord
           <Skeleton key={height} height={height} />
         ))}
       >
-        {data => data && <OverviewSections order={data} />}
+        {data => data && <OverviewSections order={data} isDispatcher={isDispatcher} />}
       </QueryView>
       {isDispatcher && order && <CancelOrderButton order={order} />}
     </Screen>
   );
 }
 
-function OverviewSections({ order }: { order: WorkOrder }) {
+function OverviewSections({ order, isDispatcher }: { order: WorkOrder; isDispatcher: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { cancellation, requestId, stationId } = order;
@@ -91,6 +92,9 @@ function OverviewSections({ order }: { order: WorkOrder }) {
         <ChecklistCard checklist={order.checklist} />
       )}
       <ListGroup>
+        {isDispatcher && order.technician && (
+          <ChatRow userId={order.technician.id} name={order.technician.displayName} />
+        )}
         {requestId && (
           <ListRow
             icon="list-check"

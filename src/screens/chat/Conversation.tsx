@@ -38,7 +38,8 @@ export function Conversation({ chat }: { chat: Chat }) {
   const loadOlderMessages = () => {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
   };
-  const closedReason = chat.userId === viewerId ? 'viewer' : chat.userRole;
+  const isOwnChat = chat.userId === viewerId;
+  const closedReason = isOwnChat ? 'viewer' : chat.userRole;
   return (
     <>
       <View style={styles.notice}>
@@ -59,8 +60,8 @@ export function Conversation({ chat }: { chat: Chat }) {
           {messages ? (
             <EmptyState
               icon="comments"
-              title={t('chat.empty.title')}
-              message={t(`chat.empty.${chat.userRole}`)}
+              title={t(isOwnChat ? 'chat.empty.title' : 'chat.empty.dispatcherTitle')}
+              message={t(`chat.empty.${isOwnChat ? chat.userRole : 'dispatcher'}`)}
             />
           ) : (
             <QueryPlaceholder query={query} skeleton={<ConversationSkeleton />} />

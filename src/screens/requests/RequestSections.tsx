@@ -7,11 +7,13 @@ import type { RequestDetail } from '../../api/repairRequests';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme/tokens';
+import { ChatRow } from '../chat/ChatRow';
 import { DiagnosisLink } from '../diagnosis/DiagnosisLink';
 import { NoteCard } from '../orders/NoteCard';
 import { ORDER_TYPE_ICONS } from '../orders/orderDisplay';
@@ -36,6 +38,7 @@ export function OwnerSections({ request }: RequestProps) {
     <>
       <Cause request={request} />
       <Response request={request} />
+      <UnitLink request={request} />
       <RequestTimeline request={request} zone={getRequestZone(request)} />
       <Submission request={request} title={t('requests.yourNote')} />
       <Reports request={request} />
@@ -51,6 +54,9 @@ export function DispatcherSections({ request }: RequestProps) {
     <>
       <Cause request={request} />
       <Submission request={request} title={t('orders.request')} />
+      <ListGroup>
+        <ChatRow userId={request.ownerId} name={request.owner.displayName} />
+      </ListGroup>
       <Response request={request} />
       <RequestReadings request={request} readings={request.readings} />
       <LiveStationCard stationId={request.stationId} />
@@ -79,6 +85,22 @@ function Cause({ request: { event, failedItems } }: RequestProps) {
       title={t('orders.followUp')}
       message={failedItems.map(item => t(`orders.checks.${item}`)).join('\n')}
     />
+  );
+}
+
+/** After a repair the owner goes on to start or resume the unit. */
+function UnitLink({ request: { stationId, unitId, unitName } }: RequestProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (unitId === null) return null;
+  return (
+    <ListGroup>
+      <ListRow
+        icon="fan"
+        title={t('alarms.detail.openUnit', { name: unitName })}
+        onPress={() => navigation.navigate('UnitDetail', { stationId, unitId })}
+      />
+    </ListGroup>
   );
 }
 

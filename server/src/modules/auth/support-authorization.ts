@@ -6,6 +6,7 @@ import { newsItems, type NewsRow } from '../news/tables.js';
 import { findDefaultOrganization } from '../organizations/organizations.js';
 import { stations } from '../stations/tables.js';
 import type { User } from './tables.js';
+import { findUser } from './users.js';
 
 /**
  * The organizations that employ the user or serve one of their stations. An operator without
@@ -39,6 +40,19 @@ export function authorizeChat({ database }: ServerContext, user: User, chatId: s
     .get();
   if (!chat) throw new ProblemError('not_found', `Chat ${chatId} does not exist`);
   return chat;
+}
+
+/** A dispatcher may write first to the organization's technicians and customers. Returns the organization's id. */
+export function authorizeChatOpening(context: ServerContext, user: User, peerId: string): string {
+  const { role, orgId } = user;
+  const peer = findUser(context, peerId);
+  const isPeerReachable =
+    role === 'dispatcher' &&
+    orgId !== null &&
+    (peer?.role === 'operator' || peer?.role === 'technician') &&
+    listOrganizationIds(context, peer).includes(orgId);
+  if (!isPeerReachable) throw new ProblemError('not_found', `User ${peerId} does not exist`);
+  return orgId;
 }
 
 export function whereNewsReadable(context: ServerContext, user: User): SQL | undefined {

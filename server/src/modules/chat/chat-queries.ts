@@ -5,7 +5,11 @@ import type { ServerContext } from '../../context.js';
 import { createPage, type Page, parseCursor } from '../../http/pagination.js';
 import { ProblemError } from '../../http/problem.js';
 import { toIsoTime } from '../../time/iso-time.js';
-import { listOrganizationIds, whereChatReadable } from '../auth/support-authorization.js';
+import {
+  authorizeChatOpening,
+  listOrganizationIds,
+  whereChatReadable,
+} from '../auth/support-authorization.js';
 import { type User, users } from '../auth/tables.js';
 import { organizations } from '../organizations/tables.js';
 import { stations } from '../stations/tables.js';
@@ -22,7 +26,7 @@ const servedStations = sql`${ownedStations} and ${stations.serviceOrganizationId
 export function listChats(context: ServerContext, user: User, query: ChatQuery): Page<Chat> {
   const side = getChatSide(user);
   const organizationIds = side === 'user' ? listOrganizationIds(context, user) : [];
-  createMissingChats(context, user, organizationIds);
+  createMissingChats(context, user.id, organizationIds);
   const lastKey = parseCursor(query.cursor, z.tuple([z.number(), z.string()]));
   const rows = selectChats(context)
     .where(
@@ -48,6 +52,17 @@ export function getChat(context: ServerContext, user: User, chatId: string): Cha
   return serializeChat(row, getChatSide(user));
 }
 
+/** The chat between the dispatcher's organization and user `peerId`, created if necessary. */
+export function openChat(context: ServerContext, dispatcher: User, peerId: string): Chat {
+  const organizationId = authorizeChatOpening(context, dispatcher, peerId);
+  createMissingChats(context, peerId, [organizationId]);
+  const row = selectChats(context)
+    .where(and(eq(chats.userId, peerId), eq(chats.organizationId, organizationId)))
+    .get();
+  if (!row) throw new Error(`The chat of user ${peerId} was not stored`);
+  return serializeChat(row, 'organization');
+}
+
 export function countUnreadMessages({ database }: ServerContext, user: User): number {
   const side = getChatSide(user);
   const row = database
@@ -64,10 +79,14 @@ function whereUnread(side: ChatSide) {
 }
 
 /** Gives each chat its id before the first message, so that the app can queue that one offline. */
-function createMissingChats(context: ServerContext, user: User, organizationIds: string[]): void {
+function createMissingChats(
+  context: ServerContext,
+  userId: string,
+  organizationIds: string[],
+): void {
   const rows = organizationIds.map(organizationId => ({
     id: randomUUID(),
-    userId: user.id,
+    userId,
     organizationId,
   }));
   if (rows.length > 0) context.database.insert(chats).values(rows).onConflictDoNothing().run();

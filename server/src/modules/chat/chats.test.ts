@@ -11,6 +11,23 @@ import {
 import type { Page } from '../../http/pagination.js';
 import type { Chat } from './schemas.js';
 
+describe('opening a chat', () => {
+  it.each(['operator', 'technician'])('lets a dispatcher write first to the %s', async role => {
+    const fixture = await startSupportFixture();
+    const { dispatcher, [role]: peer } = fixture;
+    const { body: chat } = await dispatcher.post<Chat>('/chats', { userId: peer.user.id });
+    await postMessage(dispatcher, chat.id, 'Is the gate open?');
+    expect(await listChats(peer)).toMatchObject([{ id: chat.id, unreadCount: 1 }]);
+  });
+
+  it('refuses an owner whom the organization does not serve', async () => {
+    const { server, dispatcher } = await startSupportFixture();
+    const owner = server.signInOperator();
+    insertStation(server, owner, null);
+    expect((await dispatcher.post('/chats', { userId: owner.user.id })).status).toBe(404);
+  });
+});
+
 describe("a user's chats", () => {
   it('has one chat per organization that serves a station', async () => {
     const { server, organization, operator } = await startSupportFixture();

@@ -7,12 +7,13 @@ import {
 } from '../../http/openapi.js';
 import { pageQuerySchema } from '../../http/pagination.js';
 import { createRouter } from '../../http/router.js';
-import { countUnreadMessages, getChat, listChats } from './chat-queries.js';
+import { countUnreadMessages, getChat, listChats, openChat } from './chat-queries.js';
 import { listMessages, markChatRead } from './message-history.js';
 import {
   chatMessageCreationSchema,
   chatMessagePageSchema,
   chatMessageSchema,
+  chatOpeningSchema,
   chatPageSchema,
   chatQuerySchema,
   chatSchema,
@@ -37,6 +38,17 @@ chatRoutes.openapi(
     },
   }),
   c => c.json(listChats(c.var.context, c.var.user, c.req.valid('query')), 200),
+);
+
+chatRoutes.openapi(
+  createRoute({
+    method: 'post',
+    path: '/chats',
+    operationId: 'openChat',
+    request: { body: describeJsonBody(chatOpeningSchema) },
+    responses: chatResponses,
+  }),
+  c => c.json(openChat(c.var.context, c.var.user, c.req.valid('json').userId), 200),
 );
 
 chatRoutes.openapi(

@@ -49,6 +49,10 @@ export const chatQuerySchema = pageQuerySchema.extend({
   filter: z.enum(['all', 'unread']).default('all'),
 });
 
+export const chatOpeningSchema = z.object({
+  userId: z.string().describe("A customer or technician of the dispatcher's organization."),
+});
+
 export const chatMessageCreationSchema = z
   .object({
     id: clientIdSchema.describe('Chosen by the client. A repeated id returns the stored message.'),

@@ -19,16 +19,20 @@ export function getRequest(context: ServerContext, user: User, requestId: string
   const { database } = context;
   const { stationId } = authorizeRequest(context, user, requestId);
   const request = loadRequests(database, [requestId]).get(requestId);
-  const owner = database
-    .select({ displayName: users.displayName, phone: users.phone, email: users.email })
+  const ownership = database
+    .select({
+      ownerId: users.id,
+      owner: { displayName: users.displayName, phone: users.phone, email: users.email },
+    })
     .from(stations)
     .innerJoin(users, eq(users.id, stations.ownerId))
     .where(eq(stations.id, stationId))
     .get();
-  if (!request || !owner) throw new Error(`Repair request ${requestId} has no station or owner`);
+  if (!request || !ownership)
+    throw new Error(`Repair request ${requestId} has no station or owner`);
   return {
     ...request,
-    owner,
+    ...ownership,
     readings: findRequestReadings(context, requestId),
     timeline: getTimeline(context, requestId),
     orders: listRequestOrders(context, requestId),

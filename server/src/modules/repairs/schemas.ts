@@ -84,6 +84,7 @@ const requestOrderSchema = workReportSchema
 export const requestDetailSchema = requestSchema
   .extend({
     owner: contactSchema,
+    ownerId: z.string(),
     readings: z.union([readingsAroundSchema, z.null()]).describe('Null for a follow-up.'),
     timeline: z.array(timelineEntrySchema).describe('Oldest first.'),
     orders: z

@@ -21,6 +21,13 @@ const ownChatsOnly: RouteExpectation = {
 export const expectations: AccessExpectations = {
   routes: {
     'GET /chats': ownChatsOnly,
+    'POST /chats': {
+      outsiders: 404,
+      prepare: ({ dispatcher, operator }) => ({
+        insider: dispatcher,
+        body: { userId: operator.user.id },
+      }),
+    },
     'GET /unread-message-count': ownChatsOnly,
     'GET /chats/{id}': expectChatHidden(),
     'GET /chats/{id}/messages': expectChatHidden(),

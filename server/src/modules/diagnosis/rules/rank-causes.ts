@@ -23,6 +23,7 @@ const RULES_BY_ALARM: Partial<Record<string, Rule[]>> = {
   'level lt': LOW_LEVEL_RULES,
   mode_shortfall: LOW_OUTPUT_RULES,
   'kw lt': LOW_OUTPUT_RULES,
+  'kwh lt': LOW_OUTPUT_RULES,
   'flow lt': LOW_OUTPUT_RULES,
   storage_charge_low: STORAGE_RULES,
   mode_storage_failed: STORAGE_RULES,
