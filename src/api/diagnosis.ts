@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, queryOptions, useQuery } from '@tanstack/react-query';
 import { MINUTE_MS, SECOND_MS } from '../format/times';
 import { api } from './client';
 import type { Schemas, Unit } from './types';
@@ -13,11 +13,17 @@ const CLOSE_UP_AFTER_MS = 15 * MINUTE_MS;
 const LOAD_STEP_COUNT = 10;
 
 /** Without `span`, the server picks the one that suits the event. A new event refetches it. */
-export function useDiagnosis(eventId: string, span: DiagnosisSpan | undefined) {
-  return useQuery({
+export function getDiagnosisQuery(eventId: string, span?: DiagnosisSpan) {
+  return queryOptions({
     queryKey: ['event', 'diagnosis', eventId, span ?? null],
     queryFn: ({ signal }) =>
       api.get('/events/{id}/diagnosis', { path: { id: eventId }, query: { span }, signal }),
+  });
+}
+
+export function useDiagnosis(eventId: string, span: DiagnosisSpan | undefined) {
+  return useQuery({
+    ...getDiagnosisQuery(eventId, span),
     placeholderData: keepPreviousData,
     refetchInterval: ({ state: { data, dataUpdatedAt } }) =>
       data?.span === 'close' &&

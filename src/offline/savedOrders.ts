@@ -1,4 +1,5 @@
 import { QueryObserver } from '@tanstack/react-query';
+import { getDiagnosisQuery } from '../api/diagnosis';
 import { orderKeys, type WorkOrder } from '../api/orderCache';
 import { assignedOrdersQuery, getOrderReadingsQuery } from '../api/orders';
 import { queryClient } from '../api/queryClient';
@@ -25,13 +26,16 @@ async function downloadPhotos(signal: AbortSignal): Promise<void> {
   }
 }
 
-async function prefetchReadings(orders: WorkOrder[], signal: AbortSignal): Promise<void> {
+async function prefetchEvidence(orders: WorkOrder[], signal: AbortSignal): Promise<void> {
   for (const { id, request } of orders) {
     if (request && !signal.aborted) await queryClient.prefetchQuery(getOrderReadingsQuery(id));
+    if (request?.eventId && !signal.aborted) {
+      await queryClient.prefetchQuery(getDiagnosisQuery(request.eventId));
+    }
   }
 }
 
-/** Keeps the open orders, their photos and readings on the phone, whichever screen shows. Returns a stop function. */
+/** Keeps the open orders, their photos, readings and likely causes on the phone, whichever screen shows. Returns a stop function. */
 export function startOrderSync(): () => void {
   const controller = new AbortController();
   const { orders, updatedAt } = orderStore.useStore.getState();
@@ -48,7 +52,7 @@ export function startOrderSync(): () => void {
     previousOrders.filter(({ id }) => !data.some(order => order.id === id)).forEach(submitDraft);
     orderStore.write({ orders: data, updatedAt: dataUpdatedAt });
     void downloadPhotos(controller.signal);
-    void prefetchReadings(data, controller.signal);
+    void prefetchEvidence(data, controller.signal);
   });
   return () => {
     controller.abort();
