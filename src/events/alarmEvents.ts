@@ -34,6 +34,7 @@ function describeExcursion(event: StationEvent, metric: AlarmMetric) {
     icon: METRICS[metric].icon,
     message: i18n.t(durationS > 0 ? 'events.valueForDuration' : 'events.value', values),
     chart: selectChart(metric, threshold),
+    relatedScreen: metric === 'level' || metric === 'rain_mm' ? ('Weather' as const) : undefined,
   };
 }
 

@@ -13,6 +13,10 @@ export interface EventDescription {
   checks?: string;
   /** The measurement that explains the event. */
   chart?: { metric: ReadingMetric; limit?: number };
+  /** Where the owner looks or acts next, besides the unit and the station. */
+  relatedScreen?: 'Weather' | 'Schedules';
+  /** True when nothing has happened yet, so that there is no cause to find. */
+  isForecast?: boolean;
 }
 
 /** By event code. */

@@ -28,6 +28,7 @@ export const SCHEDULE_EVENTS: EventDescribers = {
       returnObjects: true,
     });
     return {
+      relatedScreen: 'Schedules',
       icon: 'clock',
       title: i18n.t('schedules.events.failed', getTitleValues(event)),
       message: summary,
@@ -37,6 +38,7 @@ export const SCHEDULE_EVENTS: EventDescribers = {
     };
   },
   schedule_skipped: event => ({
+    relatedScreen: 'Schedules',
     icon: 'forward',
     title: i18n.t('schedules.events.skipped', getTitleValues(event)),
     cause: i18n.t('schedules.events.skippedCause'),

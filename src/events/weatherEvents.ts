@@ -9,6 +9,8 @@ import {
   type EventDescription,
 } from './eventDescription';
 
+const FORECAST = { relatedScreen: 'Weather', isForecast: true } as const;
+
 /** With the date, because an event stays in the list for longer than a week. */
 function formatForecastDay(event: StationEvent): string {
   const date = getTextParameter(event, 'date');
@@ -34,6 +36,7 @@ function describeLevelLimit(limit: 'maximum' | 'minimum', event: StationEvent): 
       day: formatForecastDay(event),
       level: formatQuantity('level', threshold),
     }),
+    ...FORECAST,
     icon: 'water',
     chart: { metric: 'level', limit: threshold },
   };
@@ -46,7 +49,9 @@ export const WEATHER_EVENTS: EventDescribers = {
       day: formatForecastDay(event),
       rain: formatQuantity('rain', getNumberParameter(event, 'precipMm')),
     }),
+    ...FORECAST,
     icon: 'cloud-showers-heavy',
+    chart: { metric: 'level' },
   }),
   high_inflow_forecast: event => ({
     ...i18n.t('weather.warnings.inflow', { returnObjects: true, day: formatForecastDay(event) }),
@@ -54,6 +59,7 @@ export const WEATHER_EVENTS: EventDescribers = {
       getNumberParameter(event, 'inflowM3s'),
       getNumberParameter(event, 'turbineCapacityM3s'),
     ),
+    ...FORECAST,
     icon: 'triangle-exclamation',
     chart: { metric: 'level' },
   }),

@@ -46,10 +46,10 @@ function AlarmSections({ event }: { event: StationEvent }) {
     <>
       <AlarmOverview event={event} description={description} />
       <AlarmRequestActions event={event} />
-      <DiagnosisLink eventId={event.id} />
+      <AlarmLinks event={event} relatedScreen={description.relatedScreen} />
       <AlarmReadings event={event} chart={description.chart} />
       <AlarmAdvice description={description} />
-      <AlarmLinks event={event} />
+      {!description.isForecast && <DiagnosisLink eventId={event.id} />}
     </>
   );
 }
