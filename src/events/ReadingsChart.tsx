@@ -63,6 +63,7 @@ export function ReadingsChart({ readings, zone, unitId, chart }: ReadingsChartPr
             : [{ value: limit, label: t('events.chart.limit', { value: formatValue(limit) }) }]
         }
         markerX={Date.parse(readings.ts)}
+        minAxisSpan={METRICS[metric].minAxisSpan}
         height={200}
       />
     </>

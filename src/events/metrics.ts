@@ -12,6 +12,8 @@ interface MetricStyle {
   icon: IconName;
   tone: Tone;
   maxFractionDigits: number;
+  /** The least range of a chart's axis, so that sensor noise does not look like a sharp change. */
+  minAxisSpan: number;
 }
 
 export const METRICS: Record<AlarmMetric, MetricStyle> = {
@@ -20,13 +22,32 @@ export const METRICS: Record<AlarmMetric, MetricStyle> = {
     icon: 'temperature-high',
     tone: 'temperature',
     maxFractionDigits: 1,
+    minAxisSpan: 6,
   },
-  kw: { kind: 'power', icon: 'bolt', tone: 'success', maxFractionDigits: 1 },
-  kwh: { kind: 'energy', icon: 'chart-column', tone: 'success', maxFractionDigits: 1 },
-  flow: { kind: 'flow', icon: 'droplet', tone: 'water', maxFractionDigits: 2 },
-  level: { kind: 'level', icon: 'water', tone: 'water', maxFractionDigits: 2 },
-  soc: { kind: 'percent', icon: 'battery-half', tone: 'storage', maxFractionDigits: 1 },
-  rain_mm: { kind: 'rain', icon: 'cloud-showers-heavy', tone: 'info', maxFractionDigits: 1 },
+  kw: { kind: 'power', icon: 'bolt', tone: 'success', maxFractionDigits: 1, minAxisSpan: 20 },
+  kwh: {
+    kind: 'energy',
+    icon: 'chart-column',
+    tone: 'success',
+    maxFractionDigits: 1,
+    minAxisSpan: 20,
+  },
+  flow: { kind: 'flow', icon: 'droplet', tone: 'water', maxFractionDigits: 2, minAxisSpan: 0.2 },
+  level: { kind: 'level', icon: 'water', tone: 'water', maxFractionDigits: 2, minAxisSpan: 0.2 },
+  soc: {
+    kind: 'percent',
+    icon: 'battery-half',
+    tone: 'storage',
+    maxFractionDigits: 1,
+    minAxisSpan: 10,
+  },
+  rain_mm: {
+    kind: 'rain',
+    icon: 'cloud-showers-heavy',
+    tone: 'info',
+    maxFractionDigits: 1,
+    minAxisSpan: 2,
+  },
 };
 
 export function isAlarmMetric(name: string | undefined): name is AlarmMetric {

@@ -26,6 +26,8 @@ interface LineChartProps {
   /** Draws a vertical line, such as at the time of an event. */
   markerX?: number;
   includeZero?: boolean;
+  /** The least range of the value axis. */
+  minAxisSpan?: number;
   height?: number;
 }
 
@@ -38,6 +40,7 @@ export function LineChart({
   limits = [],
   markerX,
   includeZero,
+  minAxisSpan,
   height = 220,
 }: LineChartProps) {
   const { t } = useTranslation();
@@ -71,7 +74,7 @@ export function LineChart({
     });
 
   const renderChart = (width: number, touchX: number | null) => {
-    const plot = createPlot(yValues, width, height);
+    const plot = createPlot(yValues, width, height, minAxisSpan);
     const scaleX = createLinearScale(xDomain, [plot.left, plot.right]);
     const scales = { scaleX, scaleY: plot.scaleY };
     const selected =

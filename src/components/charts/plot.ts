@@ -1,5 +1,5 @@
 import { formatNumber } from '../../format/quantities';
-import { createAxis, createLinearScale, getExtent, type Scale } from './scales';
+import { createAxis, createLinearScale, getExtent, widenInterval, type Scale } from './scales';
 
 const X_LABELS_HEIGHT = 22;
 const UNIT_LABEL_HEIGHT = 28;
@@ -21,8 +21,9 @@ export function createPlot(
   values: readonly (number | null | undefined)[],
   width: number,
   height: number,
+  minAxisSpan = 0,
 ): Plot {
-  const axis = createAxis(getExtent(values));
+  const axis = createAxis(widenInterval(getExtent(values), minAxisSpan));
   const bottom = height - X_LABELS_HEIGHT;
   const scaleY = createLinearScale(axis.domain, [bottom, UNIT_LABEL_HEIGHT]);
   const ticks = axis.ticks.map(tick => ({

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createAxis, createLinearScale, findNearest, getExtent } from './scales';
+import { createAxis, createLinearScale, findNearest, getExtent, widenInterval } from './scales';
 
 test.each([
   [
@@ -59,4 +59,13 @@ test('a zero-width domain maps to the middle of the range', () => {
 
 test('finds the nearest item', () => {
   expect(findNearest([0, 10, 20], item => Math.abs(item - 13))).toBe(10);
+});
+
+test.each([
+  { interval: [64, 65], expected: [61.5, 67.5] },
+  { interval: [0, 1], expected: [0, 6] },
+  { interval: [-3, -3], expected: [-6, 0] },
+  { interval: [40, 70], expected: [40, 70] },
+])('a minimum span of 6 turns $interval into $expected', ({ interval, expected }) => {
+  expect(widenInterval(interval, 6)).toEqual(expected);
 });

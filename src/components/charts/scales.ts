@@ -36,6 +36,14 @@ export function getExtent(values: readonly (number | null | undefined)[]): Inter
   ];
 }
 
+/** Widens the interval around its middle to `minSpan`. A non-negative interval stays so. */
+export function widenInterval([minimum, maximum]: Interval, minSpan: number): Interval {
+  if (maximum - minimum >= minSpan) return [minimum, maximum];
+  const centredStart = (minimum + maximum - minSpan) / 2;
+  const start = minimum >= 0 ? Math.max(0, centredStart) : centredStart;
+  return [start, start + minSpan];
+}
+
 /** An axis that covers the interval, with ticks at multiples of 1, 2 or 5 times a power of ten. */
 export function createAxis([minimum, maximum]: Interval): Axis {
   // A constant series still needs a span; rounding noise counts as constant.

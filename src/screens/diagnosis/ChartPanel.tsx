@@ -8,7 +8,7 @@ import { createPlot, type Plot } from '../../components/charts/plot';
 import type { Scale } from '../../components/charts/scales';
 import { SeriesShape } from '../../components/charts/SeriesShape';
 import { Text } from '../../components/Text';
-import { formatMetricValue } from '../../events/metrics';
+import { formatMetricValue, METRICS } from '../../events/metrics';
 import { MISSING_VALUE } from '../../format/quantities';
 import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
@@ -37,7 +37,11 @@ export function ChartPanel({ panel, timeAxis, cursor, width }: ChartPanelProps) 
   const plot = useMemo(() => {
     const values = panel.series.flatMap(({ points }) => points.map(({ y }) => y));
     const limits = panel.limits.map(({ value }) => value);
-    return { ...createPlot([...values, ...limits], width, CHART_HEIGHT), left: timeAxis.left };
+    const { minAxisSpan } = METRICS[panel.metric];
+    return {
+      ...createPlot([...values, ...limits], width, CHART_HEIGHT, minAxisSpan),
+      left: timeAxis.left,
+    };
   }, [panel, timeAxis, width]);
   const x = timeAxis.scaleX(cursor.x);
   const readings = panel.series.map(({ label, color, points }) => {

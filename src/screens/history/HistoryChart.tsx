@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { BarChart } from '../../components/charts/BarChart';
 import { LineChart } from '../../components/charts/LineChart';
 import { Text } from '../../components/Text';
+import { METRICS } from '../../events/metrics';
 import { formatNumber, formatQuantity, formatQuantityParts } from '../../format/quantities';
 import { spacing } from '../../theme/tokens';
 import {
@@ -77,6 +78,7 @@ function MeanLines({ history, stationId, ...limits }: HistoryChartProps) {
         formatX={index => formatInterval(history, index)}
         xTicks={buildTicks(history)}
         limits={buildLimits(history, limits, rules)}
+        minAxisSpan={METRICS[history.metric].minAxisSpan}
         includeZero={kind !== 'level' && kind !== 'temperature'}
       />
       <ChartNote text={hasBand ? t('history.chart.band') : null} />
