@@ -204,3 +204,20 @@ test('removing a technician leaves the order unassigned and replaces the invitat
   await page.getByRole('radio', { name: 'Unassigned 1' }).click();
   await expect(page.getByText('Nobody assigned')).toBeVisible();
 });
+
+test('a dispatcher writes first to the owner of a request', async ({
+  backend,
+  operator,
+  openPhone,
+}) => {
+  const { dispatcher, addStation } = await createOrganization(backend, operator);
+  const { id: stationId } = await addStation();
+  await operator.api.post('/repair-requests', { id: crypto.randomUUID(), stationId });
+  const page = await openPhone({ account: dispatcher });
+  await openCard(page, /Stone Creek/);
+  await openCard(page, /^Chat with/);
+  await expect(page.getByText('No messages yet')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Message' }).fill('Is the gate open?');
+  await pressButton(page, 'Send');
+  await expect.poll(() => operator.api.get('/unread-message-count')).toEqual({ count: 1 });
+});
