@@ -69,6 +69,7 @@ function whereStationMatches(searchText: string): SQL | undefined {
   if (searchText === '') return undefined;
   return or(
     sql`instr(${stations.searchName}, ${searchText}) > 0`,
-    eq(stations.gatewaySerial, searchText.toUpperCase()),
+    // Through the id, so that a search scans only the name index and not every station's row.
+    sql`${stations.id} = (select id from stations where gateway_serial = ${searchText.toUpperCase()})`,
   );
 }
