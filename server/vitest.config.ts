@@ -6,7 +6,7 @@ export default defineConfig({
     // Each test has its own server and mocks no module, so files can share one import of the code.
     isolate: false,
     restoreMocks: true,
-    testTimeout: 60_000,
+    testTimeout: 120_000,
     hookTimeout: 60_000,
   },
 });

@@ -50,9 +50,10 @@ export function runAfterCommit(database: Database, callback: () => void): void {
 
 /**
  * Commits `work` without an fsync. It survives a crash of the process, and a power loss only after
- * the next ordinary commit. SQLite refuses the change of `synchronous` inside a transaction.
+ * the next ordinary commit. Inside a transaction, `work` shares that transaction's commit.
  */
 export function runWithoutSync(database: Database, work: () => void): void {
+  if (database.$client.inTransaction) return work();
   database.$client.exec('PRAGMA synchronous = NORMAL');
   try {
     work();

@@ -1,6 +1,6 @@
 import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
-import type { Database } from '../../database/database.js';
+import { type Database, runWithoutSync } from '../../database/database.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
 import { commands } from '../commands/tables.js';
 import { listExclusions } from '../exclusions/exclusions.js';
@@ -99,7 +99,10 @@ export function loadController(
 export function saveController(database: Database, controller: StoredController): void {
   const stateJson = JSON.stringify(controller.durable);
   if (stateJson === controller.savedStateJson) return;
-  getQueries(database).upsertState.run({ stationId: controller.stationId, stateJson });
+  // This runs on the frame path. The commit of the next command makes it durable.
+  runWithoutSync(database, () =>
+    getQueries(database).upsertState.run({ stationId: controller.stationId, stateJson }),
+  );
   controller.savedStateJson = stateJson;
 }
 
