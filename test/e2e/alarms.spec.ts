@@ -28,7 +28,7 @@ test('check 8: a rule of temp > 70 for 10 s lists and pushes a critical event', 
     name: 'Critical, Unit 2 is running hot, 75 °C for 10 s, limit 70 °C',
   });
   await card.click();
-  await expect(page.getByText('Likely cause')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Likely cause' })).toBeVisible();
   await getButton(page, 'Acknowledge').click();
   await expect(page.getByText(/^Acknowledged by/)).toBeVisible();
 
