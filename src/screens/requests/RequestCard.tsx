@@ -26,7 +26,7 @@ export function RequestCard({ request }: { request: RepairRequest }) {
       ) : null}
       <View style={styles.footer}>
         <Badge {...getStatusBadge(request)} />
-        <AgeLabel instant={request.createdAt} isQualified />
+        <AgeLabel instant={request.createdAt} isQualified={request.status !== 'open'} />
       </View>
     </Card>
   );

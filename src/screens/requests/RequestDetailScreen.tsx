@@ -60,7 +60,7 @@ export function RequestDetailScreen({ navigation, route }: StackScreenProps<'Req
           <>
             <View style={styles.status}>
               <Badge {...getStatusBadge(data)} />
-              <AgeLabel instant={data.createdAt} isQualified />
+              <AgeLabel instant={data.createdAt} isQualified={data.status !== 'open'} />
             </View>
             <Sections request={data} />
           </>

@@ -121,3 +121,36 @@ defineScene(
     await capture(page, 'request-queued');
   },
 );
+
+defineScene('no requests', async ({ backend, operator, openPhone, t, capture }) => {
+  const plant = { units: Array.from({ length: 16 }, () => ({})) };
+  const station = await backend.createStation(operator, { plant });
+  const page = await openPhone({ account: operator });
+  await openCard(page, station.name);
+  await pressButton(page, t('shortcuts.repair'));
+  await page.getByText(t('requests.form.unit')).waitFor();
+  await capture(page, 'request-form-16-units');
+  await pressButton(page, t('requests.title'));
+  await page.getByText(t('requests.empty.all')).waitFor();
+  await capture(page, 'request-list-empty');
+});
+
+defineScene(
+  'order changes',
+  async ({ backend, operator, openPhone, t, captureStates, capture }) => {
+    const organization = await createOrganization(backend, operator);
+    const technician = await organization.addTechnician('North crew');
+    const order = await organization.createOrder(await organization.addStation(), technician);
+    const page = await openPhone({ account: organization.dispatcher });
+    await captureStates(page, 'new-order', {
+      path: `/work-orders/${order.id}`,
+      open: () => openCard(page, /North crew/),
+      largeText: true,
+    });
+    await pressButton(page, t('board.order.cancel'));
+    await capture(page, 'order-cancel');
+    await pressButton(page, t('board.order.keep'));
+    await pressButton(page, t('board.order.change'));
+    await capture(page, 'order-change');
+  },
+);

@@ -22,7 +22,7 @@ defineScene('demo forecast', async ({ backend, openPhone, t, capture }) => {
   await capture(page, 'forecast', { largeText: true });
   await backend.setWeather(serial, 'normal');
   if (Number(process.env.DEMO_HISTORY_DAYS) < MIN_CALIBRATION_DAY_COUNT) return;
-  await page.getByText(t('weather.outlook.generation'), { exact: true }).click();
+  await page.getByRole('radio', { name: t('weather.outlook.generation') }).click();
   await capture(page, 'generation');
 });
 
