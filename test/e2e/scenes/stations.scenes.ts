@@ -37,12 +37,20 @@ defineScene('list states', async ({ backend, operator, openPhone, t, capture, ca
 });
 
 defineScene('200 stations', async ({ backend, operator, openPhone, t, capture }) => {
-  const names = Array.from({ length: FLEET_SIZE }, (_, index) => `Cascade ${index + 1}`);
-  const plant = { units: [{ running: true }] };
-  await Promise.all(
-    names.map(name => backend.createStation(operator, { plant, settings: { name } })),
-  );
-  const page = await openPhone({ account: operator });
+  const station = await backend.createStation(operator, { plant: { units: [{ running: true }] } });
+  // 200 simulated gateways would slow every other scene, so the response repeats one station.
+  const items = Array.from({ length: FLEET_SIZE }, (_, index) => ({
+    ...station,
+    id: index === 0 ? station.id : crypto.randomUUID(),
+    name: `Cascade ${index + 1}`,
+  }));
+  const isUnfilteredList = url =>
+    url.pathname === '/api/stations' && !url.searchParams.has('search');
+  const page = await openPhone({
+    account: operator,
+    beforeLoad: page =>
+      page.route(isUnfilteredList, route => route.fulfill({ json: { items, nextCursor: null } })),
+  });
   await page.getByText(t('stations.outputNow')).first().waitFor();
   await capture(page, 'fleet');
   await page.getByPlaceholder(t('stations.search')).fill('Maple');
