@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { createUser } from '../../test/factories';
 import { createFakeNotifications } from '../../test/fakeNotifications';
 import { createFakePlatform } from '../../test/fakePlatform';
@@ -24,7 +25,10 @@ const listMessages = (server, type) => server.messages.filter(message => message
 const waitForConfirmations = (server, count) =>
   waitFor(() => expect(listMessages(server, 'notification.confirm')).toHaveLength(count));
 
-afterEach(() => focusManager.setFocused(undefined));
+afterEach(() => {
+  AppState.currentState = 'active';
+  focusManager.setFocused(undefined);
+});
 
 describe('delivery', () => {
   it('displays a repeated notification once, and confirms it each time', async () => {
@@ -111,7 +115,7 @@ describe('language and time zone', () => {
   });
 
   it('leaves them to the other phone while in the background', async () => {
-    focusManager.setFocused(false);
+    AppState.currentState = 'background';
     const { server, user } = await startWithUser({ language: 'zh' });
     await waitFor(() => expect(server.listRequests('GET /me')).toHaveLength(1));
     expect(server.listRequests('PATCH /me')).toEqual([]);
