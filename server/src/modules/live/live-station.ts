@@ -1,4 +1,11 @@
-export const UNIT_STATES = ['stopped', 'starting', 'running', 'stopping', 'fault', 'offline'] as const;
+export const UNIT_STATES = [
+  'stopped',
+  'starting',
+  'running',
+  'stopping',
+  'fault',
+  'offline',
+] as const;
 export const CONTROL_MODES = ['remote', 'local'] as const;
 export const STORAGE_STATES = ['idle', 'charging', 'discharging', 'fault'] as const;
 
