@@ -6,7 +6,6 @@
   display: grid;
   gap: 2px;
   padding: 12px 16px;
-  border: 0;
   border-left: 6px solid #60a5fa;
   border-radius: 18px;
   background: #2b3140;
@@ -15,7 +14,6 @@
   font:
     13px/1.4 Poppins-Regular,
     sans-serif;
-  text-align: left;
   cursor: pointer;
 }
 

@@ -32,7 +32,10 @@ function removeBanner(): void {
 /** Like a phone, the page shows one banner at a time. */
 function showBanner({ title, body, level, target }: AppNotification): void {
   removeBanner();
-  const banner = Object.assign(document.createElement('button'), { className: 'notification' });
+  const banner = Object.assign(document.createElement('div'), {
+    className: 'notification',
+    role: 'status',
+  });
   Object.assign(banner.dataset, { testid: 'notification', level });
   banner.append(
     Object.assign(document.createElement('strong'), { textContent: title }),

@@ -9,7 +9,7 @@ test('check 8: a rule of temp > 70 for 10 s lists and pushes a critical event', 
   openPhone,
 }) => {
   const station = await backend.createStation(operator, { plant: PLANT });
-  const page = await openPhone({ account: operator });
+  const page = await openPhone({ account: operator, keepsNotifications: true });
   await page.getByRole('button', { name: station.name }).click();
   await getButton(page, 'Alarms').click();
   await getButton(page, 'Rules').click();

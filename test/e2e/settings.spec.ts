@@ -23,7 +23,7 @@ test('shows an alarm that came while the app was closed once, and opens it', asy
     })
     .toBe('critical');
 
-  const page = await openPhone({ account: operator });
+  const page = await openPhone({ account: operator, keepsNotifications: true });
   await page.getByTestId('notification').filter({ hasText: 'Stone Creek' }).click();
   await expect(page.getByRole('button', { name: 'Acknowledge' })).toBeVisible();
 
@@ -34,7 +34,7 @@ test('shows an alarm that came while the app was closed once, and opens it', asy
 });
 
 test("sends a test notification in the phone's language", async ({ operator, openPhone }) => {
-  const page = await openSettings(await openPhone({ account: operator }));
+  const page = await openSettings(await openPhone({ account: operator, keepsNotifications: true }));
   await page.getByText('简体中文').click();
   await expect
     .poll(() => operator.api.get('/me'))

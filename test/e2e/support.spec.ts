@@ -20,8 +20,8 @@ test('an operator connects a service company and chats with its dispatcher', asy
 }) => {
   const { dispatcher, organization } = await createServiceTeam(backend);
   await backend.createStation(operator);
-  const operatorPage = await openPhone({ account: operator });
-  const dispatcherPage = await openPhone({ account: dispatcher });
+  const operatorPage = await openPhone({ account: operator, keepsNotifications: true });
+  const dispatcherPage = await openPhone({ account: dispatcher, keepsNotifications: true });
 
   await getTab(operatorPage, 'Support').click();
   await operatorPage.getByRole('button', { name: 'Service companies' }).click();
@@ -92,7 +92,6 @@ test('scrolling up loads older messages', async ({ backend, openPhone }) => {
   for (let index = 1; index <= 55; index++) await postMessage(dispatcher, chatId, `Note ${index}`);
   const page = await openPhone({ account: technician });
   await getTab(page, 'Support').click();
-  // The last message is also in a notification banner.
   await expect(getText(page, 'Note 54')).toBeInViewport();
   await getText(page, 'Note 54').hover();
   await expect(async () => {
@@ -103,7 +102,7 @@ test('scrolling up loads older messages', async ({ backend, openPhone }) => {
 
 test('a dispatcher publishes, edits and withdraws an article', async ({ backend, openPhone }) => {
   const { technician, dispatcher } = await createServiceTeam(backend);
-  const readerPage = await openPhone({ account: technician });
+  const readerPage = await openPhone({ account: technician, keepsNotifications: true });
   const page = await openPhone({ account: dispatcher });
   await getTab(page, 'News').click();
   await getButton(page, 'Write an article').click();

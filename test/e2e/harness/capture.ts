@@ -5,14 +5,12 @@ import { auditScreen } from './screenAudit';
 
 export const SCENE_WIDTHS: Record<Language, number> = { en: 360, zh: 430 };
 const TRANSITION_MS = 400;
-const HIDDEN_NOTIFICATION_CSS = '.notification { visibility: hidden; }';
 
 export interface CaptureOptions {
   /** Adds a picture with the largest supported system text. */
   largeText?: boolean;
   /** Adds a picture at the other language's width. */
   otherWidth?: boolean;
-  showNotification?: boolean;
 }
 
 export type Capture = (page: Page, name: string, options?: CaptureOptions) => Promise<void>;
@@ -24,7 +22,6 @@ export function createCapture(pathPrefix: string, language: Language): Capture {
       await page.waitForTimeout(TRANSITION_MS);
       await page.screenshot({
         path: `${pathPrefix}-${name}-${variant}-${language}.png`,
-        style: options.showNotification ? undefined : HIDDEN_NOTIFICATION_CSS,
       });
     }
 

@@ -6,6 +6,13 @@ import { createPhoneContext, type PhoneOptions } from './phone';
 interface OpenPhoneOptions extends PhoneOptions {
   /** Runs before the app loads, for example to intercept its first requests. */
   beforeLoad?: (page: Page) => Promise<unknown>;
+  /** A banner repeats text of the app at an unpredictable moment, so by default it is dismissed. */
+  keepsNotifications?: boolean;
+}
+
+function dismissNotifications(): void {
+  const observer = new MutationObserver(() => document.querySelector('.notification')?.remove());
+  observer.observe(document, { childList: true, subtree: true });
 }
 
 export interface Fixtures {
@@ -38,6 +45,7 @@ export const test = baseTest.extend<Fixtures>({
       contexts.push(context);
       const page = await context.newPage();
       collectPageErrors(page, errors);
+      if (!options?.keepsNotifications) await page.addInitScript(dismissNotifications);
       await options?.beforeLoad?.(page);
       await page.goto('/app.html');
       return page;

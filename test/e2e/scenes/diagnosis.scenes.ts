@@ -69,8 +69,6 @@ defineScene('trip', async ({ backend, operator, openPhone, t, captureStates }) =
     .toMatchObject({ items: [{ status: 'done' }] });
   await backend.setSwitches(station.gatewaySerial, { units: { u1: { tripped: true } } });
   const page = await openPhone({ account: operator, height: 2100 });
-  await page.getByTestId('notification').first().waitFor();
-  await page.reload();
   await page.getByRole('tab', { name: t('common.tabs.Alarms') }).click();
   await page.getByLabel(new RegExp(`^${t('components.alarmLevels.critical')}.+Unit 1`)).click();
   await captureStates(page, 'trip', {

@@ -39,6 +39,7 @@ defineScene('operator', async ({ backend, operator, openPhone, t, capture, captu
 
 defineScene('technician', async ({ backend, openPhone, t, capture }) => {
   const page = await openPhone({
+    keepsNotifications: true,
     account: await backend.createAccount({ role: 'technician' }),
     beforeLoad: setNotificationStatus({ permission: 'undetermined' }),
   });
@@ -51,5 +52,5 @@ defineScene('technician', async ({ backend, openPhone, t, capture }) => {
   await pressRow(page, t('settings.notificationsHint'));
   await pressRow(page, t('notifications.test'));
   await page.getByTestId('notification').waitFor();
-  await capture(page, 'test-notification', { showNotification: true });
+  await capture(page, 'test-notification');
 });
