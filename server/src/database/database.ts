@@ -4,6 +4,8 @@ import { definePreparedQuery } from './prepared-query.js';
 import { getMigrationsDirectory, openSqlite } from './sqlite.js';
 
 export const DATABASE_FILE_NAME = 'headrace.sqlite';
+/** 16 MB. */
+const CHECKPOINT_PAGE_COUNT = 4000;
 
 /** The business data. Telemetry has a file of its own. */
 export type Database = ReturnType<typeof openDatabase>;
@@ -20,6 +22,8 @@ export function openDatabase(dataDirectory: string) {
     join(dataDirectory, DATABASE_FILE_NAME),
     getMigrationsDirectory('main'),
   );
+  // Commands rewrite the same few index pages, so a longer WAL saves most of the checkpoints' writes.
+  connection.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGE_COUNT}`);
   return drizzle(connection, { casing: 'snake_case' });
 }
 

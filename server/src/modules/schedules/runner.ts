@@ -10,7 +10,7 @@ import { publishScheduleChange } from './schedule-records.js';
 import { type ScheduleRow, schedules } from './tables.js';
 
 /** Runs that share one commit. Frames, and so alarms, are handled between two batches. */
-const BATCH_SIZE = 100;
+const BATCH_SIZE = 200;
 /** After a server start, gateways get this long to reconnect before they count as offline. */
 const RECONNECT_TIMEOUT_MS = MINUTE_MS;
 /** How long past its time a run waits for the end of its station's backfill. */
