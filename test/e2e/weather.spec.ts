@@ -1,6 +1,6 @@
 import { expect, test } from './harness/fixtures';
 
-// A weather switch applies to a whole cell, so each test has its own latitude.
+// A weather switch applies to a whole cell, so each test and repetition has its own latitude.
 
 async function openWeather(page, station) {
   await page.getByRole('button', { name: `${station.name}.` }).click();
@@ -12,7 +12,8 @@ test('acceptance check 11: in a weather outage the cached forecast shows with it
   operator,
   openPhone,
 }) => {
-  const station = await backend.createStation(operator, { settings: { lat: 26.11 } });
+  const lat = 26.11 - test.info().repeatEachIndex;
+  const station = await backend.createStation(operator, { settings: { lat } });
   await backend.setWeather(station.gatewaySerial, 'outage');
   const { fetchedAt, days } = await operator.api.get(`/stations/${station.id}/weather`);
   const fetchTime = new Date(fetchedAt).toLocaleTimeString('en-GB', {
