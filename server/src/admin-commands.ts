@@ -66,8 +66,8 @@ const COMMANDS: AdminCommand[] = [
   {
     words: ['backup'],
     usage: 'DIRECTORY',
-    run: ({ dataDirectory }, args) =>
-      createBackup(dataDirectory, resolve(parseSingleArgument(args, 'DIRECTORY')), systemClock),
+    run: (config, args) =>
+      createBackup(config, resolve(parseSingleArgument(args, 'DIRECTORY')), systemClock),
   },
 ];
 

@@ -5,6 +5,8 @@ export interface Config {
   host: string;
   port: number;
   dataDirectory: string;
+  /** The free space that frames and photos leave to commands, alarms and sign-ins. */
+  diskReserveBytes: number;
   /** Addresses and CIDR ranges whose `X-Forwarded-For` header gives the client address. */
   trustedProxies: string[];
   signInSmsDailyLimit: number;
@@ -34,6 +36,7 @@ const serverSettingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: portSchema.default(3000),
   DATA_DIRECTORY: z.string().default('data'),
+  DISK_RESERVE_MB: z.coerce.number().int().min(0).default(1024),
   TRUST_PROXY: z
     .string()
     .transform(list => list.split(/[\s,]+/).filter(Boolean))
@@ -76,6 +79,7 @@ export function parseConfig(environment: Environment): Config {
     host: settings.HOST,
     port: settings.PORT,
     dataDirectory: resolve(settings.DATA_DIRECTORY),
+    diskReserveBytes: settings.DISK_RESERVE_MB * 1024 * 1024,
     trustedProxies: settings.TRUST_PROXY,
     signInSmsDailyLimit: settings.SIGN_IN_SMS_DAILY_LIMIT,
     logLevel: settings.LOG_LEVEL,

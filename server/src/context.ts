@@ -38,6 +38,8 @@ export interface ServerOptions {
 export interface ServerContext extends ServerOptions {
   unlockDataDirectory: () => void;
   database: Database;
+  /** Low while the free space is within `config.diskReserveBytes`. */
+  diskSpace: { isLow: boolean };
   domainEvents: DomainEvents;
   telemetry: TelemetryStore;
   liveStations: LiveStations;
@@ -61,6 +63,7 @@ export function createContext(options: ServerOptions): ServerContext {
     clock,
     unlockDataDirectory,
     database,
+    diskSpace: { isLow: false },
     domainEvents,
     telemetry: openTelemetryStore(config.dataDirectory, database, clock, domainEvents),
     liveStations: createLiveStations(database, clock, domainEvents),

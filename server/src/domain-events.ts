@@ -10,6 +10,8 @@ import type { OrderChangeEvent } from './modules/work-orders/order-records.js';
 export interface DomainEventPayloads {
   /** The user may have gained or lost access to stations or orders. */
   'access.changed': { userId: string };
+  /** Frames and photos are stored again. */
+  'disk-space.recovered': undefined;
   'token.revoked': { tokenHash: string };
   'push-client.connected': { session: Session; pushClientId: string };
   'notification.confirmed': { session: Session; id: string; displayed: boolean };

@@ -7,6 +7,7 @@ import { startAlarms } from './modules/alarms/start-alarms.js';
 import { startAuth } from './modules/auth/start-auth.js';
 import { assertNotIncompleteBackup, startRestore } from './modules/backup/restore.js';
 import { startCommandTimeouts } from './modules/commands/command-timeouts.js';
+import { startDiskSpaceMonitor } from './modules/disk-space/disk-space.js';
 import { startDispatch } from './modules/dispatch/start-dispatch.js';
 import { startEarlyWarning } from './modules/early-warning/start-early-warning.js';
 import { registerExclusionWatcher } from './modules/exclusions/exclusion-watcher.js';
@@ -58,6 +59,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   // Started in this order and stopped in reverse.
   const stopTasks: StopTask[] = [
     stopNotifications,
+    startDiskSpaceMonitor(context),
     startRestore(context),
     startAuth(context),
     startAlarms(context),

@@ -34,7 +34,11 @@ export async function startTestServer({ startTime, config, ...overrides }: TestS
   const sentPushes: RecordedPush[] = [];
   const options: ServerOptions = {
     config: {
-      ...parseConfig({ PORT: '0', DATA_DIRECTORY: createTemporaryDirectory() }),
+      ...parseConfig({
+        PORT: '0',
+        DATA_DIRECTORY: createTemporaryDirectory(),
+        DISK_RESERVE_MB: '0',
+      }),
       ...config,
     },
     clock,

@@ -25,6 +25,14 @@ export function createFrameSender(
     transport.send(JSON.stringify({ type: 'telemetry', sequence, ts, ...values }));
   }
 
+  function restartAckTimeout(): void {
+    cancelAckTimeout?.();
+    cancelAckTimeout = clock.setTimeout(
+      () => transport.reconnect(`No ack for backfill sequence ${lastBackfillSequence}`),
+      BACKFILL_ACK_TIMEOUT_MS,
+    );
+  }
+
   function sendNextBackfill(): void {
     cancelAckTimeout?.();
     const message = buildBackfillMessage(
@@ -33,10 +41,7 @@ export function createFrameSender(
     phase = message ? 'backfill' : 'live';
     if (!message) return;
     lastBackfillSequence = message.lastSequence;
-    cancelAckTimeout = clock.setTimeout(
-      () => transport.reconnect(`No ack for backfill sequence ${message.lastSequence}`),
-      BACKFILL_ACK_TIMEOUT_MS,
-    );
+    restartAckTimeout();
     transport.send(message.text);
   }
 
@@ -84,7 +89,10 @@ export function createFrameSender(
 
     handleAck(sequence: number): void {
       store.frames.deleteThrough(sequence);
-      if (phase === 'backfill' && sequence >= lastBackfillSequence) sendNextBackfill();
+      if (phase !== 'backfill') return;
+      // A server that is low on disk space repeats its last ack, and the link must stay up for commands.
+      if (sequence < lastBackfillSequence) restartAckTimeout();
+      else sendNextBackfill();
     },
 
     handleRejection(firstSequence: number, lastSequence: number): void {

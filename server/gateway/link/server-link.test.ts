@@ -24,6 +24,20 @@ describe('delivery', () => {
     ]);
   });
 
+  test('keeps the link and its frames while the server repeats an old ack', async () => {
+    const harness = await startGatewayHarness();
+    harness.connect();
+    const { connectionCount } = harness.server;
+
+    for (let ackCount = 0; ackCount < 6; ackCount++) {
+      await harness.advanceSeconds(30);
+      harness.ackFrames(0);
+    }
+
+    expect(harness.server.connectionCount).toBe(connectionCount);
+    expect(harness.getProgram().store.frames.listAfter(0, 1)[0].sequence).toBe(1);
+  });
+
   test('sends a frame on a state change, before the interval ends', async () => {
     const harness = await startGatewayHarness();
     harness.connect(1);

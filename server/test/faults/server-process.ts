@@ -49,6 +49,7 @@ export async function startServerProcess(extraSettings: Record<string, string> =
   const settings = {
     PORT: '0',
     DATA_DIRECTORY: createTemporaryDirectory(),
+    DISK_RESERVE_MB: '0',
     SMTP_URL: smtp.url,
     MAIL_FROM: 'headrace@example.com',
     ...extraSettings,

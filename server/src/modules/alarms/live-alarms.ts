@@ -66,8 +66,11 @@ export function registerLiveAlarms(context: ServerContext, loader: ConditionLoad
     const { conditions, rainWindow, energyWindow } =
       monitorsByStationId.get(station.id) ?? loadMonitor(station);
     const ts = station.lastSeenAt ?? clock.now();
-    // Until a backfill ends, the stored energy is too low.
-    const canReadEnergy = energyWindow && !context.gatewayConnections.isBackfilling(station.id);
+    // While the gateway holds frames that are not stored, the stored energy is too low.
+    const canReadEnergy =
+      energyWindow &&
+      !context.diskSpace.isLow &&
+      !context.gatewayConnections.isBackfilling(station.id);
     const totals = {
       hourlyRainMm: rainWindow?.addReading(station.rainTotalMm, ts) ?? null,
       energy: canReadEnergy ? energyWindow.getTotals(ts) : null,

@@ -3,6 +3,7 @@ import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { drizzle } from 'drizzle-orm/better-sqlite3';
+import type { Config } from '../../config.js';
 import { DATABASE_FILE_NAME } from '../../database/database.js';
 import { syncPath } from '../../database/sync-path.js';
 import type { Clock } from '../../time/clock.js';
@@ -11,9 +12,11 @@ import { copyPhotoFiles } from '../photos/photo-files.js';
 import { photos } from '../photos/tables.js';
 import { TELEMETRY_FILE_NAME } from '../telemetry/telemetry-database.js';
 import { COMPLETE_MARKER_NAME, INCOMPLETE_MARKER_NAME } from './backup-markers.js';
+import { assertReserveRemains } from './backup-space.js';
 
 /** Copies a running or stopped server's data. It applies no migration and writes nothing there. */
-export async function createBackup(dataDirectory: string, directory: string, clock: Clock) {
+export async function createBackup(config: Config, directory: string, clock: Clock) {
+  const { dataDirectory } = config;
   for (const fileName of [DATABASE_FILE_NAME, TELEMETRY_FILE_NAME]) {
     if (!existsSync(join(dataDirectory, fileName))) {
       throw new Error(`DATA_DIRECTORY ${dataDirectory} has no ${fileName}`);
@@ -23,6 +26,7 @@ export async function createBackup(dataDirectory: string, directory: string, clo
   if ((await readdir(directory)).length > 0) {
     throw new Error(`DIRECTORY ${directory} is not empty, and a backup never overwrites`);
   }
+  await assertReserveRemains(config, directory);
   const createdAt = toIsoTime(clock.now());
   const markerPath = join(directory, INCOMPLETE_MARKER_NAME);
   await writeFile(markerPath, JSON.stringify({ createdAt }), { flag: 'wx', flush: true });

@@ -77,6 +77,15 @@ export function startGatewayEndpoint(context: ServerContext): {
     } else if (session) sendConfiguration(context, session);
   }
 
+  function closeAllLinks(): void {
+    const reconnectWindowMs = Math.ceil((linksBySerial.size * SECOND_MS) / RECONNECTS_PER_SECOND);
+    for (const { socket } of linksBySerial.values()) {
+      socket.close(SERVICE_RESTART_CLOSE_CODE, String(reconnectWindowMs));
+    }
+  }
+
+  // Acks are cumulative, so no frame may be stored before the gateway has re-sent the unstored ones.
+  context.domainEvents.on('disk-space.recovered', closeAllLinks);
   context.domainEvents.on('station.changed', syncStation);
   context.domainEvents.on('station.deleted', syncStation);
 
@@ -90,14 +99,9 @@ export function startGatewayEndpoint(context: ServerContext): {
     },
     async stop() {
       webSocketServer.close();
-      const links = [...linksBySerial.values()];
-      await ackAllSessions(
-        context,
-        links.flatMap(({ session }) => session ?? []),
-      );
-      const reconnectWindowMs = Math.ceil((links.length * SECOND_MS) / RECONNECTS_PER_SECOND);
-      for (const { socket } of links)
-        socket.close(SERVICE_RESTART_CLOSE_CODE, String(reconnectWindowMs));
+      const sessions = [...linksBySerial.values()].flatMap(({ session }) => session ?? []);
+      await ackAllSessions(context, sessions);
+      closeAllLinks();
       await waitUntilClosed(webSocketServer.clients, CLOSE_TIMEOUT_MS);
       for (const webSocket of webSocketServer.clients) webSocket.terminate();
     },

@@ -18,7 +18,7 @@ export function ingestLiveFrame(
   const { liveStations, telemetry } = context;
   const { stationId, streamId } = session;
   nullifyImplausiblePower(frame, session);
-  session.isBackfilling = !hasSequence(frame);
+  session.isBackfilling = !hasSequence(frame) || session.hasDeferredBackfill;
   if (hasSequence(frame)) scheduleAck(context, session, frame.sequence);
   if (!stationId) {
     session.unclaimedFrame = { values: frame, receivedAt };
@@ -39,7 +39,9 @@ export function ingestLiveFrame(
     recordWrongDate(context, session, stationId, frame.ts);
     frame.ts = receivedAt;
   } else recordCorrectDate(context, session, stationId, receivedAt);
-  if (hasSequence(frame)) telemetry.appendFrame(stationId, streamId, frame);
+  if (hasSequence(frame) && !context.diskSpace.isLow) {
+    telemetry.appendFrame(stationId, streamId, frame);
+  }
   liveStations.recordFrame(stationId, frame, receivedAt);
 }
 
@@ -51,7 +53,10 @@ export function ingestBackfill(
 ): void {
   for (const frame of frames) nullifyImplausiblePower(frame, session);
   if (session.stationId) storeBackfill(context, session, session.stationId, frames, receivedAt);
-  ackAfterCommit(context, session, Math.max(...frames.map(frame => frame.sequence)));
+  const lastSequence = Math.max(...frames.map(frame => frame.sequence));
+  // An immediate ack of the old sequence could make a gateway repeat the message without a pause.
+  if (session.hasDeferredBackfill) scheduleAck(context, session, lastSequence);
+  else ackAfterCommit(context, session, lastSequence);
 }
 
 function storeBackfill(
@@ -62,6 +67,10 @@ function storeBackfill(
   receivedAt: number,
 ): void {
   const { telemetry } = context;
+  if (context.diskSpace.isLow) {
+    session.hasDeferredBackfill = true;
+    return;
+  }
   const storedFrames: Frame[] = [];
   for (const frame of frames) {
     if (isBackfillTimeValid(frame.ts, telemetry.getLastFrameTime(stationId), receivedAt)) {

@@ -35,6 +35,7 @@ export function createSession(
     stationId: null,
     isClosed: false,
     isBackfilling: false,
+    hasDeferredBackfill: false,
     pairingExpiresAt: null,
     declaredPairingExpiresAt: null,
     receivedSequence: 0,

@@ -8,6 +8,8 @@ export interface GatewaySession extends GatewayConnection {
   readonly streamId: string;
   isClosed: boolean;
   isBackfilling: boolean;
+  /** A frame from the past was left in the gateway's buffer, because disk space is low. */
+  hasDeferredBackfill: boolean;
   pairingExpiresAt: number | null;
   /** `pairingExpiresAt` as the gateway sent it, which identifies the window. */
   declaredPairingExpiresAt: number | null;

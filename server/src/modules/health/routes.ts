@@ -14,8 +14,8 @@ healthRoutes.openapi(
     security: [],
     responses: {
       200: describeJsonResponse(
-        z.object({ status: z.literal('ok') }),
-        'Both databases can be written',
+        z.object({ status: z.enum(['ok', 'disk_space_low']) }),
+        'Both databases can be written. With `disk_space_low`, no frames or photos are stored.',
       ),
       ...problemResponses,
     },
@@ -24,6 +24,8 @@ healthRoutes.openapi(
     if (!areDatabasesWritable(c.var.context)) {
       throw new ProblemError('database_unavailable', 'A database cannot be written');
     }
-    return c.json({ status: 'ok' as const }, 200);
+    // Not a 503, for which a load balancer would cut off the commands and alarms that still work.
+    const status = c.var.context.diskSpace.isLow ? 'disk_space_low' : 'ok';
+    return c.json({ status } as const, 200);
   },
 );

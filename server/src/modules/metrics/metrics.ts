@@ -1,9 +1,9 @@
-import { statfs } from 'node:fs/promises';
 import { createMiddleware } from 'hono/factory';
 import { routePath } from 'hono/route';
 import { Counter, Gauge, Histogram, Registry } from 'prom-client';
 import type { ServerContext } from '../../context.js';
 import type { HttpEnvironment } from '../../http/router.js';
+import { getAvailableBytes } from '../disk-space/disk-space.js';
 import { areDatabasesWritable } from '../health/health-check.js';
 
 export type Metrics = ReturnType<typeof createMetrics>;
@@ -31,28 +31,30 @@ export function createMetrics(context: ServerContext) {
 }
 
 function registerGauges(context: ServerContext, registry: Registry): void {
-  function addGauge(name: string, help: string, readValue: () => number | Promise<number>): void {
+  function addGauge(name: string, help: string, readValue: () => number): void {
     new Gauge({
       name: `headrace_${name}`,
       help,
       registers: [registry],
-      async collect() {
-        this.set(await readValue());
+      collect() {
+        this.set(readValue());
       },
     });
   }
 
-  const { config, gatewayConnections, realtime, telemetry } = context;
+  const { config, diskSpace, gatewayConnections, realtime, telemetry } = context;
   addGauge('gateway_connections', 'Connected gateways', () => gatewayConnections.list().length);
   addGauge('app_connections', 'Authenticated app sockets', realtime.countClients);
   addGauge('frame_queue_bytes', 'Uncommitted frames', () => telemetry.getLogStatus().queuedBytes);
   addGauge('databases_writable', 'The result of /health, 1 or 0', () =>
     Number(areDatabasesWritable(context)),
   );
-  addGauge('disk_available_bytes', 'Free space in DATA_DIRECTORY', async () => {
-    const { bavail, bsize } = await statfs(config.dataDirectory);
-    return bavail * bsize;
-  });
+  addGauge('disk_available_bytes', 'Free space in DATA_DIRECTORY', () =>
+    getAvailableBytes(config.dataDirectory),
+  );
+  addGauge('disk_space_low', '1 while no frames or photos are stored', () =>
+    Number(diskSpace.isLow),
+  );
 }
 
 function registerCounters({ domainEvents, telemetry }: ServerContext, registry: Registry): void {

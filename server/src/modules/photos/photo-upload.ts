@@ -28,6 +28,12 @@ export async function uploadPhoto(
   requireRole(user, 'operator', 'technician');
   const storedPhoto = findOwnPhoto(context, user, photoId);
   if (storedPhoto) return storedPhoto;
+  if (context.diskSpace.isLow) {
+    throw new ProblemError(
+      'database_unavailable',
+      'The server is too low on disk space for photos',
+    );
+  }
   assertWithinLimit(context, UPLOAD_LIMIT, user.id);
   recordAttempt(context, UPLOAD_LIMIT, user.id);
 
