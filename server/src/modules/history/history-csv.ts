@@ -1,7 +1,9 @@
 import { stringify } from 'csv-stringify/sync';
 import type { ServerContext } from '../../context.js';
+import { getDayBounds } from '../../time/time-zones.js';
 import { authorizeStation } from '../auth/authorization.js';
 import type { User } from '../auth/tables.js';
+import type { TimeZoneSpan } from '../telemetry/telemetry-types.js';
 import { isUnitMetric } from './columns.js';
 import { buildHistory } from './history.js';
 import { formatDayStart } from './periods.js';
@@ -37,11 +39,12 @@ export function exportHistoryCsv(
     ? history.units
     : [{ name: station.name, series: history.series }];
   const incompleteDates = new Set(history.incompleteDates);
+  const timeZoneSpans = context.telemetry.getTimeZoneSpans(station.id);
   const now = context.clock.now();
 
   const header = columns.map(({ name }) => `${name} (${MEASUREMENT_UNITS[metric]})`);
   const rows = times.flatMap((time, index) => {
-    const start = resolution === 'day' ? formatDayStart(time, station.timeZone) : time;
+    const start = resolution === 'day' ? formatStoredDayStart(time, timeZoneSpans) : time;
     const values = columns.map(({ series }) => series.values[index]);
     if (Date.parse(start) > now && values.every(value => value === null)) return [];
     return [[start, ...values, incompleteDates.has(start.slice(0, 10)) ? texts.no : texts.yes]];
@@ -57,4 +60,11 @@ export function exportHistoryCsv(
       quoted_match: /[\r\n\t;]/,
     }),
   };
+}
+
+/** A day has the offset of the time zone in which it began, which the station may have changed since. */
+function formatStoredDayStart(date: string, spans: TimeZoneSpan[]): string {
+  const span = spans.find(({ timeZone, end }) => getDayBounds(date, timeZone).start < end);
+  if (!span) throw new Error(`No time zone span covers ${date}`);
+  return formatDayStart(date, span.timeZone);
 }
