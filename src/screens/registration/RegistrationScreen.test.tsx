@@ -13,10 +13,14 @@ const submitForm = () => fireEvent.press(screen.getByRole('button', { name: 'Con
 const waitForRole = role =>
   waitFor(() => expect(useAuthenticationStore.getState().user.role).toBe(role));
 
-async function renderRegistration(response = ({ body }) => createUser({ role: body.role })) {
+/** `problem` makes the server refuse the registration. */
+async function renderRegistration(problem) {
+  let user = createUser({ role: null });
+  const registerUser = ({ body }) => (user = createUser({ role: body.role }));
   const app = await renderScreen(RegistrationScreen, {
-    user: createUser({ role: null }),
-    routes: { [ROUTE]: response },
+    user,
+    // The app reloads the user as soon as its socket connects, which follows a registration.
+    routes: { [ROUTE]: problem ?? registerUser, 'GET /me': () => user },
   });
   fillField('Your name', ' Name ');
   return app.server;
