@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './api/queryClient';
-import { ToastHost } from './components/Toast';
 import { PlatformContext } from './platform/PlatformContext';
 import type { PlatformServices } from './platform/platformServices';
 import { usePreferencesStore } from './store/preferences';
@@ -22,10 +21,7 @@ export function AppProviders({ platform, children }: AppProvidersProps) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <PlatformContext value={platform}>
           <QueryClientProvider client={queryClient}>
-            <ThemeProvider preference={theme}>
-              {children}
-              <ToastHost />
-            </ThemeProvider>
+            <ThemeProvider preference={theme}>{children}</ThemeProvider>
           </QueryClientProvider>
         </PlatformContext>
       </SafeAreaProvider>

@@ -6,6 +6,7 @@ import { sizes, spacing } from '../theme/tokens';
 import { FormScrollView } from './FormScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScrollLockContext } from './ScrollLockContext';
+import { ToastBar } from './Toast';
 import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -55,6 +56,7 @@ export function Screen({
       ) : (
         <View style={styles.body}>{children}</View>
       )}
+      <ToastBar bottomInset={footer ? 0 : bottomInset} />
       {footer ? (
         <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, spacing.md) }]}>
           {footer}

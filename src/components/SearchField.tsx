@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
-import { createThemedStyles } from '../theme/createThemedStyles';
-import { useTheme } from '../theme/ThemeProvider';
-import { fonts, MAX_FONT_SCALE, radii, sizes, spacing, typography } from '../theme/tokens';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme/tokens';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { Input } from './Input';
+import { useInputBoxStyles } from './useInputBoxStyles';
 
 interface SearchFieldProps {
   value: string;
@@ -15,25 +15,20 @@ interface SearchFieldProps {
 
 export function SearchField({ value, onChangeText, placeholder }: SearchFieldProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { colors, scheme } = useTheme();
+  const boxStyles = useInputBoxStyles();
   const label = placeholder ?? t('components.search');
   return (
-    <View style={styles.box}>
+    <View style={[boxStyles.box, styles.box]}>
       <Icon name="magnifying-glass" size={14} color="tertiary" />
-      <TextInput
+      <Input
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.tertiary}
         value={value}
         onChangeText={onChangeText}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        keyboardAppearance={scheme}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={styles.input}
       />
       {value !== '' && (
         <IconButton
@@ -47,28 +42,4 @@ export function SearchField({ value, onChangeText, placeholder }: SearchFieldPro
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: sizes.control,
-    paddingLeft: spacing.xl,
-    borderRadius: radii.full,
-    borderWidth: 1,
-    borderColor: colors.inputBorder,
-    backgroundColor: colors.card,
-  },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    alignSelf: 'stretch',
-    padding: 0,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-    includeFontPadding: false,
-    color: colors.primary,
-    fontFamily: fonts.regular,
-    fontSize: typography.bodyLarge.fontSize,
-  },
-}));
+const styles = StyleSheet.create({ box: { gap: spacing.md, paddingRight: 0 } });

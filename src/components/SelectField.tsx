@@ -1,10 +1,9 @@
-import type { StyleProp, ViewStyle } from 'react-native';
-import { createThemedStyles } from '../theme/createThemedStyles';
-import { radii, sizes, spacing } from '../theme/tokens';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Field } from './Field';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
+import { useInputBoxStyles } from './useInputBoxStyles';
 
 interface SelectFieldProps {
   label: string;
@@ -27,13 +26,13 @@ export function SelectField({
   hint,
   containerStyle,
 }: SelectFieldProps) {
-  const styles = useStyles();
+  const boxStyles = useInputBoxStyles();
   return (
     <Field label={label} error={error} hint={hint} style={containerStyle}>
       <PressableScale
         aria-label={value ? `${label}, ${value}` : label}
         onPress={() => onPress()}
-        style={[styles.box, Boolean(error) && styles.invalid]}
+        style={[boxStyles.box, Boolean(error) && boxStyles.invalid]}
       >
         <Text
           variant="bodyLarge"
@@ -49,18 +48,4 @@ export function SelectField({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: sizes.control,
-    paddingHorizontal: spacing.xl,
-    borderRadius: radii.full,
-    borderWidth: 1,
-    borderColor: colors.inputBorder,
-    backgroundColor: colors.card,
-  },
-  invalid: { borderColor: colors.critical },
-  value: { flex: 1 },
-}));
+const styles = StyleSheet.create({ value: { flex: 1 } });

@@ -1,4 +1,6 @@
+import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { insertNoBreakSpaces } from '../format/lineBreaks';
 import { useTheme } from '../theme/ThemeProvider';
 import { MAX_FONT_SCALE, typography, type ColorName, type TextVariant } from '../theme/tokens';
 
@@ -8,7 +10,19 @@ export interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-export function Text({ variant = 'body', color = 'primary', align, style, ...props }: TextProps) {
+function formatChildren(children: ReactNode): ReactNode {
+  if (typeof children === 'string') return insertNoBreakSpaces(children);
+  return Array.isArray(children) ? children.map(formatChildren) : children;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'primary',
+  align,
+  style,
+  children,
+  ...props
+}: TextProps) {
   const { colors } = useTheme();
   return (
     <NativeText
@@ -19,6 +33,9 @@ export function Text({ variant = 'body', color = 'primary', align, style, ...pro
         style,
       ]}
       {...props}
-    />
+    >
+      {/* Text that can be copied stays as it was typed. */}
+      {props.selectable ? children : formatChildren(children)}
+    </NativeText>
   );
 }

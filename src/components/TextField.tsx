@@ -1,11 +1,18 @@
 import { use, useRef, useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
-import { createThemedStyles } from '../theme/createThemedStyles';
-import { useTheme } from '../theme/ThemeProvider';
-import { fonts, MAX_FONT_SCALE, radii, sizes, spacing, typography } from '../theme/tokens';
+import {
+  StyleSheet,
+  View,
+  type StyleProp,
+  type TextInput,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+import { radii, spacing } from '../theme/tokens';
 import { Field } from './Field';
 import { FocusedFieldContext } from './FormScrollView';
+import { Input } from './Input';
 import { Text } from './Text';
+import { useInputBoxStyles } from './useInputBoxStyles';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -32,8 +39,7 @@ export function TextField({
   onBlur,
   ...props
 }: TextFieldProps) {
-  const styles = useStyles();
-  const { colors, scheme } = useTheme();
+  const boxStyles = useInputBoxStyles();
   const [isFocused, setIsFocused] = useState(false);
   const boxRef = useRef<View>(null);
   const focusedFieldRef = use(FocusedFieldContext);
@@ -42,19 +48,16 @@ export function TextField({
       <View
         ref={boxRef}
         style={[
-          styles.box,
+          boxStyles.box,
           props.multiline && styles.multilineBox,
-          isFocused && styles.focused,
-          Boolean(error) && styles.invalid,
+          isFocused && boxStyles.focused,
+          Boolean(error) && boxStyles.invalid,
         ]}
       >
         {leading}
-        <TextInput
+        <Input
           aria-label={label}
           accessibilityHint={error ?? hint}
-          keyboardAppearance={scheme}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          placeholderTextColor={colors.tertiary}
           onFocus={event => {
             setIsFocused(true);
             focusedFieldRef.current = boxRef.current;
@@ -65,7 +68,7 @@ export function TextField({
             if (focusedFieldRef.current === boxRef.current) focusedFieldRef.current = null;
             onBlur?.(event);
           }}
-          style={[styles.input, props.multiline && styles.multilineInput, style]}
+          style={[props.multiline && styles.multilineInput, style]}
           {...props}
         />
         {unit ? <Text color="secondary">{unit}</Text> : null}
@@ -75,37 +78,7 @@ export function TextField({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: sizes.control,
-    paddingHorizontal: spacing.xl,
-    borderRadius: radii.full,
-    borderWidth: 1,
-    borderColor: colors.inputBorder,
-    backgroundColor: colors.card,
-  },
+const styles = StyleSheet.create({
   multilineBox: { borderRadius: radii.card },
-  focused: {
-    borderColor: colors.success,
-    outlineWidth: 1,
-    outlineStyle: 'solid',
-    outlineColor: colors.success,
-  },
-  invalid: { borderColor: colors.critical, outlineColor: colors.critical },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    alignSelf: 'stretch',
-    padding: 0,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-    includeFontPadding: false,
-    color: colors.primary,
-    fontFamily: fonts.regular,
-    fontSize: typography.bodyLarge.fontSize,
-  },
   multilineInput: { minHeight: 104, paddingVertical: spacing.md, textAlignVertical: 'top' },
-}));
+});

@@ -1,24 +1,21 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { radii, sizes, spacing } from '../theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useIsScreenFocused } from './useIsScreenFocused';
 
-const TOAST_DURATION_MS = 4000;
-// Clears the tab bar and a screen's footer button.
-const BOTTOM_OFFSET = 84;
-const ICONS = {
-  success: 'circle-check',
-  critical: 'circle-exclamation',
-  info: 'circle-info',
+const TONES = {
+  success: { icon: 'circle-check', durationMs: 4000 },
+  info: { icon: 'circle-info', durationMs: 4000 },
+  critical: { icon: 'circle-exclamation', durationMs: 8000 },
 } as const;
 
 interface Toast {
   message: string;
-  tone: keyof typeof ICONS;
+  tone: keyof typeof TONES;
 }
 
 const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
@@ -29,23 +26,24 @@ export function showToast(message: string, tone: Toast['tone'] = 'success'): voi
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-/** Mounted once, after the navigator. */
-export function ToastHost() {
+/** A row of the focused `Screen`. It shortens the scrolling area, so it overlaps nothing. */
+export function ToastBar({ bottomInset }: { bottomInset: number }) {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
-  const toast = useToastStore(state => state.toast);
+  const isScreenFocused = useIsScreenFocused();
+  const toast = useToastStore(state => (isScreenFocused ? state.toast : null));
 
   useEffect(() => {
     if (!toast) return undefined;
-    const timer = setTimeout(() => useToastStore.setState({ toast: null }), TOAST_DURATION_MS);
+    const hideToast = () => useToastStore.setState({ toast: null });
+    const timer = setTimeout(hideToast, TONES[toast.tone].durationMs);
     return () => clearTimeout(timer);
   }, [toast]);
 
   if (!toast) return null;
   return (
-    <View style={[styles.host, { bottom: bottom + BOTTOM_OFFSET }]}>
+    <View style={[styles.bar, { paddingBottom: Math.max(bottomInset, spacing.sm) }]}>
       <View role="status" style={styles.toast}>
-        <Icon name={ICONS[toast.tone]} color="onInverse" />
+        <Icon name={TONES[toast.tone].icon} color="onInverse" />
         <Text variant="bodyStrong" color="onInverse" style={styles.message}>
           {toast.message}
         </Text>
@@ -55,24 +53,15 @@ export function ToastHost() {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  host: {
-    position: 'absolute',
-    left: sizes.gutter,
-    right: sizes.gutter,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
+  bar: { paddingHorizontal: sizes.gutter, paddingTop: spacing.sm },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    maxWidth: '100%',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    borderRadius: radii.card,
+    borderRadius: radii.tile,
     backgroundColor: colors.inverse,
-    // A halo of the page colour fades the text underneath.
-    boxShadow: `0 0 12px 10px ${colors.page}`,
   },
-  message: { flexShrink: 1 },
+  message: { flex: 1 },
 }));

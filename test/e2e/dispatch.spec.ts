@@ -46,7 +46,7 @@ test('acceptance 9 and 10: an alarm becomes a request, an order and a report', a
   await test.step('the dispatcher sees it live and creates an order', async () => {
     await openCard(dispatcherPage, /Unit 2/);
     await expect(dispatcherPage.getByText('Readings around the alarm')).toBeVisible();
-    await expect(dispatcherPage.getByText(/kW · .* · 75.°C/)).toBeVisible();
+    await expect(dispatcherPage.getByText(/kW\s· .*\s· 75\s°C/)).toBeVisible();
     await pressButton(dispatcherPage, 'Create order');
     await chooseTechnician(dispatcherPage, /North crew.*No open orders/);
     await dispatcherPage.getByLabel('Diagnosis (optional)').fill('Check the cooling water.');

@@ -1,14 +1,11 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Image, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Modal, StyleSheet, View } from 'react-native';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
 import { Screen } from '../Screen';
-import { useLayoutWidth } from '../useLayoutWidth';
 import { usePhotoUri } from './usePhotoUri';
-
-const ZOOM_FACTOR = 3;
+import { ZoomablePhoto } from './ZoomablePhoto';
 
 interface PhotoViewerProps {
   photoKeys: readonly string[];
@@ -20,7 +17,6 @@ interface PhotoViewerProps {
 
 export function PhotoViewer({ photoKeys, photoKey, onChange, onRemove }: PhotoViewerProps) {
   const { t } = useTranslation();
-  const [isZoomed, setIsZoomed] = useState(false);
   const index = photoKeys.indexOf(photoKey);
   const title = t('photos.position', { position: index + 1, total: photoKeys.length });
   const closeViewer = () => onChange(null);
@@ -40,13 +36,6 @@ export function PhotoViewer({ photoKeys, photoKey, onChange, onRemove }: PhotoVi
         scroll={false}
         title={title}
         onBack={closeViewer}
-        action={
-          <IconButton
-            icon={isZoomed ? 'magnifying-glass-minus' : 'magnifying-glass-plus'}
-            label={t(isZoomed ? 'photos.zoomOut' : 'photos.zoomIn')}
-            onPress={() => setIsZoomed(!isZoomed)}
-          />
-        }
         footer={
           <View style={styles.controls}>
             {renderStepButton('previous', photoKeys[index - 1])}
@@ -63,43 +52,25 @@ export function PhotoViewer({ photoKeys, photoKey, onChange, onRemove }: PhotoVi
           </View>
         }
       >
-        <FullPhoto photoKey={photoKey} label={title} isZoomed={isZoomed} />
+        <FullPhoto photoKey={photoKey} label={title} />
       </Screen>
     </Modal>
   );
 }
 
-function FullPhoto(props: { photoKey: string; label: string; isZoomed: boolean }) {
+function FullPhoto({ photoKey, label }: { photoKey: string; label: string }) {
   const { t } = useTranslation();
-  const uri = usePhotoUri(props.photoKey, 'full');
-  const { width, onLayout } = useLayoutWidth();
-  const [aspectRatio, setAspectRatio] = useState(1);
+  const uri = usePhotoUri(photoKey, 'full');
   if (uri === undefined) {
     return <ActivityIndicator aria-label={t('common.loading')} style={styles.fill} />;
   }
   if (uri === null) {
     return <EmptyState icon="cloud-arrow-down" tone="neutral" title={t('photos.unavailable')} />;
   }
-  const imageWidth = width * (props.isZoomed ? ZOOM_FACTOR : 1);
-  return (
-    <ScrollView onLayout={onLayout} contentContainerStyle={styles.centered}>
-      <View>
-        <ScrollView horizontal>
-          <Image
-            aria-label={props.label}
-            source={{ uri }}
-            onLoad={() => Image.getSize(uri, (x, y) => setAspectRatio(x / y))}
-            resizeMode="contain"
-            style={{ width: imageWidth, height: imageWidth / aspectRatio }}
-          />
-        </ScrollView>
-      </View>
-    </ScrollView>
-  );
+  return <ZoomablePhoto key={uri} uri={uri} label={label} />;
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  centered: { flexGrow: 1, justifyContent: 'center' },
   controls: { flexDirection: 'row', justifyContent: 'space-between' },
 });

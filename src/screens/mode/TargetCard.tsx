@@ -1,16 +1,16 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { Input } from '../../components/Input';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Slider } from '../../components/Slider';
 import { Text } from '../../components/Text';
+import { useInputBoxStyles } from '../../components/useInputBoxStyles';
 import { parseNumberInput } from '../../format/numberInput';
 import { formatQuantity } from '../../format/quantities';
-import { createThemedStyles } from '../../theme/createThemedStyles';
-import { useTheme } from '../../theme/ThemeProvider';
-import { MAX_FONT_SCALE, radii, sizes, spacing, typography } from '../../theme/tokens';
+import { radii, spacing } from '../../theme/tokens';
 import type { ModeFormState } from './useModeForm';
 
 interface TargetCardProps {
@@ -21,8 +21,7 @@ interface TargetCardProps {
 
 export function TargetCard({ form, mode, maxTargetKw }: TargetCardProps) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const { scheme } = useTheme();
+  const boxStyles = useInputBoxStyles();
   const {
     field: { ref, value, onChange },
     fieldState: { error },
@@ -37,18 +36,16 @@ export function TargetCard({ form, mode, maxTargetKw }: TargetCardProps) {
           {maximum}
         </Text>
       </View>
-      <View style={[styles.inputBox, error && styles.invalid]}>
-        <TextInput
+      <View style={[boxStyles.box, styles.inputBox, error && boxStyles.invalid]}>
+        <Input
+          variant="value"
           ref={ref}
           aria-label={label}
           accessibilityHint={error?.message ?? maximum}
           value={value}
           onChangeText={onChange}
           keyboardType="decimal-pad"
-          keyboardAppearance={scheme}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
           selectTextOnFocus
-          style={styles.input}
         />
         <Text color="secondary">kW</Text>
         <Icon name="pen" size={12} color="tertiary" />
@@ -75,7 +72,7 @@ export function TargetCard({ form, mode, maxTargetKw }: TargetCardProps) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingBottom: spacing.sm },
   header: {
     flexDirection: 'row',
@@ -83,28 +80,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  inputBox: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: sizes.control,
-    paddingHorizontal: spacing.lg,
-    borderRadius: radii.tile,
-    borderWidth: 1,
-    borderColor: colors.inputBorder,
-  },
-  invalid: { borderColor: colors.critical },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    alignSelf: 'stretch',
-    padding: 0,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-    includeFontPadding: false,
-    color: colors.primary,
-    fontFamily: typography.value.fontFamily,
-    fontSize: typography.value.fontSize,
-  },
+  inputBox: { paddingHorizontal: spacing.lg, borderRadius: radii.tile },
   hint: { paddingBottom: spacing.sm },
-}));
+});
