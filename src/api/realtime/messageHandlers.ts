@@ -1,5 +1,6 @@
 import { applyChatMessage } from '../chats';
 import { applyCommandStatus } from '../commands';
+import { applyEvent } from '../eventCache';
 import { queryClient } from '../queryClient';
 import { invalidateFieldService } from '../repairRequests';
 import { applyUnitUpdate, invalidateStation } from '../stationCache';
@@ -24,8 +25,7 @@ const MESSAGE_HANDLERS: { [Type in MessageType]?: (message: MessageOf<Type>) => 
   authenticated: () => void queryClient.invalidateQueries(),
   'unit.update': applyUnitUpdate,
   'command.status': ({ command }) => applyCommandStatus(command),
-  'event.new': ({ event }) =>
-    invalidateResource({ type: 'resource.changed', resource: 'event', stationId: event.stationId }),
+  'event.new': ({ event }) => applyEvent(event),
   'chat.message': ({ message }) => void applyChatMessage(message),
   'resource.changed': invalidateResource,
 };

@@ -1,11 +1,11 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../api/errors';
+import { needsAcknowledgement } from '../../api/eventLists';
 import { useAcknowledgeEvent, type StationEvent } from '../../api/events';
 import { Button } from '../../components/Button';
 import { showToast } from '../../components/Toast';
 import { useAuthenticationStore } from '../../store/authentication';
-import { needsAcknowledgement } from './alarmDisplay';
 
 /** An operator reads only their own stations, so the role decides. */
 export function useCanAcknowledge(event: StationEvent | undefined): boolean {

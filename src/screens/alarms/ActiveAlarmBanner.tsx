@@ -17,7 +17,7 @@ export function ActiveAlarmBanner({ station }: { station: Station }) {
 function WorstAlarmBanner({ stationId, level }: { stationId: string; level: EventLevel }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const event = useEvents({ stationId, level, state: 'active' }).data?.[0];
+  const event = useEvents({ stationId, state: 'active' }).data?.find(item => item.level === level);
   const otherCount = countActiveEvents(useAlarmSummary(stationId).data) - 1;
   const age = useServerClock(now => (event ? formatAge(event.ts, now) : null));
   const openList = () => navigation.navigate('StationAlarms', { stationId });

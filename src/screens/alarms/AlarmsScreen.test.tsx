@@ -10,12 +10,18 @@ const renderAlarms = (routes = {}) =>
     routes: { 'GET /stations': createPage([]), 'GET /events': createPage([]), ...routes },
   });
 
-test('shows an alarm as soon as event.new arrives', async () => {
+test('shows an alarm from event.new without waiting for the list to refetch', async () => {
   const { server } = await renderAlarms();
   await screen.findByText('No active alarms');
-  server.routes['GET /events'] = createPage([createEvent()]);
+  server.routes['GET /events'] = () => new Promise(() => {});
   server.publishMessage({ type: 'event.new', event: createEvent() });
   expect(await screen.findByText('Unit 2 is running hot')).toBeTruthy();
+});
+
+test('asks for the active alarms worst level first', async () => {
+  const { server } = await renderAlarms();
+  await screen.findByText('No active alarms');
+  expect(server.listRequests('GET /events')[0].query.get('order')).toBe('severity');
 });
 
 test('offers Retry, and does not report calm, when the list fails to load', async () => {

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import type { EventFilter } from '../../api/events';
+import { EVENT_LEVELS, type EventFilter } from '../../api/eventLists';
 import type { Station } from '../../api/types';
 import { Button } from '../../components/Button';
 import { ChipField } from '../../components/ChipField';
 import { Sheet } from '../../components/Sheet';
-import { EVENT_LEVELS } from './alarmDisplay';
 
 const ANY = 'any';
 const STATES = ['active', 'unacknowledged', 'cleared'] as const;

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { invalidateEvents, useAlarmSummary, useEvents, type EventFilter } from '../../api/events';
+import { dropLaterPages, refreshEvents } from '../../api/eventCache';
+import type { EventFilter } from '../../api/eventLists';
+import { useAlarmSummary, useEvents } from '../../api/events';
 import type { Station } from '../../api/types';
 import { ChipGroup } from '../../components/ChipGroup';
 import { EmptyState } from '../../components/EmptyState';
@@ -33,6 +35,7 @@ export function EventListLayout({ stationId, stations, action, ...header }: Even
   const [filter, setFilter] = useState(defaultFilter);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const query = useEvents(filter);
+  useEffect(() => () => dropLaterPages(filter), [filter]);
   const summary = useAlarmSummary(stationId).data;
   const activeCount = countActiveEvents(summary);
   const hiddenFilters = describeHiddenFilters(filter, stations);
@@ -77,7 +80,7 @@ export function EventListLayout({ stationId, stations, action, ...header }: Even
       }
     >
       <PagedList
-        query={{ ...query, refetch: invalidateEvents }}
+        query={{ ...query, refetch: () => refreshEvents(filter) }}
         items={query.data ?? []}
         zone={stations.find(({ id }) => id === stationId)}
         header={listHeader}

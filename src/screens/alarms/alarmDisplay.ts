@@ -1,8 +1,5 @@
-import type { EventFilter, StationEvent } from '../../api/events';
+import { EVENT_LEVELS, type EventFilter } from '../../api/eventLists';
 import type { Schemas } from '../../api/types';
-
-/** Worst first. */
-export const EVENT_LEVELS = ['critical', 'warning', 'info'] as const;
 
 export const FILTER_PRESETS = ['active', 'critical', 'warning', 'all'] as const;
 export type FilterPreset = (typeof FILTER_PRESETS)[number];
@@ -35,8 +32,4 @@ export function listActiveLevels(summary: Schemas['AlarmSummary'] | undefined) {
 
 export function countActiveEvents(summary: Schemas['AlarmSummary'] | undefined): number {
   return listActiveLevels(summary).reduce((total, { count }) => total + count, 0);
-}
-
-export function needsAcknowledgement({ ackAt, level }: StationEvent): boolean {
-  return ackAt === null && level !== 'info';
 }

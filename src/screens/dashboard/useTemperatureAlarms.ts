@@ -1,7 +1,7 @@
+import { EVENT_LEVELS } from '../../api/eventLists';
 import { useEvents, type EventLevel } from '../../api/events';
 import type { Station } from '../../api/types';
 import { describeEvent } from '../../events/describeEvent';
-import { EVENT_LEVELS } from '../alarms/alarmDisplay';
 
 /** Returns the worst level of a unit's active temperature alarms, by unit id. */
 export function useTemperatureAlarms(station: Station): (unitId: string) => EventLevel | undefined {

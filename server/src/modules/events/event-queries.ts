@@ -11,7 +11,10 @@ import { stations, units } from '../stations/tables.js';
 import type { Event, EventQuery } from './schemas.js';
 import { EVENT_LEVELS, type EventLevel, type EventRow, events } from './tables.js';
 
-const sortKeySchema = z.tuple([z.number(), z.string()]);
+/** The level's index in `EVENT_LEVELS`, `ts` and `id`. */
+const sortKeySchema = z.tuple([z.number(), z.number(), z.string()]);
+
+const LEVEL_INDEX = sql`case ${events.level} when 'critical' then 2 when 'warning' then 1 else 0 end`;
 
 const STATE_CONDITIONS = {
   active: isNull(events.clearedAt),
@@ -30,9 +33,10 @@ const getQueries = definePreparedQuery(database => ({
     .prepare(),
 }));
 
-/** Newest first. `scope` is a condition on `events` or `stations` that the caller has authorized. */
+/** `scope` is a condition on `events` or `stations` that the caller has authorized. */
 export function listEvents(database: Database, scope: SQL, query: EventQuery): Page<Event> {
-  const cursor = parseCursor(query.cursor, sortKeySchema);
+  const sortColumns = [...(query.order === 'severity' ? [LEVEL_INDEX] : []), events.ts, events.id];
+  const cursor = parseCursor(query.cursor, sortKeySchema)?.slice(-sortColumns.length);
   const rows = selectEvents(database)
     .where(
       and(
@@ -40,13 +44,18 @@ export function listEvents(database: Database, scope: SQL, query: EventQuery): P
         query.level && eq(events.level, query.level),
         query.state && STATE_CONDITIONS[query.state],
         query.unitId === undefined ? undefined : eq(events.unitId, query.unitId),
-        cursor && sql`(${events.ts}, ${events.id}) < (${cursor[0]}, ${cursor[1]})`,
+        // Drizzle writes an array as a row value: (a, b) < (?, ?).
+        cursor && sql`${sortColumns} < ${cursor}`,
       ),
     )
-    .orderBy(desc(events.ts), desc(events.id))
+    .orderBy(...sortColumns.map(column => desc(column)))
     .limit(query.limit + 1)
     .all();
-  const page = createPage(rows, query.limit, ({ event }) => [event.ts, event.id]);
+  const page = createPage(rows, query.limit, ({ event }) => [
+    EVENT_LEVELS.indexOf(event.level),
+    event.ts,
+    event.id,
+  ]);
   return { ...page, items: page.items.map(toEvent) };
 }
 

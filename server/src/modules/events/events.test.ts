@@ -30,6 +30,23 @@ describe('event log', () => {
     expect((await listEvents()).items).toMatchObject([{ active: true, ackBy: operator.user.id }]);
   });
 
+  it('pages through the active events worst level first, then newest first', async () => {
+    const { addEvent, listEvents } = await setUpEvents();
+    ['warning', 'critical', 'info', 'critical', 'warning'].forEach((level, index) =>
+      addEvent({ level, code: `${level}_${index}`, conditionKey: String(index) }),
+    );
+    const query = '?state=active&order=severity&limit=3';
+    const firstPage = await listEvents(query);
+    const secondPage = await listEvents(`${query}&cursor=${firstPage.nextCursor}`);
+    expect(getCodes(firstPage)).toEqual(['critical_3', 'critical_1', 'warning_4']);
+    expect(getCodes(secondPage)).toEqual(['warning_0', 'info_2']);
+  });
+
+  it('refuses to order the whole log by severity', async () => {
+    const { listEvents } = await setUpEvents();
+    expect(await listEvents('?order=severity')).toMatchObject({ code: 'validation_failed' });
+  });
+
   it('clears a one-off warning when it is acknowledged', async () => {
     const { server, operator, addEvent, getWorstLevel } = await setUpEvents();
     const event = addEvent({});

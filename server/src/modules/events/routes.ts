@@ -20,7 +20,7 @@ import {
 export const eventRoutes = createRouter();
 
 const pageResponses = {
-  200: describeJsonResponse(eventPageSchema, 'Events, newest first'),
+  200: describeJsonResponse(eventPageSchema, 'Events, newest first by default'),
   ...problemResponses,
 };
 const eventResponses = { 200: describeJsonResponse(eventSchema, 'The event'), ...problemResponses };

@@ -29,11 +29,21 @@ export const eventSchema = z
 
 export const eventPageSchema = createPageSchema(eventSchema).openapi('EventPage');
 
-export const eventQuerySchema = pageQuerySchema.extend({
-  level: eventLevelSchema.optional(),
-  unitId: z.string().optional(),
-  state: z.enum(['active', 'cleared', 'unacknowledged']).optional(),
-});
+export const eventQuerySchema = pageQuerySchema
+  .extend({
+    level: eventLevelSchema.optional(),
+    unitId: z.string().optional(),
+    state: z.enum(['active', 'cleared', 'unacknowledged']).optional(),
+    order: z
+      .enum(['time', 'severity'])
+      .default('time')
+      .describe('`time` is newest first. `severity` is worst level first, then newest first.'),
+  })
+  // No index has this order, and only the active events are few enough to sort per request.
+  .refine(({ order, state }) => order !== 'severity' || state === 'active', {
+    path: ['order'],
+    message: 'order=severity requires state=active',
+  });
 
 export const alarmSummaryQuerySchema = z.object({
   stationId: z.string().optional().describe('By default, every station that the user can read.'),
