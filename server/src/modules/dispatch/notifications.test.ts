@@ -35,6 +35,16 @@ test('a request is not created without its notification', async () => {
   expect((await operator.get('/repair-requests')).body).toMatchObject({ items: [] });
 });
 
+test("a new request's notification starts with its alarm's severity", async () => {
+  const { server, dispatcher, raiseAlarm, createRequest } = await createServiceFixture();
+
+  await createRequest({ eventId: raiseAlarm().id });
+
+  expect(server.sentPushes.findLast(push => push.userId === dispatcher.user.id)?.body).toBe(
+    'Critical: new repair request.',
+  );
+});
+
 test("a diagnosis that is edited on the order notifies the request's owner", async () => {
   const { server, operator, dispatcher, createRequest, createOrder } = await createServiceFixture();
   const { id } = await createOrder({ requestId: (await createRequest()).id });
