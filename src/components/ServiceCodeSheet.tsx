@@ -1,13 +1,11 @@
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { describeError } from '../api/errors';
 import { useChangeServiceOrganization } from '../api/serviceOrganization';
 import type { Station } from '../api/types';
-import { Button } from './Button';
-import { FormTextField } from './FormTextField';
+import { createRequiredTextField } from '../format/requiredText';
+import { CODE_INPUT_PROPS } from './codeInputProps';
 import { Notice } from './Notice';
-import { Sheet } from './Sheet';
 import { Text } from './Text';
+import { TextEntrySheet } from './TextEntrySheet';
 import { showToast } from './Toast';
 
 interface ServiceCodeSheetProps {
@@ -15,43 +13,28 @@ interface ServiceCodeSheetProps {
   station: Pick<Station, 'id' | 'name' | 'serviceOrganizationName'>;
   /** Also called after a save. */
   onClose: () => void;
-  onSaved?: (station: Station) => void;
 }
 
 /** Sets or changes the organization that serves a station. */
-export function ServiceCodeSheet({ visible, station, onClose, onSaved }: ServiceCodeSheetProps) {
+export function ServiceCodeSheet({ visible, station, onClose }: ServiceCodeSheetProps) {
   const { t } = useTranslation();
-  const changeOrganization = useChangeServiceOrganization(station.id);
-  const { control, handleSubmit, setError, reset } = useForm({ defaultValues: { code: '' } });
+  const { mutateAsync: changeOrganization } = useChangeServiceOrganization(station.id);
 
-  const submit = handleSubmit(({ code }) => {
-    if (code.trim() === '') return setError('code', { message: t('common.validation.required') });
-    changeOrganization.mutate(code, {
-      onError: error => setError('code', { message: describeError(error) }),
-      onSuccess: saved => {
-        onClose();
-        showToast(
-          t('serviceCode.saved', { organization: saved.serviceOrganizationName, name: saved.name }),
-        );
-        onSaved?.(saved);
-      },
-    });
-  });
+  async function saveCode(code: string) {
+    const { name, serviceOrganizationName: organization } = await changeOrganization(code);
+    showToast(t('serviceCode.saved', { organization, name }));
+  }
 
   return (
-    <Sheet
+    <TextEntrySheet
       visible={visible}
       onClose={onClose}
-      onHidden={() => reset()}
       title={t('serviceCode.title')}
       subtitle={station.name}
-      footer={
-        <Button
-          label={t('serviceCode.save')}
-          loading={changeOrganization.isPending}
-          onPress={submit}
-        />
-      }
+      field={{ ...CODE_INPUT_PROPS, label: t('serviceCode.label') }}
+      schema={createRequiredTextField()}
+      submitLabel={t('serviceCode.save')}
+      onSubmit={saveCode}
     >
       <Text color="secondary">{t('serviceCode.explanation')}</Text>
       {station.serviceOrganizationName !== null && (
@@ -60,17 +43,6 @@ export function ServiceCodeSheet({ visible, station, onClose, onSaved }: Service
           message={t('serviceCode.replaces', { organization: station.serviceOrganizationName })}
         />
       )}
-      <FormTextField
-        control={control}
-        name="code"
-        label={t('serviceCode.label')}
-        placeholder="XXXXX-XXXXX-XXXXX-XXXXX"
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="done"
-        onSubmitEditing={() => submit()}
-      />
-    </Sheet>
+    </TextEntrySheet>
   );
 }

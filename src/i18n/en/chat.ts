@@ -40,11 +40,6 @@ export const chat = {
     operator: 'You no longer serve this owner’s stations, so the chat is read-only.',
     technician: 'This technician has left your team, so the chat is read-only.',
   },
-  noOrganization: {
-    title: 'Join a service company to chat',
-    message: 'Ask a dispatcher for the invitation code, and enter it in Settings.',
-    action: 'Open Settings',
-  },
   inbox: {
     filter: 'Show',
     all: {

@@ -5,7 +5,7 @@ export const orders = {
     'Work that your dispatcher assigns to you appears here, ready for use without signal.',
   join: {
     title: 'Join your service company',
-    message: 'Enter the invitation code from your dispatcher to receive work orders.',
+    message: 'Its orders and chats appear once you enter the invitation code from a dispatcher.',
     action: 'Join',
   },
   summary: {

@@ -42,11 +42,6 @@ export const chat: Translation<typeof english> = {
     operator: '您已不再服务该业主的电站，对话仅可查看。',
     technician: '该技术员已离开团队，对话仅可查看。',
   },
-  noOrganization: {
-    title: '加入服务公司后即可对话',
-    message: '请向调度员索取邀请码，并在“设置”中输入。',
-    action: '打开设置',
-  },
   inbox: {
     filter: '显示',
     all: {

@@ -7,7 +7,7 @@ export const orders: Translation<typeof english> = {
   emptyMessage: '调度员派给您的工单会显示在这里，没有信号也能使用。',
   join: {
     title: '加入服务公司',
-    message: '输入调度员提供的邀请码，即可接收工单。',
+    message: '输入调度员提供的邀请码，即可查看工单和对话。',
     action: '加入',
   },
   summary: {

@@ -4,7 +4,7 @@ import { Readout } from '../../components/Readout';
 import { SectionLabel } from '../../components/SectionLabel';
 import { SummaryBar } from '../../components/SummaryBar';
 import { SummaryCard } from '../../components/SummaryCard';
-import { joinLabels } from '../requests/requestDisplay';
+import { joinLabels } from '../../format/joinLabels';
 import { listSummarySegments } from './boardDisplay';
 
 const SEGMENT_COLORS = { overdue: 'critical', requests: 'warning', onTime: 'success' } as const;

@@ -1,6 +1,7 @@
 import type { BoardCounts, BoardFilter, BoardItem } from '../../api/dispatch';
+import { joinLabels } from '../../format/joinLabels';
 import { i18n } from '../../i18n/i18n';
-import { describeRequest, joinLabels } from '../requests/requestDisplay';
+import { describeRequest } from '../requests/requestDisplay';
 import { ORDER_TYPE_ICONS } from '../orders/orderDisplay';
 
 const FILTERS = ['all', 'requests', 'orders', 'overdue', 'critical', 'unassigned'] as const;

@@ -2,10 +2,10 @@ import Joi from 'joi';
 import type { Workload } from '../../api/dispatch';
 import type { RepairRequest } from '../../api/repairRequests';
 import type { Schemas } from '../../api/types';
+import { joinLabels } from '../../format/joinLabels';
 import { createNoteField } from '../../format/noteField';
 import { addCalendarDays, formatCalendarDate } from '../../format/times';
 import { i18n } from '../../i18n/i18n';
-import { joinLabels } from '../requests/requestDisplay';
 
 const DAYS_UNTIL_DUE = { critical: 0, warning: 1, routine: 7 };
 

@@ -7,8 +7,8 @@ import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Skeleton } from '../../components/Skeleton';
 import { useAuthenticationStore } from '../../store/authentication';
+import { JoinOrganizationForm } from '../orders/JoinOrganizationForm';
 import { ChatCard } from './ChatCard';
-import { NoOrganizationState } from './NoOrganizationState';
 
 const FILTERS = ['all', 'unread'] as const;
 
@@ -20,7 +20,7 @@ export function ChatInboxScreen() {
   if (!hasOrganization) {
     return (
       <Screen title={t('common.tabs.Chats')}>
-        <NoOrganizationState />
+        <JoinOrganizationForm />
       </Screen>
     );
   }

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { useChats } from '../../api/chats';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { JoinOrganizationForm } from '../orders/JoinOrganizationForm';
 import { Conversation } from './Conversation';
 import { ConversationSkeleton } from './ConversationSkeleton';
-import { NoOrganizationState } from './NoOrganizationState';
 
 /** A technician has at most one chat, so the tab is that conversation. */
 export function TechnicianSupport() {
@@ -15,7 +15,7 @@ export function TechnicianSupport() {
     return (
       <Screen title={t('common.tabs.Support')} onRefresh={query.refetch}>
         <QueryView query={query} skeleton={<ConversationSkeleton />}>
-          {() => <NoOrganizationState />}
+          {() => <JoinOrganizationForm />}
         </QueryView>
       </Screen>
     );

@@ -1,22 +1,20 @@
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useJoinOrganization } from '../../api/account';
-import { describeError } from '../../api/errors';
 import { Button } from '../../components/Button';
+import { CODE_INPUT_PROPS } from '../../components/codeInputProps';
 import { FormTextField } from '../../components/FormTextField';
+import { useTextEntry } from '../../components/useTextEntry';
+import { createRequiredTextField } from '../../format/requiredText';
 import { NoteCard } from './NoteCard';
 
+/** For staff who have not joined an organization, or were removed from theirs. */
 export function JoinOrganizationForm() {
   const { t } = useTranslation();
-  const { control, handleSubmit, setError, formState } = useForm({ defaultValues: { code: '' } });
   const { mutateAsync: joinOrganization } = useJoinOrganization();
-  const showError = (message: string) => setError('code', { message });
-
-  const submitCode = handleSubmit(async ({ code }) => {
-    if (code.trim() === '') return showError(t('common.validation.required'));
-    await joinOrganization(code.trim()).catch(error => showError(describeError(error)));
+  const { fieldProps, buttonProps } = useTextEntry({
+    schema: createRequiredTextField(),
+    onSubmit: joinOrganization,
   });
-
   return (
     <NoteCard
       icon="users"
@@ -25,21 +23,11 @@ export function JoinOrganizationForm() {
       text={t('orders.join.message')}
     >
       <FormTextField
-        control={control}
-        name="code"
+        {...CODE_INPUT_PROPS}
+        {...fieldProps}
         label={t('registration.invitationCode')}
-        placeholder="XXXXX-XXXXX-XXXXX-XXXXX"
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="go"
-        onSubmitEditing={() => void submitCode()}
       />
-      <Button
-        label={t('orders.join.action')}
-        loading={formState.isSubmitting}
-        onPress={submitCode}
-      />
+      <Button label={t('orders.join.action')} {...buttonProps} />
     </NoteCard>
   );
 }

@@ -5,6 +5,7 @@ import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { describeEvent } from '../../events/describeEvent';
 import { DiagnosisLink } from '../diagnosis/DiagnosisLink';
 import { NoteCard } from './NoteCard';
+import { listCheckNames } from './orderDisplay';
 
 /** Why the order exists: the diagnosis, the alarm, and the owner's note and photos. */
 export function OrderBriefing({ order }: { order: WorkOrder }) {
@@ -27,7 +28,7 @@ export function OrderBriefing({ order }: { order: WorkOrder }) {
           icon="circle-xmark"
           tone="warning"
           title={t('orders.followUp')}
-          text={request.failedItems.map(item => t(`orders.checks.${item}`)).join('\n')}
+          text={listCheckNames(request.failedItems).join('\n')}
         />
       )}
       {request && (request.note !== '' || request.photoKeys.length > 0) && (

@@ -1,5 +1,7 @@
 import { isOrderOpen, type WorkOrder } from '../../api/orderCache';
+import type { Schemas } from '../../api/types';
 import type { IconName } from '../../components/Icon';
+import { joinLabels } from '../../format/joinLabels';
 import {
   DAY_MS,
   formatCalendarDate,
@@ -56,9 +58,11 @@ export function groupOrders(orders: WorkOrder[], now: number): Record<OrderGroup
 }
 
 export function formatOrderTitle(order: WorkOrder): string {
-  const type = i18n.t(`orders.types.${order.type}`);
-  return order.unitName ? `${type} · ${order.unitName}` : type;
+  return joinLabels(i18n.t(`orders.types.${order.type}`), order.unitName);
 }
+
+export const listCheckNames = (items: Schemas['ChecklistEntry']['item'][]) =>
+  items.map(item => i18n.t(`orders.checks.${item}`));
 
 /** The due date of an open order, or the time at which it was closed. */
 export function formatOrderDate(order: WorkOrder, now: number): string {

@@ -5,11 +5,12 @@ import type { StationEvent } from '../../api/events';
 import { useRequests, type RepairRequest } from '../../api/repairRequests';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { joinLabels } from '../../format/joinLabels';
 import { useQueueItems } from '../../offline/offlineQueue';
 import { describeRefusal } from '../../offline/queueItems';
 import { useAuthenticationStore } from '../../store/authentication';
 import { spacing } from '../../theme/tokens';
-import { getStatusBadge, joinLabels, KIND_ICONS, selectQueuedRequests } from './requestDisplay';
+import { getStatusBadge, KIND_ICONS, selectQueuedRequests } from './requestDisplay';
 
 /** The alarm's open or queued request, or else the owner's buttons that create one. */
 export function AlarmRequestActions({ event }: { event: StationEvent }) {

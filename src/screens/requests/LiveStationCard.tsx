@@ -12,10 +12,10 @@ import { Skeleton } from '../../components/Skeleton';
 import { StatRow, StatTile } from '../../components/StatTile';
 import { Text } from '../../components/Text';
 import { UnitStateBadge } from '../../components/UnitStateBadge';
+import { joinLabels } from '../../format/joinLabels';
 import { formatQuantity, formatQuantityParts } from '../../format/quantities';
 import { useFreshness } from '../../format/useFreshness';
 import { spacing } from '../../theme/tokens';
-import { joinLabels } from './requestDisplay';
 
 /** The station's live values, read-only. Renders nothing once the station is no longer readable. */
 export function LiveStationCard({ stationId }: { stationId: string }) {

@@ -18,13 +18,13 @@ import { PhotoPicker } from '../../components/photos/PhotoPicker';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { ServiceCodeSheet } from '../../components/ServiceCodeSheet';
+import { joinLabels } from '../../format/joinLabels';
 import { createNoteField } from '../../format/noteField';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
 import { enqueueRepairRequest } from '../../offline/offlineQueue';
 import { useConnectionStore } from '../../store/connection';
 import { RequestAlarm } from './RequestAlarm';
-import { joinLabels } from './requestDisplay';
 import { UnitField } from './UnitField';
 
 const MAX_PHOTO_COUNT = 4;

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { StationEvent } from '../../api/events';
 import { Banner } from '../../components/Banner';
 import { describeEvent } from '../../events/describeEvent';
+import { joinLabels } from '../../format/joinLabels';
 import { formatDateTime } from '../../format/times';
 import { useServerClock } from '../../store/serverClock';
-import { joinLabels } from './requestDisplay';
 
 /** The alarm that a request is about. `isLink` opens the alarm's detail. */
 export function RequestAlarm({ event, isLink }: { event: StationEvent; isLink?: boolean }) {

@@ -9,13 +9,14 @@ import { IconButton } from '../../components/IconButton';
 import { getDisplayableData, QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
+import { joinLabels } from '../../format/joinLabels';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useAuthenticationStore } from '../../store/authentication';
 import { sizes, spacing } from '../../theme/tokens';
 import { openLink } from '../orders/openLink';
 import { AgeLabel } from './AgeLabel';
 import { DiagnosisSheet } from './DiagnosisSheet';
-import { getRequestZone, getStatusBadge, joinLabels } from './requestDisplay';
+import { getRequestZone, getStatusBadge } from './requestDisplay';
 import { DispatcherSections, OwnerSections } from './RequestSections';
 
 export function RequestDetailScreen({ navigation, route }: StackScreenProps<'RequestDetail'>) {

@@ -12,18 +12,19 @@ import { ListRow } from '../../components/ListRow';
 import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
+import { joinLabels } from '../../format/joinLabels';
 import { spacing } from '../../theme/tokens';
 import { ChatRow } from '../chat/ChatRow';
 import { DiagnosisLink } from '../diagnosis/DiagnosisLink';
 import { NoteCard } from '../orders/NoteCard';
-import { ORDER_TYPE_ICONS } from '../orders/orderDisplay';
+import { listCheckNames, ORDER_TYPE_ICONS } from '../orders/orderDisplay';
 import { WorkReport } from '../orders/WorkReport';
 import { CloseRequestButton } from './CloseRequestButton';
 import { FollowUpLink } from './FollowUpLink';
 import { LiveStationCard } from './LiveStationCard';
 import { OrderStatusRow } from './OrderStatusRow';
 import { RequestAlarm } from './RequestAlarm';
-import { getRequestZone, joinLabels } from './requestDisplay';
+import { getRequestZone } from './requestDisplay';
 import { RequestReadings } from './RequestReadings';
 import { RequestTimeline } from './RequestTimeline';
 
@@ -83,7 +84,7 @@ function Cause({ request: { event, failedItems } }: RequestProps) {
       icon="list-check"
       tone="warning"
       title={t('orders.followUp')}
-      message={failedItems.map(item => t(`orders.checks.${item}`)).join('\n')}
+      message={listCheckNames(failedItems).join('\n')}
     />
   );
 }

@@ -7,11 +7,12 @@ import type { IconName } from '../../components/Icon';
 import { IconSquare } from '../../components/IconSquare';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
+import { joinLabels } from '../../format/joinLabels';
 import { formatDateTime, type Zone } from '../../format/times';
 import { getServerTime } from '../../store/serverClock';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing, type Tone } from '../../theme/tokens';
-import { getNextStep, joinLabels } from './requestDisplay';
+import { getNextStep } from './requestDisplay';
 
 const MARKERS: Record<Schemas['TimelineEntryType'], { icon: IconName; tone: Tone }> = {
   created: { icon: 'paper-plane', tone: 'success' },

@@ -2,10 +2,12 @@ import type { RepairRequest, RequestDetail } from '../../api/repairRequests';
 import type { Schemas } from '../../api/types';
 import type { IconName } from '../../components/Icon';
 import { describeEvent } from '../../events/describeEvent';
+import { joinLabels } from '../../format/joinLabels';
 import type { Zone } from '../../format/times';
 import { i18n } from '../../i18n/i18n';
 import type { QueueItem } from '../../offline/queueItems';
 import type { Tone } from '../../theme/tokens';
+import { listCheckNames } from '../orders/orderDisplay';
 
 export const KIND_ICONS = { repair: 'wrench', diagnosis: 'stethoscope' } as const;
 
@@ -31,7 +33,7 @@ export function describeRequest(request: RepairRequest): RequestDescription {
     return { icon, tone, title, message };
   }
   if (request.failedItems.length > 0) {
-    const message = request.failedItems.map(item => i18n.t(`orders.checks.${item}`)).join(' · ');
+    const message = joinLabels(...listCheckNames(request.failedItems));
     return { icon: 'list-check', tone, title: i18n.t('requests.followUp'), message };
   }
   return {
@@ -42,8 +44,7 @@ export function describeRequest(request: RepairRequest): RequestDescription {
   };
 }
 
-export const joinLabels = (...labels: (string | null | undefined | false)[]) =>
-  labels.filter(Boolean).join(' · ');
+export { joinLabels };
 
 export function getStatusBadge({ status, kind, diagnosis }: RepairRequest) {
   const isAnswered = status === 'closed' && kind === 'diagnosis' && diagnosis !== null;

@@ -1,9 +1,9 @@
-import { useForm } from 'react-hook-form';
+import Joi from 'joi';
 import { useTranslation } from 'react-i18next';
 import { isServerHealthy } from '../../api/auth';
 import { Button } from '../../components/Button';
-import { FormTextField } from '../../components/FormTextField';
-import { Sheet } from '../../components/Sheet';
+import { TextEntrySheet } from '../../components/TextEntrySheet';
+import { i18n } from '../../i18n/i18n';
 import { usePlatform } from '../../platform/PlatformContext';
 import { updatePreferences, usePreferencesStore } from '../../store/preferences';
 import { parseServerAddress } from './serverAddress';
@@ -14,66 +14,67 @@ interface ServerAddressSheetProps {
   onSaved: () => void;
 }
 
+function createAddressField() {
+  const invalid = i18n.t('signIn.server.invalid');
+  return Joi.string()
+    .messages({ 'string.empty': invalid })
+    .custom((address: string, helpers) => {
+      const serverUrl = parseServerAddress(address);
+      if (serverUrl === null) return helpers.message({ custom: invalid });
+      // iOS would allow cleartext on the local network, which Metro needs in a debug build.
+      if (__DEV__ || !serverUrl.startsWith('http:')) return serverUrl;
+      return helpers.message({ custom: i18n.t('signIn.server.unencrypted') });
+    });
+}
+
 export function ServerAddressSheet({ visible, onClose, onSaved }: ServerAddressSheetProps) {
   const { t } = useTranslation();
   const { defaultServerUrl } = usePlatform();
   const currentUrl = usePreferencesStore(state => state.serverUrl);
-  const { control, handleSubmit, setError, reset, formState } = useForm({
-    values: { address: currentUrl },
-  });
 
   function saveServerUrl(serverUrl: string) {
     updatePreferences({ serverUrl });
     onSaved();
+  }
+
+  async function saveHealthyServerUrl(serverUrl: string) {
+    if (!(await isServerHealthy(serverUrl)))
+      throw new Error(`${serverUrl} failed the health check`);
+    saveServerUrl(serverUrl);
+  }
+
+  function restoreDefaultServerUrl() {
+    saveServerUrl(defaultServerUrl);
     onClose();
   }
 
-  const submit = handleSubmit(async ({ address }) => {
-    const serverUrl = parseServerAddress(address);
-    const showError = (reason: 'invalid' | 'unencrypted' | 'noAnswer') =>
-      setError('address', { message: t(`signIn.server.${reason}`) });
-    if (serverUrl === null) showError('invalid');
-    // iOS would allow cleartext on the local network, which Metro needs in a debug build.
-    else if (!__DEV__ && serverUrl.startsWith('http:')) showError('unencrypted');
-    else if (await isServerHealthy(serverUrl)) saveServerUrl(serverUrl);
-    else showError('noAnswer');
-  });
-
   return (
-    <Sheet
+    <TextEntrySheet
       visible={visible}
       onClose={onClose}
-      onHidden={() => reset()}
       title={t('signIn.server.title')}
       subtitle={t('signIn.server.explanation')}
+      field={{
+        label: t('signIn.server.label'),
+        placeholder: 'headrace.example.com',
+        inputMode: 'url',
+        autoCapitalize: 'none',
+        autoCorrect: false,
+      }}
+      schema={createAddressField()}
+      savedText={currentUrl}
+      submitLabel={t('signIn.server.save')}
+      onSubmit={saveHealthyServerUrl}
+      describeFailure={() => t('signIn.server.noAnswer')}
       footer={
-        <>
+        currentUrl !== defaultServerUrl && (
           <Button
-            label={t('signIn.server.save')}
-            loading={formState.isSubmitting}
-            onPress={submit}
+            variant="secondary"
+            label={t('signIn.server.useDefault')}
+            onPress={restoreDefaultServerUrl}
           />
-          {currentUrl !== defaultServerUrl && (
-            <Button
-              variant="secondary"
-              label={t('signIn.server.useDefault')}
-              onPress={() => saveServerUrl(defaultServerUrl)}
-            />
-          )}
-        </>
+        )
       }
-    >
-      <FormTextField
-        control={control}
-        name="address"
-        label={t('signIn.server.label')}
-        placeholder="headrace.example.com"
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="done"
-        onSubmitEditing={() => submit()}
-      />
-    </Sheet>
+    />
   );
 }
