@@ -1,14 +1,5 @@
-import { createElement } from 'react';
-import { AppRegistry } from 'react-native';
-import { name as appName } from './app.json';
-import { App } from './src/App';
-import { retainAppServices } from './src/appServices';
-import { registerNotificationTasks } from './src/platform/native/nativeNotifications';
-import { nativePlatform } from './src/platform/native/nativePlatform';
+// The entry point of release builds. Debug builds load dev/phone.ts.
+import { serverUrl } from './app.json';
+import { registerApp } from './src/platform/native/registerApp';
 
-registerNotificationTasks(() => retainAppServices(nativePlatform));
-
-AppRegistry.registerComponent(
-  appName,
-  () => () => createElement(App, { platform: nativePlatform }),
-);
+registerApp(serverUrl);

@@ -27,7 +27,12 @@ function startUserServices(platform: PlatformServices, session: Session, user: U
   );
   return {
     session,
-    eraseCache() {
+    async verifyConnection() {
+      await realtime.verifyConnection();
+      await inbox.waitUntilIdle();
+    },
+    eraseUserData() {
+      void platform.notifications.stopBackgroundConnection();
       persistence.erase();
       queryClient.clear();
       inbox.erase();
@@ -44,10 +49,11 @@ function startUserServices(platform: PlatformServices, session: Session, user: U
   };
 }
 
+let userServices: ReturnType<typeof startUserServices> | undefined;
+let sessionRestoration: Promise<void> | undefined;
+
 /** Starts everything that runs outside React. Returns a stop function. */
 export function startAppServices(platform: PlatformServices): () => void {
-  let userServices: ReturnType<typeof startUserServices> | undefined;
-
   // Android keeps the JavaScript runtime after the screen is destroyed, and reports a relaunch
   // before the next listener exists.
   focusManager.setFocused(AppState.currentState !== 'background');
@@ -59,19 +65,20 @@ export function startAppServices(platform: PlatformServices): () => void {
   const unsubscribeAuthentication = useAuthenticationStore.subscribe(({ session, user }) => {
     if (userServices && userServices.session !== session) {
       userServices.stop();
-      userServices.eraseCache();
+      userServices.eraseUserData();
       userServices = undefined;
     }
     if (session && user?.role) userServices ??= startUserServices(platform, session, user);
   });
 
   loadPreferences(platform);
-  void restoreSession(platform);
+  sessionRestoration = restoreSession(platform);
 
   return () => {
     unsubscribeAuthentication();
     appStateSubscription.remove();
     userServices?.stop();
+    userServices = undefined;
     // After a relaunch in the same runtime, no screen may render before its services have started.
     useAuthenticationStore.setState({ isRestored: false });
   };
@@ -89,4 +96,16 @@ export function retainAppServices(platform: PlatformServices): () => void {
   return () => {
     if (--retainCount === 0) stopAppServices?.();
   };
+}
+
+/** Reconnects if necessary, and resolves once every waiting notification has been displayed. */
+export async function verifyBackgroundConnection(platform: PlatformServices): Promise<void> {
+  const releaseServices = retainAppServices(platform);
+  try {
+    await sessionRestoration;
+    if (userServices) await userServices.verifyConnection();
+    else await platform.notifications.stopBackgroundConnection();
+  } finally {
+    releaseServices();
+  }
 }

@@ -3,6 +3,8 @@ import { AppRegistry } from 'react-native';
 import { URL, URLSearchParams } from 'react-native/Libraries/Blob/URL';
 import { addCleanup } from './cleanups';
 
+jest.mock('../app.json', () => ({ name: 'Headrace', serverUrl: 'https://headrace.example.com' }));
+
 // Metro bundles these builds instead of the ones for Node.
 jest.mock('joi', () => jest.requireActual('joi/dist/joi-browser.min.js'));
 jest.mock('axios', () => jest.requireActual('axios/dist/browser/axios.cjs'));

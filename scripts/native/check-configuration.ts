@@ -19,6 +19,9 @@ const ANDROID_PERMISSIONS = [
   'POST_NOTIFICATIONS',
   'FOREGROUND_SERVICE',
   'FOREGROUND_SERVICE_SPECIAL_USE',
+  'RECEIVE_BOOT_COMPLETED',
+  'REQUEST_IGNORE_BATTERY_OPTIMIZATIONS',
+  'WAKE_LOCK',
 ];
 
 interface AutolinkingConfiguration {
@@ -43,6 +46,9 @@ function checkIos(): void {
     }
   }
   assertFileMatches('ios/Headrace/Info.plist', /NSAllowsArbitraryLoads<\/key>\s*<false/);
+  // An app built with the iOS 27 SDK does not launch without a scene delegate.
+  assertFileMatches('ios/Headrace/Info.plist', /\$\(PRODUCT_MODULE_NAME\)\.SceneDelegate</);
+  assertFileMatches('ios/Headrace/AppDelegate.swift', /^class SceneDelegate:/m);
   for (const fontName of readdirSync('assets/fonts').filter(fileName =>
     fileName.endsWith('.ttf'),
   )) {
@@ -95,7 +101,8 @@ function checkForegroundService(): void {
     ANDROID_MANIFEST_PATH,
     /"app\.notifee\.core\.ForegroundService"[^>]*Type="specialUse"[^>]*tools:replace="android:foregroundServiceType"[^>]*>\s*<property[^>]*PROPERTY_SPECIAL_USE_FGS_SUBTYPE/,
   );
-  assertFileMatches('index.js', /^registerNotificationTasks\(/m);
+  assertFileMatches(ANDROID_MANIFEST_PATH, /"\.ConnectionCheckService"/);
+  assertFileMatches(ANDROID_MANIFEST_PATH, /"\.ConnectionCheckReceiver"[^/]*BOOT_COMPLETED/);
   const resourcePaths = readdirSync('android/app/src/main/res', {
     recursive: true,
     encoding: 'utf8',

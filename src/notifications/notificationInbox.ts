@@ -53,6 +53,8 @@ export function createNotificationInbox(
           .catch(() => undefined);
       }
     },
+    /** Resolves once every notification received so far has been handled. */
+    waitUntilIdle: () => queue,
     erase(): void {
       isErased = true;
       storage.removeItem(PUSH_CLIENT_ID_KEY);

@@ -7,7 +7,7 @@ import { createFakePlatform } from '../../test/fakePlatform';
 import { renderScreen, startTestApp } from '../../test/testApp';
 import { useLiveStations } from '../api/realtime/subscriptions';
 import { signOut } from '../api/session';
-import { retainAppServices } from '../appServices';
+import { retainAppServices, verifyBackgroundConnection } from '../appServices';
 import { getDeviceZone } from '../format/times';
 import { updatePreferences } from '../store/preferences';
 import { NotificationHost } from './NotificationHost';
@@ -99,6 +99,27 @@ describe('delivery', () => {
   });
 });
 
+describe('connection check', () => {
+  it('connects and starts the background service in a new process without a screen', async () => {
+    const { server, platform, stopServices } = await startTestApp();
+    await waitFor(() => expect(listMessages(server, 'notifications.start')).toHaveLength(1));
+    stopServices();
+    AppState.currentState = 'background';
+    const notifications = createFakeNotifications();
+
+    await verifyBackgroundConnection({ ...platform, notifications });
+    expect(listMessages(server, 'notifications.start')).toHaveLength(2);
+    expect(notifications.isBackgroundConnectionRunning).toBe(true);
+  });
+
+  it('ends the checks when nobody is signed in', async () => {
+    const platform = createFakePlatform();
+    platform.notifications.isBackgroundConnectionRunning = true;
+    await verifyBackgroundConnection(platform);
+    expect(platform.notifications.isBackgroundConnectionRunning).toBe(false);
+  });
+});
+
 describe('language and time zone', () => {
   async function startWithUser(overrides) {
     const user = createUser(overrides);
@@ -132,5 +153,12 @@ describe('permission', () => {
     expect(notifications.isBackgroundConnectionRunning).toBe(false);
     fireEvent.press(allowButton);
     await waitFor(() => expect(notifications.isBackgroundConnectionRunning).toBe(true));
+  });
+
+  it('asks for the battery exemption on a phone that needs no notification permission', async () => {
+    const notifications = createFakeNotifications({ backgroundConnection: 'restricted' });
+    await renderScreen(() => <NotificationHost role="operator" />, { services: { notifications } });
+    fireEvent.press(await screen.findByRole('button', { name: 'Allow notifications' }));
+    await waitFor(() => expect(notifications.openBatterySettings).toHaveBeenCalledTimes(1));
   });
 });

@@ -3,7 +3,10 @@ import { i18n } from '../i18n/i18n';
 import type { NotificationService } from '../platform/notifications';
 import { refreshNotificationStatus, useNotificationStatusStore } from '../store/notificationStatus';
 
-/** Keeps the status, the channel names and the background connection current. Returns a stop function. */
+/**
+ * Keeps the status, the channel names and the background connection current. The returned function
+ * stops that and leaves the background connection as it is.
+ */
 export function startSystemIntegration(service: NotificationService): () => void {
   let isStopped = false;
 
@@ -12,12 +15,11 @@ export function startSystemIntegration(service: NotificationService): () => void
 
   async function configureSystem(): Promise<void> {
     await configureChannels();
-    // Android refuses to start a foreground service from the background.
-    if (isStopped || !focusManager.isFocused()) return;
+    if (isStopped) return;
     if (useNotificationStatusStore.getState().status?.permission === 'granted') {
-      await service.startBackgroundConnection(
-        i18n.t('notifications.backgroundConnection', { returnObjects: true }),
-      );
+      const text = i18n.t('notifications.backgroundConnection', { returnObjects: true });
+      // A start that the system refuses is repeated when the app returns to the foreground.
+      await service.startBackgroundConnection(text).catch(() => undefined);
     } else {
       await service.stopBackgroundConnection();
     }
@@ -36,6 +38,5 @@ export function startSystemIntegration(service: NotificationService): () => void
     unsubscribeStatus();
     unsubscribeFocus();
     i18n.off('languageChanged', refreshStatus);
-    void service.stopBackgroundConnection();
   };
 }

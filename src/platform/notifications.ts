@@ -19,6 +19,7 @@ export interface NotificationService {
   /** Shows the system prompt, if the system still allows one. */
   requestPermission(): Promise<void>;
   openNotificationSettings(): Promise<void>;
+  /** Asks the user to exempt the app from battery optimization. */
   openBatterySettings(): Promise<void>;
   /** Creates the channels, or renames them. */
   configureChannels(names: Record<NotificationChannel, string>): Promise<void>;
@@ -26,7 +27,10 @@ export interface NotificationService {
   cancelAllNotifications(): Promise<void>;
   /** Also reports the tap that started the app. Returns an unsubscribe function. */
   subscribeToTaps(listener: (target: NotificationTarget) => void): () => void;
-  /** Keeps the app running in the background where the system allows it. Call it in the foreground. */
+  /**
+   * Keeps the app connected in the background where the system allows it, also after a reboot.
+   * Rejects when a `restricted` app calls it from the background.
+   */
   startBackgroundConnection(text: { title: string; body: string }): Promise<void>;
   stopBackgroundConnection(): Promise<void>;
 }

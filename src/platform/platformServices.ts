@@ -12,7 +12,7 @@ import type { WebViewProps } from './webView';
 
 /** Everything that needs native code. The entry point passes an implementation to `<App>`. */
 export interface PlatformServices {
-  /** The server's base URL, without a trailing slash, until the user sets another. */
+  /** The server's base URL, without a trailing slash, until the user sets another. Empty for none. */
   defaultServerUrl: string;
   storage: KeyValueStorage;
   keychain: Keychain;

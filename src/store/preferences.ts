@@ -10,7 +10,7 @@ export type ThemePreference = (typeof THEME_PREFERENCES)[number];
 export interface Preferences {
   theme: ThemePreference;
   language: Language;
-  /** Without a trailing slash. */
+  /** Without a trailing slash. Empty until the user enters one, in a build without a default. */
   serverUrl: string;
 }
 

@@ -86,6 +86,25 @@ test('checkConnection reconnects without waiting for the backoff', () => {
   expect(sockets).toHaveLength(2);
 });
 
+test('checkConnection replaces a socket whose response timer slept past its deadline', () => {
+  const { client, sockets, receiveMessage } = startClient();
+  receiveMessage('authenticated');
+  client.checkConnection();
+  jest.setSystemTime(Date.now() + RESPONSE_TIMEOUT_MS + 1);
+  client.checkConnection();
+  expect(sockets).toHaveLength(2);
+});
+
+test('verifyConnection reconnects and resolves without any timer', async () => {
+  const { client, sockets, receiveMessage } = startClient();
+  sockets[0].onclose({ code: 1006 });
+  const verification = client.verifyConnection();
+  receiveMessage('authenticated');
+  expect(sockets[1].send).toHaveBeenCalledWith('{"type":"ping"}');
+  receiveMessage('pong');
+  await expect(verification).resolves.toBeUndefined();
+});
+
 test('corrects the phone clock with serverTime', () => {
   startClient().receiveMessage('authenticated', '2036-01-01T00:00:00Z');
   jest.advanceTimersByTime(2000);

@@ -33,6 +33,9 @@ export function startRealtimeClient(session: Session, listeners: RealtimeListene
   /** The next ping while connected, the next attempt while disconnected. */
   let scheduleTimer: Timer | undefined;
   let responseTimer: Timer | undefined;
+  /** Wall-clock time, which advances while the phone sleeps and `responseTimer` does not. */
+  let responseDeadline = Infinity;
+  const verificationCallbacks: (() => void)[] = [];
 
   function openSocket(): void {
     closeSocket();
@@ -47,7 +50,7 @@ export function startRealtimeClient(session: Session, listeners: RealtimeListene
       dropConnection();
       if (code >= 4000) listeners.onRejection();
     };
-    responseTimer = setTimeout(dropConnection, RESPONSE_TIMEOUT_MS);
+    startResponseTimer();
   }
 
   function closeSocket(): void {
@@ -61,9 +64,16 @@ export function startRealtimeClient(session: Session, listeners: RealtimeListene
     socket = undefined;
   }
 
+  function startResponseTimer(): void {
+    if (responseTimer !== undefined) return;
+    responseDeadline = Date.now() + RESPONSE_TIMEOUT_MS;
+    responseTimer = setTimeout(dropConnection, RESPONSE_TIMEOUT_MS);
+  }
+
   function clearResponseTimer(): void {
     clearTimeout(responseTimer);
     responseTimer = undefined;
+    responseDeadline = Infinity;
   }
 
   function dropConnection(): void {
@@ -84,6 +94,9 @@ export function startRealtimeClient(session: Session, listeners: RealtimeListene
       scheduleTimer = setTimeout(sendPing, PING_INTERVAL_MS);
     }
     listeners.onMessage(message);
+    if (message.type === 'pong') finishVerification();
+    // The pong then follows everything that the server sends to a new connection.
+    if (message.type === 'authenticated' && verificationCallbacks.length > 0) sendPing();
   }
 
   function sendMessage(message: ClientMessage): void {
@@ -92,7 +105,23 @@ export function startRealtimeClient(session: Session, listeners: RealtimeListene
 
   function sendPing(): void {
     sendMessage({ type: 'ping' });
-    responseTimer ??= setTimeout(dropConnection, RESPONSE_TIMEOUT_MS);
+    startResponseTimer();
+  }
+
+  /** Probes an open socket, or reconnects without waiting for the backoff. */
+  function checkConnection(): void {
+    if (socket && Date.now() <= responseDeadline) sendPing();
+    else openSocket();
+  }
+
+  /** Like `checkConnection`, and resolves once the server has answered or the client has stopped. */
+  function verifyConnection(): Promise<void> {
+    checkConnection();
+    return new Promise(resolve => verificationCallbacks.push(resolve));
+  }
+
+  function finishVerification(): void {
+    verificationCallbacks.splice(0).forEach(callback => callback());
   }
 
   useConnectionStore.setState({ status: 'connecting' });
@@ -102,8 +131,11 @@ export function startRealtimeClient(session: Session, listeners: RealtimeListene
     /** Discards `message` while disconnected. */
     sendMessage,
     dropConnection,
-    /** Probes an open socket, or reconnects without waiting for the backoff. */
-    checkConnection: () => (socket ? sendPing() : openSocket()),
-    stop: closeSocket,
+    checkConnection,
+    verifyConnection,
+    stop() {
+      closeSocket();
+      finishVerification();
+    },
   };
 }

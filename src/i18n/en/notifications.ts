@@ -17,6 +17,8 @@ export const notifications = {
     technician: 'Headrace tells you when you get a work order, or when one changes.',
     dispatcher: 'Headrace tells you about repair requests, work orders and chat messages.',
     control: 'You choose what you get, and your quiet hours, in Settings.',
+    battery:
+      'Let Headrace run in the background too, so that it reaches you while the phone sleeps.',
     later: 'Not now',
   },
   reachability: {
@@ -37,7 +39,7 @@ export const notifications = {
     },
     restricted: {
       title: 'This phone may not be reachable in the background',
-      message: 'Battery saving can cut the connection. Set Headrace to “Don’t optimize”.',
+      message: 'Battery saving can cut the connection. Let Headrace always run in the background.',
       action: 'Open battery settings',
     },
     unsupported: {
@@ -47,7 +49,7 @@ export const notifications = {
     available: {
       title: 'This phone can be reached in the background',
       message:
-        'Headrace stays connected while it is closed. Open it once after the phone restarts.',
+        'Headrace stays connected while it is closed. It reconnects by itself after the phone restarts.',
     },
   },
   fallback: {

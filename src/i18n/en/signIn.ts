@@ -30,6 +30,7 @@ export const signIn = {
   server: {
     title: 'Server',
     explanation: 'Change this only if your supplier runs its own Headrace server.',
+    required: 'Enter the address of the Headrace server that your supplier gave you.',
     label: 'Server address',
     save: 'Check and save',
     useDefault: 'Use the default server',

@@ -16,6 +16,7 @@ export const notifications: Translation<typeof english> = {
     technician: '收到新工单或工单有变动时，Headrace 会通知您。',
     dispatcher: '有报修、工单动态或对话消息时，Headrace 会通知您。',
     control: '可在“设置”中选择接收哪些通知，并设置免打扰时段。',
+    battery: '请同时允许 Headrace 在后台运行，以便手机休眠时也能收到通知。',
     later: '以后再说',
   },
   reachability: {
@@ -36,7 +37,7 @@ export const notifications: Translation<typeof english> = {
     },
     restricted: {
       title: '本机在后台可能收不到通知',
-      message: '省电功能可能断开连接，请将 Headrace 设为“不优化”。',
+      message: '省电功能可能断开连接，请允许 Headrace 始终在后台运行。',
       action: '打开电池设置',
     },
     unsupported: {
@@ -45,7 +46,7 @@ export const notifications: Translation<typeof english> = {
     },
     available: {
       title: '本机在后台也能收到通知',
-      message: '关闭 Headrace 后仍保持连接。手机重启后请先打开一次。',
+      message: '关闭 Headrace 后仍保持连接。手机重启后会自动重新连接。',
     },
   },
   fallback: {

@@ -33,6 +33,7 @@ export const signIn: Translation<typeof english> = {
   server: {
     title: '服务器',
     explanation: '仅当您的供应商自行部署了 Headrace 服务器时才需要修改。',
+    required: '请输入供应商提供的 Headrace 服务器地址。',
     label: '服务器地址',
     save: '检查并保存',
     useDefault: '使用默认服务器',

@@ -1,9 +1,15 @@
 import notifee, { EventType } from '@notifee/react-native';
 import validateChannel from '@notifee/react-native/dist/validators/validateAndroidChannel';
 import validateNotification from '@notifee/react-native/dist/validators/validateNotification';
+import { NativeModules } from 'react-native';
 import { nativeNotifications, registerNotificationTasks } from './nativeNotifications';
 
-jest.mock('react-native', () => ({ Platform: { OS: 'android', Version: 34 } }));
+jest.mock('react-native', () => ({
+  Platform: { OS: 'android', Version: 34 },
+  NativeModules: {
+    ConnectionCheck: { setChecksEnabled: jest.fn(), requestBatteryExemption: jest.fn() },
+  },
+}));
 jest.mock('./nativeStorage', () => ({ nativeStorage: { getItem: () => null } }));
 jest.mock('@notifee/react-native', () => ({
   __esModule: true,
@@ -15,6 +21,7 @@ jest.mock('@notifee/react-native', () => ({
     getInitialNotification: async () => null,
     onBackgroundEvent: jest.fn(),
     onForegroundEvent: jest.fn(),
+    openBatteryOptimizationSettings: jest.fn(),
     registerForegroundService: jest.fn(),
     stopForegroundService: jest.fn(),
   },
@@ -74,4 +81,23 @@ it('retains the services while the foreground service runs', async () => {
   await nativeNotifications.stopBackgroundConnection();
   await task;
   expect(releaseServices).toHaveBeenCalledTimes(1);
+});
+
+it('enables the connection checks even when Android refuses the foreground service', async () => {
+  notifee.displayNotification.mockRejectedValueOnce(new Error('Not allowed'));
+  await expect(
+    nativeNotifications.startBackgroundConnection({ title: 'A', body: 'B' }),
+  ).rejects.toThrow();
+  expect(NativeModules.ConnectionCheck.setChecksEnabled).toHaveBeenLastCalledWith(true);
+});
+
+it('disables the connection checks with the background connection', async () => {
+  await nativeNotifications.stopBackgroundConnection();
+  expect(NativeModules.ConnectionCheck.setChecksEnabled).toHaveBeenLastCalledWith(false);
+});
+
+it('opens the battery settings on a phone without the exemption prompt', async () => {
+  NativeModules.ConnectionCheck.requestBatteryExemption.mockRejectedValueOnce(new Error());
+  await nativeNotifications.openBatterySettings();
+  expect(notifee.openBatteryOptimizationSettings).toHaveBeenCalledTimes(1);
 });

@@ -17,6 +17,7 @@ import type {
   NotificationStatus,
   NotificationTarget,
 } from '../notifications';
+import { requestBatteryExemption, setConnectionChecksEnabled } from './connectionCheck';
 import { nativeStorage } from './nativeStorage';
 
 const PERMISSION_REQUESTED_KEY = 'notificationPermissionRequested';
@@ -53,14 +54,11 @@ async function handleEvent({ type, detail }: Event): Promise<void> {
   if (type === EventType.PRESS) handleTap(detail.notification);
 }
 
-/**
- * Call it from the entry point, because Android can run the bundle without any screen.
- * `retainServices` keeps the realtime connection open until its result is called.
- */
+/** `retainServices` keeps the realtime connection open until its result is called. */
 export function registerNotificationTasks(retainServices: () => () => void): void {
   notifee.onForegroundEvent(event => void handleEvent(event));
   notifee.onBackgroundEvent(handleEvent);
-  // While this task is unfinished, React Native keeps running timers, and with them the heartbeat.
+  // The service lasts as long as this task. It holds no wake lock: a message wakes the phone.
   notifee.registerForegroundService(async () => {
     const releaseServices = retainServices();
     await new Promise<void>(resolve => (finishServiceTask = resolve));
@@ -134,7 +132,8 @@ export const nativeNotifications: NotificationService = {
   // Notifee's own function does nothing on iOS.
   openNotificationSettings: () =>
     isAndroid ? notifee.openNotificationSettings() : Linking.openSettings(),
-  openBatterySettings: () => notifee.openBatteryOptimizationSettings(),
+  openBatterySettings: () =>
+    requestBatteryExemption().catch(() => notifee.openBatteryOptimizationSettings()),
   configureChannels: names =>
     notifee.createChannels(
       (Object.keys(CHANNELS) as NotificationChannel[]).map(id => ({
@@ -155,6 +154,7 @@ export const nativeNotifications: NotificationService = {
   },
   async startBackgroundConnection({ title, body }) {
     if (!isAndroid) return;
+    setConnectionChecksEnabled(true);
     await notifee.displayNotification({
       id: 'connection',
       title,
@@ -171,6 +171,8 @@ export const nativeNotifications: NotificationService = {
     });
   },
   async stopBackgroundConnection() {
+    if (!isAndroid) return;
+    setConnectionChecksEnabled(false);
     finishServiceTask?.();
     finishServiceTask = undefined;
     await notifee.stopForegroundService();

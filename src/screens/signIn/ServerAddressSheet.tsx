@@ -30,6 +30,7 @@ function createAddressField() {
 export function ServerAddressSheet({ visible, onClose, onSaved }: ServerAddressSheetProps) {
   const { t } = useTranslation();
   const { defaultServerUrl } = usePlatform();
+  const hasDefault = defaultServerUrl !== '';
   const currentUrl = usePreferencesStore(state => state.serverUrl);
 
   function saveServerUrl(serverUrl: string) {
@@ -53,7 +54,7 @@ export function ServerAddressSheet({ visible, onClose, onSaved }: ServerAddressS
       visible={visible}
       onClose={onClose}
       title={t('signIn.server.title')}
-      subtitle={t('signIn.server.explanation')}
+      subtitle={t(hasDefault ? 'signIn.server.explanation' : 'signIn.server.required')}
       field={{
         label: t('signIn.server.label'),
         placeholder: 'headrace.example.com',
@@ -67,6 +68,7 @@ export function ServerAddressSheet({ visible, onClose, onSaved }: ServerAddressS
       onSubmit={saveHealthyServerUrl}
       describeFailure={() => t('signIn.server.noAnswer')}
       footer={
+        hasDefault &&
         currentUrl !== defaultServerUrl && (
           <Button
             variant="secondary"

@@ -64,6 +64,16 @@ test('a server address is saved once that server answers', async () => {
   await waitFor(() => expect(usePreferencesStore.getState().serverUrl).toBe(otherServer.url));
 });
 
+test('a build without a default server asks for an address', async () => {
+  await renderScreen(SignInScreen, { user: null, services: { defaultServerUrl: '' } });
+  const server = await startFakeServer({ 'GET /health': { status: 'ok' } });
+  fireEvent.changeText(await screen.findByLabelText('Server address'), server.url);
+  pressButton('Check and save');
+
+  await waitFor(() => expect(usePreferencesStore.getState().serverUrl).toBe(server.url));
+  expect(screen.queryByText('Use the default server')).toBeNull();
+});
+
 test('a release build refuses a cleartext address without contacting it', async () => {
   await renderSignIn();
   const otherServer = await startFakeServer({ 'GET /health': { status: 'ok' } });

@@ -14,9 +14,11 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { getLanguage } from '../../i18n/i18n';
 import type { StackScreenProps } from '../../navigation/routes';
+import { usePreferencesStore } from '../../store/preferences';
 import { spacing } from '../../theme/tokens';
 import { getDefaultRegion } from './countries';
 import { CountryCodeButton } from './CountryCodeButton';
+import { ServerAddressSheet } from './ServerAddressSheet';
 import { SignInHero } from './SignInHero';
 import { SignInPreferences } from './SignInPreferences';
 
@@ -45,6 +47,9 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
   const [region, setRegion] = useState(() =>
     getDefaultRegion(Intl.DateTimeFormat().resolvedOptions().locale, getLanguage()),
   );
+  const hasServer = usePreferencesStore(state => state.serverUrl !== '');
+  const [isServerSheetOpen, setIsServerSheetOpen] = useState(!hasServer);
+  const openServerSheet = () => setIsServerSheetOpen(true);
   const codeRequest = useRequestCode();
   const { control, handleSubmit, setError, clearErrors } = useForm<Record<Method, string>>({
     defaultValues: { phone: '', email: '' },
@@ -52,7 +57,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
   });
   const hasCallingCode = /^\s*[+＋]/.test(useWatch({ control, name: 'phone' }));
 
-  const submit = handleSubmit(values =>
+  const requestCode = handleSubmit(values =>
     codeRequest.mutate(
       { identifier: values[method], region },
       {
@@ -63,6 +68,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
       },
     ),
   );
+  const submit = hasServer ? requestCode : openServerSheet;
 
   function clearFailure() {
     codeRequest.reset();
@@ -119,7 +125,12 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
         onSubmitEditing={() => submit()}
         {...INPUT_PROPS[method]}
       />
-      <SignInPreferences onServerChange={clearFailure} />
+      <SignInPreferences onServerPress={openServerSheet} />
+      <ServerAddressSheet
+        visible={isServerSheetOpen}
+        onClose={() => setIsServerSheetOpen(false)}
+        onSaved={clearFailure}
+      />
     </Screen>
   );
 }

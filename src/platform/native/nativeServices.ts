@@ -1,4 +1,3 @@
-import appConfig from '../../../app.json';
 import type { PlatformServices } from '../platformServices';
 import { NativeDatePicker } from './NativeDatePicker';
 import { nativeFileSharing } from './nativeFileSharing';
@@ -11,8 +10,7 @@ import { nativeStorage } from './nativeStorage';
 import { nativeTextSharing } from './nativeTextSharing';
 import { NativeWebView } from './NativeWebView';
 
-export const nativePlatform: PlatformServices = {
-  defaultServerUrl: appConfig.serverUrl,
+export const nativeServices: Omit<PlatformServices, 'defaultServerUrl'> = {
   storage: nativeStorage,
   keychain: nativeKeychain,
   network: nativeNetworkStatus,
