@@ -28,7 +28,7 @@ export function PhotoPicker({ photoKeys, maxCount, onAdd, onRemove }: PhotoPicke
   const [activeSource, setActiveSource] = useState<PhotoSource | null>(null);
   const [failure, setFailure] = useState<'cameraUnavailable' | 'failed' | null>(null);
 
-  // The sheet stays open behind the picker: with the camera denied, iOS reports only a cancellation.
+  // The sheet stays open behind the picker, so that it can offer the library after a failure.
   async function addPhotos(source: PhotoSource) {
     setActiveSource(source);
     setFailure(null);

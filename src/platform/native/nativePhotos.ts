@@ -33,7 +33,8 @@ export const nativePhotos: PhotoService = {
       ? launchCamera(PICKER_OPTIONS)
       : launchImageLibrary({ ...PICKER_OPTIONS, selectionLimit: limit }));
     if (didCancel) return { status: 'cancelled' };
-    // Android reports a camera that policy blocks as `others`.
+    // Android reports a camera that policy blocks as `others`. iOS reports `permission` only with
+    // the patch in patches/.
     if (errorCode && source === 'camera') return { status: 'cameraUnavailable' };
     if (!assets) throw new Error(`launchImageLibrary failed: ${errorCode} ${errorMessage}`);
     return { status: 'picked', uris: assets.flatMap(asset => asset.uri ?? []) };
