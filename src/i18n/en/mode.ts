@@ -81,7 +81,7 @@ export const mode = {
   },
   exclusion: {
     titles: { manual: 'Won’t start on a schedule', automatic: 'Left out of the mode' },
-    badge: 'Left out',
+    badges: { schedule: 'Scheduled stop', user_command: 'Run by hand', other: 'Needs resume' },
     reasons: {
       schedule: 'A schedule stopped it ({{time}}). It rejoins at its next scheduled start.',
       user_command: 'It was given a command by hand ({{time}}).',

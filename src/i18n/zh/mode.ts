@@ -83,7 +83,7 @@ export const mode: Translation<typeof english> = {
   },
   exclusion: {
     titles: { manual: '不会按定时任务开机', automatic: '已退出自动运行' },
-    badge: '已退出自动',
+    badges: { schedule: '已定时停机', user_command: '手动接管', other: '等待恢复' },
     reasons: {
       schedule: '被定时任务停机（{{time}}），下次定时开机时恢复。',
       user_command: '收到过手动指令（{{time}}）。',

@@ -10,7 +10,7 @@ import { getDisplayableData, QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useFreshness } from '../../format/useFreshness';
 import type { StackScreenProps } from '../../navigation/routes';
-import { useAuthenticationStore } from '../../store/authentication';
+import { useIsOwner } from '../../store/useIsOwner';
 import { ActiveAlarmBanner } from '../alarms/ActiveAlarmBanner';
 import { ModeStatusCard } from '../mode/ModeStatusCard';
 import { countRunningUnits } from '../stations/stationSummary';
@@ -28,9 +28,7 @@ export function DashboardScreen({ navigation, route }: StackScreenProps<'Dashboa
   const { t } = useTranslation();
   const query = useStation(stationId);
   const station = getDisplayableData(query);
-  const isOwner = useAuthenticationStore(
-    state => station !== undefined && state.user?.id === station.ownerId,
-  );
+  const isOwner = useIsOwner(station?.ownerId);
   const openUnit = useCallback(
     (unitId: string) => navigation.navigate('UnitDetail', { stationId, unitId }),
     [navigation, stationId],

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDailyGeneration } from '../../api/stations';
@@ -20,6 +21,7 @@ const CHART_HEIGHT = 76;
 export function GenerationSummary({ station, isLive }: { station: Station; isLive: boolean }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const navigation = useNavigation();
   const { localDate, todayKwh, totalKw } = station;
   const week = useDailyGeneration(station.id, getWeekStart(localDate), localDate);
   const bars = buildWeekBars(station, week.data ?? []);
@@ -35,7 +37,7 @@ export function GenerationSummary({ station, isLive }: { station: Station; isLiv
     color: isLive ? 'onSummary' : secondaryColor,
     unitColor: secondaryColor,
   } as const;
-  const hasLoadFailed = week.isError && !week.data;
+  const hasChart = week.data !== undefined && bars.length > 1;
 
   return (
     <SummaryCard variant={isLive ? 'brand' : 'neutral'}>
@@ -49,7 +51,7 @@ export function GenerationSummary({ station, isLive }: { station: Station; isLiv
           <Readout size="large" {...valueColors} {...formatQuantityParts('energy', todayKwh)} />
         </View>
         <View style={styles.chart}>
-          {week.data && (
+          {hasChart && (
             <CompactBarChart
               label={t('dashboard.week.label')}
               bars={bars}
@@ -59,14 +61,14 @@ export function GenerationSummary({ station, isLive }: { station: Station; isLiv
               labelColor={secondaryColor}
             />
           )}
-          {hasLoadFailed && (
+          {!hasChart && !week.isPending && (
             <Text variant="caption" color={secondaryColor} align="right">
-              {t('dashboard.week.loadFailed')}
+              {t(week.data ? 'dashboard.week.firstDay' : 'dashboard.week.loadFailed')}
             </Text>
           )}
         </View>
       </View>
-      {bars.some(bar => bar.incomplete) && (
+      {hasChart && bars.some(bar => bar.incomplete) && (
         <Text variant="label" color={secondaryColor} align="right">
           {t('dashboard.week.incomplete')}
         </Text>
@@ -78,6 +80,7 @@ export function GenerationSummary({ station, isLive }: { station: Station; isLiv
           label={t('dashboard.level')}
           quantity="level"
           value={station.levelM}
+          onPress={() => navigation.navigate('Weather', { stationId: station.id })}
           {...valueColors}
         />
       </View>
@@ -88,7 +91,7 @@ export function GenerationSummary({ station, isLive }: { station: Station; isLiv
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: spacing.sm },
   energy: { flex: 1 },
-  chart: { width: '47%', minHeight: CHART_HEIGHT, justifyContent: 'flex-end' },
+  chart: { width: '47%', minHeight: CHART_HEIGHT, justifyContent: 'center' },
   divider: {
     height: 1,
     marginVertical: spacing.xs,

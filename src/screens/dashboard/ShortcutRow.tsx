@@ -7,9 +7,11 @@ import { PressableScale } from '../../components/PressableScale';
 import { Text } from '../../components/Text';
 import type { en } from '../../i18n/en';
 import type { StackScreenProps } from '../../navigation/routes';
-import { useAuthenticationStore } from '../../store/authentication';
+import { useIsOwner } from '../../store/useIsOwner';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, sizes, spacing } from '../../theme/tokens';
+
+const SHORTCUT_WIDTH = 60;
 
 type Navigation = StackScreenProps<'Dashboard'>['navigation'];
 
@@ -61,7 +63,7 @@ export const ShortcutRow = memo(function ShortcutRow({ stationId, ownerId }: Sho
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation<Navigation>();
-  const isOwner = useAuthenticationStore(state => state.user?.id === ownerId);
+  const isOwner = useIsOwner(ownerId);
   return (
     <View style={styles.row}>
       {SHORTCUTS.filter(({ isOwnerOnly }) => isOwner || !isOwnerOnly).map(shortcut => (
@@ -84,8 +86,8 @@ export const ShortcutRow = memo(function ShortcutRow({ stationId, ownerId }: Sho
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', paddingVertical: spacing.xs },
-  shortcut: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: spacing.xs },
+  row: { flexDirection: 'row', justifyContent: 'space-around', paddingVertical: spacing.xs },
+  shortcut: { minWidth: SHORTCUT_WIDTH, alignItems: 'center', gap: spacing.xs },
   circle: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -15,6 +15,7 @@ import { formatQuantity, formatQuantityParts, formatSpokenQuantity } from '../..
 import { spacing, type ColorName } from '../../theme/tokens';
 import { getBadgeKey, LockoutBadge } from '../lockout/LockoutBadge';
 import { getLockoutStatus } from '../lockout/lockoutStatus';
+import { formatExclusionBadge } from '../mode/modeDisplay';
 
 /** The tile shows neither field, and nearly every live update changes both for every unit. */
 const IGNORED_FIELDS = { updatedAt: null, todayKwh: null };
@@ -44,7 +45,7 @@ export const UnitTile = memo(function UnitTile({
   const isLocal = unit.controlMode === 'local';
   const lockoutStatus = getLockoutStatus(unit, isStationLive);
   const lockoutLabel = lockoutStatus && t(getBadgeKey(lockoutStatus));
-  const exclusionLabel = !lockoutStatus && unit.exclusion && t('mode.exclusion.badge');
+  const exclusionLabel = !lockoutStatus && unit.exclusion && formatExclusionBadge(unit.exclusion);
   const restriction = isLocal ? t('dashboard.localControl') : exclusionLabel;
   const alarmLevel = isLive ? temperatureAlarmLevel : undefined;
   const alarmLabel = alarmLevel && t('temperature.spokenAlarm');
@@ -61,11 +62,22 @@ export const UnitTile = memo(function UnitTile({
       onPress={() => onOpen(unit.id)}
       style={styles.tile}
     >
-      <View style={styles.row}>
-        <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
-          {unit.name}
-        </Text>
-        <UnitStateBadge state={unit.state} isLive={isLive} />
+      <View style={styles.header}>
+        {' '}
+        <View style={styles.row}>
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
+            {unit.name}
+          </Text>
+          <UnitStateBadge state={unit.state} isLive={isLive} />
+        </View>
+        {lockoutStatus && <LockoutBadge status={lockoutStatus} />}
+        {restriction && (
+          <Badge
+            icon={isLocal ? 'hand' : 'circle-pause'}
+            tone={isLive ? 'warning' : 'neutral'}
+            label={restriction}
+          />
+        )}
       </View>
       <Readout color={isLive ? 'primary' : 'tertiary'} {...formatQuantityParts('power', unit.kw)} />
       <ProgressBar
@@ -85,14 +97,6 @@ export const UnitTile = memo(function UnitTile({
           text={formatQuantity('temperature', unit.tempC)}
         />
       </View>
-      {lockoutStatus && <LockoutBadge status={lockoutStatus} />}
-      {restriction && (
-        <Badge
-          icon={isLocal ? 'hand' : 'circle-pause'}
-          tone={isLive ? 'warning' : 'neutral'}
-          label={restriction}
-        />
-      )}
     </Card>
   );
 }, arePropsEqual);
@@ -124,6 +128,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
+  // Takes the spare height, so that the readings of neighbouring tiles line up.
+  header: { flexGrow: 1, gap: spacing.xs },
   name: { flexShrink: 1 },
   readings: { marginTop: 2 },
   reading: { flexDirection: 'row', alignItems: 'center', gap: 3 },

@@ -1,6 +1,11 @@
+import { createStation } from '../../../test/factories';
 import { buildWeekBars } from './weekBars';
 
-const station = { localDate: '2027-01-02', todayKwh: 120 };
+const station = createStation({
+  localDate: '2027-01-02',
+  todayKwh: 120,
+  createdAt: '2026-01-01T00:00:00Z',
+});
 
 test('covers seven days that end on the station date', () => {
   expect(buildWeekBars(station, []).map(bar => bar.label)).toEqual([
@@ -30,4 +35,16 @@ test('distinguishes zero, incomplete and missing days', () => {
     { value: 40, incomplete: true },
     { value: null, incomplete: false },
   ]);
+});
+
+test('starts on the creation date in the time zone of the station', () => {
+  const bars = buildWeekBars({ ...station, createdAt: '2026-12-31T17:00:00Z' }, []);
+  expect(bars.map(bar => bar.label)).toEqual(['1 Jan', '2 Jan']);
+});
+
+test('keeps readings that were backfilled from before the creation date', () => {
+  const bars = buildWeekBars({ ...station, createdAt: '2027-01-02T01:00:00Z' }, [
+    { date: '2026-12-31', kwh: 40, complete: true },
+  ]);
+  expect(bars.map(bar => bar.value)).toEqual([40, null, 120]);
 });

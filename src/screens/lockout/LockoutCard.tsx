@@ -35,7 +35,7 @@ export function LockoutCard({ station, unit }: { station: Station; unit: Unit })
   const explanation = status === 'notLive' ? freshness : status;
   const otherLockAction = isOwner ? 'override' : null;
   return (
-    <Card style={styles.card}>
+    <Card>
       <View style={styles.header}>
         <IconSquare icon={isActive ? 'lock' : 'lock-open'} tone={status ? tone : 'neutral'} />
         <Text role="heading" variant="bodyStrong" style={styles.title}>
@@ -88,7 +88,6 @@ export function LockoutCard({ station, unit }: { station: Station; unit: Unit })
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
 });

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useOwnLockouts } from '../../api/lockouts';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { getDeviceZone } from '../../format/times';
-import { spacing } from '../../theme/tokens';
 import { LockRow } from './LockRow';
 import { useLockRemoval } from './useLockRemoval';
 
@@ -16,7 +14,7 @@ export function OwnLocksCard() {
   return (
     <>
       {lockouts.length > 0 && (
-        <Card style={styles.card}>
+        <Card>
           <Text role="heading" variant="bodyStrong">
             {t('lockout.ownLocks')}
           </Text>
@@ -36,5 +34,3 @@ export function OwnLocksCard() {
     </>
   );
 }
-
-const styles = StyleSheet.create({ card: { gap: spacing.md } });

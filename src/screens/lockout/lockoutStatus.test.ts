@@ -3,7 +3,7 @@ import { getLockoutStatus } from './lockoutStatus';
 
 const LOCKED = { state: 'stopped', kw: 0, lockouts: [{ acked: true }] };
 
-it.each([
+test.each([
   [{ lockouts: [] }, null],
   [{}, 'active'],
   [{ state: 'fault' }, 'active'],
@@ -17,6 +17,6 @@ it.each([
   expect(getLockoutStatus(createUnit({ ...LOCKED, ...changes }), true)).toBe(expectedStatus);
 });
 
-it('is never active on values that are not live', () => {
+test('is never active on values that are not live', () => {
   expect(getLockoutStatus(createUnit(LOCKED), false)).toBe('notLive');
 });

@@ -9,7 +9,7 @@ import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { ListRow } from '../../components/ListRow';
 import { showToast } from '../../components/Toast';
 import { formatDateTime } from '../../format/times';
-import { useAuthenticationStore } from '../../store/authentication';
+import { useIsOwner } from '../../store/useIsOwner';
 import { useServerClock } from '../../store/serverClock';
 
 interface ExclusionCardProps {
@@ -22,7 +22,7 @@ interface ExclusionCardProps {
 
 export function ExclusionCard({ station, unit, exclusion, canResume }: ExclusionCardProps) {
   const { t } = useTranslation();
-  const isOwner = useAuthenticationStore(state => state.user?.id === station.ownerId);
+  const isOwner = useIsOwner(station.ownerId);
   const time = useServerClock(now => formatDateTime(exclusion.excludedAt, station, now));
   const resume = useResumeUnit(unit.id);
   const [isConfirming, setIsConfirming] = useState(false);

@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { IconSquare } from '../../components/IconSquare';
 import { Text } from '../../components/Text';
-import { useAuthenticationStore } from '../../store/authentication';
+import { useIsOwner } from '../../store/useIsOwner';
 import { spacing } from '../../theme/tokens';
 import { describeModeStatus, getStatusTone, MODE_ICONS } from './modeDisplay';
 
@@ -14,7 +14,7 @@ import { describeModeStatus, getStatusTone, MODE_ICONS } from './modeDisplay';
 export function ModeStatusCard({ station, isLive }: { station: Station; isLive: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOwner = useAuthenticationStore(state => state.user?.id === station.ownerId);
+  const isOwner = useIsOwner(station.ownerId);
   const { mode, id: stationId } = station;
   const status = isLive && mode !== 'manual' ? station.modeStatus : null;
   const name = t(`mode.names.${mode}`);

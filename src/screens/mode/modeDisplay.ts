@@ -1,5 +1,5 @@
 import type { GenerationMode, ModePreview, ModeStatus } from '../../api/modes';
-import type { Station, Unit } from '../../api/types';
+import type { Schemas, Station, Unit } from '../../api/types';
 import type { IconName } from '../../components/Icon';
 import { formatQuantity } from '../../format/quantities';
 import { formatTime } from '../../format/times';
@@ -53,6 +53,12 @@ export function usesLevels(mode: GenerationMode): boolean {
 
 export function usesTarget(mode: GenerationMode): mode is 'coordinated' | 'storage_priority' {
   return mode === 'coordinated' || mode === 'storage_priority';
+}
+
+/** The short label on a unit's dashboard tile. */
+export function formatExclusionBadge({ reason }: Schemas['Exclusion']): string {
+  const kind = reason === 'schedule' || reason === 'user_command' ? reason : 'other';
+  return i18n.t(`mode.exclusion.badges.${kind}`);
 }
 
 export function describePlannedUnit(unit: Unit, planned: PlannedUnit | undefined): string {

@@ -21,9 +21,7 @@ export function NextRunSummary({ schedule, zone }: NextRunSummaryProps) {
   return (
     <SummaryCard>
       <View accessible>
-        <SectionLabel color="onSummarySecondary" style={styles.label}>
-          {t('schedules.nextRun')}
-        </SectionLabel>
+        <SectionLabel color="onSummarySecondary">{t('schedules.nextRun')}</SectionLabel>
         <View style={styles.timeRow}>
           <Text variant="display" color="onSummary">
             {formatTime(schedule.nextRunAt, zone)}
@@ -42,7 +40,6 @@ export function NextRunSummary({ schedule, zone }: NextRunSummaryProps) {
 }
 
 const styles = StyleSheet.create({
-  label: { marginTop: 0, paddingHorizontal: 0 },
   timeRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

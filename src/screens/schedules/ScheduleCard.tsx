@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Schedule } from '../../api/schedules';
+import { useSetScheduleEnabled, type Schedule } from '../../api/schedules';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
@@ -13,8 +13,14 @@ import type { Zone } from '../../format/times';
 import { useServerClock } from '../../store/serverClock';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, spacing, type Tone } from '../../theme/tokens';
-import { ACTION_ICONS } from '../unit/CommandHistory';
-import { formatDays, formatRunResult, formatRunTime, formatTask } from './scheduleDisplay';
+import { ACTION_ICONS } from '../unit/commandDisplay';
+import {
+  describeScheduleError,
+  formatDays,
+  formatRunResult,
+  formatRunTime,
+  formatTask,
+} from './scheduleDisplay';
 
 type RunStatus = NonNullable<Schedule['lastResult']>['status'];
 
@@ -31,33 +37,33 @@ interface ScheduleCardProps {
   schedule: Schedule;
   zone: Zone;
   canEdit: boolean;
-  /** Why the switch's last change was not saved. */
-  error: string | undefined;
-  onOpen: () => void;
-  onEnabledChange: (enabled: boolean) => void;
+  onOpen: (scheduleId: string) => void;
 }
 
-export function ScheduleCard({
-  schedule,
-  zone,
-  canEdit,
-  error,
-  onOpen,
-  onEnabledChange,
-}: ScheduleCardProps) {
+export function ScheduleCard({ schedule, zone, canEdit, onOpen }: ScheduleCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { action, time, enabled } = schedule;
+  const { id, action, time } = schedule;
+  const toggle = useSetScheduleEnabled();
+  // The list recycles this component, so the mutation may belong to another schedule.
+  const change = toggle.variables?.id === id ? toggle.variables : undefined;
+  const { enabled } = change && toggle.isPending ? change : schedule;
   const task = formatTask(schedule);
   const days = formatDays(schedule.days);
   const label = `${task}, ${time}, ${days}`;
+
+  function openSchedule() {
+    toggle.reset();
+    onOpen(id);
+  }
+
   return (
-    <Card style={styles.card}>
+    <Card>
       <View style={styles.row}>
         <PressableScale
           aria-label={label}
           disabled={!canEdit}
-          onPress={() => onOpen()}
+          onPress={openSchedule}
           style={[styles.row, styles.fill]}
         >
           <IconSquare
@@ -79,11 +85,19 @@ export function ScheduleCard({
             </Text>
           </View>
         </PressableScale>
-        {canEdit && <Switch label={label} value={enabled} onValueChange={onEnabledChange} />}
+        {canEdit && (
+          <Switch
+            label={label}
+            value={enabled}
+            onValueChange={value => toggle.mutate({ id, enabled: value })}
+          />
+        )}
         {!canEdit && !enabled && <Badge label={t('schedules.off')} />}
       </View>
       <RunLines schedule={schedule} zone={zone} />
-      {error && <Notice tone="critical" message={error} />}
+      {change && toggle.error && (
+        <Notice tone="critical" message={describeScheduleError(toggle.error)} />
+      )}
     </Card>
   );
 }
@@ -119,7 +133,6 @@ function RunLines({ schedule, zone }: Pick<ScheduleCardProps, 'schedule' | 'zone
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
   timeRow: {

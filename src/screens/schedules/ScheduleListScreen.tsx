@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useSchedules, useSetScheduleEnabled, type Schedule } from '../../api/schedules';
+import { useSchedules } from '../../api/schedules';
 import { useStation } from '../../api/stations';
 import type { Station } from '../../api/types';
 import { EmptyState } from '../../components/EmptyState';
@@ -10,18 +10,18 @@ import { getDisplayableData, QueryPlaceholder } from '../../components/QueryView
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import type { StackScreenProps } from '../../navigation/routes';
-import { useAuthenticationStore } from '../../store/authentication';
+import { useIsOwner } from '../../store/useIsOwner';
 import { radii } from '../../theme/tokens';
 import { NextRunSummary } from './NextRunSummary';
 import { ScheduleCard } from './ScheduleCard';
-import { describeScheduleError, findNextSchedule } from './scheduleDisplay';
+import { findNextSchedule } from './scheduleDisplay';
 
 export function ScheduleListScreen({ navigation, route }: StackScreenProps<'Schedules'>) {
   const { t } = useTranslation();
   const { stationId } = route.params;
   const stationQuery = useStation(stationId);
   const station = getDisplayableData(stationQuery);
-  const isOwner = useAuthenticationStore(state => state.user?.id === station?.ownerId);
+  const isOwner = useIsOwner(station?.ownerId);
   const openForm = (scheduleId?: string) =>
     navigation.navigate('ScheduleForm', { stationId, scheduleId });
   return (
@@ -59,33 +59,17 @@ interface ScheduleListProps {
 function ScheduleList({ station, isOwner, onOpenForm }: ScheduleListProps) {
   const { t } = useTranslation();
   const query = useSchedules(station.id);
-  const toggle = useSetScheduleEnabled();
   const schedules = query.data ?? [];
   const nextSchedule = findNextSchedule(schedules);
-
-  const renderCard = (schedule: Schedule) => {
-    const isToggled = toggle.variables?.id === schedule.id;
-    return (
-      <ScheduleCard
-        schedule={isToggled && toggle.isPending ? { ...schedule, ...toggle.variables } : schedule}
-        zone={station}
-        canEdit={isOwner}
-        error={isToggled && toggle.error ? describeScheduleError(toggle.error) : undefined}
-        onOpen={() => {
-          toggle.reset();
-          onOpenForm(schedule.id);
-        }}
-        onEnabledChange={enabled => toggle.mutate({ id: schedule.id, enabled })}
-      />
-    );
-  };
 
   return (
     <PagedList
       query={query}
       items={schedules}
       zone={station}
-      renderItem={({ item }) => renderCard(item)}
+      renderItem={({ item }) => (
+        <ScheduleCard schedule={item} zone={station} canEdit={isOwner} onOpen={onOpenForm} />
+      )}
       skeleton={<ListSkeleton />}
       header={
         nextSchedule && (

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import type { Schedule, ScheduleInput } from '../../api/schedules';
 import type { Unit } from '../../api/types';
 import { i18n } from '../../i18n/i18n';
-import { parseOutput } from '../unit/OutputField';
+import { parseOutput } from '../unit/outputInput';
 import { ALL_DAYS } from './scheduleDisplay';
 
 export type ScheduleFormValues = Omit<ScheduleInput, 'valuePct'> & { output: string };

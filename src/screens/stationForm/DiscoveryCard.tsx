@@ -3,7 +3,7 @@ import type { Schemas } from '../../api/types';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { formatQuantity } from '../../format/quantities';
-import { sumRatedKw } from './useGatewayDiscovery';
+import { sumRatedKw } from './discoveredUnits';
 
 export function DiscoveryCard({
   discovery: { units, storage },

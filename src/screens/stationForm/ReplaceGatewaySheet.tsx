@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas, Station } from '../../api/types';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { ListRow } from '../../components/ListRow';
-import { compareUnits } from './compareUnits';
+import { compareUnits } from './discoveredUnits';
 
 const UNIT_GROUPS = [
   { group: 'kept', icon: 'check', tone: 'success' },

@@ -1,11 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import { useDiscoverGateway } from '../../api/stations';
 import type { Station } from '../../api/types';
+import { sumRatedKw } from './discoveredUnits';
 import { findSerialError, normalizeSerial } from './gatewaySerial';
 import type { StationFormState } from './useStationForm';
-
-export const sumRatedKw = (units: { ratedKw: number }[]) =>
-  Math.round(units.reduce((totalKw, unit) => totalKw + unit.ratedKw, 0) * 1000) / 1000;
 
 /** The server's check of the serial that is in the form now. Results for other serials are hidden. */
 export function useGatewayDiscovery(form: StationFormState, station?: Station) {

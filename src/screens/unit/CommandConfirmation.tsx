@@ -19,7 +19,8 @@ import {
   type UnitAction,
 } from './controlRules';
 import { OutputChange } from './OutputChange';
-import { OutputField, parseOutput } from './OutputField';
+import { OutputField } from './OutputField';
+import { parseOutput } from './outputInput';
 
 interface CommandConfirmationProps {
   /** The same for every attempt in this sheet, so a double tap makes one command. */
@@ -52,6 +53,7 @@ export function CommandConfirmation(props: CommandConfirmationProps) {
 
   const { outputPct } = parseOutput(outputText, unit);
   const targetPct = { start: getStartOutputPct(unit), stop: 0, set_output: outputPct }[action];
+  const targetKw = targetPct === null ? null : getPowerKw(unit, targetPct);
   const refusingCommand = getOpenCommandOfRefusal(error);
   const commandToCancel = action === 'stop' ? (openCommand ?? refusingCommand) : undefined;
   const isBlocked = restriction !== null && isBlockedBy(action, restriction);
@@ -62,12 +64,12 @@ export function CommandConfirmation(props: CommandConfirmationProps) {
       id: commandId,
       action,
       valuePct: action === 'set_output' ? outputPct : undefined,
-      supersede: commandToCancel && true,
+      supersede: commandToCancel ? true : undefined,
     });
 
   return (
     <View style={styles.root}>
-      <OutputChange fromKw={unit.kw} toKw={targetPct && getPowerKw(unit, targetPct)} />
+      <OutputChange fromKw={unit.kw} toKw={targetKw} />
       {action === 'set_output' ? (
         <OutputField unit={unit} text={outputText} onChangeText={setOutputText} />
       ) : (

@@ -5,7 +5,6 @@ import type { Command } from '../../api/types';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import type { IconName } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
@@ -15,14 +14,7 @@ import { Text } from '../../components/Text';
 import { formatDateTime, type Zone } from '../../format/times';
 import { getServerTime } from '../../store/serverClock';
 import type { Tone } from '../../theme/tokens';
-import { formatCommandName, getUnitAction } from './commandDisplay';
-import type { UnitAction } from './controlRules';
-
-export const ACTION_ICONS: Record<UnitAction, IconName> = {
-  start: 'play',
-  stop: 'stop',
-  set_output: 'sliders',
-};
+import { ACTION_ICONS, formatCommandName, getUnitAction } from './commandDisplay';
 
 const STATUS_TONES: Record<Command['status'], Tone> = {
   pending: 'info',

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonVariant } from '../../components/Button';
 import { spacing } from '../../theme/tokens';
-import { ACTION_ICONS } from './CommandHistory';
+import { ACTION_ICONS } from './commandDisplay';
 import type { UnitAction } from './controlRules';
 
 interface UnitControlsProps {

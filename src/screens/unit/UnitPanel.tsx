@@ -5,7 +5,7 @@ import { Banner } from '../../components/Banner';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useFreshness } from '../../format/useFreshness';
-import { useAuthenticationStore } from '../../store/authentication';
+import { useIsOwner } from '../../store/useIsOwner';
 import { UsualTemperatureCard } from '../diagnosis/UsualTemperatureCard';
 import { LockoutCard } from '../lockout/LockoutCard';
 import { ExclusionCard } from '../mode/ExclusionCard';
@@ -26,7 +26,7 @@ interface UnitPanelProps {
 
 export function UnitPanel({ station, unit, history }: UnitPanelProps) {
   const { t } = useTranslation();
-  const isOwner = useAuthenticationStore(state => state.user?.id === station.ownerId);
+  const isOwner = useIsOwner(station.ownerId);
   const restriction = getRestriction(unit, useFreshness(station));
   const sheet = useCommandSheet(unit.name);
   const openCommand = history.data?.find(isCommandOpen);

@@ -1,9 +1,19 @@
 import { isCommandOpen } from '../../api/commands';
 import type { Command } from '../../api/types';
+import type { IconName } from '../../components/Icon';
 import { formatCommandResult } from '../../format/commandResults';
 import { formatQuantity } from '../../format/quantities';
+import type { en } from '../../i18n/en';
 import { i18n } from '../../i18n/i18n';
 import type { UnitAction } from './controlRules';
+
+export const ACTION_ICONS: Record<UnitAction, IconName> = {
+  start: 'play',
+  stop: 'stop',
+  set_output: 'sliders',
+};
+
+type StepName = keyof typeof en.unit.progress.steps;
 
 export interface ProgressStep {
   label: string;
@@ -49,8 +59,7 @@ export function formatCommandFailure(command: Command): string | null {
 export function listProgressSteps(command: Command): ProgressStep[] {
   const { status, createdAt, sentAt, ackedAt, finishedAt } = command;
   const createStep = (
-    name:
-      'received' | 'sent' | 'accepted' | 'awaitingAck' | 'done' | 'failed' | 'timeout' | UnitAction,
+    name: StepName,
     state: ProgressStep['state'],
     time: string | null,
   ): ProgressStep => ({ label: i18n.t(`unit.progress.steps.${name}`), state, time });

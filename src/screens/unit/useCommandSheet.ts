@@ -16,7 +16,9 @@ export function useCommandSheet(unitName: string) {
 
   useEffect(() => {
     visibleCommandId.current = isVisible ? target?.commandId : undefined;
-    return () => void (visibleCommandId.current = undefined);
+    return () => {
+      visibleCommandId.current = undefined;
+    };
   }, [isVisible, target]);
 
   function announceResult(command: Command): void {

@@ -13,3 +13,8 @@ export function compareUnits(currentUnits: NamedUnit[], discoveredUnits: NamedUn
     removed: listNames(currentUnits.filter(({ key }) => !includesKey(discoveredUnits, key))),
   };
 }
+
+/** Rounded to watts, because the sum prefills a text field. */
+export function sumRatedKw(units: { ratedKw: number }[]): number {
+  return Math.round(units.reduce((totalKw, unit) => totalKw + unit.ratedKw, 0) * 1000) / 1000;
+}

@@ -1,4 +1,4 @@
-import { compareUnits } from './compareUnits';
+import { compareUnits } from './discoveredUnits';
 
 test('matches units by key, not by name', () => {
   const currentUnits = [
