@@ -41,7 +41,7 @@ export const lockout = {
   },
   override: {
     action: 'Override',
-    title: 'Override the lock of {{name}}?',
+    title: 'Override {{name}}’s lock?',
     message: 'They are notified with your reason, and it is kept in the station’s events.',
     warning: 'Someone may be inside the machine. Speak to them, or check on site, first.',
     reason: 'Reason',

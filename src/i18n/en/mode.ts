@@ -2,10 +2,11 @@ export const mode = {
   title: 'Generation mode',
   names: {
     manual: 'Manual',
-    auto_level: 'Auto by water level',
+    auto_level: 'Auto by level',
     coordinated: 'Coordinated',
     storage_priority: 'Storage priority',
   },
+  subtitle: '{{station}} · now {{mode}}',
   descriptions: {
     manual: 'You run each unit',
     auto_level: 'Follows the reservoir',
@@ -33,6 +34,7 @@ export const mode = {
   levels: {
     title: 'Water levels',
     now: 'now {{level}}',
+    curve: { stop: 'Stop', start: 'Start', full: 'Full' },
     stopLevelM: 'Stop at',
     startLevelM: 'Start at',
     fullLevelM: 'Full output at',
@@ -52,7 +54,7 @@ export const mode = {
     unchanged: 'Unchanged',
     rated: '{{power}} rated',
   },
-  previewStatus: 'Once applied: {{status}}',
+  previewStatus: 'Once applied · {{status}}',
   previewFailed: 'Couldn’t work out the outputs. {{reason}}',
   apply: 'Apply',
   applied: 'Mode set: {{mode}}',
@@ -65,7 +67,7 @@ export const mode = {
   status: {
     unknown: 'Waiting for the station’s readings',
     holding_target: 'Holding the {{target}} target',
-    shortfall: '{{output}}, {{shortfall}} short of the target',
+    shortfall: 'Delivering {{output}}, {{shortfall}} short',
     waiting_for_level: 'Waiting for the water to reach {{threshold}}',
     following_level: '{{output}} with the water at {{level}}',
     full_output: 'Full output with the water at {{level}}',

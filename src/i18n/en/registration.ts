@@ -3,9 +3,9 @@ export const registration = {
   question: 'How will you use Headrace?',
   permanent: 'You choose once for this account.',
   roles: {
-    operator: 'Watch your stations and run their units.',
-    technician: 'Get work orders and record site visits.',
-    dispatcher: 'Diagnose faults and assign technicians.',
+    operator: 'Watch and run your stations.',
+    technician: 'Carry out work orders on site.',
+    dispatcher: 'Diagnose faults, assign work.',
   },
   displayName: 'Your name',
   organization: 'Service company',

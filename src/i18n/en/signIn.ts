@@ -1,5 +1,5 @@
 export const signIn = {
-  tagline: 'Your hydropower stations, wherever you are.',
+  tagline: 'Your hydropower stations,\nwherever you are.',
   title: 'Sign in',
   subtitle: 'New here? Signing in creates your account.',
   method: 'Sign-in method',

@@ -7,7 +7,7 @@ export const stations = {
   lastOutput: 'Last known output',
   ofRated: 'of {{rated}}',
   today: 'Today',
-  units: 'Running',
+  units: 'Units',
   runningUnits: '{{running}} of {{total}}',
   storage: 'Storage',
   level: 'Level',
@@ -15,7 +15,7 @@ export const stations = {
   spokenAlarm: 'Alarm: {{level}}.',
   empty: {
     title: 'Add your first station',
-    message: 'Have the gateway’s 12-character serial ready. Headrace finds the units by itself.',
+    message: 'You need the serial on its gateway’s label. Headrace finds the units for you.',
   },
   emptyServed: {
     title: 'No stations to serve yet',

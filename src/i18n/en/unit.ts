@@ -4,7 +4,7 @@ export const unit = {
   ofRated: 'kW · {{percent}} of rated',
   output: 'Output',
   flow: 'Water flow',
-  temperature: 'Temperature',
+  temperature: 'Temp.',
   today: 'Today',
   removedTitle: 'This unit is no longer listed',
   removedMessage: 'The station’s gateway no longer reports it.',
@@ -30,7 +30,7 @@ export const unit = {
     local: {
       title: 'Under local control',
       message:
-        'The switch at the station is set to Local. Set it to Remote to operate the unit from here.',
+        'The station’s switch is on Local. Set it to Remote to start or adjust the unit from here.',
     },
     fault: {
       title: 'Unit in fault',
@@ -38,6 +38,7 @@ export const unit = {
     },
   },
   lastSeen: 'Last seen {{time}}.',
+  valuesFrom: 'Values are from {{time}}.',
   ownerOnly: 'Only the station’s owner can operate this unit.',
   needsRunning: 'Start the unit to set its output.',
   confirmation: {
@@ -79,7 +80,7 @@ export const unit = {
     unit_stopped: 'The unit stopped.',
     cancelled_by_stop: 'A Stop cancelled it.',
     replaced: 'A later command replaced it.',
-    write_failed: 'The controller didn’t accept it.',
+    write_failed: 'The unit’s controller refused it.',
     not_confirmed: 'The equipment didn’t reach the requested state in time.',
     link_lost: 'The station lost its connection.',
     disk_error: 'The gateway’s disk is full or faulty.',

@@ -9,6 +9,7 @@ export const mode: Translation<typeof english> = {
     coordinated: '多机协调',
     storage_priority: '储能优先',
   },
+  subtitle: '{{station}} · 当前：{{mode}}',
   descriptions: {
     manual: '逐台操作机组',
     auto_level: '出力跟随水位',
@@ -35,6 +36,7 @@ export const mode: Translation<typeof english> = {
   levels: {
     title: '水位设置',
     now: '当前 {{level}}',
+    curve: { stop: '停机', start: '开机', full: '满发' },
     stopLevelM: '停机水位',
     startLevelM: '开机水位',
     fullLevelM: '满发水位',

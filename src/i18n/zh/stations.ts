@@ -18,7 +18,7 @@ export const stations: Translation<typeof english> = {
   spokenAlarm: '告警：{{level}}。',
   empty: {
     title: '添加您的第一座电站',
-    message: '请准备好网关的 12 位序列号，Headrace 会自动识别机组。',
+    message: '输入网关标签上的序列号，即可自动识别机组。',
   },
   emptyServed: {
     title: '还没有服务的电站',

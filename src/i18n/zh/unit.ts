@@ -22,6 +22,7 @@ export const unit: Translation<typeof english> = {
     fault: { title: '机组故障', message: '现场排除故障后才能开机。' },
   },
   lastSeen: '最后在线 {{time}}。',
+  valuesFrom: '显示的是 {{time}} 的数据。',
   ownerOnly: '只有电站业主可以操作该机组。',
   needsRunning: '开机后才能调节出力。',
   confirmation: {

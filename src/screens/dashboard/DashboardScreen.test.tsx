@@ -12,13 +12,18 @@ import { invalidateStation } from '../../api/stationCache';
 import { useConnectionStore } from '../../store/connection';
 import { DashboardScreen } from './DashboardScreen';
 
-async function renderDashboard(station = createStation(), options = {}) {
+const createOldStation = overrides =>
+  createStation({ createdAt: '2020-01-01T00:00:00Z', ...overrides });
+
+const createRoutes = station => ({
+  'GET /stations/station-1': station,
+  'GET /stations/station-1/daily-generation': createPage([]),
+});
+
+async function renderDashboard(station = createOldStation(), options = {}) {
   const app = await renderScreen(DashboardScreen, {
     params: { stationId: station.id },
-    routes: {
-      'GET /stations/station-1': station,
-      'GET /stations/station-1/daily-generation': createPage([]),
-    },
+    routes: createRoutes(station),
     ...options,
   });
   await screen.findByLabelText(/^Generation in the last 7 days/);
@@ -46,7 +51,7 @@ test('an offline phone keeps the values and does not report the station as offli
 });
 
 test('a missing reading is not reported as zero', async () => {
-  await renderDashboard(createStation({ units: [createUnit({ tempC: null })] }));
+  await renderDashboard(createOldStation({ units: [createUnit({ tempC: null })] }));
   expect(
     screen.getByRole('button', { name: /^Unit 1, Running.*temperature no value/ }),
   ).toBeOnTheScreen();
@@ -56,7 +61,7 @@ test.each([
   [createUser(), 1],
   [createUser({ id: 'user-2', role: 'dispatcher' }), 0],
 ])('only the owner can edit (%#)', async (user, expectedCount) => {
-  await renderDashboard(createStation(), { user });
+  await renderDashboard(createOldStation(), { user });
   expect(screen.queryAllByRole('button', { name: 'Edit station' })).toHaveLength(expectedCount);
 });
 
@@ -66,4 +71,15 @@ test('cached values disappear once the station is no longer readable', async () 
   await act(() => invalidateStation('station-1'));
   await screen.findByText('Couldn’t load this');
   expect(screen.queryByText('Unit 1')).toBeNull();
+});
+
+test('a station on its first day explains the missing chart', async () => {
+  await renderScreen(DashboardScreen, {
+    params: { stationId: 'station-1' },
+    routes: createRoutes(
+      createStation({ createdAt: '2026-06-01T04:00:00Z', localDate: '2026-06-01' }),
+    ),
+  });
+  expect(await screen.findByText(/^Your first day/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Generation in the last 7 days/)).toBeNull();
 });

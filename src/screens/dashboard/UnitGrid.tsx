@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import type { Station } from '../../api/types';
 import { sizes } from '../../theme/tokens';
+import { findTemperatureAlarmLevel, useActiveAlarms } from '../unit/unitAlarms';
 import { UnitTile } from './UnitTile';
-import { useTemperatureAlarms } from './useTemperatureAlarms';
 
 interface UnitGridProps {
   station: Station;
@@ -11,7 +11,7 @@ interface UnitGridProps {
 }
 
 export function UnitGrid({ station, isLive, onOpenUnit }: UnitGridProps) {
-  const getAlarmLevel = useTemperatureAlarms(station);
+  const alarms = useActiveAlarms(station);
   return (
     <View style={styles.grid}>
       {station.units.map(unit => (
@@ -19,7 +19,7 @@ export function UnitGrid({ station, isLive, onOpenUnit }: UnitGridProps) {
           key={unit.id}
           unit={unit}
           isStationLive={isLive}
-          temperatureAlarmLevel={getAlarmLevel(unit.id)}
+          temperatureAlarmLevel={findTemperatureAlarmLevel(alarms, unit.id)}
           onOpen={onOpenUnit}
         />
       ))}

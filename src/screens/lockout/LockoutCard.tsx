@@ -73,9 +73,11 @@ export function LockoutCard({ station, unit }: { station: Station; unit: Unit })
           onPress={() => setIsLockSheetOpen(true)}
         />
       )}
-      <Text variant="caption" color="secondary">
-        {t('lockout.isolation')}
-      </Text>
+      {status && (
+        <Text variant="caption" color="secondary">
+          {t('lockout.isolation')}
+        </Text>
+      )}
       <LockSheet
         station={station}
         unit={unit}

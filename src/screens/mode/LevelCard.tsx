@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { ModeRequest } from '../../api/modes';
 import type { Station } from '../../api/types';
 import { Card } from '../../components/Card';
 import { FormTextField } from '../../components/FormTextField';
@@ -8,10 +9,18 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
 import { formatQuantity } from '../../format/quantities';
 import { spacing } from '../../theme/tokens';
+import { LevelCurve } from './LevelCurve';
 import { LEVEL_FIELDS } from './modeSchema';
 import type { ModeFormState } from './useModeForm';
 
-export function LevelCard({ form, station }: { form: ModeFormState; station: Station }) {
+interface LevelCardProps {
+  form: ModeFormState;
+  station: Station;
+  /** Null while the form is invalid. */
+  request: ModeRequest | null;
+}
+
+export function LevelCard({ form, station, request }: LevelCardProps) {
   const { t } = useTranslation();
   const { levelM, levelMin, levelMax } = station;
   return (
@@ -22,6 +31,10 @@ export function LevelCard({ form, station }: { form: ModeFormState; station: Sta
           {t('mode.levels.now', { level: formatQuantity('level', levelM) })}
         </Text>
       </View>
+      <LevelCurve
+        station={station}
+        levels={request && (request.levelSettings ?? station.levelSettings)}
+      />
       <View style={styles.fields}>
         {LEVEL_FIELDS.map(name => (
           <FormTextField

@@ -56,12 +56,14 @@ export function ModeForm({ station, notice }: { station: Station; notice: ReactN
     });
   }
 
+  // An unchanged automatic mode can be applied again, which retries a failed storage.
+  const isUnchangedManual = mode === 'manual' && station.mode === 'manual';
   const footer = (
     <>
       {!isLive && <Notice message={t(`mode.notLive.${freshness}`)} />}
       <Button
         label={t('mode.apply')}
-        disabled={!isLive}
+        disabled={!isLive || isUnchangedManual}
         onPress={() => void form.handleSubmit(openConfirmation)()}
       />
     </>
@@ -70,7 +72,10 @@ export function ModeForm({ station, notice }: { station: Station; notice: ReactN
   return (
     <Screen
       title={t('mode.title')}
-      subtitle={station.name}
+      subtitle={t('mode.subtitle', {
+        station: station.name,
+        mode: t(`mode.names.${station.mode}`),
+      })}
       onBack={navigation.goBack}
       onRefresh={() => invalidateStation(station.id)}
       footer={footer}
@@ -85,7 +90,7 @@ export function ModeForm({ station, notice }: { station: Station; notice: ReactN
       {usesTarget(mode) && (
         <TargetCard form={form} mode={mode} maxTargetKw={getMaxTargetKw(station)} />
       )}
-      {usesLevels(mode) && <LevelCard form={form} station={station} />}
+      {usesLevels(mode) && <LevelCard form={form} station={station} request={request} />}
       {mode === 'manual' ? (
         <Notice tone="neutral" message={t('mode.manualEffect')} />
       ) : (

@@ -45,7 +45,11 @@ export function ScheduleFormScreen({ navigation, route }: StackScreenProps<'Sche
   return (
     <Screen title={title} onBack={navigation.goBack}>
       {station && schedulesQuery.data ? (
-        <EmptyState icon="clock" title={t('problems.not_found')} />
+        <EmptyState
+          icon="clock"
+          title={t('problems.not_found')}
+          action={{ label: t('common.back'), onPress: navigation.goBack }}
+        />
       ) : (
         <QueryPlaceholder
           query={station ? schedulesQuery : stationQuery}
@@ -93,14 +97,14 @@ function ScheduleForm({ title, station, schedule, onBack }: ScheduleFormProps) {
       subtitle={station.name}
       onBack={onBack}
       footer={
-        <View style={styles.footer}>
+        <>
           {error && <Notice tone="critical" message={describeScheduleError(error)} />}
           <Button
             label={t('common.save')}
             loading={isPending}
             onPress={() => void saveSchedule()}
           />
-        </View>
+        </>
       }
     >
       <View style={styles.fields}>
@@ -112,4 +116,4 @@ function ScheduleForm({ title, station, schedule, onBack }: ScheduleFormProps) {
   );
 }
 
-const styles = StyleSheet.create({ fields: { gap: spacing.lg }, footer: { gap: spacing.sm } });
+const styles = StyleSheet.create({ fields: { gap: spacing.lg } });

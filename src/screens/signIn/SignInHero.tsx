@@ -20,7 +20,9 @@ export function SignInHero() {
             {t('common.appName')}
           </Text>
         </View>
-        <Text color="onSummarySecondary">{t('signIn.tagline')}</Text>
+        <Text color="onSummarySecondary" align="center">
+          {t('signIn.tagline')}
+        </Text>
       </View>
       <ValleyIllustration />
     </SummaryCard>
@@ -28,7 +30,14 @@ export function SignInHero() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'space-between', padding: 0, marginTop: spacing.md },
-  text: { gap: spacing.xs, padding: spacing.xxl, paddingBottom: spacing.sm },
+  card: { flexGrow: 1, padding: 0, marginTop: spacing.md },
+  text: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    padding: spacing.xxl,
+    paddingBottom: spacing.sm,
+  },
   brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -18,6 +18,7 @@ export function StationReadings({ station, isLive }: { station: Station; isLive:
   const { colors, tints } = useTheme();
   const isToday = useServerClock(now => getCalendarDate(now, station) === station.localDate);
   const color = isLive ? 'primary' : 'tertiary';
+  const hasTrend = station.recentOutputKw.filter(kw => kw !== null).length > 1;
   return (
     <>
       <View style={styles.output}>
@@ -34,7 +35,9 @@ export function StationReadings({ station, isLive }: { station: Station; isLive:
           />
         </View>
         <View style={styles.trend}>
-          <Sparkline values={station.recentOutputKw} color={isLive ? 'success' : 'tertiary'} />
+          {hasTrend && (
+            <Sparkline values={station.recentOutputKw} color={isLive ? 'success' : 'tertiary'} />
+          )}
         </View>
       </View>
       <StatRow>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Station, Unit } from '../../api/types';
 import { Banner } from '../../components/Banner';
@@ -21,18 +22,24 @@ interface RestrictionBannerProps {
   restriction: Restriction;
   station: Station;
   unit: Unit;
+  /** The alarm that explains the restriction; a tap opens it. */
+  alarmId: string | undefined;
 }
 
-export function RestrictionBanner({ restriction, station, unit }: RestrictionBannerProps) {
+export function RestrictionBanner({ restriction, station, unit, alarmId }: RestrictionBannerProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const lastSeenAt = isUnitReachable(restriction) ? null : unit.updatedAt;
   const time = useServerClock(now => lastSeenAt && formatDateTime(lastSeenAt, station, now));
   const message = t(`unit.restrictions.${restriction}.message`);
+  const isPhoneSide = restriction === 'phoneOffline' || restriction === 'connecting';
+  const age = time && t(isPhoneSide ? 'unit.valuesFrom' : 'unit.lastSeen', { time });
   return (
     <Banner
       {...APPEARANCES[restriction]}
       title={t(`unit.restrictions.${restriction}.title`)}
-      message={time ? `${t('unit.lastSeen', { time })} ${message}` : message}
+      message={age ? `${age} ${message}` : message}
+      onPress={alarmId ? () => navigation.navigate('AlarmDetail', { eventId: alarmId }) : undefined}
     />
   );
 }

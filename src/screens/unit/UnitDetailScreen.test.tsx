@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { createEvent } from '../../../test/eventFactory';
 import {
   createCommand,
   createPage,
@@ -86,6 +87,22 @@ test('a lost socket greys the values and disables the controls', async () => {
   expect(getValueColor()).not.toBe(liveColor);
   expect(listEnabledControls()).toEqual([]);
   expect(screen.getByText('This phone is offline')).toBeOnTheScreen();
+});
+
+test('the worst active alarm of this unit is shown', async () => {
+  const createUnitEvent = overrides =>
+    createEvent({ unitId: 'unit-1', unitName: 'Unit 1', ...overrides });
+  const events = [
+    createEvent({ id: 'other-unit' }),
+    createUnitEvent({ id: 'warning', level: 'warning', code: 'unit_fault', parameters: {} }),
+    createUnitEvent({ id: 'critical' }),
+  ];
+  await renderUnit({
+    station: { worstAlarmLevel: 'critical' },
+    routes: { 'GET /stations/station-1/events': createPage(events) },
+  });
+  expect(await screen.findByRole('button', { name: /Unit 1 is running hot/ })).toBeOnTheScreen();
+  expect(screen.queryByText(/Unit 2|has a fault/)).toBeNull();
 });
 
 test('a dispatcher gets no controls', async () => {

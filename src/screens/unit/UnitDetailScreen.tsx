@@ -43,10 +43,11 @@ export function UnitDetailScreen({ navigation, route }: StackScreenProps<'UnitDe
 function UnitSkeleton() {
   return (
     <>
-      <Skeleton height={230} />
+      <Skeleton height={204} />
       <Skeleton height={64} />
       <Skeleton height={sizes.control} radius={radii.full} />
       <Skeleton height={sizes.control} radius={radii.full} />
+      <Skeleton height={160} />
     </>
   );
 }

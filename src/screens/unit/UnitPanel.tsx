@@ -14,6 +14,8 @@ import { CommandHistory } from './CommandHistory';
 import { CommandSheet } from './CommandSheet';
 import { getRestriction, isActionEnabled, isUnitReachable } from './controlRules';
 import { RestrictionBanner } from './RestrictionBanner';
+import { UnitAlarmBanner } from './UnitAlarmBanner';
+import { findTemperatureAlarmLevel, useActiveAlarms } from './unitAlarms';
 import { UnitControls } from './UnitControls';
 import { UnitReadings } from './UnitReadings';
 import { useCommandSheet } from './useCommandSheet';
@@ -30,12 +32,34 @@ export function UnitPanel({ station, unit, history }: UnitPanelProps) {
   const restriction = getRestriction(unit, useFreshness(station));
   const sheet = useCommandSheet(unit.name);
   const openCommand = history.data?.find(isCommandOpen);
-  const controlState = { unit, mode: station.mode, restriction, hasOpenCommand: !!openCommand };
+  const alarms = useActiveAlarms(station);
+  const unitAlarms = alarms.filter(alarm => alarm.unitId === unit.id);
+  const faultAlarm =
+    restriction === 'fault' ? unitAlarms.find(({ code }) => code === 'unit_fault') : undefined;
+  const worstAlarm = unitAlarms.find(alarm => alarm !== faultAlarm);
+  const controlState = {
+    unit,
+    mode: station.mode,
+    restriction,
+    hasOpenCommand: openCommand !== undefined,
+  };
 
   return (
     <>
-      {restriction && <RestrictionBanner restriction={restriction} station={station} unit={unit} />}
-      <UnitReadings station={station} unit={unit} isLive={isUnitReachable(restriction)} />
+      {restriction && (
+        <RestrictionBanner
+          restriction={restriction}
+          station={station}
+          unit={unit}
+          alarmId={faultAlarm?.id}
+        />
+      )}
+      <UnitReadings
+        station={station}
+        unit={unit}
+        isLive={isUnitReachable(restriction)}
+        temperatureAlarmLevel={findTemperatureAlarmLevel(alarms, unit.id)}
+      />
       {isOwner ? (
         <UnitControls
           isEnabled={action => isActionEnabled(action, controlState)}
@@ -49,14 +73,6 @@ export function UnitPanel({ station, unit, history }: UnitPanelProps) {
           {t('unit.needsRunning')}
         </Text>
       )}
-      {unit.exclusion && unit.lockouts.length === 0 && (
-        <ExclusionCard
-          station={station}
-          unit={unit}
-          exclusion={unit.exclusion}
-          canResume={!restriction}
-        />
-      )}
       {openCommand && (
         <Banner
           icon="hourglass-half"
@@ -64,6 +80,16 @@ export function UnitPanel({ station, unit, history }: UnitPanelProps) {
           title={formatCommandTitle(openCommand, unit.name)}
           message={t('unit.progress.view')}
           onPress={() => sheet.openProgress(openCommand)}
+        />
+      )}
+      {/* Below the controls, so that an alarm never moves them under a finger. */}
+      {worstAlarm && <UnitAlarmBanner alarm={worstAlarm} />}
+      {unit.exclusion && unit.lockouts.length === 0 && (
+        <ExclusionCard
+          station={station}
+          unit={unit}
+          exclusion={unit.exclusion}
+          canResume={!restriction}
         />
       )}
       <LockoutCard station={station} unit={unit} />

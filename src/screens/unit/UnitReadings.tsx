@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { EventLevel } from '../../api/events';
 import type { Station, Unit } from '../../api/types';
 import { Card } from '../../components/Card';
 import { ArcGauge } from '../../components/charts/ArcGauge';
@@ -19,9 +20,10 @@ interface UnitReadingsProps {
   station: Station;
   unit: Unit;
   isLive: boolean;
+  temperatureAlarmLevel: EventLevel | undefined;
 }
 
-export function UnitReadings({ station, unit, isLive }: UnitReadingsProps) {
+export function UnitReadings({ station, unit, isLive, temperatureAlarmLevel }: UnitReadingsProps) {
   const { t } = useTranslation();
   const color = isLive ? 'primary' : 'tertiary';
   const fraction = unit.kw === null ? null : unit.kw / unit.ratedKw;
@@ -29,6 +31,10 @@ export function UnitReadings({ station, unit, isLive }: UnitReadingsProps) {
   return (
     <>
       <Card style={styles.card}>
+        <View style={styles.status}>
+          <UnitStateBadge state={unit.state} isLive={isLive} />
+          {isLive && <FreshnessLabel source={{ ...station, lastSeenAt: unit.updatedAt }} />}
+        </View>
         <View
           accessible
           aria-label={`${t('unit.output')}, ${formatSpokenQuantity('power', unit.kw)}`}
@@ -42,8 +48,6 @@ export function UnitReadings({ station, unit, isLive }: UnitReadingsProps) {
             </Text>
           </ArcGauge>
         </View>
-        <UnitStateBadge state={unit.state} isLive={isLive} />
-        {isLive && <FreshnessLabel source={{ ...station, lastSeenAt: unit.updatedAt }} />}
       </Card>
       <StatRow>
         <StatTile
@@ -53,7 +57,7 @@ export function UnitReadings({ station, unit, isLive }: UnitReadingsProps) {
         />
         <StatTile
           label={t('unit.temperature')}
-          color={color}
+          color={isLive && temperatureAlarmLevel ? temperatureAlarmLevel : color}
           {...formatQuantityParts('temperature', unit.tempC)}
         />
         <StatTile
@@ -67,5 +71,6 @@ export function UnitReadings({ station, unit, isLive }: UnitReadingsProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.xxl },
+  card: { gap: spacing.sm, paddingBottom: spacing.xl },
+  status: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

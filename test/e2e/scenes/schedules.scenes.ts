@@ -1,5 +1,6 @@
 import { defineScene } from '../harness/scenes';
 import { getButton } from '../harness/unitDetail';
+import { LONG_STATION_NAME, LONG_UNIT_NAME } from '../longNames';
 import { openSchedules } from '../scheduleSteps';
 
 const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
@@ -38,4 +39,23 @@ defineScene('schedules', async ({ backend, operator, openPhone, t, capture, capt
   const failure = t('schedules.failures.unit_not_running.summary');
   await page.getByText(failure).last().waitFor({ timeout: 70_000 });
   await capture(page, 'list', { largeText: true });
+
+  await page.getByRole('button', { name: '23:30' }).click();
+  await capture(page, 'edit');
+  await pressButton('schedules.delete.action');
+  await capture(page, 'delete');
+});
+
+defineScene('schedules in a mode', async ({ backend, operator, openPhone, t, capture }) => {
+  const station = await backend.createStation(operator, {
+    plant: { units: [{ name: LONG_UNIT_NAME }] },
+    settings: { name: LONG_STATION_NAME },
+  });
+  const schedule = { action: 'stop', time: '22:00', days: [1, 2, 4, 5, 6, 7] };
+  await operator.api.post(`/units/${station.units[0].id}/schedules`, schedule);
+  await operator.api.put(`/stations/${station.id}/mode`, { mode: 'auto_level' });
+  const page = await openPhone({ account: operator });
+  await openSchedules(page, station.name, t('shortcuts.schedules'));
+  await page.getByText(t('schedules.inMode')).waitFor();
+  await capture(page, 'long-names', { largeText: true });
 });

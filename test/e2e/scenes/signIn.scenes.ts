@@ -11,6 +11,10 @@ defineScene('sign-in and registration', async ({ backend, openPhone, t, capture 
   await getButton(t('signIn.sendCode')).waitFor();
   await capture(page, 'phone', { largeText: true });
 
+  await page.getByRole('radio', { name: t('signIn.email.tab') }).click();
+  await capture(page, 'email');
+  await page.getByRole('radio', { name: t('signIn.phone.tab') }).click();
+
   await page.getByRole('button', { name: /\+\d+/ }).click();
   await capture(page, 'countries');
   await getButton(t('common.close')).click();
@@ -50,4 +54,13 @@ defineScene('sign-in and registration', async ({ backend, openPhone, t, capture 
   await getButton(t('common.continue')).click();
   await page.getByText(t('problems.invalid_invitation_code')).waitFor();
   await capture(page, 'role-dispatcher');
+});
+
+defineScene('account unavailable', async ({ operator, openPhone, t, capture }) => {
+  const page = await openPhone({
+    account: operator,
+    beforeLoad: page => failRequests(page, '/me'),
+  });
+  await page.getByText(t('common.accountUnavailable')).waitFor();
+  await capture(page, 'account-unavailable');
 });

@@ -76,3 +76,14 @@ defineScene('edit', async ({ backend, operator, openPhone, t, capture }) => {
   await getField(page, t('stationForm.name.label')).scrollIntoViewIfNeeded();
   await capture(page, 'offline');
 });
+
+// The form opens on the dashboard's copy of the station, so it has no reachable loading state.
+defineScene('deleted elsewhere', async ({ backend, operator, openPhone, t, capture }) => {
+  const station = await backend.createStation(operator);
+  const page = await openPhone({ account: operator });
+  await openEditStation(page, t, station.name);
+  await getField(page, t('stationForm.name.label')).waitFor();
+  await operator.api.delete(`/stations/${station.id}?name=${encodeURIComponent(station.name)}`);
+  await page.getByText(t('problems.not_found')).filter({ visible: true }).first().waitFor();
+  await capture(page, 'error');
+});

@@ -1,5 +1,6 @@
 import { reloadWithoutCache } from '../harness/queryStates';
 import { defineScene, waitForDemoHistory } from '../harness/scenes';
+import { LONG_STATION_NAME } from '../longNames';
 
 const FLEET_SIZE = 200;
 
@@ -27,7 +28,7 @@ defineScene('list states', async ({ backend, operator, openPhone, t, capture, ca
 
   await backend.createStation(operator, {
     plant: { units: [{ running: true }], storage: true },
-    settings: { name: 'Upper Whitewater Gorge Cascade Station 2' },
+    settings: { name: LONG_STATION_NAME },
   });
   await captureStates(page, 'long-name', {
     path: '/stations',

@@ -1,6 +1,7 @@
 import { goOffline, goOnline } from '../harness/network';
 import { defineScene } from '../harness/scenes';
 import { getButton, openUnitDetail } from '../harness/unitDetail';
+import { LONG_STATION_NAME, LONG_UNIT_NAME } from '../longNames';
 
 const UNIT = { unit: 'Unit 1' };
 
@@ -47,6 +48,9 @@ defineScene('unit commands', async context => {
   await pressButton('unit.confirmation.buttons.stop');
   await waitForText('unit.progress.failedTitle', UNIT);
   await capture(page, 'failed');
+  await pressButton('common.close');
+  await page.setViewportSize({ ...page.viewportSize(), height: 1400 });
+  await capture(page, 'history', { largeText: true });
 });
 
 defineScene('unit restrictions', async context => {
@@ -69,4 +73,18 @@ defineScene('unit restrictions', async context => {
   await captureRestriction('unitOffline');
   await setSwitches({ linkUp: false });
   await captureRestriction('stationOffline');
+});
+
+defineScene('long unit name', async ({ backend, operator, openPhone, t, capture }) => {
+  const station = await backend.createStation(operator, {
+    plant: { units: [{ name: LONG_UNIT_NAME, ratedKw: 12_500, running: true }, {}] },
+    settings: { name: LONG_STATION_NAME },
+  });
+  const page = await openPhone({ account: operator });
+  await page.getByRole('button', { name: station.name }).click();
+  await capture(page, 'long-name-tile');
+  await page.getByRole('button', { name: LONG_UNIT_NAME }).click();
+  await capture(page, 'long-name', { largeText: true });
+  await getButton(page, t('unit.actions.stop')).click();
+  await capture(page, 'long-name-stop', { largeText: true });
 });
