@@ -1,4 +1,5 @@
-import { EVENT_LEVELS, useEvents, type EventLevel, type StationEvent } from '../../api/events';
+import { EVENT_LEVELS } from '../../api/eventLists';
+import { useEvents, type EventLevel, type StationEvent } from '../../api/events';
 import type { Station } from '../../api/types';
 import { describeEvent } from '../../events/describeEvent';
 
