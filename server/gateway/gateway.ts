@@ -5,7 +5,7 @@ import { createGuardedClock } from '../src/time/guarded-clock.js';
 import { createCommandExecutor } from './control/command-executor.js';
 import { createLevelProtection } from './control/level-protection.js';
 import { createSafety } from './control/safety.js';
-import { recordConditionChanges } from './device-events.js';
+import { createConditionReporter } from './device-events.js';
 import type { GatewayClock } from './gateway-clock.js';
 import type { GatewayContext } from './gateway-context.js';
 import type { OpenConnection } from './link/connection.js';
@@ -18,7 +18,7 @@ import type { GatewayStore } from './store/gateway-store.js';
 const FRAME_INTERVAL_MS = 5 * SECOND_MS;
 const COMPACTION_INTERVAL_MS = 10 * MINUTE_MS;
 
-export interface GatewayOptions {
+interface GatewayOptions {
   clock: GatewayClock;
   logger: Logger;
   driver: PlantDriver;
@@ -58,6 +58,7 @@ export function startGateway({ openConnection, ...options }: GatewayOptions): Ru
     onCommand: executor.receiveCommand,
     onConfiguration: configuration => safety.applyConfiguration(configuration),
   });
+  const reportConditions = createConditionReporter(context, link);
 
   function processSample(sample: PlantSample): void {
     const previousStates = serializeStates(values);
@@ -73,7 +74,7 @@ export function startGateway({ openConnection, ...options }: GatewayOptions): Ru
     }
 
     executor.confirmCommands(values);
-    recordConditionChanges(context, sample, levelProtection.findStopCondition());
+    reportConditions(sample, levelProtection.findStopCondition());
     link.flushOutbox();
   }
 
