@@ -18,6 +18,7 @@ test('TRUST_PROXY lists addresses and ranges', () => {
 test.each([
   ['PORT', '70000'],
   ['METRICS_PORT', 'on'],
+  ['DISK_RESERVE_MB', '1 GB'],
   ['LOG_LEVEL', 'verbose'],
   ['TRUST_PROXY', 'true'],
   ['SIGN_IN_SMS_DAILY_LIMIT', 'many'],
@@ -29,6 +30,16 @@ test.each([
   [{}, 'at least one of SMTP_URL and SMS_WEBHOOK_URL'],
   [{ SMTP_URL: 'smtp://127.0.0.1:2525' }, 'MAIL_FROM: required'],
   [{ SMS_WEBHOOK_URL: 'sms.example.com' }, 'SMS_WEBHOOK_URL: expected'],
+  [{ SMTP_URL: 'smtp:mail.example.com' }, 'SMTP_URL: expected'],
+  [{ SMTP_URL: 'smtps://user:123#abc@mail.example.com' }, 'percent-encoded'],
+  [{ SMTP_URL: 'smtps://user:123/abc@mail.example.com' }, 'percent-encoded'],
+  [{ SMS_WEBHOOK_URL: 'https://user:100%@sms.example.com' }, 'percent-encoded'],
 ])('sender settings %j are refused', (environment, expectedMessage) => {
   expect(() => parseSenderConfig(environment)).toThrow(expectedMessage);
+});
+
+test('SMTP_URL may have an e-mail address as its user name', () => {
+  const SMTP_URL = 'smtps://owner@example.com:a%2Fb@mail.example.com:465';
+
+  expect(parseSenderConfig({ SMTP_URL, MAIL_FROM: 'owner@example.com' }).smtp.url).toBe(SMTP_URL);
 });

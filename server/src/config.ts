@@ -16,7 +16,7 @@ export interface Config {
   metricsPort: number | null;
 }
 
-export interface SenderConfig {
+interface SenderConfig {
   smtp: { url: string; from: string } | null;
   smsWebhookUrl: string | null;
 }
@@ -31,6 +31,19 @@ const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
 });
 
 const portSchema = z.coerce.number().int().min(0).max(65535);
+
+/** An unescaped `/`, `?` or `#` in a password can leave a valid URL with the user name as its host. */
+function createUrlSchema(protocol: 'smtp' | 'http') {
+  const error = `expected a URL that starts with ${protocol}:// or ${protocol}s://, with any / ? # % in its password percent-encoded`;
+  return z
+    .url({ protocol: new RegExp(`^${protocol}s?$`), hostname: /./, error, abort: true })
+    .refine(text => hasIntactCredentials(new URL(text)), error);
+}
+
+function hasIntactCredentials({ protocol, username, password, pathname, hash }: URL): boolean {
+  const isTruncated = hash !== '' || (protocol.startsWith('smtp') && pathname.includes('@'));
+  return !isTruncated && !/%(?![\da-f]{2})/i.test(username + password);
+}
 
 const serverSettingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
@@ -50,13 +63,9 @@ const serverSettingsSchema = z.object({
 
 const senderSettingsSchema = z
   .object({
-    SMTP_URL: z
-      .url({ protocol: /^smtps?$/, error: 'expected an smtp:// or smtps:// URL' })
-      .optional(),
+    SMTP_URL: createUrlSchema('smtp').optional(),
     MAIL_FROM: z.string().includes('@', { error: 'expected an e-mail address' }).optional(),
-    SMS_WEBHOOK_URL: z
-      .url({ protocol: /^https?$/, error: 'expected an http:// or https:// URL' })
-      .optional(),
+    SMS_WEBHOOK_URL: createUrlSchema('http').optional(),
   })
   .refine(settings => settings.SMTP_URL ?? settings.SMS_WEBHOOK_URL, {
     path: ['SMTP_URL'],
@@ -68,9 +77,7 @@ const senderSettingsSchema = z
   });
 
 const weatherSettingsSchema = z.object({
-  WEATHER_URL: z
-    .url({ protocol: /^https?$/, error: 'expected an http:// or https:// URL' })
-    .optional(),
+  WEATHER_URL: createUrlSchema('http').optional(),
 });
 
 export function parseConfig(environment: Environment): Config {
