@@ -6,7 +6,9 @@ export default defineConfig({
     // Each test has its own server and mocks no module, so files can share one import of the code.
     isolate: false,
     restoreMocks: true,
-    testTimeout: 120_000,
+    // Generous, because a passing test never waits for them and a loaded machine stalls for seconds.
+    expect: { poll: { timeout: 90_000 } },
+    testTimeout: 180_000,
     hookTimeout: 60_000,
   },
 });

@@ -1,10 +1,8 @@
 import { pino } from 'pino';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { parseConfig } from '../src/config.js';
 import { createTemporaryDirectory } from '../test/temporary-directory.js';
 import { startDevServer } from './dev-server.js';
-
-const POLL_OPTIONS = { timeout: 30_000, interval: 100 };
 
 function startOnDirectory(dataDirectory) {
   return startDevServer({
@@ -39,10 +37,10 @@ test('serves the same demo stations after a restart', async () => {
   onTestFinished(devServer.stop);
   const token = await signInDemoOperator(devServer);
 
-  await vi.waitFor(async () => {
-    const { items } = await requestJson(`${devServer.serverUrl}/stations`, { token });
-    expect(items.map(station => station.online)).toEqual([true, true, true, false]);
-  }, POLL_OPTIONS);
+  const fetchStations = () => requestJson(`${devServer.serverUrl}/stations`, { token });
+  await expect
+    .poll(async () => (await fetchStations()).items.map(station => station.online))
+    .toEqual([true, true, true, false]);
   expect((await requestJson(`${devServer.controlUrl}/state`)).unclaimedSerials).toHaveLength(2);
 });
 
@@ -62,11 +60,11 @@ test("replays a flood with daily totals that match the plant's meter, and stops 
 
   const token = await signInDemoOperator(devServer);
   const { units } = await requestJson(`${serverUrl}/stations/${report.stationId}`, { token });
-  const body = { id: crypto.randomUUID(), action: 'stop' };
+  const body = { id: crypto.randomUUID(), action: 'stop', supersede: true };
   await requestJson(`${serverUrl}/units/${units[0].id}/commands`, { method: 'POST', body, token });
-  await vi.waitFor(async () => {
-    expect((await requestJson(`${serverUrl}/commands/${body.id}`, { token })).status).toBe('done');
-  }, POLL_OPTIONS);
+  await expect
+    .poll(() => requestJson(`${serverUrl}/commands/${body.id}`, { token }))
+    .toMatchObject({ status: 'done' });
   expect((await requestJson(`${controlUrl}/plants/${report.serial}`)).units[0].state).toBe(
     'stopped',
   );

@@ -8,11 +8,9 @@ import { startTestController } from '../test/test-controller.js';
 
 vi.setConfig({ testTimeout: 240_000 });
 
-const expectPolled = getValue => expect.poll(getValue, { timeout: 60_000, interval: 100 });
-
 async function startGatewayProcess(configPath) {
   const gateway = spawnGateway(configPath);
-  await expectPolled(gateway.getOutput).toContain('Server link established');
+  await expect.poll(gateway.getOutput).toContain('Server link established');
   return gateway;
 }
 
@@ -31,6 +29,9 @@ async function startClaimedSite() {
   };
   expect((await owner.post('/stations', settings)).body.id).toBeUndefined();
   expect(await spawnGateway(site.configPath, '--pair').exit).toMatchObject({ exitCode: 0 });
+  await expect
+    .poll(() => site.server.context.gatewayConnections.getPairable(site.serial))
+    .toBeDefined();
   const { id, units } = (await owner.post('/stations', settings)).body;
 
   const fetchBody = async (path = '') => (await owner.get(`/stations/${id}${path}`)).body;
@@ -38,10 +39,10 @@ async function startClaimedSite() {
   const postCommand = command =>
     owner.post(`/units/${units[0].id}/commands`, { id: randomUUID(), ...command });
   const expectStatus = (response, status) =>
-    expectPolled(async () => (await owner.get(`/commands/${response.body.id}`)).body).toMatchObject(
-      status,
-    );
-  await expectPolled(fetchUnit).toMatchObject({ state: 'stopped' });
+    expect
+      .poll(async () => (await owner.get(`/commands/${response.body.id}`)).body)
+      .toMatchObject(status);
+  await expect.poll(fetchUnit).toMatchObject({ state: 'stopped' });
   return { ...site, gateway, fetchBody, fetchUnit, postCommand, expectStatus };
 }
 
@@ -62,19 +63,21 @@ test('operates a Modbus plant from the API', async () => {
   expect(controller.writes.slice(-3)).toEqual(['holding 0=1000', 'coil 0=1', 'coil 0=0']);
 
   await expectStatus(await postCommand({ action: 'set_output', valuePct: 60 }), { status: 'done' });
-  await expectPolled(fetchUnit).toMatchObject({ kw: 300 });
+  await expect.poll(fetchUnit).toMatchObject({ kw: 300 });
 
   controller.discrete[0] = 0;
-  await expectPolled(fetchUnit).toMatchObject({ controlMode: 'local' });
+  await expect.poll(fetchUnit).toMatchObject({ controlMode: 'local' });
   const writeCount = controller.writes.length;
   expect((await postCommand({ action: 'set_output', valuePct: 90 })).status).toBe(409);
   expect(controller.writes).toHaveLength(writeCount);
 
   controller.discrete[0] = 1;
   Object.assign(controller.input, { 0: 4, 1: 17 });
-  await expectPolled(async () => (await fetchBody('/events')).items).toContainEqual(
-    expect.objectContaining({ source: 'device', level: 'critical', text: 'Overspeed trip' }),
-  );
+  await expect
+    .poll(async () => (await fetchBody('/events')).items)
+    .toContainEqual(
+      expect.objectContaining({ source: 'device', level: 'critical', text: 'Overspeed trip' }),
+    );
   expect(await fetchUnit()).toMatchObject({ state: 'fault' });
   expect((await postCommand({ action: 'start' })).status).toBe(409);
 
@@ -99,24 +102,28 @@ test('backfills the readings and events of an outage that includes a SIGKILL', a
   const { controller, uplink, gateway, configPath, fetchBody, fetchUnit } =
     await startClaimedSite();
   uplink.setUp(false);
-  await expectPolled(gateway.getOutput).toContain('Server link lost');
+  await expect.poll(gateway.getOutput).toContain('Server link lost');
   // The state change forces a frame, and a scan starts only after the previous one is stored.
   Object.assign(controller.input, { 0: 4, 1: 18, 7: 915 });
   const { scanCount } = controller;
-  await expectPolled(() => controller.scanCount).toBeGreaterThan(scanCount + 1);
+  await expect.poll(() => controller.scanCount).toBeGreaterThan(scanCount + 1);
   await gateway.kill('SIGKILL');
   Object.assign(controller.input, { 0: 0, 1: 0, 7: 600 });
   uplink.setUp(true);
   await startGatewayProcess(configPath);
 
-  await expectPolled(async () => {
-    const { units } = await fetchBody('/history?metric=temp&range=day');
-    return units[0].series.band.max;
-  }).toContain(91.5);
-  await expectPolled(async () => (await fetchBody('/events')).items).toContainEqual(
-    expect.objectContaining({ text: 'Bearing temperature trip', clearedAt: expect.any(String) }),
-  );
-  await expectPolled(fetchUnit).toMatchObject({ state: 'stopped', tempC: 60 });
+  await expect
+    .poll(async () => {
+      const { units } = await fetchBody('/history?metric=temp&range=day');
+      return units[0].series.band.max;
+    })
+    .toContain(91.5);
+  await expect
+    .poll(async () => (await fetchBody('/events')).items)
+    .toContainEqual(
+      expect.objectContaining({ text: 'Bearing temperature trip', clearedAt: expect.any(String) }),
+    );
+  await expect.poll(fetchUnit).toMatchObject({ state: 'stopped', tempC: 60 });
 });
 
 test('after a SIGKILL during a start pulse, releases it and confirms the Start without repeating it', async () => {
@@ -128,7 +135,7 @@ test('after a SIGKILL during a start pulse, releases it and confirms the Start w
 
   await startGatewayProcess(configPath);
   await expectStatus(response, { status: 'done' });
-  await expectPolled(() => controller.coil[0]).toBe(0);
+  await expect.poll(() => controller.coil[0]).toBe(0);
   expect(countStartPulses(controller)).toBe(1);
 });
 

@@ -9,7 +9,7 @@ const RUNNING = 2;
 const RATED_KW = 500;
 
 /** A controller with the register map of the example configuration. Unit 1 obeys at once. */
-export function createControllerModel() {
+function createControllerModel() {
   const model = {
     input: {
       0: 0,
@@ -87,14 +87,26 @@ export function createControllerModel() {
 /** Serves the model over Modbus TCP on loopback until the current test finishes. */
 export async function startTestController() {
   const { model, vector } = createControllerModel();
-  const port = await findFreePort();
-  const server = new ServerTCP(vector, { host: '127.0.0.1', port });
-  await once(server, 'initialized');
+  const { server, port } = await listenOnFreePort(vector);
   onTestFinished(() => server.close(() => {}));
   return Object.assign(model, {
     port,
     dropConnections: () => server.socks.forEach((_, socket) => socket.destroy()),
   });
+}
+
+/** Another process can take the port between `findFreePort` and the listen. */
+async function listenOnFreePort(vector: IServiceVector) {
+  for (;;) {
+    const port = await findFreePort();
+    const server = new ServerTCP(vector, { host: '127.0.0.1', port });
+    const error = await new Promise<NodeJS.ErrnoException | null>(resolve => {
+      server.on('initialized', () => resolve(null));
+      server.on('serverError', resolve);
+    });
+    if (!error) return { server, port };
+    if (error.code !== 'EADDRINUSE') throw error;
+  }
 }
 
 /** ServerTCP replaces port 0 with 502. */

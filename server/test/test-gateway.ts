@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { expect, onTestFinished, vi } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
 import {
   GATEWAY_PATH,
@@ -31,7 +31,7 @@ export interface TestGatewayOptions {
   pairingExpiresAt?: number | null;
 }
 
-export type TestGateway = Awaited<ReturnType<typeof connectTestGateway>>;
+type TestGateway = Awaited<ReturnType<typeof connectTestGateway>>;
 
 export function createUnitFrame(key: string, values: Record<string, unknown> = {}) {
   return { key, state: 'stopped', controlMode: 'remote', kw: 0, flowM3s: 0, tempC: 20, ...values };
@@ -79,16 +79,16 @@ export async function openGatewaySocket(
     getUnreadMessages: <Type extends ServerMessage['type']>(type: Type) =>
       unreadMessages.filter(isOfType(type)),
     /** Waits for the oldest unread message of a type. */
-    readMessage: <Type extends ServerMessage['type']>(type: Type) =>
-      vi.waitFor(
-        () => {
-          const message = unreadMessages.find(isOfType(type));
-          if (!message) throw new Error(`No "${type}" message has arrived`);
+    async readMessage<Type extends ServerMessage['type']>(type: Type) {
+      for (;;) {
+        const message = unreadMessages.find(isOfType(type));
+        if (message) {
           unreadMessages.splice(unreadMessages.indexOf(message), 1);
           return message;
-        },
-        { timeout: 10_000, interval: 5 },
-      ),
+        }
+        await new Promise(resolve => webSocket.once('message', resolve));
+      }
+    },
     /** Resolves once the server has noticed. */
     async close(): Promise<void> {
       webSocket.close();

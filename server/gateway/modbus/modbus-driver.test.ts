@@ -11,7 +11,7 @@ const OVERSPEED = { unitKey: 'u1', code: 'controller_fault_17', text: 'Overspeed
 
 async function startDriver() {
   const controller = await startTestController();
-  const config = loadConfig(writeLoopbackConfig(controller.port, { timeoutMs: 500 }));
+  const config = loadConfig(writeLoopbackConfig(controller.port));
   const clock = createFakeClock();
   const logger = pino({ level: 'silent' });
   const driver = createModbusDriver(config, { ...clock, monotonicNow: clock.now }, logger);
@@ -113,7 +113,7 @@ test('releases a pulse when the controller answers again, without repeating it',
 
   controller.isAnswering = true;
   await driver.readSample();
-  await expect.poll(() => controller.coil[0], { timeout: 10_000 }).toBe(0);
+  await expect.poll(() => controller.coil[0]).toBe(0);
   expect(controller.writes.filter(write => write === 'coil 0=1')).toHaveLength(1);
 });
 

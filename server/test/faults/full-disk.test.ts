@@ -8,8 +8,6 @@ import { startTestServer } from '../test-server.js';
 import { createRecordingLogger } from './recording-logger.js';
 import { PROCESS_TEST_TIMEOUT_MS, startServerProcess } from './server-process.js';
 
-const POLL_OPTIONS = { timeout: 60_000, interval: 100 };
-
 const postStart = (operator, station, id = randomUUID()) =>
   operator.post(`/units/${station.units[0].id}/commands`, { id, action: 'start' });
 
@@ -49,11 +47,11 @@ test.runIf(process.platform === 'linux')(
     await live.gateway.flush();
     expect(live.gateway.getUnreadMessages('command')).toEqual([]);
     expect((await live.fetchStation()).levelM).toBe(103);
-    await expect.poll(fetchHealth, POLL_OPTIONS).toBe(503);
+    await expect.poll(fetchHealth).toBe(503);
     await expect.poll(() => server.logLines.join()).toContain('Backfill commit failed');
 
     setFileSizeLimit('unlimited');
-    await expect.poll(fetchHealth, POLL_OPTIONS).toBe(200);
+    await expect.poll(fetchHealth).toBe(200);
     await live.gateway.sendFrame(hotValues);
     expect((await postStart(operator, live.station, commandId)).body.id).toBe(commandId);
     expect((await live.gateway.readMessage('command')).commandId).toBe(commandId);

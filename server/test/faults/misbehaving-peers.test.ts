@@ -13,8 +13,7 @@ async function setUpStations() {
   const { gateway, operator, station } = await createTestStation(server);
   const phone = await connectRealtimeClient(server, operator, [station.id]);
 
-  const waitForLogEntry = message =>
-    expect.poll(() => countEntries(message), { timeout: 30_000 }).toBe(1);
+  const waitForLogEntry = message => expect.poll(() => countEntries(message)).toBe(1);
 
   async function expectOtherStationServed() {
     expect((await gateway.sendBackfill([gateway.createFrame()])).sequence).toBe(1);

@@ -59,6 +59,6 @@ describe.each([
     server.clock.advance(60_000);
 
     expect(server.sentPushes).toHaveLength(1);
-    await expect.poll(() => countEntries('Escalation message failed'), { timeout: 30_000 }).toBe(1);
+    await expect.poll(() => countEntries('Escalation message failed')).toBe(1);
   });
 });

@@ -38,7 +38,7 @@ test(
     const openedRequest = await openRequest(server.url);
 
     const exitCode = server.kill('SIGTERM');
-    await expect.poll(() => server.logLines.join(), { timeout: 30_000 }).toContain('stopping');
+    await expect.poll(() => server.logLines.join()).toContain('stopping');
     await gateway.sendFrame();
     const [response] = await once(openedRequest.end(BODY), 'response');
 

@@ -157,7 +157,7 @@ test('an upload that was never attached is deleted after the retention time', as
   server.clock.advance(HOUR_MS);
 
   await expect
-    .poll(() => listPhotoFiles(fixture).sort(), { timeout: 10_000 })
+    .poll(() => listPhotoFiles(fixture).sort())
     .toEqual([`${attachedKey}.full.jpg`, `${attachedKey}.thumbnail.jpg`]);
 });
 
@@ -168,7 +168,7 @@ test("deleting a station deletes its photos' files", async () => {
 
   await operator.delete(`/stations/${station.id}?name=${station.name}`);
 
-  await expect.poll(() => listPhotoFiles(fixture), { timeout: 10_000 }).toEqual([]);
+  await expect.poll(() => listPhotoFiles(fixture)).toEqual([]);
 });
 
 test('files without a row are deleted, and an upload that waits for its request is kept', async () => {
@@ -182,6 +182,6 @@ test('files without a row are deleted, and an upload that waits for its request 
   server.clock.advance(DAY_MS);
 
   await expect
-    .poll(() => listPhotoFiles(fixture).sort(), { timeout: 10_000 })
+    .poll(() => listPhotoFiles(fixture).sort())
     .toEqual([`${waitingKey}.full.jpg`, `${waitingKey}.thumbnail.jpg`]);
 });

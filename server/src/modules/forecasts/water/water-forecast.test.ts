@@ -8,7 +8,6 @@ import { getLocalDate } from '../../../time/time-zones.js';
 const NOW = Date.parse('2026-06-01T12:00:00Z');
 const FRAME_INTERVAL_MS = 5 * MINUTE_MS;
 const SITE = { timeZone: 'UTC', catchmentAreaKm2: 100, reservoirAreaM2: 200_000 };
-const POLL_OPTIONS = { timeout: 50_000, interval: 200 };
 
 /** The unit passes the whole river, at 200 kW per m³/s. */
 function createValues(flowM3s: number, levelM = 103) {
@@ -63,7 +62,7 @@ test('a station with little history is told how many days it has', async () => {
   await sendHistory(10 * DAY_MS, () => createValues(1));
   server.clock.advance(5000);
   await expect
-    .poll(getForecast, POLL_OPTIONS)
+    .poll(getForecast)
     .toMatchObject({ usableDayCount: 9, requiredDayCount: 180, improvements: ['history'] });
 });
 
@@ -82,7 +81,7 @@ test('a backfilled history is calibrated, and a storm then warns until it leaves
   await sendHistory(200 * DAY_MS, ts => createValues(daysByDate[getLocalDate(ts, 'UTC')].flowM3s));
   await gateway.sendFrame(createValues(flowM3s));
   server.clock.advance(5000);
-  await expect.poll(getForecast, POLL_OPTIONS).toMatchObject({ improvements: [] });
+  await expect.poll(getForecast).toMatchObject({ improvements: [] });
 
   const { days, levelForecast, turbineCapacityM3s } = await getForecast();
   expect(days.map(day => day.method)).toEqual(Array(7).fill('model'));
