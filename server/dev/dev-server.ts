@@ -17,7 +17,7 @@ import { createFleet } from './fleet/fleet.js';
 import { loadPlantRecords } from './fleet/plant-record.js';
 import { createWeatherFixture } from './weather/weather-fixture.js';
 
-export interface DevServerOptions {
+interface DevServerOptions {
   config: Config;
   logger: Logger;
   controlPort: number;

@@ -1,4 +1,4 @@
-export interface ApiResponse<Body> {
+interface ApiResponse<Body> {
   status: number;
   headers: Headers;
   /** Parsed for a JSON response, otherwise the text. */

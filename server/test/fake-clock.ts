@@ -6,7 +6,7 @@ interface Timer {
   callback: () => void;
 }
 
-export interface FakeClock extends Clock {
+interface FakeClock extends Clock {
   /** Moves the time forward and runs every timer that becomes due, in order. */
   advance(durationMs: number): void;
 }

@@ -5,7 +5,7 @@ import type { ServerMessage } from '../src/modules/realtime/messages.js';
 
 type MessageOf<Type extends ServerMessage['type']> = Extract<ServerMessage, { type: Type }>;
 
-export type RealtimeTestClient = Awaited<ReturnType<typeof openRealtimeSocket>>;
+type RealtimeTestClient = Awaited<ReturnType<typeof openRealtimeSocket>>;
 
 /** Opens `/realtime` without authenticating, until the current test finishes. */
 export async function openRealtimeSocket(server: { url: string }) {

@@ -5,7 +5,7 @@ export interface Coordinates {
   lon: number;
 }
 
-export interface DailyWeather {
+interface DailyWeather {
   precipMm: number;
   tempMeanC: number;
   tempMinC: number;

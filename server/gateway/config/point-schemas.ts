@@ -14,7 +14,7 @@ const MAX_ADDRESS = 65_535;
 
 export type Table = (typeof TABLES)[number];
 
-export function isBitTable(table: Table): boolean {
+function isBitTable(table: Table): boolean {
   return table === 'coil' || table === 'discrete';
 }
 

@@ -7,9 +7,9 @@ import type { PlantDriver } from '../plant-driver.js';
 import { type CommandResult, createFailure } from './command-results.js';
 
 export type Command = ServerMessageOf<'command'>;
-export type PlantDeclaration = Pick<PlantDriver, 'units' | 'storage'>;
+type PlantDeclaration = Pick<PlantDriver, 'units' | 'storage'>;
 
-export interface CommandConditions {
+interface CommandConditions {
   now: number;
   plant: PlantDeclaration;
   values: PlantValues;
@@ -21,7 +21,7 @@ export interface CommandConditions {
 const POWER_TOLERANCE = 0.03;
 const DONE: CommandResult = { status: 'done' };
 
-export function findUnit(plant: PlantDeclaration, command: Command): UnitDeclaration | undefined {
+function findUnit(plant: PlantDeclaration, command: Command): UnitDeclaration | undefined {
   return plant.units.find(unit => unit.key === command.unitKey);
 }
 

@@ -22,7 +22,7 @@ export interface Connection {
 /** Returns before it calls the listener. */
 export type OpenConnection = (listener: ConnectionListener) => Connection;
 
-export interface ServerAccess {
+interface ServerAccess {
   /** The server's base address, such as `https://hydro.example.com`. */
   serverUrl: string;
   serial: string;

@@ -16,7 +16,7 @@ import { createUnitOutputs, writeCommandValue } from './unit-outputs.js';
 const UNREACHABLE_CODE = 'gateway_device_unreachable';
 const UNREACHABLE_DELAY_MS = MINUTE_MS;
 
-export interface ModbusDriver extends PlantDriver {
+interface ModbusDriver extends PlantDriver {
   /** Releases every pulse and closes the connections. */
   close(): Promise<void>;
 }

@@ -1,4 +1,4 @@
-import { runCommand } from './run-command.js';
+import { printResult } from '../print-result.js';
 import { runInflowBacktest } from './inflow-backtest.js';
 
-runCommand(runInflowBacktest);
+await printResult(runInflowBacktest);

@@ -1,4 +1,4 @@
-import { runCommand } from './run-command.js';
+import { printResult } from '../print-result.js';
 import { runTemperatureBacktest } from './temperature-backtest.js';
 
-runCommand(runTemperatureBacktest);
+await printResult(runTemperatureBacktest);

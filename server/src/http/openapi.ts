@@ -1,7 +1,8 @@
 import { z } from '@hono/zod-openapi';
 import { PROBLEM_CONTENT_TYPE, problemSchema } from './problem.js';
 
-export const idParametersSchema = z.object({ id: z.string() });
+/** Lower-cased like `clientIdSchema`, so that a client finds a resource by the id that it sent. */
+export const idParametersSchema = z.object({ id: z.string().toLowerCase() });
 
 export function describeJsonBody<Schema extends z.ZodType>(schema: Schema) {
   return { required: true, content: { 'application/json': { schema } } };

@@ -20,7 +20,7 @@ export function createNameSchema(maxLength: number) {
 }
 
 /** Plain text of any number of lines, which may be empty. */
-export function createTextSchema(maxLength: number) {
+function createTextSchema(maxLength: number) {
   return z
     .string()
     .overwrite(text => text.replace(/\r\n?/g, '\n'))
@@ -29,7 +29,22 @@ export function createTextSchema(maxLength: number) {
     .describe(`At most ${maxLength} characters.`);
 }
 
+export function createRequiredTextSchema(maxLength: number) {
+  return createTextSchema(maxLength).refine(text => text !== '', 'Must not be empty');
+}
+
 export const noteSchema = createTextSchema(MAX_NOTE_LENGTH);
+export const requiredNoteSchema = createRequiredTextSchema(MAX_NOTE_LENGTH);
+
+/** Lower-cased, because it can name a file and iOS writes UUIDs in upper case. */
+export const clientIdSchema = z.uuid().toLowerCase();
+
+/** Parses to `HH:mm`. */
+export const timeOfDaySchema = z
+  .string()
+  .trim()
+  .regex(/^([01]?\d|2[0-3]):[0-5]\d$/, 'Must be a time from 00:00 to 23:59')
+  .overwrite(time => time.padStart(5, '0'));
 
 function isWithinLength(text: string, maxLength: number): boolean {
   if (text.length <= maxLength) return true;

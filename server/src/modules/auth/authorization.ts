@@ -10,7 +10,7 @@ import type { Role, User } from './tables.js';
  * `manage` changes a station's settings and `control` commands its equipment. Both are the owner's
  * alone. A technician with an open order may `lock` a unit out too.
  */
-export type StationAction = 'read' | 'manage' | 'control' | 'lock';
+type StationAction = 'read' | 'manage' | 'control' | 'lock';
 
 /** A user, or the placeholders for one in a prepared query. */
 interface Reader {

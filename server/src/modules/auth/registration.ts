@@ -1,16 +1,16 @@
 import type { ServerContext } from '../../context.js';
 import { runTransaction } from '../../database/database.js';
-import { ProblemError } from '../../http/problem.js';
+import { createFieldProblem, ProblemError } from '../../http/problem.js';
 import { createOrganization, getOrganizationByCode } from '../organizations/organizations.js';
 import type { Role, User } from './tables.js';
 import { findUser, updateUser, type UserChanges } from './users.js';
 
-export interface MembershipInput {
+interface MembershipInput {
   invitationCode?: string;
   organizationName?: string;
 }
 
-export interface RegistrationInput extends MembershipInput {
+interface RegistrationInput extends MembershipInput {
   role: Role;
   displayName: string;
 }
@@ -62,9 +62,7 @@ function addToOrganization(
       role === 'dispatcher'
         ? 'A dispatcher needs exactly one of invitationCode and organizationName'
         : 'A technician joins with invitationCode and cannot give organizationName';
-    throw new ProblemError('validation_failed', message, {
-      errors: [{ field: 'invitationCode', message }],
-    });
+    throw createFieldProblem('invitationCode', message);
   }
   context.domainEvents.emit('access.changed', { userId });
   return member;

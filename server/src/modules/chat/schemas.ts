@@ -1,7 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
-import { noteSchema } from '../../http/text-schemas.js';
-import { clientIdSchema } from '../photos/schemas.js';
+import { clientIdSchema, requiredNoteSchema } from '../../http/text-schemas.js';
 import { CHAT_SIDES } from './tables.js';
 
 const chatSideSchema = z.enum(CHAT_SIDES).openapi('ChatSide');
@@ -56,7 +55,7 @@ export const chatOpeningSchema = z.object({
 export const chatMessageCreationSchema = z
   .object({
     id: clientIdSchema.describe('Chosen by the client. A repeated id returns the stored message.'),
-    text: noteSchema.refine(text => text !== '', 'Must not be empty'),
+    text: requiredNoteSchema,
   })
   .openapi('ChatMessageCreation');
 

@@ -10,7 +10,7 @@ export type UnitAction = (typeof UNIT_ACTIONS)[number];
 /** From creation. The gateway refuses the command after the same time. */
 export const ACK_TIMEOUT_MS = 30 * SECOND_MS;
 /** From the ack. */
-export const RESULT_TIMEOUT_MS = 300 * SECOND_MS;
+const RESULT_TIMEOUT_MS = 300 * SECOND_MS;
 
 /** Absorbs the rounding of a percentage that was computed from exactly `minKw`. */
 const OUTPUT_TOLERANCE_KW = 1e-6;

@@ -54,7 +54,7 @@ interface ModeInput extends CommonInput {
   mode: StationRow['mode'];
 }
 
-export type CommandInput = UnitInput | StorageInput | ModeInput;
+type CommandInput = UnitInput | StorageInput | ModeInput;
 
 /** What the gateway is asked to do, and with which unit. */
 interface CommandTarget {

@@ -12,7 +12,7 @@ export interface OriginRequest {
 }
 
 /** What a command does to its unit's exclusion. */
-export type ExclusionChange = 'resume' | 'user_command' | 'schedule' | null;
+type ExclusionChange = 'resume' | 'user_command' | 'schedule' | null;
 
 export function assertStartNotExcluded(exclusionReason: ExclusionReason | undefined): void {
   if (exclusionReason === undefined || exclusionReason === 'schedule') return;

@@ -1,5 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { createPageSchema } from '../../http/pagination.js';
+import { clientIdSchema } from '../../http/text-schemas.js';
 import { GENERATION_MODES } from '../stations/tables.js';
 import {
   COMMAND_ACTIONS,
@@ -37,10 +38,9 @@ export const commandPageSchema = createPageSchema(commandSchema).openapi('Comman
 
 export const commandRequestSchema = z
   .object({
-    id: z
-      .uuid()
-      .toLowerCase()
-      .describe('Chosen by the client. A repeated request returns the same command.'),
+    id: clientIdSchema.describe(
+      'Chosen by the client. A repeated request returns the same command.',
+    ),
     action: z.enum(UNIT_ACTIONS).openapi('UnitAction'),
     valuePct: z.number().min(0).max(100).nullish(),
     supersede: z.boolean().optional().describe("With `stop`: fails the unit's open command first."),

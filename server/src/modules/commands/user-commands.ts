@@ -24,7 +24,7 @@ export function createUserCommand(
 }
 
 export function getCommand(context: ServerContext, user: User, id: string): Command {
-  const command = findCommand(context.database, id.toLowerCase());
+  const command = findCommand(context.database, id);
   if (!command || !canReadStation(context, user, command.stationId)) {
     throw new ProblemError('not_found', `Command ${id} does not exist`);
   }

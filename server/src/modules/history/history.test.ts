@@ -252,6 +252,18 @@ describe('history CSV', () => {
     );
   });
 
+  it('keeps the offset of the days before a change of time zone', async () => {
+    const { storeFrames, operator, path, getCsvRows } = await setUpStation('2026-06-03T00:00:00Z');
+    await storeFrames('2026-06-02T08:00:00Z', '2026-06-02T08:05:00Z');
+    await operator.patch(path, { timeZone: 'Asia/Shanghai' });
+    const rows = await getCsvRows('metric=kwh&range=month');
+    expect(rows.slice(1).map(([time]) => time)).toEqual([
+      '2026-06-01T00:00:00+00:00',
+      '2026-06-02T00:00:00+00:00',
+      '2026-06-03T00:00:00+08:00',
+    ]);
+  });
+
   it('writes a negative value as a number', async () => {
     const { storeFrames, getCsvRows } = await setUpStation('2026-06-01T00:00:00Z');
     await storeFrames('2026-06-01T00:00:00Z', '2026-06-01T00:00:00Z', () => ({ tempC: -5 }));

@@ -1,6 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { createPageSchema } from '../../http/pagination.js';
-import { noteSchema } from '../../http/text-schemas.js';
+import { noteSchema, requiredNoteSchema } from '../../http/text-schemas.js';
 
 export const lockoutSchema = z
   .object({
@@ -26,7 +26,7 @@ export const lockoutCreationSchema = z
   .openapi('LockoutCreation');
 
 export const lockoutOverrideSchema = z
-  .object({ reason: noteSchema.refine(reason => reason !== '', 'Must not be empty') })
+  .object({ reason: requiredNoteSchema })
   .openapi('LockoutOverride');
 
 export type Lockout = z.infer<typeof lockoutSchema>;

@@ -1,7 +1,10 @@
 import { z } from '@hono/zod-openapi';
 import { createPageSchema } from '../../http/pagination.js';
-import { createNameSchema, createTextSchema } from '../../http/text-schemas.js';
-import { clientIdSchema } from '../photos/schemas.js';
+import {
+  clientIdSchema,
+  createNameSchema,
+  createRequiredTextSchema,
+} from '../../http/text-schemas.js';
 
 const MAX_TITLE_LENGTH = 120;
 const MAX_BODY_LENGTH = 10_000;
@@ -23,7 +26,7 @@ export const newsPageSchema = createPageSchema(newsItemSchema).openapi('NewsPage
 
 const contentShape = {
   title: createNameSchema(MAX_TITLE_LENGTH),
-  body: createTextSchema(MAX_BODY_LENGTH).refine(body => body !== '', 'Must not be empty'),
+  body: createRequiredTextSchema(MAX_BODY_LENGTH),
 };
 
 export const newsContentSchema = z.object(contentShape).openapi('NewsContent');

@@ -1,7 +1,7 @@
 import type { ServerContext } from '../../context.js';
 import type { User } from '../auth/tables.js';
 
-export interface EscalationChannel {
+interface EscalationChannel {
   kind: 'sms' | 'email';
   send(message: { subject: string; text: string }): Promise<void>;
 }

@@ -7,7 +7,7 @@ import { findEscalationChannel } from './escalation-channel.js';
 import type { Preferences, PreferencesResponse } from './schemas.js';
 import { notificationPreferences } from './tables.js';
 
-export const DEFAULT_PREFERENCES: Preferences = {
+const DEFAULT_PREFERENCES: Preferences = {
   warningsEnabled: true,
   ordersEnabled: true,
   chatEnabled: true,

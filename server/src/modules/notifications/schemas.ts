@@ -1,4 +1,5 @@
 import { z } from '@hono/zod-openapi';
+import { timeOfDaySchema } from '../../http/text-schemas.js';
 import { eventLevelSchema } from '../events/schemas.js';
 
 export const NOTIFICATION_CATEGORIES = ['alarm', 'order', 'chat', 'news'] as const;
@@ -29,8 +30,6 @@ export const notificationSchema = z
     createdAt: z.iso.datetime(),
   })
   .openapi('Notification');
-
-const timeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Must be a time as HH:mm');
 
 const preferencesShape = {
   warningsEnabled: z.boolean().describe('Critical alarms have no switch.'),

@@ -13,7 +13,7 @@ import { getUploadDirectory, runExclusively, writePhotoFiles } from './photo-fil
 import type { Photo } from './schemas.js';
 import { photos } from './tables.js';
 
-export const UPLOAD_LIMIT: RateLimit = {
+const UPLOAD_LIMIT: RateLimit = {
   name: 'photo_upload',
   maxAttempts: 300,
   windowMs: HOUR_MS,

@@ -1,7 +1,5 @@
 import { z } from '@hono/zod-openapi';
-
-/** Lower-cased, because it names files and iOS writes UUIDs in upper case. */
-export const clientIdSchema = z.uuid().toLowerCase();
+import { clientIdSchema } from '../../http/text-schemas.js';
 
 export const photoParametersSchema = z.object({ id: clientIdSchema });
 

@@ -34,13 +34,7 @@ export function findRequestReadings(
 
 /** Stores the readings that arrived after their request was filed. */
 export function startReadingsFinalizer(context: ServerContext): CancelTimer {
-  return context.clock.setInterval(() => {
-    try {
-      finalizeDueReadings(context);
-    } catch (error) {
-      context.logger.error({ err: error }, 'Finalizing request readings failed');
-    }
-  }, FINALIZE_INTERVAL_MS);
+  return context.clock.setInterval(() => finalizeDueReadings(context), FINALIZE_INTERVAL_MS);
 }
 
 function finalizeDueReadings(context: ServerContext): void {

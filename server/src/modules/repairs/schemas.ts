@@ -1,9 +1,8 @@
 import { z } from '@hono/zod-openapi';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.js';
-import { noteSchema } from '../../http/text-schemas.js';
+import { clientIdSchema, noteSchema, requiredNoteSchema } from '../../http/text-schemas.js';
 import { readingsAroundSchema } from '../events/readings-schemas.js';
 import { eventLevelSchema, eventSchema } from '../events/schemas.js';
-import { clientIdSchema } from '../photos/schemas.js';
 import {
   checklistItemCodeSchema,
   orderStatusSchema,
@@ -20,7 +19,7 @@ export const servicePageQuerySchema = pageQuerySchema.extend({
   limit: pageQuerySchema.shape.limit.unwrap().default(30),
 });
 
-export const requestKindSchema = z.enum(REQUEST_KINDS).openapi('RepairRequestKind');
+const requestKindSchema = z.enum(REQUEST_KINDS).openapi('RepairRequestKind');
 const requestStatusSchema = z.enum(REQUEST_STATUSES).openapi('RepairRequestStatus');
 
 export const contactSchema = z
@@ -122,7 +121,7 @@ export const requestQuerySchema = servicePageQuerySchema.extend({
 
 export const diagnosisSchema = z
   .object({
-    diagnosis: noteSchema.refine(text => text !== '', 'Must not be empty'),
+    diagnosis: requiredNoteSchema,
     close: z.boolean().optional().describe('The note answers the request, without an order.'),
   })
   .openapi('DiagnosisNote');

@@ -29,7 +29,7 @@ interface DueRun {
   station: Pick<StationRow, 'mode' | 'levelMin'>;
 }
 
-export type RunResult =
+type RunResult =
   | { status: 'sent'; command: StoredCommand }
   | { status: 'returned_to_mode' | 'skipped' }
   | { status: 'failed'; reason: RunFailureReason };

@@ -1,5 +1,6 @@
 import { z } from '@hono/zod-openapi';
 import { createPageSchema } from '../../http/pagination.js';
+import { timeOfDaySchema } from '../../http/text-schemas.js';
 import { UNIT_ACTIONS } from '../commands/tables.js';
 import { RUN_FAILURE_REASONS, RUN_STATUSES } from './tables.js';
 
@@ -40,11 +41,7 @@ const settingsSchema = z.object({
     .max(100)
     .nullish()
     .describe('Required for `set_output`, optional for `start`, ignored for `stop`.'),
-  time: z
-    .string()
-    .trim()
-    .regex(/^([01]?\d|2[0-3]):[0-5]\d$/, 'Must be a time from 00:00 to 23:59')
-    .overwrite(time => time.padStart(5, '0')),
+  time: timeOfDaySchema,
   days: z
     .array(z.int().min(1).max(7))
     .min(1)

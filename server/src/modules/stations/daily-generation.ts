@@ -1,6 +1,6 @@
 import type { ServerContext } from '../../context.js';
 import type { Page } from '../../http/pagination.js';
-import { ProblemError } from '../../http/problem.js';
+import { createFieldProblem } from '../../http/problem.js';
 import { toDayNumber } from '../../time/time-zones.js';
 import { authorizeStation } from '../auth/authorization.js';
 import type { User } from '../auth/tables.js';
@@ -19,7 +19,7 @@ export function listDailyGeneration(
   const dayCount = toDayNumber(to) - toDayNumber(from) + 1;
   if (dayCount < 1 || dayCount > MAX_DAY_COUNT) {
     const message = `from=${from} and to=${to} must span 1 to ${MAX_DAY_COUNT} days`;
-    throw new ProblemError('validation_failed', message, { errors: [{ field: 'to', message }] });
+    throw createFieldProblem('to', message);
   }
   return { items: context.telemetry.getDailyGeneration(stationId, from, to), nextCursor: null };
 }

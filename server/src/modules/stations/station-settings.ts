@@ -3,7 +3,7 @@ import lookUpTimeZone from '@photostructure/tz-lookup';
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import { runTransaction } from '../../database/database.js';
-import { ProblemError } from '../../http/problem.js';
+import { createFieldProblem } from '../../http/problem.js';
 import { authorizeStation } from '../auth/authorization.js';
 import type { User } from '../auth/tables.js';
 import { createCommand } from '../commands/create-command.js';
@@ -116,7 +116,5 @@ function recordReturnToManual(context: ServerContext, user: User, station: Stati
 function assertLevelRange({ levelMin, levelMax }: { levelMin: number; levelMax: number }): void {
   if (levelMin < levelMax) return;
   const message = `levelMax (${levelMax}) must be above levelMin (${levelMin})`;
-  throw new ProblemError('validation_failed', message, {
-    errors: [{ field: 'levelMax', message }],
-  });
+  throw createFieldProblem('levelMax', message);
 }

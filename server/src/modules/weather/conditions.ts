@@ -13,7 +13,7 @@ export const WEATHER_CONDITIONS = [
   'thunderstorm',
 ] as const;
 
-export type WeatherConditions = (typeof WEATHER_CONDITIONS)[number];
+type WeatherConditions = (typeof WEATHER_CONDITIONS)[number];
 
 const WMO_CODES: Record<WeatherConditions, number[]> = {
   clear: [0, 1],

@@ -4,7 +4,7 @@ import { definePreparedQuery } from '../../database/prepared-query.js';
 import { weatherArchive } from './tables.js';
 import type { DailyWeather } from './weather-source.js';
 
-export interface ArchivedWeather {
+interface ArchivedWeather {
   date: string;
   precipMm: number | null;
   meanTempC: number | null;

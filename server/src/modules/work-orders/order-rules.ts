@@ -3,7 +3,7 @@ import { getDayBounds } from '../../time/time-zones.js';
 import { CHECKLIST_TEMPLATES, type OrderType } from './checklists.js';
 import type { OrderStatus, OrderUpdate, WorkReport } from './report-schemas.js';
 
-export const MAX_PHOTOS_PER_ORDER = 20;
+const MAX_PHOTOS_PER_ORDER = 20;
 
 /** Arrive needs no Start trip, because the technician may be on site already. */
 const TRANSITIONS: Partial<Record<OrderUpdate['type'], { from: OrderStatus[]; to: OrderStatus }>> =

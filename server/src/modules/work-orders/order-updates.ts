@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
-import { ProblemError } from '../../http/problem.js';
+import { createFieldProblem, ProblemError } from '../../http/problem.js';
 import { toIsoTime } from '../../time/iso-time.js';
 import { authorizeOrderUpdate } from '../auth/service-authorization.js';
 import type { User } from '../auth/tables.js';
@@ -53,7 +53,7 @@ function assertChecklistItem({ report, type }: OrderRow, update: OrderUpdate): v
   if (update.type !== 'checklist' || report.checklist.some(({ item }) => item === update.item))
     return;
   const message = `item ${update.item} is not in the checklist of this ${type} order`;
-  throw new ProblemError('validation_failed', message, { errors: [{ field: 'item', message }] });
+  throw createFieldProblem('item', message);
 }
 
 /** A phone's clock can be wrong, which is no reason to refuse the work. */

@@ -1,6 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { noteSchema } from '../../http/text-schemas.js';
-import { clientIdSchema } from '../photos/schemas.js';
+import { clientIdSchema, noteSchema } from '../../http/text-schemas.js';
 import { CHECKLIST_ITEM_CODES, ORDER_TYPES, SITE_READING_CODES } from './checklists.js';
 
 export const ORDER_STATUSES = [

@@ -1,9 +1,8 @@
 import { z } from '@hono/zod-openapi';
 import { createPageSchema } from '../../http/pagination.js';
-import { noteSchema } from '../../http/text-schemas.js';
+import { clientIdSchema, noteSchema } from '../../http/text-schemas.js';
 import { readingsAroundSchema } from '../events/readings-schemas.js';
 import { eventLevelSchema } from '../events/schemas.js';
-import { clientIdSchema } from '../photos/schemas.js';
 import { contactSchema, requestSchema, servicePageQuerySchema } from '../repairs/schemas.js';
 import {
   orderStatusSchema,

@@ -2,7 +2,7 @@ import { computeMean, computeNse } from '../statistics/summary.js';
 import type { CatchmentDay } from './catchment-series.js';
 import type { ForecastInflow } from './inflow-model.js';
 
-export interface LeadSkill {
+interface LeadSkill {
   nse: number | null;
   /** The score of repeating the issue day's flow, on the same days. */
   persistenceNse: number | null;
@@ -10,7 +10,7 @@ export interface LeadSkill {
   bandCoverage: number;
 }
 
-export interface FloodSkill {
+interface FloodSkill {
   floodCount: number;
   detectedFloodCount: number;
   warningCount: number;

@@ -40,7 +40,7 @@ export type ForecastInflow = (issueDay: number, leadDays: number) => InflowForec
 /** The last complete day is yesterday, so today and the next six days are leads 1 to 7. */
 export const LEAD_DAYS = [1, 2, 3, 4, 5, 6, 7];
 /** The fewest forecast cases, after the warm-up, on which a lead time is fitted. */
-export const MIN_CASE_COUNT = 90;
+const MIN_CASE_COUNT = 90;
 
 /** One simulation follows day-to-day changes in high flows, the other the whole range of flows. */
 const OBJECTIVES: CalibrationObjective[] = [

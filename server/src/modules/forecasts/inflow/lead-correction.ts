@@ -13,14 +13,14 @@ export interface LeadCorrection {
   errorCoefficients: number[];
 }
 
-export interface ForecastInput {
+interface ForecastInput {
   issueFlowMm: number;
   simulatedFlowMm: number;
   liquidWaterMm: number;
   changeFeatures: number[];
 }
 
-export interface ForecastCase extends ForecastInput {
+interface ForecastCase extends ForecastInput {
   observedFlowMm: number;
 }
 

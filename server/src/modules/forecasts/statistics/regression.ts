@@ -1,4 +1,4 @@
-export interface RegressionRow {
+interface RegressionRow {
   features: number[];
   target: number;
   weight: number;

@@ -1,13 +1,13 @@
 import type { DayRollup, UnitRollup } from '../../telemetry/telemetry-types.js';
 
-export interface WaterBalanceDay {
+interface WaterBalanceDay {
   rollup: DayRollup;
   durationS: number;
   startLevelM: number | null;
   endLevelM: number | null;
 }
 
-export interface Reservoir {
+interface Reservoir {
   reservoirAreaM2: number | null;
   levelMax: number;
 }

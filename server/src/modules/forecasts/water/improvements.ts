@@ -5,7 +5,7 @@ import type { Outlook } from './station-outlook.js';
 import type { CalibrationRow } from '../inflow-tables.js';
 import { MIN_USABLE_DAY_COUNT } from './validated-model.js';
 
-export interface ForecastState {
+interface ForecastState {
   station: Pick<StationRow, 'catchmentAreaKm2' | 'reservoirAreaM2'>;
   hasRainForecast: boolean;
   /** The last days' hours, which show the sensors that the station has. */

@@ -20,7 +20,7 @@ export interface InflowStep {
   inflowM3s: number;
 }
 
-export interface RoutedStep {
+interface RoutedStep {
   /** At the end of the step. */
   levelM: number;
   kwh: number;
