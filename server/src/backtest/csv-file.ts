@@ -1,39 +1,46 @@
 import { readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
+import { type CsvRow, detectCellFormat } from './csv-cells.js';
 
-export interface CsvRow {
+interface CsvRecord {
+  cells: string[];
   line: number;
-  /** By lower-case column name. */
-  cells: Record<string, string | undefined>;
 }
 
-const MISSING_VALUE = /^(|-|na|n\/a|#n\/a|nan|null)$/i;
-const DECIMAL_NUMBER = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i;
-const YEAR_FIRST_TIME =
-  /^(\d{4})[-/](\d{1,2})[-/](\d{1,2})(?:[T ](\d{1,2}):(\d\d(?::\d\d(?:\.\d+)?)?) ?(Z|[+-]\d\d:\d\d)?)?$/;
+/** `Flow m3s` and `flow_m3s` are one column. */
+export function normalizeColumnName(name: string): string {
+  return name
+    .trim()
+    .toLowerCase()
+    .replace(/[\s-]+/g, '_');
+}
 
 /** The header is the first row that has `requiredColumns[0]`; title rows above it are skipped. */
 export function readCsvFile(filePath: string, requiredColumns: string[]): CsvRow[] {
   const text = readFileSync(filePath, 'utf8');
-  const [keyColumn = ''] = requiredColumns;
   for (const delimiter of [',', ';', '\t']) {
     const records = parseRecords(text, delimiter);
-    const headerIndex = records.findIndex(({ record }) =>
-      record.some(cell => cell.toLowerCase() === keyColumn),
+    const headerIndex = records.findIndex(({ cells }) =>
+      cells.some(cell => normalizeColumnName(cell) === requiredColumns[0]),
     );
-    const columns = records[headerIndex]?.record.map(cell => cell.toLowerCase());
+    const columns = records[headerIndex]?.cells.map(normalizeColumnName);
     if (!columns) continue;
-    const missingColumn = requiredColumns.find(column => !columns.includes(column));
-    if (missingColumn)
-      throw new Error(`${filePath} has no column "${missingColumn}"; it has ${columns.join(', ')}`);
-    return records
-      .slice(headerIndex + 1)
-      .map(({ record, info }) => createRow(columns, record, info.lines));
+    assertColumns(filePath, columns, requiredColumns);
+    const dataRecords = records.slice(headerIndex + 1);
+    const format = detectCellFormat(
+      [...new Set(dataRecords.flatMap(({ cells }) => cells))],
+      delimiter,
+    );
+    return dataRecords.map(record => ({
+      line: record.line,
+      cells: nameCells(columns, record),
+      format,
+    }));
   }
   throw new Error(`${filePath} has no header row with the columns ${requiredColumns.join(', ')}`);
 }
 
-function parseRecords(text: string, delimiter: string) {
+function parseRecords(text: string, delimiter: string): CsvRecord[] {
   const options = {
     delimiter,
     record_delimiter: ['\r\n', '\n', '\r'],
@@ -47,44 +54,24 @@ function parseRecords(text: string, delimiter: string) {
     record: string[];
     info: { lines: number };
   }[];
-  return records.map(({ record, info }) => ({ record: record.map(cell => cell.trim()), info }));
+  return records.map(({ record, info }) => ({
+    cells: record.map(cell => cell.normalize('NFKC').replace('\u2212', '-').trim()),
+    line: info.lines,
+  }));
 }
 
-function createRow(columns: string[], record: string[], line: number): CsvRow {
-  if (record.slice(columns.length).some(Boolean)) {
-    throw new Error(
-      `Line ${line} has ${record.length} cells, but the header has ${columns.length}`,
-    );
+function assertColumns(filePath: string, columns: string[], requiredColumns: string[]): void {
+  for (const column of requiredColumns) {
+    const matchCount = columns.filter(name => name === column).length;
+    if (matchCount === 1) continue;
+    const problem = matchCount === 0 ? 'no column' : 'more than one column';
+    throw new Error(`${filePath} has ${problem} "${column}"; it has ${columns.join(', ')}`);
   }
-  return {
-    line,
-    cells: Object.fromEntries(columns.map((column, index) => [column, record[index]])),
-  };
 }
 
-/** Accepts a decimal point or comma. Null for a missing value. */
-export function readNumber({ line, cells }: CsvRow, column: string): number | null {
-  const cell = (cells[column] ?? '').normalize('NFKC').replace('\u2212', '-');
-  if (MISSING_VALUE.test(cell)) return null;
-  if (!DECIMAL_NUMBER.test(cell))
-    throw new Error(`Line ${line}: ${column} "${cell}" is not a number`);
-  return Number(cell.replace(',', '.'));
-}
-
-export function readTime({ line, cells }: CsvRow, column: string): number {
-  return parseTime(cells[column] ?? '', `Line ${line}: ${column}`);
-}
-
-/** Returns Unix milliseconds; a time without an offset is UTC. Day-first and month-first dates are ambiguous, so refused. */
-export function parseTime(text: string, label: string): number {
-  const [, year, month = '', day = '', hour = '0', minutes = '00', offset = 'Z'] =
-    YEAR_FIRST_TIME.exec(text) ?? [];
-  const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
-  const time = Date.parse(`${date}T${hour.padStart(2, '0')}:${minutes}${offset}`);
-  if (Number.isNaN(time) || new Date(date).getUTCDate() !== Number(day)) {
-    throw new Error(
-      `${label} "${text}" is not a date; expected YYYY-MM-DD, optionally with a time`,
-    );
+function nameCells(columns: string[], { cells, line }: CsvRecord): CsvRow['cells'] {
+  if (cells.slice(columns.length).some(Boolean)) {
+    throw new Error(`Line ${line} has ${cells.length} cells, but the header has ${columns.length}`);
   }
-  return time;
+  return Object.fromEntries(columns.map((column, index) => [column, cells[index]]));
 }

@@ -6,7 +6,9 @@ import {
   createInflowForecaster,
 } from '../modules/forecasts/inflow/inflow-model.js';
 import { DAY_MS } from '../time/durations.js';
-import { type CsvRow, parseTime, readCsvFile, readNumber, readTime } from './csv-file.js';
+import { type CsvRow, readNumber, readTime } from './csv-cells.js';
+import { readCsvFile } from './csv-file.js';
+import { parseDateOption } from './time-text.js';
 
 const USAGE = 'Usage: backtest:inflow FILE --area-km2 N --split-date DATE [--latitude DEGREES]';
 const REPORTED_LEAD_DAYS = [1, 3, 7];
@@ -64,7 +66,7 @@ function parseOptions(args: string[]) {
   return {
     filePath,
     catchment: { areaKm2, lat },
-    splitTime: parseTime(values['split-date'], '--split-date'),
+    splitTime: parseDateOption(values['split-date'], '--split-date'),
   };
 }
 

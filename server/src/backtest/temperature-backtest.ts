@@ -9,7 +9,9 @@ import {
   updateTemperatureMonitor,
 } from '../modules/forecasts/temperature/temperature-monitor.js';
 import { toIsoTime } from '../time/iso-time.js';
-import { parseTime, readCsvFile, readNumber, readTime } from './csv-file.js';
+import { readNumber, readTime } from './csv-cells.js';
+import { normalizeColumnName, readCsvFile } from './csv-file.js';
+import { parseDateOption } from './time-text.js';
 
 const USAGE =
   'Usage: backtest:temperature FILE --column NAME --split-date DATE [--repair-dates DATE,DATE]';
@@ -59,11 +61,12 @@ function parseOptions(args: string[]) {
     throw new Error(USAGE);
   return {
     filePath,
-    column: values.column.toLowerCase(),
-    splitTime: parseTime(values['split-date'], '--split-date'),
+    column: normalizeColumnName(values.column),
+    splitTime: parseDateOption(values['split-date'], '--split-date'),
     repairTimes:
-      values['repair-dates']?.split(',').map(date => parseTime(date.trim(), '--repair-dates')) ??
-      [],
+      values['repair-dates']
+        ?.split(',')
+        .map(date => parseDateOption(date.trim(), '--repair-dates')) ?? [],
   };
 }
 
