@@ -26,6 +26,17 @@ const getQueries = definePreparedQuery(database => ({
   selectById: selectEvents(database)
     .where(eq(events.id, sql.placeholder('eventId')))
     .prepare(),
+  selectActive: database
+    .select()
+    .from(events)
+    .where(
+      and(
+        eq(events.stationId, sql.placeholder('stationId')),
+        eq(events.conditionKey, sql.placeholder('conditionKey')),
+        isNull(events.clearedAt),
+      ),
+    )
+    .prepare(),
   selectActiveLevels: database
     .select({ stationId: events.stationId, level: events.level })
     .from(events)
@@ -76,6 +87,10 @@ export function listEventsBetween(
 export function findEvent(database: Database, eventId: string): Event | undefined {
   const row = getQueries(database).selectById.get({ eventId });
   return row && toEvent(row);
+}
+
+export function findActiveEvent(database: Database, stationId: string, conditionKey: string) {
+  return getQueries(database).selectActive.get({ stationId, conditionKey });
 }
 
 /** A station without an active event has no entry. */

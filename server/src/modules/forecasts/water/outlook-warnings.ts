@@ -3,6 +3,7 @@ import { DAY_MS } from '../../../time/durations.js';
 import { getLocalDate } from '../../../time/time-zones.js';
 import type { CodedEvent } from '../../events/event-codes.js';
 import { clearCondition, recordEvent } from '../../events/event-log.js';
+import { findActiveEvent } from '../../events/event-queries.js';
 import type { StationRow } from '../../stations/tables.js';
 import type { Outlook } from './station-outlook.js';
 
@@ -21,7 +22,8 @@ const WARNING_CODES = [
   'level_minimum_forecast',
 ] as const;
 
-type Warning = Extract<CodedEvent, { code: (typeof WARNING_CODES)[number] }> & { text: string };
+type WarningCode = (typeof WARNING_CODES)[number];
+type Warning = Extract<CodedEvent, { code: WarningCode }> & { text: string };
 
 /** What lies further ahead is too uncertain for a notification, and shows only in the forecast. */
 const INFLOW_WARNING_DAY_COUNT = 3;
@@ -39,10 +41,11 @@ export function updateOutlookWarnings(
   ];
   for (const code of WARNING_CODES) {
     const warning = warnings.find(candidate => candidate?.code === code);
-    if (!warning) {
+    // A lost link or a missing rain forecast does not show that the danger is over.
+    const isRuledOut = !warning && hasForecast(outlook, code);
+    if (isRuledOut || hasDatePassed(context, station, code))
       clearCondition(context, station.id, code);
-      continue;
-    }
+    if (!warning) continue;
     recordEvent(context, {
       ...warning,
       stationId: station.id,
@@ -52,6 +55,15 @@ export function updateOutlookWarnings(
       deduplicationKey: `${code}:${warning.parameters.date}`,
     });
   }
+}
+
+function hasForecast({ inflows, level }: Outlook, code: WarningCode): boolean {
+  return code === 'high_inflow_forecast' ? inflows.length > 0 : level !== null;
+}
+
+function hasDatePassed({ database, clock }: ServerContext, station: StationRow, code: WarningCode) {
+  const date = findActiveEvent(database, station.id, code)?.parameters.date;
+  return typeof date === 'string' && date < getLocalDate(clock.now(), station.timeZone);
 }
 
 function findInflowWarning({ inflows, turbineCapacityM3s }: Outlook): Warning | undefined {
