@@ -31,3 +31,9 @@ export function getTextParameter(event: StationEvent, name: string): string | un
   const value = event.parameters[name];
   return typeof value === 'string' ? value : undefined;
 }
+
+const UNIT_ACTIONS = ['start', 'stop', 'set_output'] as const;
+
+export function findUnitAction(value: unknown) {
+  return UNIT_ACTIONS.find(action => action === value);
+}

@@ -3,13 +3,12 @@ import { formatCommandResult } from '../format/commandResults';
 import { formatDuration, SECOND_MS } from '../format/times';
 import { i18n } from '../i18n/i18n';
 import {
+  findUnitAction,
   getNumberParameter,
   getTextParameter,
   type EventDescribers,
   type EventDescription,
 } from './eventDescription';
-
-const UNIT_ACTIONS = ['start', 'stop', 'set_output'] as const;
 
 function describeClockError(event: StationEvent): EventDescription {
   const offsetS = getNumberParameter(event, 'offsetS') ?? 0;
@@ -22,7 +21,7 @@ function describeClockError(event: StationEvent): EventDescription {
 }
 
 function describeLateResult(event: StationEvent): EventDescription {
-  const action = UNIT_ACTIONS.find(name => name === event.parameters.action) ?? 'other';
+  const action = findUnitAction(event.parameters.action) ?? 'other';
   const status = event.parameters.status === 'done' ? 'done' : 'failed';
   const reason = formatCommandResult(
     getTextParameter(event, 'resultCode'),

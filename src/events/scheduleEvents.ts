@@ -1,14 +1,12 @@
 import type { StationEvent } from '../api/events';
 import { schedules } from '../i18n/en/schedules';
 import { i18n } from '../i18n/i18n';
-import { getTextParameter, type EventDescribers } from './eventDescription';
+import { findUnitAction, getTextParameter, type EventDescribers } from './eventDescription';
 
 type FailureReason = keyof typeof schedules.failures;
 
-const UNIT_ACTIONS = ['start', 'stop', 'set_output'] as const;
-
 function getTitleValues(event: StationEvent) {
-  const action = UNIT_ACTIONS.find(name => name === event.parameters.action) ?? 'set_output';
+  const action = findUnitAction(event.parameters.action) ?? 'set_output';
   return {
     action: i18n.t(`schedules.events.actions.${action}`),
     time: getTextParameter(event, 'time'),

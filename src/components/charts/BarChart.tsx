@@ -3,12 +3,14 @@ import Svg, { Line } from 'react-native-svg';
 import { useTheme } from '../../theme/ThemeProvider';
 import type { ColorName } from '../../theme/tokens';
 import { createBarLayout, describeBar, type Bar } from './bars';
-import { BarShape } from './BarShape';
-import { ChartAxes, LimitLines, type LimitLine } from './ChartAxes';
+import { BarShapes } from './BarShapes';
+import { ChartAxes } from './ChartAxes';
 import { ChartSurface } from './ChartSurface';
 import { ChartTooltip } from './ChartTooltip';
-import { describeSeries } from './describeSeries';
 import { createPlot } from './plot';
+import { describeValues } from './series';
+
+const UNSELECTED_OPACITY = 0.55;
 
 interface BarChartProps {
   /** Starts the spoken summary, such as "Energy per day". */
@@ -19,7 +21,6 @@ interface BarChartProps {
   /** Formats a value with its unit for the tooltip and the spoken summary. */
   formatValue: (value: number) => string;
   color?: ColorName;
-  limits?: readonly LimitLine[];
   height?: number;
 }
 
@@ -29,7 +30,6 @@ export function BarChart({
   unit,
   formatValue,
   color = 'success',
-  limits = [],
   height = 220,
 }: BarChartProps) {
   const { t } = useTranslation();
@@ -37,8 +37,10 @@ export function BarChart({
   const values = bars.map(bar => bar.value);
 
   const renderChart = (width: number, touchX: number | null) => {
-    const plot = createPlot([0, ...values, ...limits.map(limit => limit.value)], width, height);
-    const { barWidth, getCenter, getIndex } = createBarLayout(bars.length, plot.left, plot.right);
+    const plot = createPlot([0, ...values], width, height);
+    const layout = createBarLayout(bars.length, plot.left, plot.right);
+    const { getCenter, getIndex } = layout;
+    const shapes = { bars, layout, scaleY: plot.scaleY, color };
     const selectedIndex = touchX === null ? -1 : getIndex(touchX);
     const selectedBar = bars[selectedIndex];
     const selectedX = getCenter(selectedIndex);
@@ -58,22 +60,12 @@ export function BarChart({
               stroke={colors.secondary}
             />
           )}
-          {bars.map(
-            (bar, index) =>
-              bar.value !== null && (
-                <BarShape
-                  key={bar.label}
-                  centerX={getCenter(index)}
-                  width={barWidth}
-                  valueY={plot.scaleY(bar.value)}
-                  baselineY={plot.scaleY(0)}
-                  color={color}
-                  opacity={selectedBar && bar !== selectedBar ? 0.55 : 1}
-                  outlined={bar.incomplete}
-                />
-              ),
-          )}
-          <LimitLines plot={plot} limits={limits} />
+          <BarShapes
+            {...shapes}
+            includes={index => index !== selectedIndex}
+            opacity={selectedBar ? UNSELECTED_OPACITY : 1}
+          />
+          {selectedBar && <BarShapes {...shapes} includes={index => index === selectedIndex} />}
         </Svg>
         {selectedBar && (
           <ChartTooltip
@@ -86,7 +78,7 @@ export function BarChart({
   };
 
   return (
-    <ChartSurface height={height} label={describeSeries(t, label, values, formatValue)}>
+    <ChartSurface height={height} label={describeValues(t, label, values, formatValue)}>
       {renderChart}
     </ChartSurface>
   );

@@ -1,4 +1,5 @@
-import { G, Line } from 'react-native-svg';
+import { Fragment } from 'react';
+import { Line, Path } from 'react-native-svg';
 import { useTheme } from '../../theme/ThemeProvider';
 import type { ColorName } from '../../theme/tokens';
 import { ChartLabel } from './ChartLabel';
@@ -16,24 +17,25 @@ export interface LimitLine {
 
 interface ChartAxesProps {
   plot: Plot;
-  unit: string;
+  unit?: string;
   xLabels: readonly { x: number; label: string }[];
 }
 
 export function ChartAxes({ plot, unit, xLabels }: ChartAxesProps) {
   const { colors } = useTheme();
+  const gridPath = plot.ticks.map(({ y }) => `M${plot.left} ${y}H${plot.right}`).join('');
   return (
-    <G>
-      <ChartLabel x={0} y={11} anchor="start">
-        {unit}
-      </ChartLabel>
+    <>
+      {unit !== undefined && (
+        <ChartLabel x={0} y={11} anchor="start">
+          {unit}
+        </ChartLabel>
+      )}
+      <Path d={gridPath} stroke={colors.border} />
       {plot.ticks.map(({ y, label }) => (
-        <G key={label}>
-          <Line x1={plot.left} x2={plot.right} y1={y} y2={y} stroke={colors.border} />
-          <ChartLabel x={plot.left - 6} y={y + 4} anchor="end">
-            {label}
-          </ChartLabel>
-        </G>
+        <ChartLabel key={label} x={plot.left - 6} y={y + 4} anchor="end">
+          {label}
+        </ChartLabel>
       ))}
       {xLabels.map(({ x, label }) => (
         <ChartLabel
@@ -45,7 +47,7 @@ export function ChartAxes({ plot, unit, xLabels }: ChartAxesProps) {
           {label}
         </ChartLabel>
       ))}
-    </G>
+    </>
   );
 }
 
@@ -54,7 +56,7 @@ export function LimitLines({ plot, limits }: { plot: Plot; limits: readonly Limi
   return limits.map(({ value, label, color = 'critical' }) => {
     const y = plot.scaleY(value);
     return (
-      <G key={label}>
+      <Fragment key={label}>
         <Line
           x1={plot.left}
           x2={plot.right}
@@ -66,7 +68,7 @@ export function LimitLines({ plot, limits }: { plot: Plot; limits: readonly Limi
         <ChartLabel x={plot.left + 2} y={y - 5} anchor="start" color={color} outlined>
           {label}
         </ChartLabel>
-      </G>
+      </Fragment>
     );
   });
 }

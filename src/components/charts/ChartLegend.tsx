@@ -3,7 +3,7 @@ import Svg, { Line } from 'react-native-svg';
 import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 import { Text } from '../Text';
-import type { Series } from './SeriesShape';
+import type { Series } from './series';
 
 export function ChartLegend({ series }: { series: readonly Series[] }) {
   const { colors } = useTheme();

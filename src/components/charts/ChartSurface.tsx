@@ -7,6 +7,7 @@ const SCRUB_THRESHOLD = 8;
 const SELECTION_TIMEOUT_MS = 4000;
 
 interface ChartSurfaceProps {
+  /** The height before the first layout. The content may be taller. */
   height: number;
   /** The spoken summary. */
   label: string;
@@ -56,7 +57,7 @@ export function ChartSurface({ height, label, children }: ChartSurfaceProps) {
       accessible
       role="img"
       aria-label={label}
-      style={{ height }}
+      style={{ minHeight: height }}
       onLayout={onLayout}
       onStartShouldSetResponder={() => true}
       onResponderGrant={startTouch}
@@ -71,5 +72,5 @@ export function ChartSurface({ height, label, children }: ChartSurfaceProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
+  content: { pointerEvents: 'none' },
 });

@@ -1,8 +1,10 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import Svg, { G } from 'react-native-svg';
+import Svg from 'react-native-svg';
+import { MISSING_VALUE } from '../../format/quantities';
 import type { ColorName } from '../../theme/tokens';
 import { createBarLayout, describeBar, type Bar } from './bars';
-import { BarShape } from './BarShape';
+import { BarShapes } from './BarShapes';
 import { ChartLabel } from './ChartLabel';
 import { ChartSurface } from './ChartSurface';
 import { ChartTooltip } from './ChartTooltip';
@@ -36,32 +38,31 @@ export function CompactBarChart({
   const descriptions = bars.map(bar => describeBar(t, bar, formatValue));
 
   const renderChart = (width: number, touchX: number | null) => {
-    const { barWidth, getCenter, getIndex } = createBarLayout(bars.length, 0, width);
+    const layout = createBarLayout(bars.length, 0, width);
+    const { getCenter, getIndex } = layout;
+    const shapes = { bars, layout, scaleY };
     const accentIndex = touchX === null ? bars.length - 1 : getIndex(touchX);
     return (
       <>
         <Svg width={width} height={height}>
+          <BarShapes
+            {...shapes}
+            includes={index => index !== accentIndex}
+            color="onSummary"
+            opacity={0.28}
+          />
+          <BarShapes {...shapes} includes={index => index === accentIndex} color={accentColor} />
           {bars.map((bar, index) => (
-            <G key={bar.label}>
-              {bar.value === null ? (
+            <Fragment key={bar.label}>
+              {bar.value === null && (
                 <ChartLabel x={getCenter(index)} y={baselineY} color={labelColor}>
-                  –
+                  {MISSING_VALUE}
                 </ChartLabel>
-              ) : (
-                <BarShape
-                  centerX={getCenter(index)}
-                  width={barWidth}
-                  valueY={scaleY(bar.value)}
-                  baselineY={baselineY}
-                  color={index === accentIndex ? accentColor : 'onSummary'}
-                  opacity={index === accentIndex ? 1 : 0.28}
-                  outlined={bar.incomplete}
-                />
               )}
               <ChartLabel x={getCenter(index)} y={height - 2} color={labelColor}>
                 {bar.tickLabel ?? ''}
               </ChartLabel>
-            </G>
+            </Fragment>
           ))}
         </Svg>
         {touchX !== null && (

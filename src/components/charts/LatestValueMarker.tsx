@@ -3,7 +3,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { ChartLabel } from './ChartLabel';
 import type { Scales } from './paths';
 import type { Plot } from './plot';
-import type { Series } from './SeriesShape';
+import type { Series } from './series';
 
 const MAX_SERIES_WIDTH = 24;
 const LABEL_OFFSET = 14;

@@ -1,16 +1,26 @@
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Circle, Line } from 'react-native-svg';
+import Svg, { Line } from 'react-native-svg';
 import { useTheme } from '../../theme/ThemeProvider';
 import { ChartAxes, LimitLines, type LimitLine } from './ChartAxes';
+import { ChartCursor } from './ChartCursor';
 import { ChartLegend } from './ChartLegend';
 import { ChartSurface } from './ChartSurface';
 import { ChartTooltip } from './ChartTooltip';
-import { describeSeries } from './describeSeries';
 import { LatestValueMarker } from './LatestValueMarker';
 import { createPlot } from './plot';
 import { createLinearScale, findNearest, getExtent } from './scales';
-import { SeriesShape, type Series } from './SeriesShape';
+import {
+  describeReadings,
+  describeValues,
+  listExtremes,
+  listReadings,
+  type Series,
+} from './series';
+import { SeriesShape } from './SeriesShape';
+
+const DEFAULT_HEIGHT = 220;
 
 interface LineChartProps {
   series: readonly Series[];
@@ -31,119 +41,106 @@ interface LineChartProps {
   height?: number;
 }
 
-export function LineChart({
-  series,
-  unit,
-  formatValue,
-  formatX,
-  xTicks,
-  limits = [],
-  markerX,
-  includeZero,
-  minAxisSpan,
-  height = 220,
-}: LineChartProps) {
+export function LineChart(chart: LineChartProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const allPoints = series.flatMap(({ points }) => points);
-  const xDomain = getExtent([markerX, ...[...allPoints, ...xTicks].map(({ x }) => x)]);
-  const yValues = [
-    ...allPoints.flatMap(({ y, low, high }) => [y, low, high]),
-    ...limits.map(limit => limit.value),
-    includeZero ? 0 : null,
-  ];
-  const summary = series
-    .map(({ label, points }) =>
-      describeSeries(
-        t,
-        label,
-        points.map(({ y }) => y),
-        formatValue,
-      ),
-    )
-    .join(' ');
-
-  const getReadings = (x: number) =>
-    series.flatMap(({ label, color, points }) => {
-      const { y, low, high } = points.find(point => point.x === x) ?? {};
-      if (y == null) return [];
-      if (series.length > 1) return [{ label, color, y, text: `${label} · ${formatValue(y)}` }];
-      const band = low == null || high == null ? [] : [formatValue(low), formatValue(high)];
-      const bandText = band[0] === band[1] ? '' : `\n${band.join(' – ')}`;
-      return [{ label, color, y, text: formatValue(y) + bandText }];
-    });
-
-  const renderChart = (width: number, touchX: number | null) => {
-    const plot = createPlot(yValues, width, height, minAxisSpan);
-    const scaleX = createLinearScale(xDomain, [plot.left, plot.right]);
-    const scales = { scaleX, scaleY: plot.scaleY };
-    const selected =
-      touchX === null ? undefined : findNearest(allPoints, ({ x }) => Math.abs(scaleX(x) - touchX));
-    const selectedX = selected ? scaleX(selected.x) : 0;
-    const readings = selected ? getReadings(selected.x) : [];
-    const readingLines =
-      readings.length > 0 ? readings.map(({ text }) => text) : [t('components.chart.noData')];
-    return (
-      <>
-        <Svg width={width} height={height}>
-          <ChartAxes
-            plot={plot}
-            unit={unit}
-            xLabels={xTicks.map(({ x, label }) => ({ x: scaleX(x), label }))}
-          />
-          {series.map(item => (
-            <SeriesShape
-              key={item.label}
-              series={item}
-              scales={scales}
-              baseline={Math.max(0, plot.minimum)}
-            />
-          ))}
-          {series.length === 1 && series[0] && (
-            <LatestValueMarker series={series[0]} {...{ plot, scales, formatValue }} />
-          )}
-          {markerX !== undefined && (
-            <Line
-              x1={scaleX(markerX)}
-              x2={scaleX(markerX)}
-              y1={plot.top}
-              y2={plot.bottom}
-              stroke={colors.tertiary}
-              strokeDasharray="2 3"
-            />
-          )}
-          <LimitLines plot={plot} limits={limits} />
-          {selected && (
-            <Line x1={selectedX} x2={selectedX} y1={0} y2={plot.bottom} stroke={colors.secondary} />
-          )}
-          {readings.map(({ label, color, y }) => (
-            <Circle
-              key={label}
-              cx={selectedX}
-              cy={plot.scaleY(y)}
-              r={4.5}
-              fill={colors[color]}
-              stroke={colors.card}
-              strokeWidth={2}
-            />
-          ))}
-        </Svg>
-        {selected && (
-          <ChartTooltip
-            position={selectedX / width}
-            lines={[formatX(selected.x), ...readingLines]}
-          />
-        )}
-      </>
-    );
-  };
-
+  const { series, formatValue, height = DEFAULT_HEIGHT } = chart;
+  const summaries = series.map(({ label, points }) => {
+    const values = points.map(({ y }) => y);
+    return describeValues(t, label, values, formatValue);
+  });
   return (
     <View>
-      <ChartSurface height={height} label={summary}>
-        {renderChart}
+      <ChartSurface height={height} label={summaries.join(' ')}>
+        {(width, touchX) => <LinePlot {...{ chart, width, height, touchX }} />}
       </ChartSurface>
       {series.length > 1 && <ChartLegend series={series} />}
     </View>
   );
 }
+
+function createLineLayout(chart: LineChartProps, width: number, height: number) {
+  const { series, xTicks, limits = [], markerX, includeZero, minAxisSpan } = chart;
+  const yValues = [
+    ...listExtremes(series),
+    ...limits.map(limit => limit.value),
+    includeZero ? 0 : null,
+  ];
+  const xValues = [
+    markerX,
+    ...xTicks.map(({ x }) => x),
+    ...series.flatMap(({ points }) => [points[0]?.x, points[points.length - 1]?.x]),
+  ];
+  const plot = createPlot(yValues, width, height, minAxisSpan);
+  return { plot, scaleX: createLinearScale(getExtent(xValues), [plot.left, plot.right]) };
+}
+
+interface LinePlotProps {
+  chart: LineChartProps;
+  width: number;
+  height: number;
+  touchX: number | null;
+}
+
+function LinePlot({ chart, width, height, touchX }: LinePlotProps) {
+  const { t } = useTranslation();
+  const { series, formatX, formatValue } = chart;
+  const layout = useMemo(() => createLineLayout(chart, width, height), [chart, width, height]);
+  const { plot, scaleX } = layout;
+  const selected =
+    touchX === null
+      ? undefined
+      : findNearest(
+          series.flatMap(({ points }) => points),
+          ({ x }) => Math.abs(scaleX(x) - touchX),
+        );
+  const readings = selected ? listReadings(series, selected.x) : [];
+  return (
+    <>
+      <Svg width={width} height={height}>
+        <PlotLines chart={chart} layout={layout} />
+        {selected && <ChartCursor x={scaleX(selected.x)} top={0} {...{ plot, readings }} />}
+      </Svg>
+      {selected && (
+        <ChartTooltip
+          position={scaleX(selected.x) / width}
+          lines={describeReadings(t, formatX(selected.x), readings, formatValue)}
+        />
+      )}
+    </>
+  );
+}
+
+interface PlotLinesProps {
+  chart: LineChartProps;
+  layout: ReturnType<typeof createLineLayout>;
+}
+
+/** Memoized, so that a drag redraws only the cursor. */
+const PlotLines = memo(function PlotLines({ chart, layout: { plot, scaleX } }: PlotLinesProps) {
+  const { colors } = useTheme();
+  const { series, unit, xTicks, limits = [], markerX, formatValue } = chart;
+  const scales = { scaleX, scaleY: plot.scaleY };
+  const xLabels = xTicks.map(({ x, label }) => ({ x: scaleX(x), label }));
+  return (
+    <>
+      <ChartAxes plot={plot} unit={unit} xLabels={xLabels} />
+      {series.map(item => (
+        <SeriesShape key={item.label} series={item} scales={scales} baseline={plot.baseline} />
+      ))}
+      {series.length === 1 && series[0] && (
+        <LatestValueMarker series={series[0]} {...{ plot, scales, formatValue }} />
+      )}
+      {markerX !== undefined && (
+        <Line
+          x1={scaleX(markerX)}
+          x2={scaleX(markerX)}
+          y1={plot.top}
+          y2={plot.bottom}
+          stroke={colors.tertiary}
+          strokeDasharray="2 3"
+        />
+      )}
+      <LimitLines plot={plot} limits={limits} />
+    </>
+  );
+});

@@ -14,6 +14,8 @@ export interface Bar {
   incomplete?: boolean;
 }
 
+export type BarLayout = ReturnType<typeof createBarLayout>;
+
 /** Divides the span from `left` to `right` into `barCount` equal slots. */
 export function createBarLayout(barCount: number, left: number, right: number) {
   const slotWidth = (right - left) / Math.max(1, barCount);

@@ -1,4 +1,4 @@
-import { getExtent, type Scale } from './scales';
+import type { Scale } from './scales';
 
 export const DOT_DIAMETER = 7;
 
@@ -16,56 +16,69 @@ export interface Scales {
   scaleY: Scale;
 }
 
-type Coordinate = readonly [x: number, y: number];
+/** The positions of bars of one width that stand on one baseline, in points. */
+export interface BarGeometry {
+  width: number;
+  baselineY: number;
+  bars: readonly { centerX: number; valueY: number }[];
+}
 
-/** Maps the points and splits them into runs wherever `select` returns null. */
-function splitAtGaps<Item>(
+// Keeps a zero distinguishable from a gap.
+const MIN_BAR_HEIGHT = 2;
+const MAX_BAR_RADIUS = 5;
+
+const roundCoordinate = (value: number) => Math.round(value * 10) / 10;
+
+const formatCoordinates = (x: number, y: number) => `${roundCoordinate(x)} ${roundCoordinate(y)}`;
+
+/** The runs of consecutive points that satisfy `hasValue`. */
+function splitAtGaps<Point extends ChartPoint>(
   points: readonly ChartPoint[],
-  select: (point: ChartPoint) => Item | null,
-): Item[][] {
-  const runs: Item[][] = [[]];
+  hasValue: (point: ChartPoint) => point is Point,
+): Point[][] {
+  const runs: Point[][] = [[]];
   for (const point of points) {
-    const item = select(point);
-    if (item === null) runs.push([]);
-    else runs[runs.length - 1]?.push(item);
+    if (hasValue(point)) runs[runs.length - 1]?.push(point);
+    else runs.push([]);
   }
   return runs.filter(run => run.length > 0);
 }
 
-function joinCoordinates(coordinates: readonly Coordinate[], { scaleX, scaleY }: Scales): string {
-  return `M${coordinates.map(([x, y]) => `${scaleX(x).toFixed(1)} ${scaleY(y).toFixed(1)}`).join('L')}`;
+const hasY = (point: ChartPoint): point is ChartPoint & { y: number } => point.y !== null;
+
+const hasBand = (point: ChartPoint): point is ChartPoint & { low: number; high: number } =>
+  point.low != null && point.high != null;
+
+function joinPoints<Edge extends 'y' | 'low' | 'high'>(
+  points: readonly ({ x: number } & Record<Edge, number>)[],
+  edge: Edge,
+  { scaleX, scaleY }: Scales,
+): string {
+  return points.map(point => formatCoordinates(scaleX(point.x), scaleY(point[edge]))).join('L');
 }
 
-const listRuns = (points: readonly ChartPoint[]) =>
-  splitAtGaps<Coordinate>(points, ({ x, y }) => (y === null ? null : [x, y]));
-
 export function buildLinePath(points: readonly ChartPoint[], scales: Scales): string {
-  return listRuns(points)
+  return splitAtGaps(points, hasY)
     .filter(run => run.length > 1)
-    .map(run => joinCoordinates(run, scales))
+    .map(run => `M${joinPoints(run, 'y', scales)}`)
     .join('');
 }
 
 /** Marks each run too narrow to see as a line with a short segment, which round caps draw as a dot. */
 export function buildDotPath(points: readonly ChartPoint[], scales: Scales): string {
-  return listRuns(points)
-    .filter(run => {
-      const [left, right] = getExtent(run.map(([x]) => scales.scaleX(x)));
-      return right - left < DOT_DIAMETER;
-    })
-    .map(run => `${joinCoordinates(run.slice(-1), scales)}h0.1`)
+  const getX = (point: ChartPoint | undefined) => scales.scaleX(point?.x ?? 0);
+  return splitAtGaps(points, hasY)
+    .filter(run => getX(run[run.length - 1]) - getX(run[0]) < DOT_DIAMETER)
+    .map(run => `M${joinPoints(run.slice(-1), 'y', scales)}h0.1`)
     .join('');
 }
 
 /** The region between each point's `low` and `high`. */
 export function buildBandPath(points: readonly ChartPoint[], scales: Scales): string {
-  return splitAtGaps(points, ({ x, low, high }) =>
-    low == null || high == null ? null : { x, low, high },
-  )
+  return splitAtGaps(points, hasBand)
     .map(run => {
-      const upperEdge = run.map(({ x, high }): Coordinate => [x, high]);
-      const lowerEdge = run.map(({ x, low }): Coordinate => [x, low]).reverse();
-      return `${joinCoordinates([...upperEdge, ...lowerEdge], scales)}Z`;
+      const upperEdge = joinPoints(run, 'high', scales);
+      return `M${upperEdge}L${joinPoints([...run].reverse(), 'low', scales)}Z`;
     })
     .join('');
 }
@@ -76,8 +89,32 @@ export function buildAreaPath(
   baseline: number,
   scales: Scales,
 ): string {
-  return buildBandPath(
-    points.map(point => ({ ...point, low: baseline, high: point.y })),
-    scales,
-  );
+  return splitAtGaps(points, hasY)
+    .map(run => {
+      const corners = [...run.slice(-1), ...run.slice(0, 1)].map(({ x }) => ({ x, y: baseline }));
+      return `M${joinPoints([...run, ...corners], 'y', scales)}Z`;
+    })
+    .join('');
+}
+
+/** One path of rounded rectangles, because each SVG element is a native view. */
+export function buildBarPath({ width, baselineY, bars }: BarGeometry): string {
+  return bars
+    .map(({ centerX, valueY }) => {
+      const height = Math.max(MIN_BAR_HEIGHT, Math.abs(baselineY - valueY));
+      const top = valueY > baselineY ? baselineY : baselineY - height;
+      const bottom = top + height;
+      const [left, right] = [centerX - width / 2, centerX + width / 2];
+      const radius = Math.min(MAX_BAR_RADIUS, width / 3, height / 2);
+      const buildCorner = (fromX: number, fromY: number, toX: number, toY: number) =>
+        `${formatCoordinates(fromX, fromY)}A${formatCoordinates(radius, radius)} 0 0 1 ${formatCoordinates(toX, toY)}`;
+      const corners = [
+        buildCorner(left, top + radius, left + radius, top),
+        buildCorner(right - radius, top, right, top + radius),
+        buildCorner(right, bottom - radius, right - radius, bottom),
+        buildCorner(left + radius, bottom, left, bottom - radius),
+      ];
+      return `M${corners.join('L')}Z`;
+    })
+    .join('');
 }

@@ -12,7 +12,8 @@ export interface Plot {
   right: number;
   top: number;
   bottom: number;
-  minimum: number;
+  /** The value down to which a filled series is tinted. */
+  baseline: number;
   scaleY: Scale;
   ticks: { y: number; label: string }[];
 }
@@ -37,7 +38,7 @@ export function createPlot(
     right: width - 4,
     top: UNIT_LABEL_HEIGHT,
     bottom,
-    minimum: axis.domain[0],
+    baseline: Math.max(0, axis.domain[0]),
     scaleY,
     ticks,
   };

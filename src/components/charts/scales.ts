@@ -28,12 +28,13 @@ export function getFiniteValues(values: readonly (number | null | undefined)[]):
 
 /** Returns `[0, 1]` when `values` has no finite number. */
 export function getExtent(values: readonly (number | null | undefined)[]): Interval {
-  const finiteValues = getFiniteValues(values);
-  if (finiteValues.length === 0) return [0, 1];
-  return [
-    finiteValues.reduce((a, b) => Math.min(a, b)),
-    finiteValues.reduce((a, b) => Math.max(a, b)),
-  ];
+  let minimum = Infinity;
+  let maximum = -Infinity;
+  for (const value of getFiniteValues(values)) {
+    minimum = Math.min(minimum, value);
+    maximum = Math.max(maximum, value);
+  }
+  return minimum <= maximum ? [minimum, maximum] : [0, 1];
 }
 
 /** Widens the interval around its middle to `minSpan`. A non-negative interval stays so. */

@@ -34,8 +34,8 @@ export const diagnosis = {
     },
     hint: 'Drag across a chart to read them all at one moment.',
     alarm: 'Alarm',
-    usual: 'Usual',
-    sisters: 'Others (max)',
+    usual: 'Usual at this load',
+    sisters: 'Warmest other running unit',
   },
   comparison: {
     title: 'The units at that moment',

@@ -36,8 +36,8 @@ export const diagnosis: Translation<typeof english> = {
     },
     hint: '在图上左右拖动，可查看同一时刻的各项数据。',
     alarm: '告警',
-    usual: '正常',
-    sisters: '其他最高',
+    usual: '同负荷正常值',
+    sisters: '其他运行机组的最高值',
   },
   comparison: {
     title: '当时各机组对比',

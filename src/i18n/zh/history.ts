@@ -40,6 +40,7 @@ export const history: Translation<typeof english> = {
     week: '（较前一周）',
     partialDay: '（较昨天同期）',
     partialWeek: '（较上周同期）',
+    none: '暂无可对比的上一时段',
     points: '{{value}} 个百分点',
   },
   units: '机组',
@@ -61,6 +62,7 @@ export const history: Translation<typeof english> = {
     waterUse: '耗水率',
     water: '用水量',
     running: '运行时长',
+    unitHours: '运行台时',
     hours: '小时',
     bestHour: '单小时最高',
     bestDay: '单日最高',
@@ -70,6 +72,7 @@ export const history: Translation<typeof english> = {
     highest: '最高',
   },
   unitHours: '运行 {{hours}} 小时',
+  unitIdle: '未运行',
   unitEfficiency: '效率 {{value}}',
   unitHighest: '最高 {{value}}',
   missingHead: {
@@ -80,6 +83,7 @@ export const history: Translation<typeof english> = {
   empty: {
     title: '这段时间没有数据',
     message: '电站没有上报这一测量项，请换个时段查看。',
+    beforeStart: '该电站于{{date}}添加。',
     previous: '查看上一时段',
     latest: '查看最新',
   },

@@ -1,21 +1,25 @@
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Line } from 'react-native-svg';
+import { View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
 import { ChartAxes, LimitLines } from '../../components/charts/ChartAxes';
+import { ChartCursor } from '../../components/charts/ChartCursor';
 import { ChartLabel } from '../../components/charts/ChartLabel';
 import { createPlot, type Plot } from '../../components/charts/plot';
 import type { Scale } from '../../components/charts/scales';
+import { listExtremes, listReadings } from '../../components/charts/series';
 import { SeriesShape } from '../../components/charts/SeriesShape';
 import { Text } from '../../components/Text';
 import { formatMetricValue, METRICS } from '../../events/metrics';
 import { MISSING_VALUE } from '../../format/quantities';
+import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 import type { Panel } from './chartPanels';
 
 const CHART_HEIGHT = 144;
-export const PANEL_HEIGHT = 208;
+/** At normal text size, with one series. */
+export const MIN_PANEL_HEIGHT = 200;
 
 interface TimeAxis {
   alarmX: number;
@@ -33,64 +37,43 @@ interface ChartPanelProps {
 
 export function ChartPanel({ panel, timeAxis, cursor, width }: ChartPanelProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const styles = useStyles();
   const plot = useMemo(() => {
-    const values = panel.series.flatMap(({ points }) => points.map(({ y }) => y));
-    const limits = panel.limits.map(({ value }) => value);
+    const values = [...listExtremes(panel.series), ...panel.limits.map(({ value }) => value)];
     const { minAxisSpan } = METRICS[panel.metric];
-    return {
-      ...createPlot([...values, ...limits], width, CHART_HEIGHT, minAxisSpan),
-      left: timeAxis.left,
-    };
+    return { ...createPlot(values, width, CHART_HEIGHT, minAxisSpan), left: timeAxis.left };
   }, [panel, timeAxis, width]);
-  const x = timeAxis.scaleX(cursor.x);
-  const readings = panel.series.map(({ label, color, points }) => {
-    const y = points.find(point => point.x === cursor.x)?.y ?? null;
-    return {
-      label,
-      color,
-      y,
-      text: y === null ? MISSING_VALUE : formatMetricValue(panel.metric, y),
-    };
-  });
+  const readings = listReadings(panel.series, cursor.x);
+  const [ownReading, ...comparisons] = readings;
+  const formatReading = (y: number | null = null) =>
+    y === null ? MISSING_VALUE : formatMetricValue(panel.metric, y);
   return (
     <View style={styles.panel}>
-      <Svg width={width} height={CHART_HEIGHT} style={styles.chart}>
-        <PanelLines panel={panel} plot={plot} timeAxis={timeAxis} />
-        <Line x1={x} x2={x} y1={plot.top} y2={plot.bottom} stroke={colors.secondary} />
-        {readings.map(
-          ({ label, color, y }) =>
-            y !== null && (
-              <Circle
-                key={label}
-                cx={x}
-                cy={plot.scaleY(y)}
-                r={4}
-                fill={colors[color]}
-                stroke={colors.card}
-                strokeWidth={2}
-              />
-            ),
-        )}
-      </Svg>
-      <View style={styles.heading}>
-        <Text variant="bodyStrong">{t(`events.metrics.${panel.metric}`)}</Text>
-        <Text testID="cursor-time" variant="caption" color="secondary">
-          {cursor.label}
+      <View style={styles.row}>
+        <View style={styles.column}>
+          <Text variant="bodyStrong">{t(`events.metrics.${panel.metric}`)}</Text>
+          <Text variant="caption" color="secondary" numberOfLines={1}>
+            {`${cursor.label} · ${ownReading?.label}`}
+          </Text>
+        </View>
+        <Text variant="readout" color={ownReading?.color}>
+          {formatReading(ownReading?.y)}
         </Text>
       </View>
-      <View style={styles.readings}>
-        {readings.map(({ label, color, text }) => (
-          <View key={label} style={styles.reading}>
-            <Text variant="caption" color="secondary" numberOfLines={1}>
-              {label}
-            </Text>
-            <Text variant="captionStrong" color={color} numberOfLines={1}>
-              {text}
-            </Text>
-          </View>
-        ))}
-      </View>
+      <Svg width={width} height={CHART_HEIGHT} style={styles.chart}>
+        <PanelLines panel={panel} plot={plot} timeAxis={timeAxis} />
+        <ChartCursor x={timeAxis.scaleX(cursor.x)} top={plot.top} {...{ plot, readings }} />
+      </Svg>
+      {comparisons.map(({ label, color, y }) => (
+        <View key={label} style={styles.row}>
+          <Text variant="caption" color={color} numberOfLines={1} style={styles.column}>
+            {label}
+          </Text>
+          <Text variant="captionStrong" color={color}>
+            {formatReading(y)}
+          </Text>
+        </View>
+      ))}
     </View>
   );
 }
@@ -109,14 +92,14 @@ const PanelLines = memo(function PanelLines({ panel, plot, timeAxis }: PanelLine
   const alarmX = scaleX(timeAxis.alarmX);
   const isLabelLeft = alarmX > (plot.left + plot.right) / 2;
   return (
-    <G>
-      <ChartAxes plot={plot} unit="" xLabels={timeAxis.labels} />
+    <>
+      <ChartAxes plot={plot} xLabels={timeAxis.labels} />
       {[...panel.series].reverse().map(series => (
         <SeriesShape
           key={series.label}
           series={series}
           scales={{ scaleX, scaleY: plot.scaleY }}
-          baseline={Math.max(0, plot.minimum)}
+          baseline={plot.baseline}
         />
       ))}
       <LimitLines plot={plot} limits={panel.limits} />
@@ -136,15 +119,19 @@ const PanelLines = memo(function PanelLines({ panel, plot, timeAxis }: PanelLine
       >
         {t('diagnosis.charts.alarm')}
       </ChartLabel>
-    </G>
+    </>
   );
 });
 
-const styles = StyleSheet.create({
-  panel: { height: PANEL_HEIGHT },
-  chart: { position: 'absolute', bottom: spacing.sm },
-  heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  readings: { flexDirection: 'row', gap: spacing.sm },
-  // Equal columns, so that the values stay put during a drag.
-  reading: { flex: 1 },
-});
+const useStyles = createThemedStyles(({ colors }) => ({
+  panel: {
+    gap: spacing.xs,
+    paddingVertical: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  column: { flex: 1 },
+  // The plot leaves room for a unit label, which the reading makes unnecessary.
+  chart: { marginTop: -spacing.md },
+}));

@@ -2,12 +2,12 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Diagnosis } from '../../api/diagnosis';
 import { ChartSurface } from '../../components/charts/ChartSurface';
-import { describeSeries } from '../../components/charts/describeSeries';
 import { createLinearScale, findNearest, getExtent } from '../../components/charts/scales';
+import { describeValues } from '../../components/charts/series';
 import { formatMetricValue } from '../../events/metrics';
 import { formatDateTime, SECOND_MS } from '../../format/times';
 import { getServerTime } from '../../store/serverClock';
-import { ChartPanel, PANEL_HEIGHT } from './ChartPanel';
+import { ChartPanel, MIN_PANEL_HEIGHT } from './ChartPanel';
 import { createAxisLabels, createPanels, type Panel } from './chartPanels';
 
 interface SynchronizedChartsProps {
@@ -21,7 +21,7 @@ export function SynchronizedCharts({ diagnosis }: SynchronizedChartsProps) {
   const summary = panels
     .flatMap(({ metric, series }) =>
       series.map(({ label, points }) =>
-        describeSeries(
+        describeValues(
           t,
           `${t(`events.metrics.${metric}`)}, ${label}`,
           points.map(({ y }) => y),
@@ -31,7 +31,7 @@ export function SynchronizedCharts({ diagnosis }: SynchronizedChartsProps) {
     )
     .join(' ');
   return (
-    <ChartSurface height={panels.length * PANEL_HEIGHT} label={summary}>
+    <ChartSurface height={panels.length * MIN_PANEL_HEIGHT} label={summary}>
       {(width, touchX) => (
         <PanelStack diagnosis={diagnosis} panels={panels} width={width} touchX={touchX} />
       )}

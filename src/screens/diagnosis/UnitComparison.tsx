@@ -38,7 +38,7 @@ function UnitRow({ unit, isAlarmUnit }: { unit: Schemas['UnitComparison']; isAla
   const lines = [
     joinLabels(load, formatQuantity('temperature', tempC), excessC === null ? null : usual),
   ];
-  if (waterUseChangePct !== null) {
+  if (waterUseChangePct !== null && Math.round(waterUseChangePct) !== 0) {
     lines.push(
       t('diagnosis.comparison.waterUse', { change: formatDifference(waterUseChangePct, '%') }),
     );

@@ -1,7 +1,7 @@
 import type { Diagnosis } from '../../api/diagnosis';
 import type { Schemas } from '../../api/types';
 import type { LimitLine } from '../../components/charts/ChartAxes';
-import type { Series } from '../../components/charts/SeriesShape';
+import type { Series } from '../../components/charts/series';
 import { describeEvent } from '../../events/describeEvent';
 import { formatMetricValue, METRICS, type ReadingMetric } from '../../events/metrics';
 import { createPoints, createTimeTicks } from '../../events/readingsChartData';

@@ -1,10 +1,9 @@
 import type { Schemas } from '../../api/types';
+import { findUnitAction } from '../../events/eventDescription';
 import { formatMetricValue } from '../../events/metrics';
 import { formatNumber, formatQuantity } from '../../format/quantities';
 import { formatDuration } from '../../format/times';
 import { i18n } from '../../i18n/i18n';
-
-const UNIT_ACTIONS = ['start', 'stop', 'set_output'] as const;
 
 /** By the end of a value's name. */
 const FORMATTERS: [RegExp, (value: number) => string][] = [
@@ -27,7 +26,7 @@ function formatValue(name: string, value: string | number): string {
   if (typeof value === 'number') {
     return (FORMATTERS.find(([pattern]) => pattern.test(name))?.[1] ?? formatNumber)(value);
   }
-  const action = name === 'action' && UNIT_ACTIONS.find(item => item === value);
+  const action = name === 'action' && findUnitAction(value);
   return action ? i18n.t(`events.lateResult.actions.${action}`) : value;
 }
 

@@ -7,8 +7,8 @@ import { Card } from '../../components/Card';
 import { BarChart } from '../../components/charts/BarChart';
 import { LineChart } from '../../components/charts/LineChart';
 import { Text } from '../../components/Text';
-import { METRICS } from '../../events/metrics';
-import { formatNumber, formatQuantity, formatQuantityParts } from '../../format/quantities';
+import { formatMetricValue, METRICS } from '../../events/metrics';
+import { formatQuantity, formatQuantityParts } from '../../format/quantities';
 import { spacing } from '../../theme/tokens';
 import {
   buildBars,
@@ -18,7 +18,12 @@ import {
   formatInterval,
   type StationLimits,
 } from './historyChartData';
-import { describeIncompleteDays, getMetricStyle, isTotalMetric } from './historyDisplay';
+import {
+  describeIncompleteDays,
+  excludeDaysBeforeStart,
+  getMetricStyle,
+  isTotalMetric,
+} from './historyDisplay';
 
 const KWH_PER_MWH = 1000;
 /** From here on, a kWh axis would need labels of five digits. */
@@ -27,14 +32,20 @@ const MWH_AXIS_THRESHOLD_KWH = 10_000;
 interface HistoryChartProps extends StationLimits {
   history: History;
   stationId: string;
+  /** The station's date when it was added. */
+  createdDate: string;
 }
 
 /** Takes the station's limits one by one, so that its live values do not redraw the chart. */
 export const HistoryChart = memo(function HistoryChart(props: HistoryChartProps) {
-  const { history } = props;
+  const history = excludeDaysBeforeStart(props.history, props.createdDate);
   return (
     <Card style={styles.card}>
-      {isTotalMetric(history.metric) ? <TotalBars history={history} /> : <MeanLines {...props} />}
+      {isTotalMetric(history.metric) ? (
+        <TotalBars history={history} />
+      ) : (
+        <MeanLines {...props} history={history} />
+      )}
     </Card>
   );
 });
@@ -54,7 +65,9 @@ function TotalBars({ history }: { history: History }) {
         bars={bars.map(bar => ({ ...bar, value: bar.value === null ? null : bar.value / scale }))}
         unit={usesMwh ? 'MWh' : formatQuantityParts(kind, 0).unit}
         formatValue={value =>
-          kind === 'rain' ? `${formatNumber(value, 1)} mm` : formatQuantity(kind, value * scale)
+          kind === 'rain'
+            ? formatMetricValue('rain_mm', value)
+            : formatQuantity(kind, value * scale)
         }
         color={tone}
       />

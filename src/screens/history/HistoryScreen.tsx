@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { useHistory, type History } from '../../api/history';
 import { useStation } from '../../api/stations';
 import type { Station } from '../../api/types';
-import { EmptyState } from '../../components/EmptyState';
 import { getDisplayableData, QueryPlaceholder, QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
+import { getCalendarDate } from '../../format/times';
 import type { StackScreenProps } from '../../navigation/routes';
+import { EmptyHistory } from './EmptyHistory';
 import { ExportButton } from './ExportButton';
 import { HistoryChart } from './HistoryChart';
 import { HistoryControls } from './HistoryControls';
@@ -43,9 +44,7 @@ function StationHistory({ station, onBack }: { station: Station; onBack: () => v
   const history = getDisplayableData(query);
   const units =
     history?.availableUnits ?? station.units.map(({ id, name }) => ({ id, name, retired: false }));
-  const emptyAction = isLatest
-    ? { label: t('history.empty.previous'), onPress: () => stepPeriod(-1) }
-    : { label: t('history.empty.latest'), onPress: controls.showLatest };
+  const createdDate = getCalendarDate(station.createdAt, station);
 
   return (
     <Screen
@@ -75,14 +74,9 @@ function StationHistory({ station, onBack }: { station: Station; onBack: () => v
       <QueryView query={query} zone={station} skeleton={SKELETON}>
         {data =>
           data.series.value === null ? (
-            <EmptyState
-              icon="chart-column"
-              title={t('history.empty.title')}
-              message={t('history.empty.message')}
-              action={emptyAction}
-            />
+            <EmptyHistory history={data} createdDate={createdDate} controls={controls} />
           ) : (
-            <HistorySections history={data} station={station} />
+            <HistorySections history={data} station={station} createdDate={createdDate} />
           )
         }
       </QueryView>
@@ -90,11 +84,21 @@ function StationHistory({ station, onBack }: { station: Station; onBack: () => v
   );
 }
 
-function HistorySections({ history, station }: { history: History; station: Station }) {
+interface HistorySectionsProps {
+  history: History;
+  station: Station;
+  createdDate: string;
+}
+
+function HistorySections({ history, station, createdDate }: HistorySectionsProps) {
   const { id, ratedKw, levelMin, levelMax, netHeadM } = station;
   return (
     <>
-      <HistoryChart history={history} stationId={id} {...{ ratedKw, levelMin, levelMax }} />
+      <HistoryChart
+        history={history}
+        stationId={id}
+        {...{ createdDate, ratedKw, levelMin, levelMax }}
+      />
       <HistoryStats history={history} hasHead={netHeadM !== null} />
       {netHeadM === null && isGenerationMetric(history.metric) && (
         <MissingHeadNotice station={station} />

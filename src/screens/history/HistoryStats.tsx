@@ -2,7 +2,12 @@ import { useTranslation } from 'react-i18next';
 import type { History } from '../../api/history';
 import { StatRow, StatTile } from '../../components/StatTile';
 import { formatNumber, formatQuantityParts } from '../../format/quantities';
-import { findExtreme, getMetricStyle, isGenerationMetric } from './historyDisplay';
+import {
+  findExtreme,
+  formatRunningHours,
+  getMetricStyle,
+  isGenerationMetric,
+} from './historyDisplay';
 
 /** From here on, the volume in m³ no longer fits a tile. */
 const LARGE_VOLUME_M3 = 1e6;
@@ -49,8 +54,8 @@ export function HistoryStats({ history, hasHead }: { history: History; hasHead: 
         <StatTile label={t('history.stats.water')} {...formatVolume(totals.waterM3)} />
       )}
       <StatTile
-        label={t('history.stats.running')}
-        value={formatNumber(totals.runningHours, range === 'day' ? 1 : 0)}
+        label={t(`history.stats.${history.units.length > 1 ? 'unitHours' : 'running'}`)}
+        value={formatRunningHours(totals.runningHours)}
         unit={t('history.stats.hours')}
       />
     </StatRow>

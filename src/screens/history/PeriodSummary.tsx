@@ -56,7 +56,12 @@ export function PeriodSummary({ title, metric, history, isLatest, onStep }: Peri
           {...formatQuantityParts(kind, value)}
         />
       </View>
-      <View accessible={Boolean(change)} style={styles.change}>
+      <View accessible={value != null} style={styles.change}>
+        {value != null && !change && (
+          <Text variant="caption" color="onSummarySecondary">
+            {t('history.change.none')}
+          </Text>
+        )}
         {change && (
           <>
             <Icon name={change.icon} size={12} color="onSummary" />

@@ -1,29 +1,29 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { History } from '../../api/history';
 import { Card } from '../../components/Card';
+import { getExtent } from '../../components/charts/scales';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Readout } from '../../components/Readout';
 import { Text } from '../../components/Text';
-import {
-  formatNumber,
-  formatQuantity,
-  formatQuantityParts,
-  formatSpokenQuantity,
-} from '../../format/quantities';
+import { formatQuantity, formatQuantityParts, formatSpokenQuantity } from '../../format/quantities';
 import { spacing } from '../../theme/tokens';
-import { findExtreme, formatUnitName, getMetricStyle } from './historyDisplay';
+import { findExtreme, formatRunningHours, formatUnitName, getMetricStyle } from './historyDisplay';
 
-export function UnitSplit({ history }: { history: History }) {
+/** Memoized, so that the station's live values do not render up to 16 rows again. */
+export const UnitSplit = memo(function UnitSplit({ history }: { history: History }) {
   const { t } = useTranslation();
-  const { metric, range, units } = history;
+  const { metric, units } = history;
   const { kind, tone } = getMetricStyle(metric);
+  const [, maximum] = getExtent(units.map(({ series }) => series.value));
 
   const describeUnit = ({ series, totals }: History['units'][number]) => {
     if (metric === 'temp') {
       return t('history.unitHighest', { value: formatQuantity(kind, findExtreme(series, 'max')) });
     }
-    const hours = formatNumber(totals.runningHours, range === 'day' ? 1 : 0);
+    if (totals.runningHours === 0) return t('history.unitIdle');
+    const hours = formatRunningHours(totals.runningHours);
     const efficiency = formatQuantity('percent', totals.efficiencyPct);
     return [
       totals.runningHours !== null && t('history.unitHours', { hours }),
@@ -53,20 +53,17 @@ export function UnitSplit({ history }: { history: History }) {
                   {detail}
                 </Text>
               </View>
-              <Readout size="small" {...formatQuantityParts(kind, value)} />
+              <Readout isStatic size="small" {...formatQuantityParts(kind, value)} />
             </View>
             {metric !== 'temp' && (
-              <ProgressBar
-                color={tone}
-                fraction={(value ?? 0) / (history.series.value || Infinity)}
-              />
+              <ProgressBar color={tone} fraction={(value ?? 0) / (maximum || 1)} />
             )}
           </View>
         );
       })}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },

@@ -5,7 +5,7 @@ import type { Station } from '../../api/types';
 import type { Bar } from '../../components/charts/bars';
 import type { LimitLine } from '../../components/charts/ChartAxes';
 import type { ChartPoint } from '../../components/charts/paths';
-import type { Series } from '../../components/charts/SeriesShape';
+import type { Series } from '../../components/charts/series';
 import { formatQuantity } from '../../format/quantities';
 import { sumReadings } from '../../format/sumReadings';
 import { formatCalendarDate } from '../../format/times';
@@ -91,7 +91,8 @@ export function buildLines({ metric, range, series, units }: History): Series[] 
     }));
   }
   const label = i18n.t(`history.metrics.${metric}`);
-  return [{ label, color: getMetricStyle(metric).tone, points: buildPoints(series) }];
+  const color = getMetricStyle(metric).tone;
+  return [{ label, color, points: buildPoints(series), filled: range === 'day' }];
 }
 
 function buildPoints({ values, band }: HistorySeries): ChartPoint[] {

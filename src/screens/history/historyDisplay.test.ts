@@ -1,7 +1,7 @@
 import { addCalendarDays } from '../../format/times';
 import { createCsvFileName } from './csvFileName';
 import { buildBars } from './historyChartData';
-import { describeChange } from './historyDisplay';
+import { describeChange, excludeDaysBeforeStart } from './historyDisplay';
 import { getAdjacentPeriodStart } from './historyPeriods';
 
 test.each([
@@ -23,6 +23,21 @@ test('a year has a bar per month, outlined where a day is incomplete', () => {
   expect(bars[0]).toMatchObject({ label: 'January', value: 310, incomplete: false });
   expect(bars[1]).toMatchObject({ value: 280, incomplete: true });
   expect(bars[11].value).toBeNull();
+});
+
+test.each([
+  ['a new station', '2026-03-03', [null, null, 5, null], ['2026-03-03', '2026-03-04']],
+  [
+    'history older than the station',
+    '2026-03-04',
+    [null, 5, 5, 5],
+    ['2026-03-02', '2026-03-03', '2026-03-04'],
+  ],
+  ['an outage at the start of the period', '2026-02-01', [null, 5], ['2026-03-01', '2026-03-02']],
+])('lists the incomplete days of %s', (_, createdDate, values, expected) => {
+  const times = values.map((__, index) => addCalendarDays('2026-03-01', index));
+  const history = { times, series: { values }, incompleteDates: times };
+  expect(excludeDaysBeforeStart(history, createdDate).incompleteDates).toEqual(expected);
 });
 
 test('the repeated hour of a 25-hour day has two labels', () => {

@@ -74,3 +74,17 @@ export function describeIncompleteDays(history: History, hasOutlines: boolean): 
       : dates.map(date => formatCalendarDate(date)).join(', ');
   return i18n.t(`history.chart.${hasOutlines ? 'outlined' : 'missing'}`, { days });
 }
+
+export function formatRunningHours(hours: number | null): string {
+  return formatNumber(hours, hours !== null && hours < 100 ? 1 : 0);
+}
+
+/** Readings are not missing before a station exists. Imported history may predate `createdDate`. */
+export function excludeDaysBeforeStart(history: History, createdDate: string): History {
+  const firstReadingTime = history.times[history.series.values.findIndex(value => value !== null)];
+  const firstReadingDate = firstReadingTime?.slice(0, 10) ?? createdDate;
+  const incompleteDates = history.incompleteDates.filter(
+    date => date >= createdDate || date >= firstReadingDate,
+  );
+  return { ...history, incompleteDates };
+}

@@ -2,7 +2,7 @@ import type { Station } from '../../api/types';
 import type { WaterForecast } from '../../api/weather';
 import type { IconName } from '../../components/Icon';
 import type { LimitLine } from '../../components/charts/ChartAxes';
-import type { Series } from '../../components/charts/SeriesShape';
+import type { Series } from '../../components/charts/series';
 import { formatNumber, formatQuantity } from '../../format/quantities';
 import { DAY_MS, formatCalendarDate, getCalendarDate } from '../../format/times';
 import { i18n } from '../../i18n/i18n';
