@@ -36,6 +36,8 @@ interface PagedListProps<Item> extends Pick<
   empty: ReactElement;
   /** Scrolls with the list and shows in every state. It remounts when the list becomes empty, so keep text fields outside. */
   header?: ReactNode;
+  /** Follows the items or the empty state. */
+  footer?: ReactNode;
 }
 
 /** A virtualized list with every query state and pull to refresh, for `<Screen scroll={false}>`. */
@@ -47,6 +49,7 @@ export function PagedList<Item extends { id: string }>({
   skeleton,
   empty,
   header,
+  footer,
   ...list
 }: PagedListProps<Item>) {
   const refreshControl = useRefreshControl(query.refetch);
@@ -66,6 +69,7 @@ export function PagedList<Item extends { id: string }>({
         {hasData && <CachedNotice query={query} zone={zone} />}
         {header}
         {hasData ? empty : <QueryPlaceholder query={query} skeleton={skeleton} />}
+        {hasData && footer}
       </ScrollView>
     );
   }
@@ -88,7 +92,12 @@ export function PagedList<Item extends { id: string }>({
           <View />
         </View>
       }
-      ListFooterComponent={<NextPageStatus pagination={query} />}
+      ListFooterComponent={
+        <>
+          <NextPageStatus pagination={query} />
+          {footer}
+        </>
+      }
       onEndReached={() => {
         if (query.hasNextPage && !query.isFetching) void query.fetchNextPage?.();
       }}

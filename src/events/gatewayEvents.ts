@@ -1,5 +1,6 @@
 import type { StationEvent } from '../api/events';
 import { formatCommandResult } from '../format/commandResults';
+import { joinLabels } from '../format/joinLabels';
 import { formatDuration, SECOND_MS } from '../format/times';
 import { i18n } from '../i18n/i18n';
 import {
@@ -27,14 +28,13 @@ function describeLateResult(event: StationEvent): EventDescription {
     getTextParameter(event, 'resultCode'),
     getTextParameter(event, 'resultText'),
   );
-  const details = [event.unitName, reason];
   return {
     ...i18n.t(`events.lateResult.${status}`, {
       returnObjects: true,
       command: i18n.t(`events.lateResult.actions.${action}`),
     }),
     icon: 'clock-rotate-left',
-    message: details.filter(Boolean).join(' · '),
+    message: joinLabels(event.unitName, reason),
     chart: { metric: 'kw' },
   };
 }

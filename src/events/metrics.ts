@@ -54,6 +54,11 @@ export function isAlarmMetric(name: string | undefined): name is AlarmMetric {
   return name !== undefined && Object.keys(METRICS).includes(name);
 }
 
+/** True for a metric that each unit has, and false for one of the whole station. */
+export function isUnitMetric(metric: AlarmMetric): metric is 'temp' | 'kw' | 'kwh' | 'flow' {
+  return metric === 'temp' || metric === 'kw' || metric === 'kwh' || metric === 'flow';
+}
+
 export function getMetricUnit(metric: AlarmMetric): string {
   return formatQuantityParts(METRICS[metric].kind, 0).unit;
 }

@@ -1,10 +1,10 @@
 import type { Schemas } from '../api/types';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../format/times';
-import type { ReadingMetric } from './metrics';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../format/times';
+import { isUnitMetric, type ReadingMetric } from './metrics';
 
 type Readings = Schemas['ReadingsAround'];
 
-const MAX_TICK_COUNT = 4;
+export const MAX_TICK_COUNT = 4;
 const TICK_INTERVALS_MS = [
   ...[1, 2, 5, 10, 15, 30].map(minutes => minutes * MINUTE_MS),
   ...[1, 2, 3, 6, 12].map(hours => hours * HOUR_MS),
@@ -17,7 +17,7 @@ export function selectSeries({ series }: Readings, metric: ReadingMetric, unitId
   if (match) return [match];
   if (unitId === null) return candidates;
   // A station total is no substitute for a unit's own value.
-  return metric === 'level' || metric === 'soc' ? candidates : [];
+  return isUnitMetric(metric) ? [] : candidates;
 }
 
 /** Inserts a null point wherever readings are missing, so that the line breaks there. */
@@ -26,7 +26,9 @@ export function createPoints({ times, maxGapS }: Readings, values: (number | nul
   return positions.flatMap((x, index) => {
     const previousX = positions[index - 1] ?? x;
     const point = { x, y: values[index] ?? null };
-    return x - previousX > maxGapS * 1000 ? [{ x: (x + previousX) / 2, y: null }, point] : [point];
+    return x - previousX > maxGapS * SECOND_MS
+      ? [{ x: (x + previousX) / 2, y: null }, point]
+      : [point];
   });
 }
 

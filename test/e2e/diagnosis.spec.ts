@@ -26,7 +26,7 @@ test('the dispatcher goes from a request to its causes and synchronized charts',
   await page.getByRole('radio', { name: 'Week' }).click();
   await expect(page.getByText('Hourly averages.')).toBeVisible();
   await page.getByRole('radio', { name: 'Close-up' }).click();
-  await charts.click({ position: { x: 50, y: 480 } });
+  await charts.click({ position: { x: 50, y: 560 } });
   // A touch on the third chart moves the cursor of the first to before the jump.
   await expect(charts).not.toContainText('Unit 275 °C');
 });

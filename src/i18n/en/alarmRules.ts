@@ -67,7 +67,7 @@ export const alarmRules = {
     threshold: 'Limit',
     duration: 'For at least',
     seconds: 's',
-    durationHint: '0 alerts at once.',
+    durationHint: '0 means no delay.',
     level: 'Level',
     levelHints: {
       info: 'Listed only, with no notification.',

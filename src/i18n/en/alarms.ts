@@ -25,7 +25,7 @@ export const alarms = {
     active: 'Active',
     critical: 'Critical',
     warning: 'Warning',
-    all: 'All events',
+    all: 'All',
   },
   filter: {
     title: 'Filter',

@@ -9,6 +9,7 @@ export const settings = {
     'This phone gets no more notifications, and the data saved on it is removed. Stations keep running.',
   editName: 'Change your name',
   notificationsHint: 'What you get, quiet hours and a test',
+  staffQuietHoursHint: 'Times follow this phone’s clock.',
   about: 'About',
   organization: {
     title: 'Service company',

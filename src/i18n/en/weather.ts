@@ -51,8 +51,8 @@ export const weather = {
     maximum: 'max {{level}}',
     minimum: 'min {{level}}',
     empty: 'The level trend appears after the first hour of readings.',
-    assumesManual: 'If the units keep their present output. The band is the likely range.',
-    assumesMode: 'If the present mode and units stay. The band is the likely range.',
+    assumesManual: 'Assumes the units keep their present output. The band is the likely range.',
+    assumesMode: 'Assumes the present mode and units. The band is the likely range.',
   },
   outlook: {
     title: 'Forecast',

@@ -25,7 +25,7 @@ export const alarms: Translation<typeof english> = {
     active: '当前',
     critical: '严重',
     warning: '警告',
-    all: '全部事件',
+    all: '全部',
   },
   filter: {
     title: '筛选',

@@ -11,6 +11,7 @@ export const settings: Translation<typeof english> = {
   signOutMessage: '本机将不再收到通知，保存的数据将被清除。电站继续运行。',
   editName: '修改姓名',
   notificationsHint: '接收内容、免打扰和测试',
+  staffQuietHoursHint: '以本机时间为准。',
   about: '关于',
   organization: {
     title: '服务公司',

@@ -2,14 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAlarmRules, type AlarmRule } from '../../api/alarmRules';
 import { useStation } from '../../api/stations';
-import type { Station } from '../../api/types';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
-import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { SectionLabel } from '../../components/SectionLabel';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { METRICS } from '../../events/metrics';
@@ -17,13 +14,14 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { useAuthenticationStore } from '../../store/authentication';
 import { spacing } from '../../theme/tokens';
 import { describeRule } from './ruleSentence';
-import { listRuleTemplates } from './ruleTemplates';
+import { RuleTemplateList } from './RuleTemplateList';
 
 export function AlarmRulesScreen({ navigation, route }: StackScreenProps<'AlarmRules'>) {
   const { stationId } = route.params;
   const { t } = useTranslation();
   const station = useStation(stationId).data;
   const query = useAlarmRules(stationId);
+  const rules = query.data ?? [];
   const isOwner = useAuthenticationStore(state => state.user?.role === 'operator');
   const openForm = (options?: { ruleId?: string; template?: string }) =>
     navigation.navigate('AlarmRuleForm', { stationId, ...options });
@@ -52,14 +50,14 @@ export function AlarmRulesScreen({ navigation, route }: StackScreenProps<'AlarmR
             icon="plus"
             variant="primary"
             label={t('alarmRules.add')}
-            onPress={openForm}
+            onPress={() => openForm()}
           />
         )
       }
     >
       <PagedList
         query={query}
-        items={query.data ?? []}
+        items={rules}
         zone={station}
         renderItem={renderRule}
         skeleton={[0, 1, 2].map(index => (
@@ -81,40 +79,20 @@ export function AlarmRulesScreen({ navigation, route }: StackScreenProps<'AlarmR
               {t('alarmRules.empty.title')}
             </Text>
             <Text color="secondary">{t('alarmRules.empty.message')}</Text>
-            {isOwner && station && (
-              <RuleTemplates station={station} onSelect={template => openForm({ template })} />
-            )}
           </>
+        }
+        footer={
+          isOwner &&
+          station && (
+            <RuleTemplateList
+              station={station}
+              rules={rules}
+              onSelect={template => openForm({ template })}
+            />
+          )
         }
       />
     </Screen>
-  );
-}
-
-function RuleTemplates({
-  station,
-  onSelect,
-}: {
-  station: Station;
-  onSelect: (name: string) => void;
-}) {
-  const { t } = useTranslation();
-  return (
-    <>
-      <SectionLabel style={styles.spaced}>{t('alarmRules.templates.label')}</SectionLabel>
-      <ListGroup>
-        {listRuleTemplates(station).map(({ name, rule }) => (
-          <ListRow
-            key={name}
-            icon={METRICS[rule.metric].icon}
-            tone={METRICS[rule.metric].tone}
-            title={t(`alarmRules.templates.${name}`)}
-            subtitle={describeRule(rule, station.units)}
-            onPress={() => onSelect(name)}
-          />
-        ))}
-      </ListGroup>
-    </>
   );
 }
 

@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { AlarmRuleInput } from '../../api/alarmRules';
 import type { Station } from '../../api/types';
-import { ChipField } from '../../components/ChipField';
 import { Field } from '../../components/Field';
 import { FormTextField } from '../../components/FormTextField';
 import { SIGNED_KEYBOARD } from '../../components/keyboardTypes';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { getMetricUnit } from '../../events/metrics';
+import { getMetricUnit, isUnitMetric } from '../../events/metrics';
 import { spacing } from '../../theme/tokens';
+import { ChoiceField } from './ChoiceField';
 import { NO_UNIT, THRESHOLD_RANGES, type RuleFormValues } from './ruleForm';
-import { isUnitMetric } from './ruleSentence';
 
 const METRIC_NAMES = ['temp', 'kw', 'kwh', 'flow', 'level', 'soc', 'rain_mm'] as const;
 const OPERATORS = ['gt', 'lt'] as const;
@@ -31,7 +30,7 @@ export function RuleFields({ form: { control }, station }: RuleFieldsProps) {
   const noUnitLabel = t(`alarmRules.form.${metric.value === 'temp' ? 'anyUnit' : 'wholeStation'}`);
   return (
     <>
-      <ChipField
+      <ChoiceField
         label={t('alarmRules.form.metric')}
         options={METRIC_NAMES.filter(name => name !== 'soc' || station.storage).map(value => ({
           value,
@@ -41,7 +40,7 @@ export function RuleFields({ form: { control }, station }: RuleFieldsProps) {
         onChange={metric.onChange}
       />
       {isUnitMetric(metric.value) && (
-        <ChipField
+        <ChoiceField
           label={t('alarmRules.form.unit')}
           options={[
             { value: NO_UNIT, label: noUnitLabel },
@@ -51,12 +50,14 @@ export function RuleFields({ form: { control }, station }: RuleFieldsProps) {
           onChange={unit.onChange}
         />
       )}
-      <SegmentedControl
-        label={t('alarmRules.form.op')}
-        options={OPERATORS.map(value => ({ value, label: t(`alarmRules.form.ops.${value}`) }))}
-        value={operator.value}
-        onChange={operator.onChange}
-      />
+      <Field label={t('alarmRules.form.op')}>
+        <SegmentedControl
+          label={t('alarmRules.form.op')}
+          options={OPERATORS.map(value => ({ value, label: t(`alarmRules.form.ops.${value}`) }))}
+          value={operator.value}
+          onChange={operator.onChange}
+        />
+      </Field>
       <View style={styles.row}>
         <FormTextField
           control={control}

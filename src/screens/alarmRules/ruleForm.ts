@@ -1,9 +1,8 @@
 import Joi from 'joi';
 import type { AlarmRuleInput } from '../../api/alarmRules';
-import type { AlarmMetric } from '../../events/metrics';
+import { isUnitMetric, type AlarmMetric } from '../../events/metrics';
 import { createNumberField } from '../../format/numberField';
 import { parseNumberInput } from '../../format/numberInput';
-import { isUnitMetric } from './ruleSentence';
 
 /** The `unitId` of a rule for the whole station. */
 export const NO_UNIT = '';

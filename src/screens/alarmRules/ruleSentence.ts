@@ -1,12 +1,8 @@
 import type { AlarmRuleInput } from '../../api/alarmRules';
-import { formatMetricValue, formatRuleDuration, type AlarmMetric } from '../../events/metrics';
+import { formatMetricValue, formatRuleDuration, isUnitMetric } from '../../events/metrics';
 import { i18n } from '../../i18n/i18n';
 
 type RuleDraft = Omit<AlarmRuleInput, 'threshold'> & { threshold: number | undefined };
-
-export function isUnitMetric(metric: AlarmMetric): metric is 'temp' | 'kw' | 'kwh' | 'flow' {
-  return metric === 'temp' || metric === 'kw' || metric === 'kwh' || metric === 'flow';
-}
 
 /** "Raise a critical alarm when the temperature of any unit stays above 70 °C for 10 s." */
 export function describeRule(rule: RuleDraft, units: readonly { id: string; name: string }[]) {

@@ -43,8 +43,9 @@ const useStyles = createThemedStyles(({ tints }) => ({
   section: { gap: spacing.sm },
   check: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   number: {
-    minWidth: 24,
-    padding: spacing.xs,
+    width: 26,
+    height: 26,
+    justifyContent: 'center',
     borderRadius: radii.full,
     backgroundColor: tints.success,
   },

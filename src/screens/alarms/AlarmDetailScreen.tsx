@@ -1,17 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { useEvent, type StationEvent } from '../../api/events';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
 import { getDisplayableData, QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { describeEvent } from '../../events/describeEvent';
+import { joinLabels } from '../../format/joinLabels';
 import type { StackScreenProps } from '../../navigation/routes';
 import { DiagnosisLink } from '../diagnosis/DiagnosisLink';
 import { AlarmRequestActions } from '../requests/AlarmRequestActions';
 import { AcknowledgeButton, useCanAcknowledge } from './AcknowledgeButton';
 import { AlarmAdvice } from './AlarmAdvice';
-import { AlarmLinks } from './AlarmLinks';
 import { AlarmOverview } from './AlarmOverview';
 import { AlarmReadings } from './AlarmReadings';
+import { useAlarmLinks } from './useAlarmLinks';
 
 export function AlarmDetailScreen({ navigation, route }: StackScreenProps<'AlarmDetail'>) {
   const { eventId } = route.params;
@@ -22,7 +25,7 @@ export function AlarmDetailScreen({ navigation, route }: StackScreenProps<'Alarm
   return (
     <Screen
       title={t('alarms.detailTitle')}
-      subtitle={event && [event.stationName, event.unitName].filter(Boolean).join(' · ')}
+      subtitle={event && joinLabels(event.stationName, event.unitName)}
       onBack={navigation.goBack}
       onRefresh={query.refetch}
       footer={canAcknowledge && <AcknowledgeButton eventId={eventId} />}
@@ -30,7 +33,7 @@ export function AlarmDetailScreen({ navigation, route }: StackScreenProps<'Alarm
       <QueryView
         query={query}
         zone={event}
-        skeleton={[170, 310, 180].map(height => (
+        skeleton={[230, 44, 240, 310].map(height => (
           <Skeleton key={height} height={height} />
         ))}
       >
@@ -42,14 +45,21 @@ export function AlarmDetailScreen({ navigation, route }: StackScreenProps<'Alarm
 
 function AlarmSections({ event }: { event: StationEvent }) {
   const description = describeEvent(event);
+  const { mainLink, otherLinks } = useAlarmLinks(event, description);
   return (
     <>
-      <AlarmOverview event={event} description={description} />
+      <AlarmOverview event={event} description={description}>
+        <ListRow {...mainLink} tone="success" />
+      </AlarmOverview>
       <AlarmRequestActions event={event} />
-      <AlarmLinks event={event} relatedScreen={description.relatedScreen} />
-      <AlarmReadings event={event} chart={description.chart} />
       <AlarmAdvice description={description} />
+      <AlarmReadings event={event} chart={description.chart} />
       {!description.isForecast && <DiagnosisLink eventId={event.id} />}
+      <ListGroup>
+        {otherLinks.map(link => (
+          <ListRow key={link.title} {...link} />
+        ))}
+      </ListGroup>
     </>
   );
 }

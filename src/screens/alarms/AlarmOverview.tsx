@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { StationEvent } from '../../api/events';
@@ -14,6 +15,7 @@ import { i18n } from '../../i18n/i18n';
 import { useServerClock } from '../../store/serverClock';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/tokens';
+import { hasCleared } from './alarmDisplay';
 
 interface Step {
   icon: IconName;
@@ -41,9 +43,11 @@ function listSteps({ ts, ackAt, ackByName, clearedAt }: StationEvent): Step[] {
 interface AlarmOverviewProps {
   event: StationEvent;
   description: EventDescription;
+  /** The last row of the card. */
+  children: ReactNode;
 }
 
-export function AlarmOverview({ event, description }: AlarmOverviewProps) {
+export function AlarmOverview({ event, description, children }: AlarmOverviewProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -64,11 +68,9 @@ export function AlarmOverview({ event, description }: AlarmOverviewProps) {
       <View style={styles.row}>
         <AlarmLevelBadge level={event.level} />
         {event.active && <Badge label={t('alarms.active')} tone={event.level} />}
-        {!event.active && event.clearedAt !== event.ts && (
-          <Badge label={t('alarms.cleared')} tone="success" icon="check" />
-        )}
+        {hasCleared(event) && <Badge label={t('alarms.cleared')} tone="success" icon="check" />}
       </View>
-      <View style={styles.steps}>
+      <View style={styles.section}>
         {listSteps(event).map(step => (
           <StepRow key={step.icon} step={step} event={event} />
         ))}
@@ -79,6 +81,7 @@ export function AlarmOverview({ event, description }: AlarmOverviewProps) {
       {event.parameters.backfilled === true && (
         <Notice tone="neutral" message={t('alarms.detail.backfilled')} />
       )}
+      <View style={styles.section}>{children}</View>
     </Card>
   );
 }
@@ -101,7 +104,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1, gap: 2 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  steps: {
+  section: {
     gap: spacing.sm,
     paddingTop: spacing.md,
     borderTopWidth: 1,

@@ -7,12 +7,15 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { IconSquare } from '../../components/IconSquare';
 import { PressableScale } from '../../components/PressableScale';
+import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { describeEvent } from '../../events/describeEvent';
+import { joinLabels } from '../../format/joinLabels';
 import { formatDateTime } from '../../format/times';
 import { useServerClock } from '../../store/serverClock';
-import { spacing } from '../../theme/tokens';
+import { radii, spacing } from '../../theme/tokens';
 import { AcknowledgeButton, useCanAcknowledge } from './AcknowledgeButton';
+import { hasCleared } from './alarmDisplay';
 
 interface EventCardProps {
   event: StationEvent;
@@ -26,9 +29,8 @@ export const EventCard = memo(function EventCard({ event, showsStation, onOpen }
   const canAcknowledge = useCanAcknowledge(event);
   const time = useServerClock(now => formatDateTime(event.ts, event, now));
   const level = t(`components.alarmLevels.${event.level}`);
-  const subtitle = [showsStation && event.stationName, message].filter(Boolean).join(' · ');
-  const isCleared = !event.active && event.clearedAt !== event.ts;
-  const clearedLabel = isCleared && t('alarms.cleared');
+  const subtitle = joinLabels(showsStation && event.stationName, message);
+  const clearedLabel = hasCleared(event) && t('alarms.cleared');
   // Acknowledge is a sibling of the card's button, because screen readers skip a nested one.
   return (
     <Card style={styles.card}>
@@ -52,8 +54,8 @@ export const EventCard = memo(function EventCard({ event, showsStation, onOpen }
       </PressableScale>
       <View style={styles.footer}>
         <Badge label={level} tone={event.level} />
-        <Text variant="caption" color="secondary" style={styles.text}>
-          {[time, clearedLabel].filter(Boolean).join(' · ')}
+        <Text variant="caption" color="secondary" style={styles.time}>
+          {joinLabels(time, clearedLabel)}
         </Text>
         {canAcknowledge && (
           <AcknowledgeButton
@@ -64,17 +66,35 @@ export const EventCard = memo(function EventCard({ event, showsStation, onOpen }
           />
         )}
         {event.ackAt !== null && (
-          <>
+          <View style={styles.acknowledged}>
             <Icon name="check" size={11} color="secondary" />
             <Text variant="caption" color="secondary">
               {t('alarms.acknowledged')}
             </Text>
-          </>
+          </View>
         )}
       </View>
     </Card>
   );
 });
+
+export function EventCardSkeleton() {
+  return (
+    <Card style={styles.card}>
+      <View style={styles.heading}>
+        <Skeleton width={36} height={36} radius={radii.icon} />
+        <View style={styles.skeletonText}>
+          <Skeleton width="60%" height={14} />
+          <Skeleton width="85%" height={10} />
+        </View>
+      </View>
+      <View style={styles.footer}>
+        <Skeleton width={64} height={24} />
+        <Skeleton width={40} height={10} />
+      </View>
+    </Card>
+  );
+}
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
@@ -86,8 +106,12 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   text: { flex: 1, gap: 2 },
+  time: { flexGrow: 1 },
+  acknowledged: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  skeletonText: { flex: 1, gap: spacing.sm },
   footer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

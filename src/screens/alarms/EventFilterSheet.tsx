@@ -1,12 +1,16 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EVENT_LEVELS, type EventFilter } from '../../api/eventLists';
 import type { Station } from '../../api/types';
 import { Button } from '../../components/Button';
 import { ChipField } from '../../components/ChipField';
+import { matchesSearch } from '../../components/matchesSearch';
+import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
 
 const ANY = 'any';
 const STATES = ['active', 'unacknowledged', 'cleared'] as const;
+const MAX_STATION_CHIP_COUNT = 8;
 
 interface EventFilterSheetProps {
   visible: boolean;
@@ -16,29 +20,17 @@ interface EventFilterSheetProps {
   onChange: (filter: EventFilter) => void;
 }
 
+const toOption = ({ id, name }: { id: string; name: string }) => ({ value: id, label: name });
+
 export function EventFilterSheet({ stations, filter, onChange, ...sheet }: EventFilterSheetProps) {
   const { t } = useTranslation();
+  const [search, setSearch] = useState('');
   const station =
     stations.length === 1 ? stations[0] : stations.find(({ id }) => id === filter.stationId);
-  const toOption = ({ id, name }: { id: string; name: string }) => ({ value: id, label: name });
-
-  function renderField<Value extends string>(
-    label: string,
-    options: { value: Value; label: string }[],
-    value: Value | undefined,
-    createChanges: (value: Value | undefined) => EventFilter,
-  ) {
-    return (
-      <ChipField<Value | typeof ANY>
-        label={label}
-        options={[{ value: ANY, label: t('alarms.filter.any') }, ...options]}
-        value={value ?? ANY}
-        onChange={next =>
-          onChange({ ...filter, ...createChanges(next === ANY ? undefined : next) })
-        }
-      />
-    );
-  }
+  const matches = stations
+    .filter(({ name }) => matchesSearch(name, search))
+    .slice(0, MAX_STATION_CHIP_COUNT);
+  const offeredStations = station && !matches.includes(station) ? [station, ...matches] : matches;
 
   return (
     <Sheet
@@ -46,27 +38,65 @@ export function EventFilterSheet({ stations, filter, onChange, ...sheet }: Event
       title={t('alarms.filter.title')}
       footer={<Button label={t('common.done')} onPress={sheet.onClose} />}
     >
-      {renderField(
-        t('alarms.filter.state'),
-        STATES.map(value => ({ value, label: t(`alarms.filter.states.${value}`) })),
-        filter.state,
-        state => ({ state }),
-      )}
-      {renderField(
-        t('alarms.filter.level'),
-        EVENT_LEVELS.map(value => ({ value, label: t(`components.alarmLevels.${value}`) })),
-        filter.level,
-        level => ({ level }),
-      )}
-      {stations.length > 1 &&
-        renderField(t('alarms.filter.station'), stations.map(toOption), filter.stationId, id => ({
-          stationId: id,
-          unitId: undefined,
+      <ConditionField
+        label={t('alarms.filter.state')}
+        options={STATES.map(value => ({ value, label: t(`alarms.filter.states.${value}`) }))}
+        value={filter.state}
+        onChange={state => onChange({ ...filter, state })}
+      />
+      <ConditionField
+        label={t('alarms.filter.level')}
+        options={EVENT_LEVELS.map(value => ({
+          value,
+          label: t(`components.alarmLevels.${value}`),
         }))}
-      {station &&
-        renderField(t('alarms.filter.unit'), station.units.map(toOption), filter.unitId, id => ({
-          unitId: id,
-        }))}
+        value={filter.level}
+        onChange={level => onChange({ ...filter, level })}
+      />
+      {stations.length > MAX_STATION_CHIP_COUNT && (
+        <SearchField value={search} onChangeText={setSearch} placeholder={t('stations.search')} />
+      )}
+      {stations.length > 1 && (
+        <ConditionField
+          label={t('alarms.filter.station')}
+          options={offeredStations.map(toOption)}
+          value={filter.stationId}
+          onChange={stationId => onChange({ ...filter, stationId, unitId: undefined })}
+        />
+      )}
+      {station && (
+        <ConditionField
+          label={t('alarms.filter.unit')}
+          options={station.units.map(toOption)}
+          value={filter.unitId}
+          onChange={unitId => onChange({ ...filter, unitId })}
+        />
+      )}
     </Sheet>
+  );
+}
+
+interface ConditionFieldProps<Value> {
+  label: string;
+  options: { value: Value; label: string }[];
+  /** Undefined selects the "All" chip. */
+  value: Value | undefined;
+  onChange: (value: Value | undefined) => void;
+}
+
+function ConditionField<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: ConditionFieldProps<Value>) {
+  const { t } = useTranslation();
+  return (
+    <ChipField<Value | typeof ANY>
+      label={label}
+      options={[{ value: ANY, label: t('alarms.filter.any') }, ...options]}
+      value={value ?? ANY}
+      onChange={next => onChange(next === ANY ? undefined : next)}
+    />
   );
 }

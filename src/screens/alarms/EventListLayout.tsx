@@ -5,18 +5,18 @@ import { dropLaterPages, refreshEvents } from '../../api/eventCache';
 import type { EventFilter } from '../../api/eventLists';
 import { useAlarmSummary, useEvents } from '../../api/events';
 import type { Station } from '../../api/types';
-import { ChipGroup } from '../../components/ChipGroup';
-import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import type { ScreenHeaderProps } from '../../components/ScreenHeader';
-import { Skeleton } from '../../components/Skeleton';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { joinLabels } from '../../format/joinLabels';
 import { i18n } from '../../i18n/i18n';
-import { applyPreset, countActiveEvents, FILTER_PRESETS, findPreset } from './alarmDisplay';
+import { applyPreset, FILTER_PRESETS, findPreset } from './alarmDisplay';
 import { AlarmSummaryCard } from './AlarmSummaryCard';
-import { EventCard } from './EventCard';
+import { EmptyEventList } from './EmptyEventList';
+import { EventCard, EventCardSkeleton } from './EventCard';
 import { EventFilterSheet } from './EventFilterSheet';
 
 interface EventListLayoutProps extends Omit<ScreenHeaderProps, 'action'> {
@@ -37,7 +37,6 @@ export function EventListLayout({ stationId, stations, action, ...header }: Even
   const query = useEvents(filter);
   useEffect(() => () => dropLaterPages(filter), [filter]);
   const summary = useAlarmSummary(stationId).data;
-  const activeCount = countActiveEvents(summary);
   const hiddenFilters = describeHiddenFilters(filter, stations);
   const openEvent = useCallback(
     (eventId: string) => navigation.navigate('AlarmDetail', { eventId }),
@@ -47,13 +46,10 @@ export function EventListLayout({ stationId, stations, action, ...header }: Even
   const listHeader = (
     <>
       {summary && <AlarmSummaryCard summary={summary} showsStationCount={!stationId} />}
-      <ChipGroup
+      <SegmentedControl
         label={t('alarms.presets.label')}
-        options={FILTER_PRESETS.map(value => ({
-          value,
-          label: `${t(`alarms.presets.${value}`)}${value === 'active' && activeCount ? ` ${activeCount}` : ''}`,
-        }))}
-        value={findPreset(filter) ?? null}
+        options={FILTER_PRESETS.map(value => ({ value, label: t(`alarms.presets.${value}`) }))}
+        value={findPreset(filter) ?? 'all'}
         onChange={preset => setFilter(applyPreset(filter, preset))}
       />
       {hiddenFilters !== '' && (
@@ -85,7 +81,7 @@ export function EventListLayout({ stationId, stations, action, ...header }: Even
         zone={stations.find(({ id }) => id === stationId)}
         header={listHeader}
         skeleton={[0, 1, 2].map(index => (
-          <Skeleton key={index} height={120} />
+          <EventCardSkeleton key={index} />
         ))}
         empty={
           <EmptyEventList
@@ -108,48 +104,14 @@ export function EventListLayout({ stationId, stations, action, ...header }: Even
   );
 }
 
-/** The conditions that no selected chip shows. */
+/** The conditions that the selected preset does not show. */
 function describeHiddenFilters(filter: EventFilter, stations: readonly Station[]): string {
   const { stationId, unitId, level, state } = filter;
   const hasPreset = findPreset(filter) !== undefined;
-  return [
+  return joinLabels(
     stations.length > 1 && stations.find(({ id }) => id === stationId)?.name,
     stations.flatMap(({ units }) => units).find(({ id }) => id === unitId)?.name,
     !hasPreset && level && i18n.t(`components.alarmLevels.${level}`),
     !hasPreset && state && i18n.t(`alarms.filter.states.${state}`),
-  ]
-    .filter(Boolean)
-    .join(' · ');
-}
-
-function EmptyEventList({ preset, onShowAll }: { preset?: string; onShowAll: () => void }) {
-  const { t } = useTranslation();
-  if (preset === 'all') {
-    return (
-      <EmptyState
-        icon="bell"
-        title={t('alarms.empty.allTitle')}
-        message={t('alarms.empty.allMessage')}
-      />
-    );
-  }
-  const action = { label: t('alarms.empty.showAll'), onPress: onShowAll };
-  if (preset !== 'active') {
-    return (
-      <EmptyState
-        icon="filter"
-        tone="neutral"
-        title={t('alarms.empty.filteredTitle')}
-        action={action}
-      />
-    );
-  }
-  return (
-    <EmptyState
-      icon="circle-check"
-      title={t('alarms.empty.activeTitle')}
-      message={t('alarms.empty.activeMessage')}
-      action={action}
-    />
   );
 }

@@ -1,4 +1,5 @@
 import { EVENT_LEVELS, type EventFilter } from '../../api/eventLists';
+import type { StationEvent } from '../../api/events';
 import type { Schemas } from '../../api/types';
 
 export const FILTER_PRESETS = ['active', 'critical', 'warning', 'all'] as const;
@@ -32,4 +33,9 @@ export function listActiveLevels(summary: Schemas['AlarmSummary'] | undefined) {
 
 export function countActiveEvents(summary: Schemas['AlarmSummary'] | undefined): number {
   return listActiveLevels(summary).reduce((total, { count }) => total + count, 0);
+}
+
+/** False for an info event, which is stored as cleared and never was active. */
+export function hasCleared({ active, clearedAt, ts }: StationEvent): boolean {
+  return !active && clearedAt !== ts;
 }

@@ -9,11 +9,11 @@ import { ListRow } from '../../components/ListRow';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
 import { describeEvent } from '../../events/describeEvent';
+import { joinLabels } from '../../format/joinLabels';
 import { formatQuantity } from '../../format/quantities';
 import { formatDateTime } from '../../format/times';
 import { i18n } from '../../i18n/i18n';
 import { getServerTime } from '../../store/serverClock';
-import { joinLabels } from '../requests/requestDisplay';
 import { formatCommandName } from '../unit/commandDisplay';
 
 function formatCommand(command: Command): string {

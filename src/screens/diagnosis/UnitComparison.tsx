@@ -5,8 +5,8 @@ import { Badge } from '../../components/Badge';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SectionLabel } from '../../components/SectionLabel';
+import { joinLabels } from '../../format/joinLabels';
 import { formatQuantity } from '../../format/quantities';
-import { joinLabels } from '../requests/requestDisplay';
 import { formatDifference } from './evidenceText';
 
 const NOTABLE_EXCESS_C = 4;

@@ -3,8 +3,8 @@ import type { Schemas } from '../../api/types';
 import type { LimitLine } from '../../components/charts/ChartAxes';
 import type { Series } from '../../components/charts/series';
 import { describeEvent } from '../../events/describeEvent';
-import { formatMetricValue, METRICS, type ReadingMetric } from '../../events/metrics';
-import { createPoints, createTimeTicks } from '../../events/readingsChartData';
+import { formatMetricValue, isUnitMetric, METRICS, type ReadingMetric } from '../../events/metrics';
+import { createPoints, createTimeTicks, MAX_TICK_COUNT } from '../../events/readingsChartData';
 import {
   DAY_MS,
   formatCalendarDate,
@@ -22,7 +22,6 @@ export interface Panel {
 
 const UNIT_METRICS: ReadingMetric[] = ['temp', 'kw', 'flow', 'level'];
 const STATION_METRICS: ReadingMetric[] = ['kw', 'flow', 'level', 'soc'];
-const MAX_TICK_COUNT = 4;
 
 /** The alarm's own measurement comes first. A measurement without readings has no panel. */
 export function createPanels(diagnosis: Diagnosis): Panel[] {
@@ -42,8 +41,7 @@ function createSeries(
   metric: ReadingMetric,
 ): Series[] {
   const candidates = readings.series.filter(item => item.metric === metric);
-  const isStationMetric = metric === 'level' || metric === 'soc';
-  const own = candidates.find(({ unitId }) => isStationMetric || unitId === event.unitId);
+  const own = candidates.find(({ unitId }) => !isUnitMetric(metric) || unitId === event.unitId);
   if (!own) return [];
   const series: Series[] = [
     {

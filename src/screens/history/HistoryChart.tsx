@@ -18,12 +18,7 @@ import {
   formatInterval,
   type StationLimits,
 } from './historyChartData';
-import {
-  describeIncompleteDays,
-  excludeDaysBeforeStart,
-  getMetricStyle,
-  isTotalMetric,
-} from './historyDisplay';
+import { describeIncompleteDays, excludeDaysBeforeStart, isTotalMetric } from './historyDisplay';
 
 const KWH_PER_MWH = 1000;
 /** From here on, a kWh axis would need labels of five digits. */
@@ -52,7 +47,7 @@ export const HistoryChart = memo(function HistoryChart(props: HistoryChartProps)
 
 function TotalBars({ history }: { history: History }) {
   const { t } = useTranslation();
-  const { kind, tone } = getMetricStyle(history.metric);
+  const { kind, tone } = METRICS[history.metric];
   const bars = buildBars(history);
   const usesMwh =
     kind === 'energy' && bars.some(bar => Number(bar.value) >= MWH_AXIS_THRESHOLD_KWH);
@@ -79,7 +74,7 @@ function TotalBars({ history }: { history: History }) {
 function MeanLines({ history, stationId, ...limits }: HistoryChartProps) {
   const { t } = useTranslation();
   const rules = useAlarmRules(stationId).data ?? [];
-  const { kind } = getMetricStyle(history.metric);
+  const { kind } = METRICS[history.metric];
   const lines = buildLines(history);
   const hasBand = lines.some(line => line.points.some(({ low, high }) => low !== high));
   return (

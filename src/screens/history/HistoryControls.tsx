@@ -4,7 +4,7 @@ import type { HistoryMetric, HistoryRange } from '../../api/history';
 import { ChipGroup } from '../../components/ChipGroup';
 import { SegmentedControl } from '../../components/SegmentedControl';
 
-const METRICS = ['kwh', 'kw', 'flow', 'temp', 'level', 'rain_mm', 'soc'] as const;
+const METRIC_NAMES = ['kwh', 'kw', 'flow', 'temp', 'level', 'rain_mm', 'soc'] as const;
 const RANGES = ['day', 'week', 'month', 'year'] as const;
 
 interface HistoryControlsProps {
@@ -24,7 +24,7 @@ export const HistoryControls = memo(function HistoryControls({
   onRangeChange,
 }: HistoryControlsProps) {
   const { t } = useTranslation();
-  const metrics = METRICS.filter(name => name !== 'soc' || hasStorage);
+  const metrics = METRIC_NAMES.filter(name => name !== 'soc' || hasStorage);
   return (
     <>
       <ChipGroup

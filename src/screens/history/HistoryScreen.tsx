@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHistory, type History } from '../../api/history';
 import { useStation } from '../../api/stations';
@@ -5,13 +6,14 @@ import type { Station } from '../../api/types';
 import { getDisplayableData, QueryPlaceholder, QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
+import { isUnitMetric } from '../../events/metrics';
 import { getCalendarDate } from '../../format/times';
 import type { StackScreenProps } from '../../navigation/routes';
 import { EmptyHistory } from './EmptyHistory';
 import { ExportButton } from './ExportButton';
 import { HistoryChart } from './HistoryChart';
 import { HistoryControls } from './HistoryControls';
-import { isGenerationMetric, isUnitMetric } from './historyDisplay';
+import { isGenerationMetric } from './historyDisplay';
 import { formatPeriod } from './historyPeriods';
 import { HistoryStats } from './HistoryStats';
 import { MissingHeadNotice } from './MissingHeadNotice';
@@ -91,6 +93,8 @@ interface HistorySectionsProps {
 }
 
 function HistorySections({ history, station, createdDate }: HistorySectionsProps) {
+  // Up to 16 rows below the fold, which need not delay the chart.
+  const deferredHistory = useDeferredValue<History | null>(history, null);
   const { id, ratedKw, levelMin, levelMax, netHeadM } = station;
   return (
     <>
@@ -103,7 +107,9 @@ function HistorySections({ history, station, createdDate }: HistorySectionsProps
       {netHeadM === null && isGenerationMetric(history.metric) && (
         <MissingHeadNotice station={station} />
       )}
-      {history.units.length > 1 && <UnitSplit history={history} />}
+      {deferredHistory && deferredHistory.units.length > 1 && (
+        <UnitSplit history={deferredHistory} />
+      )}
     </>
   );
 }

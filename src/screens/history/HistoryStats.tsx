@@ -1,13 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import type { History } from '../../api/history';
 import { StatRow, StatTile } from '../../components/StatTile';
+import { METRICS } from '../../events/metrics';
 import { formatNumber, formatQuantityParts } from '../../format/quantities';
-import {
-  findExtreme,
-  formatRunningHours,
-  getMetricStyle,
-  isGenerationMetric,
-} from './historyDisplay';
+import { findExtreme, formatRunningHours, isGenerationMetric } from './historyDisplay';
 
 /** From here on, the volume in m³ no longer fits a tile. */
 const LARGE_VOLUME_M3 = 1e6;
@@ -19,7 +15,7 @@ export function HistoryStats({ history, hasHead }: { history: History; hasHead: 
   const renderExtreme = (label: string, edge: 'min' | 'max') => (
     <StatTile
       label={label}
-      {...formatQuantityParts(getMetricStyle(metric).kind, findExtreme(series, edge))}
+      {...formatQuantityParts(METRICS[metric].kind, findExtreme(series, edge))}
     />
   );
 

@@ -7,9 +7,10 @@ import { Readout } from '../../components/Readout';
 import { SectionLabel } from '../../components/SectionLabel';
 import { SummaryCard } from '../../components/SummaryCard';
 import { Text } from '../../components/Text';
+import { METRICS } from '../../events/metrics';
 import { formatQuantityParts, formatSpokenQuantity } from '../../format/quantities';
 import { sizes, spacing, typography } from '../../theme/tokens';
-import { describeChange, getMetricStyle } from './historyDisplay';
+import { describeChange } from './historyDisplay';
 
 interface PeriodSummaryProps {
   title: string;
@@ -22,7 +23,7 @@ interface PeriodSummaryProps {
 
 export function PeriodSummary({ title, metric, history, isLatest, onStep }: PeriodSummaryProps) {
   const { t } = useTranslation();
-  const { kind } = getMetricStyle(metric);
+  const { kind } = METRICS[metric];
   const value = history?.series.value;
   const headline = t(`history.headlines.${metric}`);
   const change = history && describeChange(history);

@@ -1,3 +1,5 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { History } from '../../api/history';
@@ -12,7 +14,11 @@ interface UnitChipsProps {
   onChange: (unitIds: string[]) => void;
 }
 
-export function UnitChips({ units, unitIds, onChange }: UnitChipsProps) {
+/** Compared by value, because each response repeats the same units. */
+const arePropsEqual = (previous: UnitChipsProps, next: UnitChipsProps) =>
+  replaceEqualDeep(previous, next) === previous;
+
+export const UnitChips = memo(function UnitChips({ units, unitIds, onChange }: UnitChipsProps) {
   const { t } = useTranslation();
   const toggleUnit = (unitId: string) => {
     const nextIds = unitIds.includes(unitId)
@@ -46,7 +52,7 @@ export function UnitChips({ units, unitIds, onChange }: UnitChipsProps) {
       ))}
     </ScrollView>
   );
-}
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   scroll: { flexGrow: 0, marginHorizontal: -sizes.gutter },

@@ -7,15 +7,17 @@ import { getExtent } from '../../components/charts/scales';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Readout } from '../../components/Readout';
 import { Text } from '../../components/Text';
+import { METRICS } from '../../events/metrics';
+import { joinLabels } from '../../format/joinLabels';
 import { formatQuantity, formatQuantityParts, formatSpokenQuantity } from '../../format/quantities';
 import { spacing } from '../../theme/tokens';
-import { findExtreme, formatRunningHours, formatUnitName, getMetricStyle } from './historyDisplay';
+import { findExtreme, formatRunningHours, formatUnitName } from './historyDisplay';
 
 /** Memoized, so that the station's live values do not render up to 16 rows again. */
 export const UnitSplit = memo(function UnitSplit({ history }: { history: History }) {
   const { t } = useTranslation();
   const { metric, units } = history;
-  const { kind, tone } = getMetricStyle(metric);
+  const { kind, tone } = METRICS[metric];
   const [, maximum] = getExtent(units.map(({ series }) => series.value));
 
   const describeUnit = ({ series, totals }: History['units'][number]) => {
@@ -25,12 +27,10 @@ export const UnitSplit = memo(function UnitSplit({ history }: { history: History
     if (totals.runningHours === 0) return t('history.unitIdle');
     const hours = formatRunningHours(totals.runningHours);
     const efficiency = formatQuantity('percent', totals.efficiencyPct);
-    return [
+    return joinLabels(
       totals.runningHours !== null && t('history.unitHours', { hours }),
       totals.efficiencyPct !== null && t('history.unitEfficiency', { value: efficiency }),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    );
   };
 
   return (

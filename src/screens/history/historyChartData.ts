@@ -6,11 +6,12 @@ import type { Bar } from '../../components/charts/bars';
 import type { LimitLine } from '../../components/charts/ChartAxes';
 import type { ChartPoint } from '../../components/charts/paths';
 import type { Series } from '../../components/charts/series';
+import { METRICS } from '../../events/metrics';
 import { formatQuantity } from '../../format/quantities';
 import { sumReadings } from '../../format/sumReadings';
 import { formatCalendarDate } from '../../format/times';
 import { i18n } from '../../i18n/i18n';
-import { formatUnitName, getMetricStyle } from './historyDisplay';
+import { formatUnitName } from './historyDisplay';
 
 /** More lines than this are unreadable on a phone, so the units are drawn together instead. */
 const UNIT_COLORS = ['temperature', 'info', 'storage'] as const;
@@ -91,7 +92,7 @@ export function buildLines({ metric, range, series, units }: History): Series[] 
     }));
   }
   const label = i18n.t(`history.metrics.${metric}`);
-  const color = getMetricStyle(metric).tone;
+  const color = METRICS[metric].tone;
   return [{ label, color, points: buildPoints(series), filled: range === 'day' }];
 }
 
@@ -108,7 +109,7 @@ export function buildLimits(
   const createLimit = (name: 'rated' | 'maximum' | 'minimum' | 'limit', value: number) => ({
     value,
     label: i18n.t(`history.chart.${name}`, {
-      value: formatQuantity(getMetricStyle(metric).kind, value),
+      value: formatQuantity(METRICS[metric].kind, value),
     }),
   });
   if (metric === 'level') {

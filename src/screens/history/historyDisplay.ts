@@ -2,21 +2,14 @@ import type { History, HistoryMetric, HistorySeries } from '../../api/history';
 import { getFiniteValues } from '../../components/charts/scales';
 import type { IconName } from '../../components/Icon';
 import { METRICS } from '../../events/metrics';
-import { formatNumber, formatQuantity, type QuantityKind } from '../../format/quantities';
+import { formatNumber, formatQuantity } from '../../format/quantities';
 import { formatCalendarDate } from '../../format/times';
 import { i18n } from '../../i18n/i18n';
-import type { Tone } from '../../theme/tokens';
 
 const MAX_NAMED_DATE_COUNT = 3;
 
 export const isTotalMetric = (metric: HistoryMetric) => metric === 'kwh' || metric === 'rain_mm';
 export const isGenerationMetric = (metric: HistoryMetric) => ['kwh', 'kw', 'flow'].includes(metric);
-export const isUnitMetric = (metric: HistoryMetric) =>
-  isGenerationMetric(metric) || metric === 'temp';
-
-export function getMetricStyle(metric: HistoryMetric): { kind: QuantityKind; tone: Tone } {
-  return metric === 'kwh' ? { kind: 'energy', tone: 'success' } : METRICS[metric];
-}
 
 export function formatUnitName({ name, retired }: History['availableUnits'][number]): string {
   return retired ? i18n.t('history.retiredUnit', { name }) : name;
@@ -53,7 +46,7 @@ function measureChange({ metric, series, previous }: History) {
   const text =
     metric === 'soc'
       ? i18n.t('history.change.points', { value: formatNumber(Math.abs(value), 1) })
-      : formatQuantity(getMetricStyle(metric).kind, Math.abs(value));
+      : formatQuantity(METRICS[metric].kind, Math.abs(value));
   return { value, text };
 }
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { HistoryMetric, HistoryRange, HistorySelection } from '../../api/history';
+import { isUnitMetric } from '../../events/metrics';
 import { addCalendarDays } from '../../format/times';
-import { isUnitMetric } from './historyDisplay';
 import { getAdjacentPeriodStart, getPeriodStart } from './historyPeriods';
 
 /** `today` is the station's date. */

@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useJoinOrganization } from '../../api/account';
 import type { User } from '../../api/types';
+import { CODE_INPUT_PROPS } from '../../components/codeInputProps';
 import { ListRow } from '../../components/ListRow';
-import { createRequiredText } from '../registration/registrationForm';
-import { TextEntrySheet } from './TextEntrySheet';
+import { TextEntrySheet } from '../../components/TextEntrySheet';
+import { createRequiredTextField } from '../../format/requiredText';
 
 /** An owner picks an organization per station. Staff belong to one, or join one. */
 export function OrganizationRow({ user }: { user: User }) {
@@ -49,14 +50,11 @@ export function OrganizationRow({ user }: { user: User }) {
         field={{
           label: t('registration.invitationCode'),
           hint: t('registration.dispatcherHint'),
-          placeholder: 'XXXXX-XXXXX-XXXXX-XXXXX',
-          autoCapitalize: 'characters',
-          autoComplete: 'off',
-          autoCorrect: false,
+          ...CODE_INPUT_PROPS,
         }}
-        schema={createRequiredText(t)}
+        schema={createRequiredTextField()}
         submitLabel={t('settings.organization.join')}
-        mutation={join}
+        onSubmit={join.mutateAsync}
       />
     </>
   );

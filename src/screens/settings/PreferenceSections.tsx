@@ -98,7 +98,9 @@ export function PreferenceSections({ saved, hasStations }: PreferenceSectionsPro
           icon="moon"
           tone="storage"
           title={t('notifications.quietHoursSwitch')}
-          subtitle={t('notifications.quietHoursHint')}
+          subtitle={t(
+            hasStations ? 'notifications.quietHoursHint' : 'settings.staffQuietHoursHint',
+          )}
           {...bindSwitch('quietHoursEnabled')}
         />
         {preferences.quietHoursEnabled && (

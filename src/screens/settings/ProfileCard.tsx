@@ -7,9 +7,9 @@ import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { IconSquare } from '../../components/IconSquare';
 import { Text } from '../../components/Text';
+import { TextEntrySheet } from '../../components/TextEntrySheet';
 import { spacing } from '../../theme/tokens';
 import { displayNameField } from '../registration/registrationForm';
-import { TextEntrySheet } from './TextEntrySheet';
 
 export function ProfileCard({ user, role }: { user: User; role: Role }) {
   const { t } = useTranslation();
@@ -36,7 +36,7 @@ export function ProfileCard({ user, role }: { user: User; role: Role }) {
         schema={displayNameField}
         savedText={user.displayName}
         submitLabel={t('common.save')}
-        mutation={update}
+        onSubmit={update.mutateAsync}
       />
     </Card>
   );

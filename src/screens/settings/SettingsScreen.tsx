@@ -7,22 +7,27 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { LANGUAGE_NAMES, LANGUAGES } from '../../i18n/i18n';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useAuthenticationStore } from '../../store/authentication';
+import { useNotificationStatusStore } from '../../store/notificationStatus';
 import { THEME_PREFERENCES, updatePreferences, usePreferencesStore } from '../../store/preferences';
 import { AccountActions } from './AccountActions';
 import { OrganizationRow } from './OrganizationRow';
 import { ProfileCard } from './ProfileCard';
+import { getReachability } from './reachability';
 import { ReachabilityCard } from './ReachabilityCard';
 
 export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
   const { t } = useTranslation();
   const user = useAuthenticationStore(state => state.user);
   const preferences = usePreferencesStore();
+  const isReachable = useNotificationStatusStore(
+    ({ status }) => status !== null && getReachability(status) === 'available',
+  );
   if (!user?.role) return null;
 
   return (
     <Screen title={t('common.tabs.Settings')}>
       <ProfileCard user={user} role={user.role} />
-      <ReachabilityCard user={user} />
+      {!isReachable && <ReachabilityCard user={user} />}
       <ListGroup>
         <ListRow
           icon="bell"

@@ -7,11 +7,17 @@ import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { SummaryCard } from '../../components/SummaryCard';
 import { Text } from '../../components/Text';
+import { joinLabels } from '../../format/joinLabels';
 import { formatQuantity } from '../../format/quantities';
 import { spacing } from '../../theme/tokens';
 import { useFetchTime } from './useFetchTime';
 import { useStationToday } from './useStationToday';
-import { formatRain, getAppearance, getCurrentConditions } from './weatherDisplay';
+import {
+  formatRain,
+  formatTemperatureRange,
+  getAppearance,
+  getCurrentConditions,
+} from './weatherDisplay';
 
 export function CurrentWeatherCard({ station, weather }: { station: Station; weather: Weather }) {
   const { t } = useTranslation();
@@ -25,10 +31,12 @@ export function CurrentWeatherCard({ station, weather }: { station: Station; wea
   }
   const { stale, current, rainTodayMm } = weather;
   const conditions = getCurrentConditions(weather, today);
-  const details = [
+  const todayForecast = weather.days.find(({ date }) => date === today);
+  const details = joinLabels(
     conditions && t(`weather.conditions.${conditions}`),
-    rainTodayMm && t('weather.rainToday', { rain: formatRain(rainTodayMm) }),
-  ].filter(Boolean);
+    todayForecast && formatTemperatureRange(todayForecast),
+    Boolean(rainTodayMm) && t('weather.rainToday', { rain: formatRain(rainTodayMm) }),
+  );
   return (
     <>
       {stale && <Notice icon="clock-rotate-left" message={t('weather.stale', { time })} />}
@@ -37,9 +45,7 @@ export function CurrentWeatherCard({ station, weather }: { station: Station; wea
           <Text variant="value" color="onSummary">
             {formatQuantity('temperature', current?.tempC)}
           </Text>
-          <Text color={stale ? 'onSummaryNeutral' : 'onSummarySecondary'}>
-            {details.join(' · ')}
-          </Text>
+          <Text color={stale ? 'onSummaryNeutral' : 'onSummarySecondary'}>{details}</Text>
         </View>
         <View>
           <Icon name={getAppearance(conditions).icon} size={44} color="onSummary" />

@@ -4,6 +4,7 @@ import type { Station } from '../../api/types';
 import { useWeather } from '../../api/weather';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { joinLabels } from '../../format/joinLabels';
 import { formatQuantity } from '../../format/quantities';
 import { useConnectionStore } from '../../store/connection';
 import { useFetchTime } from './useFetchTime';
@@ -20,12 +21,12 @@ export function WeatherStrip({ station }: { station: Station }) {
   const isOffline = useConnectionStore(state => state.status === 'disconnected');
   const conditions = weather && getCurrentConditions(weather, today);
   const tempC = weather?.current?.tempC;
-  const summary = [
+  const summary = joinLabels(
     tempC != null && formatQuantity('temperature', tempC),
     conditions && t(`weather.conditions.${conditions}`),
     weather && describeComingRain(weather.days, today),
     fetchTime && (weather?.stale || isOffline) && t('weather.staleStrip', { time: fetchTime }),
-  ].filter(Boolean);
+  );
   const { icon, tone } = getAppearance(conditions);
   return (
     <ListGroup>
@@ -33,7 +34,7 @@ export function WeatherStrip({ station }: { station: Station }) {
         icon={conditions ? icon : 'cloud-sun-rain'}
         tone={weather?.days.some(day => day.heavyRain && day.date >= today) ? 'warning' : tone}
         title={t('weather.title')}
-        subtitle={summary.join(' · ') || t('weather.openHint')}
+        subtitle={summary || t('weather.openHint')}
         onPress={() => navigation.navigate('Weather', { stationId: station.id })}
       />
     </ListGroup>
