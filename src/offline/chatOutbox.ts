@@ -1,10 +1,11 @@
 import uuid from 'react-native-uuid';
 import { applyChatMessage, invalidateChats } from '../api/chats';
 import { api } from '../api/client';
-import { getProblem, isRefusal } from '../api/errors';
+import { getProblem } from '../api/errors';
 import type { Problem } from '../api/types';
 import { useConnectionStore } from '../store/connection';
 import { getServerTime } from '../store/serverClock';
+import { isPermanentRefusal } from './isPermanentRefusal';
 import { createUserStore } from './userStore';
 
 export interface UnsentMessage {
@@ -72,7 +73,7 @@ export function removeUnsentMessage(messageId: string): void {
 }
 
 function recordFailure(messageId: string, error: unknown): void {
-  if (!isRefusal(error)) {
+  if (!isPermanentRefusal(error)) {
     return updateMessages(({ status }) => status === 'sending', { status: 'failed' });
   }
   updateMessages(({ id }) => id === messageId, { status: 'refused', refusal: getProblem(error) });

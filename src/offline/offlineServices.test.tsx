@@ -14,7 +14,7 @@ import { endSession, startSession } from '../store/authentication';
 import { updatePreferences } from '../store/preferences';
 import { saveChatDraft } from './chatOutbox';
 import { enqueueRepairRequest, getQueueItems } from './offlineQueue';
-import { saveDraft, submitDraft } from './orderDrafts';
+import { getDraft, saveDraft, submitDraft, submitReadingDrafts } from './orderDrafts';
 import { pickPhotos } from './photoFiles';
 
 const technician = createUser({ role: 'technician', orgId: 'organization-1' });
@@ -69,6 +69,19 @@ test('a half-typed reading does not remove the recorded one', async () => {
   submitDraft(order);
 
   expect(getQueueItems()).toEqual([]);
+});
+
+test('saving readings does not queue a note that is still too long', async () => {
+  const order = createOrder();
+  const { platform } = await startTechnician(order);
+  platform.setOnline(false);
+  const notes = 'x'.repeat(4001);
+  saveDraft(order.id, { notes, bearing_temperature_c: '61' });
+
+  submitReadingDrafts(order);
+
+  expect(getQueueItems()).toMatchObject([{ body: { type: 'reading', value: 61 } }]);
+  expect(getDraft(order.id)).toEqual({ notes });
 });
 
 test("an order's readings are fetched before the order is opened", async () => {

@@ -1,22 +1,19 @@
 import { isAxiosError } from 'axios';
 import { api } from '../api/client';
-import { getProblem, isRefusal } from '../api/errors';
+import { getProblem } from '../api/errors';
 import { storeOrder } from '../api/orderCache';
 import { queryClient } from '../api/queryClient';
+import { isPermanentRefusal } from './isPermanentRefusal';
 import { removeItem, updateItem } from './offlineQueue';
 import { MissingPhotoError, uploadPhoto } from './photoFiles';
 import { listPhotoKeys, type QueueItem, type RefusalReason } from './queueItems';
 
-/** An expired token, a timeout and a rate limit are no judgement on the item. */
-const TEMPORARY_STATUSES = [401, 408, 429];
-
 /** Undefined when a later attempt can succeed. */
 function getRefusalReason(error: unknown): RefusalReason | undefined {
   if (error instanceof MissingPhotoError) return 'photoMissing';
-  const status = (isAxiosError(error) && error.response?.status) || 0;
-  if (isRefusal(error) && !TEMPORARY_STATUSES.includes(status)) return getProblem(error);
+  if (isPermanentRefusal(error)) return getProblem(error);
   // A reverse proxy's own size limit.
-  return status === 413 ? 'tooLarge' : undefined;
+  return isAxiosError(error) && error.response?.status === 413 ? 'tooLarge' : undefined;
 }
 
 async function submitItem(item: QueueItem, signal: AbortSignal): Promise<void> {

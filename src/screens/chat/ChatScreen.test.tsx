@@ -53,6 +53,20 @@ test('keeps a refused message with its reason, and sends the next one', async ()
   expect(server.listRequests(POST_MESSAGE)).toHaveLength(2);
 });
 
+test('sends a rate-limited message before the next one', async () => {
+  const server = await renderChat({ [POST_MESSAGE]: createProblem(429, 'rate_limited') });
+  await sendText('First');
+  await screen.findByText(/Not sent yet/);
+
+  await sendText('Second');
+
+  await waitFor(() => expect(screen.getAllByText(/Not sent yet/)).toHaveLength(2));
+  expect(server.listRequests(POST_MESSAGE).map(({ body }) => body.text)).toEqual([
+    'First',
+    'First',
+  ]);
+});
+
 test('refetches the history when a live message leaves a gap', async () => {
   const server = await renderChat();
   server.routes[GET_MESSAGES] = createPage(3, 2, 1);

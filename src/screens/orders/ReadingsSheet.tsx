@@ -10,7 +10,12 @@ import { SIGNED_KEYBOARD } from '../../components/keyboardTypes';
 import { Sheet } from '../../components/Sheet';
 import { createNumberField } from '../../format/numberField';
 import { SITE_READING_CODES, SITE_READING_UNITS } from '../../format/siteReadings';
-import { getDraft, saveDraft, submitDraft, type OrderDraft } from '../../offline/orderDrafts';
+import {
+  getDraft,
+  saveDraft,
+  submitReadingDrafts,
+  type OrderDraft,
+} from '../../offline/orderDrafts';
 import { spacing } from '../../theme/tokens';
 
 const readingsSchema = Joi.object<OrderDraft>({ notes: Joi.any() }).pattern(
@@ -35,7 +40,7 @@ export function ReadingsSheet({ order, visible, onClose }: ReadingsSheetProps) {
     resolver: joiResolver(readingsSchema),
   });
   const saveReadings = handleSubmit(() => {
-    submitDraft(order);
+    submitReadingDrafts(order);
     onClose();
   });
 
