@@ -23,7 +23,7 @@ export const board = {
   sortAction: '{{sort}}. Change the order',
   empty: {
     title: 'All clear',
-    message: 'Requests from the stations you serve appear here the moment they are sent.',
+    message: 'New requests from the stations you serve appear here at once.',
     filtered: 'Nothing matches this filter',
     showAll: 'Show everything',
     action: 'Plan a patrol',
@@ -37,11 +37,13 @@ export const board = {
   createOrder: 'Create order',
   addOrder: 'Add an order',
   form: {
+    offline: 'No connection. Reconnect to save this order.',
     chooseStation: 'Choose a station',
     type: 'Type of work',
     unit: 'Unit',
     technician: 'Technician',
     chooseTechnician: 'Choose a technician',
+    allTechnicians: 'Show all {{total}} technicians',
     lightestFirst: 'Lightest workload first',
     noTechnicians: 'Your team has no technicians yet',
     inviteTechnician: 'Invite one with the technician invitation code.',

@@ -6,6 +6,7 @@ export const chat = {
   formerCompany: 'Former service company',
   moreStations: '{{name}} and {{count}} more',
   openWith: 'Chat with {{name}}',
+  openWithTechnician: 'Chat with the technician',
   message: 'Message',
   placeholder: 'Write a message',
   send: 'Send',
@@ -19,7 +20,7 @@ export const chat = {
     sending: 'Sending…',
     sent: 'Sent',
     read: 'Read',
-    failed: 'Not sent yet. It’s saved on this phone.',
+    failed: 'Not sent yet. Saved on this phone.',
     refused: 'Not sent. {{reason}}',
   },
   preview: {
@@ -46,11 +47,13 @@ export const chat = {
       label: 'All',
       emptyTitle: 'No chats yet',
       emptyMessage: 'Messages from station owners and your technicians appear here.',
+      emptyAction: 'Write to a technician',
     },
     unread: {
       label: 'Unread',
       emptyTitle: 'All caught up',
       emptyMessage: 'Your team has read every message.',
+      emptyAction: 'Show all chats',
     },
   },
   support: {

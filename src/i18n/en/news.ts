@@ -11,11 +11,12 @@ export const news = {
   unavailable: {
     title: 'This article is no longer available',
     message: 'It was withdrawn, or its publisher no longer works with you.',
+    action: 'Show all news',
   },
   editor: {
     title: 'Title',
     body: 'Text',
-    bodyHint: 'Plain text. Leave an empty line between paragraphs.',
+    bodyHint: 'Plain text. Each new line starts a paragraph.',
     tooLong: 'This has {{length}} characters. Shorten it to {{limit}}.',
     create: {
       title: 'New article',

@@ -1,8 +1,8 @@
 export const orders = {
   title: 'My orders',
   emptyTitle: 'No orders assigned',
-  emptyMessage:
-    'Work that your dispatcher assigns to you appears here, ready for use without signal.',
+  emptyMessage: 'New orders appear here, and work without signal.',
+  emptyAction: 'Message your dispatcher',
   join: {
     title: 'Join your service company',
     message: 'Its orders and chats appear once you enter the invitation code from a dispatcher.',
@@ -29,6 +29,12 @@ export const orders = {
   closedAt: 'Closed {{time}}',
   unsent: 'Not sent yet',
   detailTitle: 'Work order',
+  unavailable: {
+    title: 'This order is no longer yours',
+    message: 'It went to another technician, or the station was deleted. You needn’t go.',
+    action: 'Show my orders',
+  },
+  lastStep: 'Done',
   progress: 'Progress: {{status}}',
   call: 'Call {{name}}',
   openFailed: 'No app on this phone can open that.',
@@ -39,6 +45,7 @@ export const orders = {
   directions: 'Directions',
   openInMaps: 'Open in maps',
   liveValues: 'Live values',
+  liveValuesHint: 'Output, level and temperatures',
   noTechnician: 'Nobody assigned',
   startTrip: 'Start trip',
   arrive: 'Arrive',

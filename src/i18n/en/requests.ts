@@ -19,6 +19,7 @@ export const requests = {
   },
   actions: { repair: 'Report for repair', diagnosis: 'Request diagnosis' },
   sent: 'Sent',
+  queued: 'Saved on this phone. It sends by itself when you reconnect.',
   openedAge: 'Opened {{age}}',
   alreadyReported: 'Already reported',
   form: {

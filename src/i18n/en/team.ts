@@ -35,6 +35,7 @@ export const team = {
     done: 'The new code is ready',
   },
   removal: {
+    button: 'Remove',
     action: 'Remove {{name}}',
     title: 'Remove {{name}}?',
     technician:

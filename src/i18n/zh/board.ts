@@ -38,11 +38,13 @@ export const board: Translation<typeof english> = {
   createOrder: '创建工单',
   addOrder: '追加工单',
   form: {
+    offline: '当前无网络，联网后才能保存工单。',
     chooseStation: '选择电站',
     type: '作业类型',
     unit: '机组',
     technician: '技术员',
     chooseTechnician: '选择技术员',
+    allTechnicians: '查看全部 {{total}} 名技术员',
     lightestFirst: '工单少的排在前面',
     noTechnicians: '团队中还没有技术员',
     inviteTechnician: '请用技术员邀请码邀请。',
@@ -56,7 +58,7 @@ export const board: Translation<typeof english> = {
   workload: {
     none: '暂无未完成工单',
     open_other: '{{count}} 张未完成工单',
-    nextDue: '最近 {{date}} 截止',
+    nextDue: '最早{{date}}到期',
   },
   order: {
     request: '查看关联申请',

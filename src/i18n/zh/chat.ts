@@ -9,6 +9,7 @@ export const chat: Translation<typeof english> = {
   formerCompany: '原服务公司',
   moreStations: '{{name}}及另外 {{count}} 座电站',
   openWith: '与{{name}}对话',
+  openWithTechnician: '与技术员对话',
   message: '消息',
   placeholder: '输入消息',
   send: '发送',
@@ -48,8 +49,14 @@ export const chat: Translation<typeof english> = {
       label: '全部',
       emptyTitle: '暂无对话',
       emptyMessage: '电站业主和技术员发来的消息会显示在这里。',
+      emptyAction: '联系技术员',
     },
-    unread: { label: '未读', emptyTitle: '没有未读消息', emptyMessage: '团队已查看所有消息。' },
+    unread: {
+      label: '未读',
+      emptyTitle: '没有未读消息',
+      emptyMessage: '团队已查看所有消息。',
+      emptyAction: '显示全部对话',
+    },
   },
   support: {
     chat: '咨询服务公司',

@@ -11,11 +11,15 @@ export const news: Translation<typeof english> = {
     reader: '服务公司发布的行业资讯和运维建议会显示在这里。',
     publisher: '向客户和员工发布行业资讯和运维建议。',
   },
-  unavailable: { title: '文章已无法查看', message: '文章已被撤回，或发布方已不再与您合作。' },
+  unavailable: {
+    title: '文章已无法查看',
+    message: '文章已被撤回，或发布方已不再与您合作。',
+    action: '查看全部资讯',
+  },
   editor: {
     title: '标题',
     body: '正文',
-    bodyHint: '纯文本，段落之间请空一行。',
+    bodyHint: '纯文本，换行即分段。',
     tooLong: '现有 {{length}} 个字，请缩短到 {{limit}} 字以内。',
     create: {
       title: '新文章',

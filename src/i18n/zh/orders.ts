@@ -5,6 +5,7 @@ export const orders: Translation<typeof english> = {
   title: '我的工单',
   emptyTitle: '暂无工单',
   emptyMessage: '调度员派给您的工单会显示在这里，没有信号也能使用。',
+  emptyAction: '联系调度员',
   join: {
     title: '加入服务公司',
     message: '输入调度员提供的邀请码，即可查看工单和对话。',
@@ -30,6 +31,12 @@ export const orders: Translation<typeof english> = {
   closedAt: '{{time}} 结束',
   unsent: '尚未发送',
   detailTitle: '工单',
+  unavailable: {
+    title: '这张工单已不由您负责',
+    message: '工单已改派，或电站已删除，您无需前往。',
+    action: '查看我的工单',
+  },
+  lastStep: '已完成',
   progress: '进度：{{status}}',
   call: '致电{{name}}',
   openFailed: '本机没有可以打开它的应用。',
@@ -40,6 +47,7 @@ export const orders: Translation<typeof english> = {
   directions: '导航',
   openInMaps: '在地图中打开',
   liveValues: '实时数据',
+  liveValuesHint: '出力、水位和温度',
   noTechnician: '尚未指派',
   startTrip: '出发',
   arrive: '到达',

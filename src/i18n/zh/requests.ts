@@ -17,6 +17,7 @@ export const requests: Translation<typeof english> = {
   },
   actions: { repair: '一键报修', diagnosis: '申请远程诊断' },
   sent: '已发送',
+  queued: '已保存在本机，联网后自动发送。',
   openedAge: '{{age}}创建',
   alreadyReported: '已报修',
   form: {

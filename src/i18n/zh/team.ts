@@ -33,6 +33,7 @@ export const team: Translation<typeof english> = {
   },
   rotation: { action: '更换', title: '更换此码？', confirm: '确认更换', done: '新码已生成' },
   removal: {
+    button: '移除',
     action: '移除{{name}}',
     title: '移除{{name}}？',
     technician:

@@ -78,11 +78,13 @@ function Board() {
       scroll={false}
       action={
         <View style={styles.actions}>
-          <IconButton
-            icon={SORT_ICONS[sort]}
-            label={t('board.sortAction', { sort: t(`board.sorts.${sort}`) })}
-            onPress={toggleSort}
-          />
+          {hasWork && (
+            <IconButton
+              icon={SORT_ICONS[sort]}
+              label={t('board.sortAction', { sort: t(`board.sorts.${sort}`) })}
+              onPress={toggleSort}
+            />
+          )}
           <IconButton
             icon="users"
             label={t('team.title')}

@@ -58,6 +58,7 @@ export function CancelOrderButton({ order }: { order: WorkOrder }) {
           control={control}
           name="note"
           label={t('board.order.cancelNote')}
+          hint={t('requests.diagnosis.hint')}
           multiline
         />
       </ConfirmationSheet>

@@ -19,6 +19,7 @@ import { useServerClock } from '../../store/serverClock';
 import { formatOrderTitle, getOrderZone } from '../orders/orderDisplay';
 import { AssignmentFields } from './AssignmentFields';
 import { FormPlaceholder } from './FormPlaceholder';
+import { OfflineFormNotice } from './OfflineFormNotice';
 import { createAssignmentSchema, selectChangedValues, type AssignmentValues } from './orderForm';
 
 export function OrderChangeScreen({ route }: StackScreenProps<'OrderChange'>) {
@@ -73,6 +74,7 @@ function OrderChangeForm({ order }: { order: WorkOrder }) {
         </>
       }
     >
+      <OfflineFormNotice />
       <FormProvider {...form}>
         <AssignmentFields today={today} hasRequest={order.requestId !== null} />
       </FormProvider>

@@ -15,7 +15,6 @@ import { RequestErrorNotice } from '../../components/RequestErrorNotice';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { showToast } from '../../components/Toast';
-import { joinLabels } from '../../format/joinLabels';
 import { getCalendarDate } from '../../format/times';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useDiscardGuard } from '../../navigation/useDiscardGuard';
@@ -25,6 +24,7 @@ import { describeRequest } from '../requests/requestDisplay';
 import { UnitField } from '../requests/UnitField';
 import { AssignmentFields } from './AssignmentFields';
 import { FormPlaceholder } from './FormPlaceholder';
+import { OfflineFormNotice } from './OfflineFormNotice';
 import { createAssignmentSchema, createOrderValues, type OrderValues } from './orderForm';
 
 const ORDER_TYPES = ['repair', 'patrol', 'inspection'] as const;
@@ -93,7 +93,12 @@ function OrderForm({ station, request }: { station: Station; request?: RepairReq
         </>
       }
     >
-      {request && <RequestHeading request={request} />}
+      <OfflineFormNotice />
+      {request && (
+        <Card>
+          <CardHeading {...describeRequest(request)} />
+        </Card>
+      )}
       <Field label={t('board.form.type')}>
         <SegmentedControl
           label={t('board.form.type')}
@@ -115,14 +120,5 @@ function OrderForm({ station, request }: { station: Station; request?: RepairReq
       </FormProvider>
       {discardSheet}
     </Screen>
-  );
-}
-
-function RequestHeading({ request }: { request: RepairRequest }) {
-  const { message, ...heading } = describeRequest(request);
-  return (
-    <Card>
-      <CardHeading {...heading} subtitle={joinLabels(request.stationName, message)} />
-    </Card>
   );
 }

@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useWorkloads } from '../../api/dispatch';
 import { isOrderOpen, type WorkOrder } from '../../api/orderCache';
 import { refetchOrders, useOrder } from '../../api/orders';
-import { Banner } from '../../components/Banner';
+import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { getDisplayableData, QueryView } from '../../components/QueryView';
@@ -14,16 +12,17 @@ import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useAuthenticationStore } from '../../store/authentication';
+import { useServerClock } from '../../store/serverClock';
 import { ChatRow } from '../chat/ChatRow';
+import { CallButton } from '../orders/CallButton';
 import { ChecklistCard } from '../orders/ChecklistCard';
 import { FlaggedWork } from '../orders/FlaggedWork';
-import { openLink } from '../orders/openLink';
-import { OrderBriefing } from '../orders/OrderBriefing';
-import { formatOrderTitle, getOrderZone } from '../orders/orderDisplay';
+import { OrderInstructions, OrderRequest } from '../orders/OrderBriefing';
+import { OrderCancellation } from '../orders/OrderCancellation';
+import { formatOrderDate, formatOrderTitle, getOrderZone } from '../orders/orderDisplay';
 import { OrderSteps } from '../orders/OrderSteps';
 import { WorkReport } from '../orders/WorkReport';
 import { FollowUpLink } from '../requests/FollowUpLink';
-import { OrderStatusRow } from '../requests/OrderStatusRow';
 import { CancelOrderButton } from './CancelOrderButton';
 
 /** An order for those who do not work on it. A dispatcher can change and cancel it; the owner reads it. */
@@ -68,33 +67,27 @@ export function OrderOverviewScreen({ navigation, route }: StackScreenProps<'Ord
 function OverviewSections({ order, isDispatcher }: { order: WorkOrder; isDispatcher: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { cancellation, requestId, stationId } = order;
+  const { requestId, stationId } = order;
   return (
     <>
       <OrderSteps status={order.status} />
-      {cancellation && (
-        <Banner
-          icon="ban"
-          tone="critical"
-          title={t('orders.cancelled')}
-          message={cancellation.note || t(`orders.cancellationCauses.${cancellation.cause}`)}
-        />
-      )}
-      <Card>
-        <OrderStatusRow order={order} />
-      </Card>
+      <OrderCancellation order={order} />
+      <ListGroup>
+        <TechnicianRow order={order} />
+        {isDispatcher && order.technician && (
+          <ChatRow userId={order.technician.id} title={t('chat.openWithTechnician')} />
+        )}
+      </ListGroup>
       {order.followUpRequestId && <FollowUpLink requestId={order.followUpRequestId} />}
       <WorkReport report={order} zone={getOrderZone(order)} />
       <FlaggedWork order={order} />
-      <OrderBriefing order={order} />
+      <OrderInstructions order={order} />
+      <OrderRequest order={order} />
       {/* `WorkReport` shows the checklist from its first answer on. */}
       {isOrderOpen(order) && order.checklist.every(({ ok }) => ok === null) && (
         <ChecklistCard checklist={order.checklist} />
       )}
       <ListGroup>
-        {isDispatcher && order.technician && (
-          <ChatRow userId={order.technician.id} name={order.technician.displayName} />
-        )}
         {requestId && (
           <ListRow
             icon="list-check"
@@ -112,15 +105,20 @@ function OverviewSections({ order, isDispatcher }: { order: WorkOrder; isDispatc
   );
 }
 
-function CallTechnicianButton({ technicianId }: { technicianId: string | null }) {
+function TechnicianRow({ order }: { order: WorkOrder }) {
   const { t } = useTranslation();
-  const technician = useWorkloads().data?.find(({ id }) => id === technicianId);
-  if (!technician?.phone) return null;
+  const date = useServerClock(now => formatOrderDate(order, now));
   return (
-    <IconButton
-      icon="phone"
-      label={t('orders.call', { name: technician.displayName })}
-      onPress={() => openLink(`tel:${technician.phone}`)}
+    <ListRow
+      icon="helmet-safety"
+      tone={order.technician ? 'success' : 'warning'}
+      title={order.technician?.displayName ?? t('orders.noTechnician')}
+      subtitle={date}
+      trailing={order.overdue && <Badge icon="clock" tone="critical" label={t('board.overdue')} />}
     />
   );
+}
+
+function CallTechnicianButton({ technicianId }: { technicianId: string | null }) {
+  return <CallButton contact={useWorkloads().data?.find(({ id }) => id === technicianId)} />;
 }

@@ -5,6 +5,7 @@ import { useStations } from '../../api/stations';
 import { AlarmLevelBadge } from '../../components/AlarmLevelBadge';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
@@ -15,12 +16,17 @@ import { formatQuantity } from '../../format/quantities';
 import type { StackScreenProps } from '../../navigation/routes';
 import { sizes, spacing } from '../../theme/tokens';
 
+const MAX_STATIONS_WITHOUT_SEARCH = 8;
+
 /** The first step of an order without a request. */
 export function StationChoiceScreen({ navigation }: StackScreenProps<'OrderStationChoice'>) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
   const query = useStations(search);
+  const stations = query.data ?? [];
+  const hasSearch =
+    stations.length > MAX_STATIONS_WITHOUT_SEARCH || searchText !== '' || search !== '';
   return (
     <Screen
       title={t('board.newOrder')}
@@ -28,16 +34,18 @@ export function StationChoiceScreen({ navigation }: StackScreenProps<'OrderStati
       onBack={navigation.goBack}
       scroll={false}
     >
-      <View style={styles.search}>
-        <SearchField
-          value={searchText}
-          onChangeText={setSearchText}
-          placeholder={t('stations.search')}
-        />
-      </View>
+      {hasSearch && (
+        <View style={styles.search}>
+          <SearchField
+            value={searchText}
+            onChangeText={setSearchText}
+            placeholder={t('stations.search')}
+          />
+        </View>
+      )}
       <PagedList
         query={query}
-        items={query.data ?? []}
+        items={stations}
         renderItem={({ item }) => (
           <Card
             style={styles.card}
@@ -48,7 +56,13 @@ export function StationChoiceScreen({ navigation }: StackScreenProps<'OrderStati
               tone="water"
               title={item.name}
               subtitle={formatQuantity('power', item.ratedKw)}
-              trailing={item.worstAlarmLevel && <AlarmLevelBadge level={item.worstAlarmLevel} />}
+              trailing={
+                item.worstAlarmLevel ? (
+                  <AlarmLevelBadge level={item.worstAlarmLevel} />
+                ) : (
+                  <Icon name="chevron-right" size={12} color="tertiary" />
+                )
+              }
             />
           </Card>
         )}
@@ -67,6 +81,7 @@ export function StationChoiceScreen({ navigation }: StackScreenProps<'OrderStati
               icon="magnifying-glass"
               tone="neutral"
               title={t('components.noMatches', { search })}
+              action={{ label: t('components.clearSearch'), onPress: () => setSearchText('') }}
             />
           )
         }

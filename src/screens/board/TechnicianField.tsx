@@ -1,15 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useWorkloads } from '../../api/dispatch';
 import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
+import { OptionCard } from '../../components/OptionCard';
 import { RequestErrorNotice } from '../../components/RequestErrorNotice';
-import { SelectField } from '../../components/SelectField';
 import { SelectionSheet } from '../../components/SelectionSheet';
 import { Skeleton } from '../../components/Skeleton';
-import { radii, sizes } from '../../theme/tokens';
-import { listTechnicianOptions, sortByWorkload } from './orderForm';
+import { spacing } from '../../theme/tokens';
+import {
+  listInlineOptions,
+  listTechnicianOptions,
+  MAX_INLINE_OPTION_COUNT,
+  sortByWorkload,
+} from './orderForm';
 
 interface TechnicianFieldProps {
   value: string;
@@ -29,7 +36,7 @@ export function TechnicianField({ value, onChange, error }: TechnicianFieldProps
     return (
       <Field label={label} error={error}>
         <RequestErrorNotice error={query.error} onRetry={refetchWorkloads} />
-        {!query.error && <Skeleton height={sizes.control} radius={radii.full} />}
+        {!query.error && <Skeleton height={68} />}
       </Field>
     );
   }
@@ -48,18 +55,28 @@ export function TechnicianField({ value, onChange, error }: TechnicianFieldProps
   }
 
   const options = listTechnicianOptions(sortByWorkload(query.data));
-  const selectedOption = options.find(option => option.value === value);
-  const openSheet = () => setIsOpen(true);
   return (
-    <>
-      <SelectField
-        label={label}
-        value={selectedOption?.label}
-        placeholder={t('board.form.chooseTechnician')}
-        hint={selectedOption?.description}
-        error={error}
-        onPress={openSheet}
-      />
+    <Field label={label} error={error}>
+      <View role="radiogroup" aria-label={label} style={styles.options}>
+        {listInlineOptions(options, value).map(option => (
+          <OptionCard
+            key={option.value}
+            icon="helmet-safety"
+            title={option.label}
+            description={option.description}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </View>
+      {options.length > MAX_INLINE_OPTION_COUNT && (
+        <Button
+          size="small"
+          variant="text"
+          label={t('board.form.allTechnicians', { total: options.length })}
+          onPress={() => setIsOpen(true)}
+        />
+      )}
       <SelectionSheet
         visible={isOpen}
         onClose={() => setIsOpen(false)}
@@ -69,6 +86,8 @@ export function TechnicianField({ value, onChange, error }: TechnicianFieldProps
         value={value}
         onSelect={onChange}
       />
-    </>
+    </Field>
   );
 }
+
+const styles = StyleSheet.create({ options: { gap: spacing.sm } });

@@ -19,7 +19,8 @@ export function describeBoardItem({ request, order, stationName, unitName, sever
     } as const;
   }
   const { message, ...heading } = describeRequest(request);
-  return { ...heading, subtitle: joinLabels(stationName, order ? typeName : message) };
+  if (order) return { ...heading, subtitle: joinLabels(stationName, typeName) };
+  return { ...heading, subtitle: stationName, message };
 }
 
 /** "Unassigned" is rare, so it shows only while it has items or is selected. */

@@ -2,6 +2,7 @@ import { createRequest } from '../../../test/requestFactories';
 import {
   createOrderValues,
   describeWorkload,
+  listInlineOptions,
   selectChangedValues,
   sortByWorkload,
 } from './orderForm';
@@ -44,4 +45,15 @@ test('technicians are sorted by open orders, then by overdue orders', () => {
     createWorkload(0, 0, 'a'),
   ];
   expect(sortByWorkload(workloads).map(workload => workload.id)).toEqual(['a', 'b', 'c']);
+});
+
+test.each([
+  ['', 'abc'],
+  ['b', 'abc'],
+  ['e', 'abe'],
+])('with "%s" selected, the inline technicians are %s', (selectedValue, expectedValues) => {
+  const options = [...'abcde'].map(value => ({ value }));
+  expect(listInlineOptions(options, selectedValue).map(({ value }) => value)).toEqual([
+    ...expectedValues,
+  ]);
 });

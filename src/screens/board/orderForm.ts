@@ -8,6 +8,7 @@ import { addCalendarDays, formatCalendarDate } from '../../format/times';
 import { i18n } from '../../i18n/i18n';
 
 const DAYS_UNTIL_DUE = { critical: 0, warning: 1, routine: 7 };
+export const MAX_INLINE_OPTION_COUNT = 3;
 
 export interface AssignmentValues {
   technicianId: string;
@@ -71,4 +72,14 @@ export function sortByWorkload(workloads: readonly Workload[]): Workload[] {
   return [...workloads].sort(
     (a, b) => a.openOrderCount - b.openOrderCount || a.overdueOrderCount - b.overdueOrderCount,
   );
+}
+
+/** The first options. A selected option from further down replaces the last of them. */
+export function listInlineOptions<Option extends { value: string }>(
+  options: Option[],
+  selectedValue: string,
+) {
+  const selectedIndex = options.findIndex(option => option.value === selectedValue);
+  const lastIndex = Math.max(selectedIndex, MAX_INLINE_OPTION_COUNT - 1);
+  return options.filter((_, index) => index < MAX_INLINE_OPTION_COUNT - 1 || index === lastIndex);
 }

@@ -18,7 +18,7 @@ import { getViewerSide } from './chatTimeline';
 const AVATARS = {
   organization: { icon: 'headset', tone: 'success' },
   operator: { icon: 'water', tone: 'water' },
-  technician: { icon: 'helmet-safety', tone: 'temperature' },
+  technician: { icon: 'helmet-safety', tone: 'success' },
 } as const;
 
 function usePreview(chat: Chat, viewerId: string | undefined): string {
@@ -64,7 +64,7 @@ export function ChatCard({ chat }: { chat: Chat }) {
           size={44}
         />
         <View style={styles.text}>
-          <Text variant="heading" numberOfLines={1}>
+          <Text variant="bodyStrong" numberOfLines={2}>
             {peer.name}
           </Text>
           <Text variant="caption" color="secondary" numberOfLines={1}>
@@ -97,7 +97,7 @@ export function ChatCard({ chat }: { chat: Chat }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
-  time: { alignSelf: 'flex-start', paddingTop: 6 },
+  time: { alignSelf: 'flex-start', paddingTop: spacing.xs },
   count: {
     minWidth: 24,
     minHeight: 24,

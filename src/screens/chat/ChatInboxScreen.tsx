@@ -6,13 +6,14 @@ import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Skeleton } from '../../components/Skeleton';
+import type { TabScreenProps } from '../../navigation/routes';
 import { useAuthenticationStore } from '../../store/authentication';
 import { JoinOrganizationForm } from '../orders/JoinOrganizationForm';
 import { ChatCard } from './ChatCard';
 
 const FILTERS = ['all', 'unread'] as const;
 
-export function ChatInboxScreen() {
+export function ChatInboxScreen({ navigation }: TabScreenProps<'Chats'>) {
   const { t } = useTranslation();
   const hasOrganization = useAuthenticationStore(state => Boolean(state.user?.orgId));
   const [filter, setFilter] = useState<ChatFilter>('all');
@@ -46,6 +47,10 @@ export function ChatInboxScreen() {
             icon={filter === 'all' ? 'comments' : 'circle-check'}
             title={t(`chat.inbox.${filter}.emptyTitle`)}
             message={t(`chat.inbox.${filter}.emptyMessage`)}
+            action={{
+              label: t(`chat.inbox.${filter}.emptyAction`),
+              onPress: () => (filter === 'all' ? navigation.navigate('Team') : setFilter('all')),
+            }}
           />
         }
       />

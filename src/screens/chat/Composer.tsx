@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
+import { Input } from '../../components/Input';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { chatDraftStore, saveChatDraft, sendChatDraft } from '../../offline/chatOutbox';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { useTheme } from '../../theme/ThemeProvider';
-import { fonts, MAX_FONT_SCALE, sizes, spacing, typography } from '../../theme/tokens';
+import { sizes, spacing, typography } from '../../theme/tokens';
 
 const MAX_MESSAGE_LENGTH = 4000;
 const MAX_INPUT_HEIGHT = 144;
@@ -15,7 +15,6 @@ const MAX_INPUT_HEIGHT = 144;
 export function Composer({ chatId }: { chatId: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const draft = chatDraftStore.useStore(drafts => drafts[chatId] ?? '');
   const length = [...draft.trim()].length;
@@ -34,13 +33,10 @@ export function Composer({ chatId }: { chatId: string }) {
           <Text aria-hidden variant="bodyLarge" style={[styles.text, styles.sizer]}>
             {`${draft} `}
           </Text>
-          <TextInput
+          <Input
             multiline
             aria-label={t('chat.message')}
             placeholder={t('chat.placeholder')}
-            placeholderTextColor={colors.tertiary}
-            keyboardAppearance={scheme}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
             value={draft}
             onChangeText={text => saveChatDraft(chatId, text)}
             onFocus={() => setIsFocused(true)}
@@ -78,13 +74,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     position: 'absolute',
     width: '100%',
     height: '100%',
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-    includeFontPadding: false,
     textAlignVertical: 'top',
-    color: colors.primary,
-    fontFamily: fonts.regular,
-    fontSize: typography.bodyLarge.fontSize,
     lineHeight: typography.bodyLarge.lineHeight,
   },
 }));

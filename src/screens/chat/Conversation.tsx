@@ -80,7 +80,7 @@ export function Conversation({ chat }: { chat: Chat }) {
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: sizes.gutter },
+  notice: { paddingHorizontal: sizes.gutter, paddingBottom: spacing.xs },
   placeholder: { flexGrow: 1, justifyContent: 'flex-end', padding: sizes.gutter },
   footer: { gap: spacing.sm, paddingHorizontal: sizes.gutter, paddingTop: spacing.sm },
 });

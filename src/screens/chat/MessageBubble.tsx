@@ -9,12 +9,12 @@ import { radii, spacing } from '../../theme/tokens';
 import type { TimelineItem } from './chatTimeline';
 import { FailedMessageActions } from './FailedMessageActions';
 
-const STATUS_ICONS = {
-  sending: 'clock',
-  sent: 'check',
-  read: 'check-double',
-  failed: 'circle-exclamation',
-  refused: 'circle-exclamation',
+const STATUS_MARKS = {
+  sending: { icon: 'clock', color: 'tertiary' },
+  sent: { icon: 'check', color: 'tertiary' },
+  read: { icon: 'check-double', color: 'tertiary' },
+  failed: { icon: 'clock', color: 'warning' },
+  refused: { icon: 'circle-exclamation', color: 'critical' },
 } as const;
 
 export function MessageBubble({ item, zone }: { item: TimelineItem; zone: Zone }) {
@@ -23,7 +23,6 @@ export function MessageBubble({ item, zone }: { item: TimelineItem; zone: Zone }
   const { id, status, isOutgoing } = item;
   const hasFailed = status === 'failed' || status === 'refused';
   const isStoredOutgoing = isOutgoing && !hasFailed && status !== 'sending';
-  const statusColor = hasFailed ? 'critical' : 'tertiary';
   return (
     <View style={[styles.message, isOutgoing ? styles.outgoing : styles.incoming]}>
       {item.senderName ? (
@@ -36,7 +35,7 @@ export function MessageBubble({ item, zone }: { item: TimelineItem; zone: Zone }
           styles.bubble,
           isOutgoing ? styles.outgoingBubble : styles.incomingBubble,
           isStoredOutgoing && styles.storedBubble,
-          hasFailed && styles.failedBubble,
+          hasFailed && styles[`${status}Bubble`],
         ]}
       >
         <Text selectable color={isStoredOutgoing ? 'onBrand' : 'primary'} style={styles.text}>
@@ -48,8 +47,8 @@ export function MessageBubble({ item, zone }: { item: TimelineItem; zone: Zone }
       </View>
       {status && (
         <View aria-live={hasFailed ? 'polite' : 'off'} style={[styles.status, styles.caption]}>
-          <Icon name={STATUS_ICONS[status]} size={11} color={statusColor} />
-          <Text variant="caption" color={statusColor} style={styles.statusText}>
+          <Icon name={STATUS_MARKS[status].icon} size={11} color={STATUS_MARKS[status].color} />
+          <Text variant="caption" color={STATUS_MARKS[status].color} style={styles.statusText}>
             {t(`chat.status.${status}`, { reason: item.refusal && describeProblem(item.refusal) })}
           </Text>
         </View>
@@ -76,7 +75,8 @@ const useStyles = createThemedStyles(({ colors, tints }) => ({
   incomingBubble: { backgroundColor: colors.card, borderBottomLeftRadius: spacing.xs },
   outgoingBubble: { backgroundColor: tints.success, borderBottomRightRadius: spacing.xs },
   storedBubble: { backgroundColor: colors.brand, borderColor: colors.brand },
-  failedBubble: { backgroundColor: tints.critical, borderColor: tints.critical },
+  failedBubble: { backgroundColor: tints.warning, borderColor: tints.warning },
+  refusedBubble: { backgroundColor: tints.critical, borderColor: tints.critical },
   text: { alignSelf: 'stretch' },
   caption: { paddingHorizontal: spacing.xs },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '100%' },

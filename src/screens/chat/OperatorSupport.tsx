@@ -2,24 +2,30 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { invalidateChats, useChats } from '../../api/chats';
+import { useRequests } from '../../api/repairRequests';
 import { useStations } from '../../api/stations';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
+import { QueueNotice } from '../../components/queue/QueueNotice';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Skeleton } from '../../components/Skeleton';
 import { spacing } from '../../theme/tokens';
+import { RequestCard } from '../requests/RequestCard';
 import { ChatCard } from './ChatCard';
 import { useServiceCodeSheet } from './useServiceCodeSheet';
+
+const MAX_REQUEST_COUNT = 5;
 
 export function OperatorSupport() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const chats = useChats();
   const stations = useStations();
+  const activeRequests = useRequests({ status: 'active' });
   const { serviceCodeSheet, askForServiceCode } = useServiceCodeSheet();
   const unservedStation = stations.data?.find(station => station.serviceOrganizationId === null);
   const hasNoStations = stations.data?.length === 0;
@@ -28,8 +34,9 @@ export function OperatorSupport() {
   return (
     <Screen
       title={t('common.tabs.Support')}
-      onRefresh={() => Promise.all([chats.refetch(), stations.refetch()])}
+      onRefresh={() => Promise.all([chats.refetch(), stations.refetch(), activeRequests.refetch()])}
     >
+      <QueueNotice />
       <SectionLabel style={styles.label}>{t('chat.support.chat')}</SectionLabel>
       <QueryView query={chats} skeleton={<Skeleton height={120} />}>
         {items => items.map(chat => <ChatCard key={chat.id} chat={chat} />)}
@@ -76,6 +83,12 @@ export function OperatorSupport() {
           </ListGroup>
         </>
       )}
+      {activeRequests.data?.length ? (
+        <SectionLabel style={styles.label}>{t('requests.filters.active')}</SectionLabel>
+      ) : null}
+      {activeRequests.data?.slice(0, MAX_REQUEST_COUNT).map(request => (
+        <RequestCard key={request.id} request={request} />
+      ))}
       {serviceCodeSheet}
     </Screen>
   );

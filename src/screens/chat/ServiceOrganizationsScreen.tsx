@@ -41,6 +41,11 @@ export function ServiceOrganizationsScreen({
             icon="water"
             title={t('chat.support.noStations')}
             message={t('chat.support.noStationsMessage')}
+            action={{
+              label: t('stations.add'),
+              icon: 'plus',
+              onPress: () => navigation.navigate('StationForm'),
+            }}
           />
         }
       />

@@ -8,6 +8,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { SummaryCard } from '../../components/SummaryCard';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme/tokens';
+import { splitParagraphs } from './splitParagraphs';
 import { useByline } from './useByline';
 
 const EXCERPT_LENGTH = 300;
@@ -16,7 +17,7 @@ export function NewsCard({ item, isLatest }: { item: NewsItem; isLatest: boolean
   const { t } = useTranslation();
   const navigation = useNavigation();
   const byline = useByline(item);
-  const excerpt = item.body.slice(0, EXCERPT_LENGTH).replace(/\s+/g, ' ');
+  const [excerpt] = splitParagraphs(item.body.slice(0, EXCERPT_LENGTH));
   const button = {
     'aria-label': `${item.title}, ${byline}`,
     onPress: () => navigation.navigate('NewsDetail', { newsId: item.id }),

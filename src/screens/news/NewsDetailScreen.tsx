@@ -17,6 +17,7 @@ import { formatDateTime, getDeviceZone } from '../../format/times';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useServerClock } from '../../store/serverClock';
 import { radii, spacing } from '../../theme/tokens';
+import { splitParagraphs } from './splitParagraphs';
 import { useByline } from './useByline';
 
 export function NewsDetailScreen({ navigation, route }: StackScreenProps<'NewsDetail'>) {
@@ -45,6 +46,10 @@ export function NewsDetailScreen({ navigation, route }: StackScreenProps<'NewsDe
           tone="neutral"
           title={t('news.unavailable.title')}
           message={t('news.unavailable.message')}
+          action={{
+            label: t('news.unavailable.action'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'News' }),
+          }}
         />
       ) : (
         <QueryView query={query} skeleton={<ArticleSkeleton />}>
@@ -90,9 +95,13 @@ function Article({ item }: { item: NewsItem }) {
         {byline}
       </Text>
       {editedTime ? <Badge icon="pen" label={t('news.edited', { time: editedTime })} /> : null}
-      <Text selectable variant="bodyLarge" style={styles.body}>
-        {item.body}
-      </Text>
+      <View style={styles.body}>
+        {splitParagraphs(item.body).map((paragraph, index) => (
+          <Text key={index} selectable variant="bodyLarge">
+            {paragraph}
+          </Text>
+        ))}
+      </View>
     </View>
   );
 }
@@ -109,5 +118,5 @@ function ArticleSkeleton() {
 
 const styles = StyleSheet.create({
   article: { gap: spacing.sm, padding: spacing.xs, paddingBottom: spacing.lg },
-  body: { marginTop: spacing.md, lineHeight: 26 },
+  body: { marginTop: spacing.md, gap: spacing.md },
 });

@@ -1,4 +1,5 @@
 import type { NewsItem } from '../../api/news';
+import { joinLabels } from '../../format/joinLabels';
 import { getCalendarDate, getDeviceZone } from '../../format/times';
 import { useServerClock } from '../../store/serverClock';
 import { formatDayLabel } from '../chat/chatTimeline';
@@ -9,5 +10,5 @@ export function useByline({ publishedAt, organizationName }: NewsItem): string {
     const zone = getDeviceZone();
     return formatDayLabel(getCalendarDate(publishedAt, zone), getCalendarDate(now, zone));
   });
-  return `${day} · ${organizationName}`;
+  return joinLabels(day, organizationName);
 }

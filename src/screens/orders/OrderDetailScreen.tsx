@@ -1,20 +1,28 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
+import { getProblem } from '../../api/errors';
 import { isOrderOpen } from '../../api/orderCache';
 import { refetchOrders, useOrder } from '../../api/orders';
-import { IconButton } from '../../components/IconButton';
-import { CachedNotice, getDisplayableData, QueryPlaceholder } from '../../components/QueryView';
+import { EmptyState } from '../../components/EmptyState';
+import {
+  CachedNotice,
+  getDisplayableData,
+  QueryPlaceholder,
+  type QueryState,
+} from '../../components/QueryView';
 import { QueueNotice, SENDING_NOTICE_DELAY_MS } from '../../components/queue/QueueNotice';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { useDebouncedValue } from '../../components/useDebouncedValue';
+import { joinLabels } from '../../format/joinLabels';
 import type { StackScreenProps } from '../../navigation/routes';
 import { applyQueuedUpdates, listUnsentUpdates } from '../../offline/applyQueuedUpdates';
 import { useQueueItems } from '../../offline/offlineQueue';
 import { useServerClock } from '../../store/serverClock';
+import { CallButton } from './CallButton';
 import { NoteSheet } from './NoteSheet';
-import { openLink } from './openLink';
 import { OrderActions } from './OrderActions';
 import { formatOrderDate, formatOrderTitle } from './orderDisplay';
 import { OrderSections } from './OrderSections';
@@ -35,7 +43,6 @@ export function OrderDetailScreen({ navigation, route }: StackScreenProps<'Order
   const isDelayed =
     useDebouncedValue(hasUnsentUpdates, SENDING_NOTICE_DELAY_MS) && hasUnsentUpdates;
   const isOpen = order !== undefined && isOrderOpen(order);
-  const owner = order?.owner;
 
   // The outcome of a completed or cancelled order is at the top.
   const scrollRef = useRef<ScrollView>(null);
@@ -46,19 +53,11 @@ export function OrderDetailScreen({ navigation, route }: StackScreenProps<'Order
   return (
     <Screen
       title={order ? formatOrderTitle(order) : t('orders.detailTitle')}
-      subtitle={order && `${order.station.name} · ${isDelayed ? t('orders.unsent') : date}`}
+      subtitle={order && joinLabels(order.station.name, isDelayed ? t('orders.unsent') : date)}
       onBack={navigation.goBack}
       scrollRef={scrollRef}
       onRefresh={refetchOrders}
-      action={
-        owner?.phone && (
-          <IconButton
-            icon="phone"
-            label={t('orders.call', { name: owner.displayName })}
-            onPress={() => openLink(`tel:${owner.phone}`)}
-          />
-        )
-      }
+      action={<CallButton contact={order?.owner} />}
       footer={isOpen && <OrderActions order={order} onComplete={() => openNoteSheet(true)} />}
     >
       <QueueNotice orderId={orderId} hideWhileSending={isOpen} />
@@ -74,8 +73,29 @@ export function OrderDetailScreen({ navigation, route }: StackScreenProps<'Order
           />
         </>
       ) : (
-        <QueryPlaceholder query={query} skeleton={skeleton} />
+        <OrderPlaceholder query={query} />
       )}
     </Screen>
+  );
+}
+
+/** A reassigned order answers 404, and its notification still opens this screen. */
+function OrderPlaceholder({ query }: { query: QueryState<unknown> }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (getProblem(query.error)?.status !== 404) {
+    return <QueryPlaceholder query={query} skeleton={skeleton} />;
+  }
+  return (
+    <EmptyState
+      icon="right-left"
+      tone="neutral"
+      title={t('orders.unavailable.title')}
+      message={t('orders.unavailable.message')}
+      action={{
+        label: t('orders.unavailable.action'),
+        onPress: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Orders' })),
+      }}
+    />
   );
 }

@@ -97,6 +97,10 @@ function OrderList() {
           icon="clipboard-list"
           title={t('orders.emptyTitle')}
           message={t('orders.emptyMessage')}
+          action={{
+            label: t('orders.emptyAction'),
+            onPress: () => navigation.navigate('Tabs', { screen: 'Support' }),
+          }}
         />
       }
       getItemType={row => (row.order ? 'order' : 'heading')}

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { isOrderOpen, type WorkOrder } from '../../api/orderCache';
-import { Banner } from '../../components/Banner';
 import { Notice } from '../../components/Notice';
 import { useQueueActivity } from '../../offline/offlineQueue';
 import { OwnLocksCard } from '../lockout/OwnLocksCard';
 import { ArrivalCard } from './ArrivalCard';
 import { ChecklistCard } from './ChecklistCard';
 import { FlaggedWork } from './FlaggedWork';
-import { OrderBriefing } from './OrderBriefing';
+import { OrderInstructions, OrderRequest } from './OrderBriefing';
+import { OrderCancellation } from './OrderCancellation';
 import { getOrderZone } from './orderDisplay';
 import { OrderLockout } from './OrderLockout';
 import { OrderReadings } from './OrderReadings';
@@ -20,24 +20,17 @@ export function OrderSections({ order, onEditNote }: { order: WorkOrder; onEditN
   const { t } = useTranslation();
   const isLocating = useQueueActivity(activity => activity.heldIds.length > 0);
   const zone = getOrderZone(order);
-  const { cancellation } = order;
 
   if (!isOrderOpen(order)) {
     return (
       <>
         <OrderSteps status={order.status} />
-        {cancellation && (
-          <Banner
-            icon="ban"
-            tone="critical"
-            title={t('orders.cancelled')}
-            message={cancellation.note || t(`orders.cancellationCauses.${cancellation.cause}`)}
-          />
-        )}
+        <OrderCancellation order={order} />
         {order.followUpRequestId && <Notice tone="info" message={t('orders.followUpOpened')} />}
         <OwnLocksCard />
         <WorkReport report={order} zone={zone} />
-        <OrderBriefing order={order} />
+        <OrderInstructions order={order} />
+        <OrderRequest order={order} />
         <FlaggedWork order={order} />
       </>
     );
@@ -45,16 +38,18 @@ export function OrderSections({ order, onEditNote }: { order: WorkOrder; onEditN
   return (
     <>
       <OrderSteps status={order.status} />
-      <OrderBriefing order={order} />
+      <OrderInstructions order={order} />
       {order.status === 'on_site' ? (
         <>
           <OrderLockout order={order} />
           <SiteWork order={order} onEditNote={onEditNote} />
           <ArrivalCard arrival={order} zone={zone} isLocating={isLocating} />
+          <OrderRequest order={order} />
           <StationLinks order={order} />
         </>
       ) : (
         <>
+          <OrderRequest order={order} />
           <StationLinks order={order} />
           <OrderLockout order={order} />
           <ChecklistCard checklist={order.checklist} hint={t('orders.checklistLocked')} />

@@ -49,7 +49,7 @@ export function OrderSteps({ status }: { status: WorkOrder['status'] }) {
             variant={index === currentIndex ? 'captionStrong' : 'caption'}
             color={index === currentIndex ? 'primary' : 'secondary'}
           >
-            {t(`orders.statuses.${step}`)}
+            {t(step === 'completed' ? 'orders.lastStep' : `orders.statuses.${step}`)}
           </Text>
         </View>
       ))}

@@ -24,7 +24,7 @@ export function StationLinks({ order: { station, stationId } }: { order: WorkOrd
         icon="bolt"
         tone="success"
         title={t('orders.liveValues')}
-        subtitle={station.name}
+        subtitle={t('orders.liveValuesHint')}
         onPress={() => navigation.navigate('Dashboard', { stationId })}
       />
     </ListGroup>

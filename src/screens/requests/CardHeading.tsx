@@ -8,11 +8,12 @@ interface CardHeadingProps {
   icon: IconName;
   tone: Tone;
   title: string;
-  subtitle: string;
+  subtitle?: string;
+  message?: string;
 }
 
-/** Unlike `ListRow`, it truncates, because the subtitle can quote a note of 4,000 characters. */
-export function CardHeading({ icon, tone, title, subtitle }: CardHeadingProps) {
+/** Unlike `ListRow`, it truncates, because `message` can quote a note of 4,000 characters. */
+export function CardHeading({ icon, tone, title, subtitle, message }: CardHeadingProps) {
   return (
     <View style={styles.row}>
       <IconSquare icon={icon} tone={tone} />
@@ -20,9 +21,16 @@ export function CardHeading({ icon, tone, title, subtitle }: CardHeadingProps) {
         <Text variant="bodyStrong" numberOfLines={2}>
           {title}
         </Text>
-        <Text variant="caption" color="secondary" numberOfLines={2}>
-          {subtitle}
-        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="secondary">
+            {subtitle}
+          </Text>
+        ) : null}
+        {message ? (
+          <Text color="secondary" numberOfLines={2}>
+            {message}
+          </Text>
+        ) : null}
       </View>
     </View>
   );
@@ -30,5 +38,5 @@ export function CardHeading({ icon, tone, title, subtitle }: CardHeadingProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, justifyContent: 'center', gap: 2 },
 });

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import type { RepairRequest } from '../../api/repairRequests';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { Text } from '../../components/Text';
 import { spacing } from '../../theme/tokens';
 import { AgeLabel } from './AgeLabel';
 import { CardHeading } from './CardHeading';
@@ -15,15 +14,9 @@ export function RequestCard({ request }: { request: RepairRequest }) {
   // Subscribes to language changes, which `describeRequest` depends on.
   useTranslation();
   const navigation = useNavigation();
-  const { message, ...heading } = describeRequest(request);
   return (
     <Card onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}>
-      <CardHeading {...heading} subtitle={request.stationName} />
-      {message ? (
-        <Text color="secondary" numberOfLines={2}>
-          {message}
-        </Text>
-      ) : null}
+      <CardHeading {...describeRequest(request)} subtitle={request.stationName} />
       <View style={styles.footer}>
         <Badge {...getStatusBadge(request)} />
         <AgeLabel instant={request.createdAt} isQualified={request.status !== 'open'} />

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { useRequest, type RequestDetail } from '../../api/repairRequests';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
 import { getDisplayableData, QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
@@ -13,7 +12,7 @@ import { joinLabels } from '../../format/joinLabels';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useAuthenticationStore } from '../../store/authentication';
 import { sizes, spacing } from '../../theme/tokens';
-import { openLink } from '../orders/openLink';
+import { CallButton } from '../orders/CallButton';
 import { AgeLabel } from './AgeLabel';
 import { DiagnosisSheet } from './DiagnosisSheet';
 import { getRequestZone, getStatusBadge } from './requestDisplay';
@@ -25,23 +24,14 @@ export function RequestDetailScreen({ navigation, route }: StackScreenProps<'Req
   const request = getDisplayableData(query);
   const isDispatcher = useAuthenticationStore(state => state.user?.role === 'dispatcher');
   const [isDiagnosing, setIsDiagnosing] = useState(false);
-  const owner = isDispatcher ? request?.owner : undefined;
   const Sections = isDispatcher ? DispatcherSections : OwnerSections;
   return (
     <Screen
       title={t(request ? `requests.kinds.${request.kind}` : 'requests.detailTitle')}
-      subtitle={request && joinLabels(request.stationName, request.unitName, owner?.displayName)}
+      subtitle={request && joinLabels(request.stationName, request.unitName)}
       onBack={navigation.goBack}
       onRefresh={query.refetch}
-      action={
-        owner?.phone && (
-          <IconButton
-            icon="phone"
-            label={t('orders.call', { name: owner.displayName })}
-            onPress={() => openLink(`tel:${owner.phone}`)}
-          />
-        )
-      }
+      action={isDispatcher && <CallButton contact={request?.owner} />}
       footer={
         isDispatcher &&
         request &&

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useRequests } from '../../api/repairRequests';
 import { ChipGroup } from '../../components/ChipGroup';
 import { EmptyState } from '../../components/EmptyState';
-import { Notice } from '../../components/Notice';
 import { PagedList } from '../../components/PagedList';
 import { QueueItemCard } from '../../components/queue/QueueItemCard';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Skeleton } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useQueueItems } from '../../offline/offlineQueue';
 import { useConnectionStore } from '../../store/connection';
@@ -39,6 +39,7 @@ export function RequestListScreen({ navigation }: StackScreenProps<'RequestList'
         onChange={setFilter}
       />
       {hasQueuedItems && <SectionLabel>{t('orders.unsent')}</SectionLabel>}
+      {hasQueuedItems && isOffline && <Text color="secondary">{t('requests.queued')}</Text>}
       {queuedItems.map(item => (
         <QueueItemCard key={item.body.id} item={item} />
       ))}
@@ -49,7 +50,6 @@ export function RequestListScreen({ navigation }: StackScreenProps<'RequestList'
   if (isOffline && hasQueuedItems && !query.data) {
     return (
       <Screen title={t('requests.title')} onBack={navigation.goBack} onRefresh={query.refetch}>
-        <Notice icon="cloud-arrow-up" message={t('requests.form.offline')} />
         {header}
       </Screen>
     );

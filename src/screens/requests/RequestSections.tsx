@@ -4,12 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isOrderOpen } from '../../api/orderCache';
 import type { RequestDetail } from '../../api/repairRequests';
-import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { PhotoGrid } from '../../components/photos/PhotoGrid';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
 import { joinLabels } from '../../format/joinLabels';
@@ -17,7 +15,8 @@ import { spacing } from '../../theme/tokens';
 import { ChatRow } from '../chat/ChatRow';
 import { DiagnosisLink } from '../diagnosis/DiagnosisLink';
 import { NoteCard } from '../orders/NoteCard';
-import { listCheckNames, ORDER_TYPE_ICONS } from '../orders/orderDisplay';
+import { FailedChecks, RequestSubmission } from '../orders/OrderBriefing';
+import { ORDER_TYPE_ICONS } from '../orders/orderDisplay';
 import { WorkReport } from '../orders/WorkReport';
 import { CloseRequestButton } from './CloseRequestButton';
 import { FollowUpLink } from './FollowUpLink';
@@ -32,17 +31,17 @@ interface RequestProps {
   request: RequestDetail;
 }
 
-/** For the owner: the answer and the progress come first. */
+/** For the owner: the outcome and the progress come before what they reported themselves. */
 export function OwnerSections({ request }: RequestProps) {
   const { t } = useTranslation();
   return (
     <>
-      <Cause request={request} />
+      <Reports request={request} />
       <Response request={request} />
       <UnitLink request={request} />
       <RequestTimeline request={request} zone={getRequestZone(request)} />
-      <Submission request={request} title={t('requests.yourNote')} />
-      <Reports request={request} />
+      <Cause request={request} />
+      <RequestSubmission request={request} title={t('requests.yourNote')} />
       <CloseRequestButton request={request} isDispatcher={false} />
     </>
   );
@@ -54,9 +53,12 @@ export function DispatcherSections({ request }: RequestProps) {
   return (
     <>
       <Cause request={request} />
-      <Submission request={request} title={t('orders.request')} />
+      <RequestSubmission request={request} title={t('orders.request')} />
       <ListGroup>
-        <ChatRow userId={request.ownerId} name={request.owner.displayName} />
+        <ChatRow
+          userId={request.ownerId}
+          title={t('chat.openWith', { name: request.owner.displayName })}
+        />
       </ListGroup>
       <Response request={request} />
       <RequestReadings request={request} readings={request.readings} />
@@ -68,24 +70,13 @@ export function DispatcherSections({ request }: RequestProps) {
   );
 }
 
-function Cause({ request: { event, failedItems } }: RequestProps) {
-  const { t } = useTranslation();
-  if (event) {
-    return (
-      <>
-        <RequestAlarm event={event} isLink />
-        <DiagnosisLink eventId={event.id} />
-      </>
-    );
-  }
-  if (failedItems.length === 0) return null;
+function Cause({ request }: RequestProps) {
+  if (!request.event) return <FailedChecks request={request} />;
   return (
-    <Banner
-      icon="list-check"
-      tone="warning"
-      title={t('orders.followUp')}
-      message={listCheckNames(failedItems).join('\n')}
-    />
+    <>
+      <RequestAlarm event={request.event} isLink />
+      <DiagnosisLink eventId={request.event.id} />
+    </>
   );
 }
 
@@ -102,15 +93,6 @@ function UnitLink({ request: { stationId, unitId, unitName } }: RequestProps) {
         onPress={() => navigation.navigate('UnitDetail', { stationId, unitId })}
       />
     </ListGroup>
-  );
-}
-
-function Submission({ request: { note, photoKeys }, title }: RequestProps & { title: string }) {
-  if (note === '' && photoKeys.length === 0) return null;
-  return (
-    <NoteCard icon="comment" title={title} text={note}>
-      <PhotoGrid photoKeys={photoKeys} />
-    </NoteCard>
   );
 }
 

@@ -1,29 +1,20 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useWorkloads } from '../../api/dispatch';
 import { describeError } from '../../api/errors';
 import { useMembers, useRemoveMember, type Member } from '../../api/organization';
-import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { EmptyState } from '../../components/EmptyState';
-import { Icon } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
 import { Skeleton } from '../../components/Skeleton';
-import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
-import { useAuthenticationStore } from '../../store/authentication';
-import { spacing } from '../../theme/tokens';
-
-const getStaffRole = (member: Member) =>
-  member.role === 'dispatcher' ? 'dispatcher' : 'technician';
+import { getStaffRole, MemberCard } from './MemberCard';
 
 export function MemberList({ onInvite }: { onInvite: () => void }) {
   const { t } = useTranslation();
   const query = useMembers();
+  const workloads = useWorkloads().data;
   const removal = useRemoveMember();
   const [selectedMember, setSelectedMember] = useState<Member>();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -50,10 +41,14 @@ export function MemberList({ onInvite }: { onInvite: () => void }) {
           <Button variant="outline" icon="user-plus" label={t('team.invite')} onPress={onInvite} />
         }
         renderItem={({ item }) => (
-          <MemberCard member={item} onRemove={() => openConfirmation(item)} />
+          <MemberCard
+            member={item}
+            workload={workloads?.find(({ id }) => id === item.id)}
+            onRemove={() => openConfirmation(item)}
+          />
         )}
         skeleton={[0, 1, 2].map(index => (
-          <Skeleton key={index} height={92} />
+          <Skeleton key={index} height={124} />
         ))}
         empty={<EmptyState icon="users" title={t('team.empty')} />}
       />
@@ -73,42 +68,3 @@ export function MemberList({ onInvite }: { onInvite: () => void }) {
     </>
   );
 }
-
-function MemberCard({ member, onRemove }: { member: Member; onRemove: () => void }) {
-  const { t } = useTranslation();
-  const isSelf = useAuthenticationStore(state => state.user?.id === member.id);
-  const role = getStaffRole(member);
-  return (
-    <Card style={styles.card}>
-      <ListRow
-        icon={role === 'dispatcher' ? 'headset' : 'helmet-safety'}
-        tone={role === 'dispatcher' ? 'info' : 'success'}
-        title={member.displayName}
-        subtitle={t(`common.roles.${role}`)}
-        trailing={
-          isSelf ? (
-            <Badge label={t('team.you')} />
-          ) : (
-            <IconButton
-              icon="user-minus"
-              label={t('team.removal.action', { name: member.displayName })}
-              onPress={onRemove}
-            />
-          )
-        }
-      />
-      <View style={styles.contact}>
-        <Icon name={member.phone ? 'phone' : 'envelope'} size={12} color="tertiary" />
-        <Text selectable variant="caption" color="secondary" style={styles.address}>
-          {member.phone ?? member.email}
-        </Text>
-      </View>
-    </Card>
-  );
-}
-
-const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.md, gap: spacing.sm },
-  contact: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  address: { flex: 1 },
-});

@@ -15,7 +15,7 @@ const renderTeam = (section, routes = {}) =>
   renderScreen(TeamScreen, {
     user,
     params: { section },
-    routes: { 'GET /organization': organization, ...routes },
+    routes: { 'GET /organization': organization, 'GET /technicians': createPage([]), ...routes },
   });
 
 const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }));
