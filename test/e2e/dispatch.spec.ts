@@ -1,4 +1,4 @@
-import { createOrganization, raiseAlarm } from './dispatchSteps';
+import { createOrganization, openCard, raiseAlarm, tapNotification } from './dispatchSteps';
 import { expect, test } from './harness/fixtures';
 import { failRequests, goOffline, goOnline } from './harness/network';
 import { answerChecks, choosePhotos, createPhoto, pressButton } from './orderSteps';
@@ -7,12 +7,7 @@ const position = { lat: 27.9901, lon: 119.6402 };
 
 const getVisibleText = (page, text) =>
   page.getByText(text, { exact: true }).filter({ visible: true });
-const openCard = (page, name) => page.getByRole('button', { name }).first().click();
-
-async function chooseTechnician(page, name) {
-  await page.getByRole('button', { name: /^Technician/ }).click();
-  await page.getByRole('radio', { name }).click();
-}
+const chooseTechnician = (page, name) => page.getByRole('radio', { name }).click();
 
 test('acceptance 9 and 10: an alarm becomes a request, an order and a report', async ({
   backend,
@@ -210,9 +205,8 @@ test('a dispatcher writes first to the owner of a request', async ({
   operator,
   openPhone,
 }) => {
-  const { dispatcher, addStation } = await createOrganization(backend, operator);
-  const { id: stationId } = await addStation();
-  await operator.api.post('/repair-requests', { id: crypto.randomUUID(), stationId });
+  const { dispatcher, addStation, createRequest } = await createOrganization(backend, operator);
+  await createRequest(await addStation());
   const page = await openPhone({ account: dispatcher });
   await openCard(page, /Stone Creek/);
   await openCard(page, /^Chat with/);
@@ -220,4 +214,32 @@ test('a dispatcher writes first to the owner of a request', async ({
   await page.getByRole('textbox', { name: 'Message' }).fill('Is the gate open?');
   await pressButton(page, 'Send');
   await expect.poll(() => operator.api.get('/unread-message-count')).toEqual({ count: 1 });
+});
+
+test('a dispatcher writes to a technician from the team', async ({ backend, openPhone }) => {
+  const { dispatcher, addTechnician } = await createOrganization(backend);
+  const technician = await addTechnician('North crew');
+  const page = await openPhone({ account: dispatcher });
+  await pressButton(page, 'Team');
+  await pressButton(page, 'Chat with North crew');
+  await page.getByRole('textbox', { name: 'Message' }).fill('Are you free today?');
+  await pressButton(page, 'Send');
+  await expect.poll(() => technician.api.get('/unread-message-count')).toEqual({ count: 1 });
+});
+
+test("a new request's notification names its severity and opens it", async ({
+  backend,
+  operator,
+  openPhone,
+}) => {
+  const { dispatcher, addStation, createRequest } = await createOrganization(backend, operator);
+  const station = await addStation();
+  const event = await raiseAlarm(backend, operator, station);
+  const page = await openPhone({ account: dispatcher, keepsNotifications: true });
+  await page.getByText('All clear').waitFor();
+
+  await createRequest(station, { eventId: event.id });
+  await tapNotification(page, 'Critical: new repair request.');
+
+  await expect(page.getByRole('button', { name: 'Create order' })).toBeVisible();
 });

@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { getStationDate } from './orderSteps';
 
 /** A new organization, so that its board holds only this test's work. */
-export async function createOrganization(backend, operator) {
+export async function createOrganization(backend, operator?) {
   const dispatcher = await backend.createAccount({ role: null });
   const { orgId: organizationId } = await dispatcher.api.post('/me/registration', {
     role: 'dispatcher',
@@ -12,6 +12,7 @@ export async function createOrganization(backend, operator) {
   });
   return {
     dispatcher,
+    organizationId,
     addTechnician: displayName =>
       backend.createAccount({ role: 'technician', organizationId, displayName }),
     addStation: (name = 'Stone Creek') =>
@@ -31,6 +32,12 @@ export async function createOrganization(backend, operator) {
       }),
   };
 }
+
+export const openCard = (page, name) => page.getByRole('button', { name }).first().click();
+
+/** Needs a phone that was opened with `keepsNotifications`. */
+export const tapNotification = (page, hasText?: string) =>
+  page.getByTestId('notification').filter({ hasText }).click();
 
 /** Overheats the second unit and returns the rule's event. */
 export async function raiseAlarm(backend, operator, station, level = 'critical') {

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
+import { tapNotification } from './dispatchSteps';
 import { expect, test } from './harness/fixtures';
 import { failRequests, goOffline, goOnline } from './harness/network';
-import { createServiceTeam, findChatId, postMessage } from './supportSteps';
+import { createSupportTeam, findChatId, postMessage } from './supportSteps';
 
 const getTab = (page: Page, name: string) => page.getByRole('tab', { name });
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
@@ -18,7 +19,7 @@ test('an operator connects a service company and chats with its dispatcher', asy
   operator,
   openPhone,
 }) => {
-  const { dispatcher, organization } = await createServiceTeam(backend);
+  const { dispatcher, organization } = await createSupportTeam(backend);
   await backend.createStation(operator);
   const operatorPage = await openPhone({ account: operator, keepsNotifications: true });
   const dispatcherPage = await openPhone({ account: dispatcher, keepsNotifications: true });
@@ -34,12 +35,12 @@ test('an operator connects a service company and chats with its dispatcher', asy
     .fill(organization.serviceCode.toLowerCase());
   await getButton(operatorPage, 'Connect').click();
   await getButton(operatorPage, 'Back').click();
-  await operatorPage.getByRole('button', { name: 'Valley Service' }).click();
+  await operatorPage.getByRole('button', { name: organization.name }).click();
   await sendMessage(operatorPage, 'Unit 2 is <b>noisy</b>');
   await expect(getText(operatorPage, 'Sent')).toBeVisible();
 
   await expect(getTab(dispatcherPage, 'Chats')).toHaveAccessibleName(/1/);
-  await dispatcherPage.getByTestId('notification').click();
+  await tapNotification(dispatcherPage);
   await expect(getText(dispatcherPage, 'Unit 2 is <b>noisy</b>')).toBeVisible();
   await expect(getText(operatorPage, 'Read')).toBeVisible();
   await sendMessage(dispatcherPage, 'Check the oil level');
@@ -55,7 +56,7 @@ test('unsent messages and the draft survive a reload, and arrive once and in ord
   backend,
   openPhone,
 }) => {
-  const { technician, organization } = await createServiceTeam(backend);
+  const { technician, organization } = await createSupportTeam(backend);
   const path = `/chats/${await findChatId(technician, organization.id)}/messages`;
   const page = await openPhone({ account: technician });
   await getTab(page, 'Support').click();
@@ -87,7 +88,7 @@ test('unsent messages and the draft survive a reload, and arrive once and in ord
 });
 
 test('scrolling up loads older messages', async ({ backend, openPhone }) => {
-  const { technician, dispatcher, organization } = await createServiceTeam(backend);
+  const { technician, dispatcher, organization } = await createSupportTeam(backend);
   const chatId = await findChatId(technician, organization.id);
   for (let index = 1; index <= 55; index++) await postMessage(dispatcher, chatId, `Note ${index}`);
   const page = await openPhone({ account: technician });
@@ -101,7 +102,7 @@ test('scrolling up loads older messages', async ({ backend, openPhone }) => {
 });
 
 test('a dispatcher publishes, edits and withdraws an article', async ({ backend, openPhone }) => {
-  const { technician, dispatcher } = await createServiceTeam(backend);
+  const { technician, dispatcher } = await createSupportTeam(backend);
   const readerPage = await openPhone({ account: technician, keepsNotifications: true });
   const page = await openPhone({ account: dispatcher });
   await getTab(page, 'News').click();
@@ -112,7 +113,7 @@ test('a dispatcher publishes, edits and withdraws an article', async ({ backend,
   await page.getByRole('textbox', { name: 'Text' }).fill('Drain the pipes.');
   await getButton(page, 'Publish').click();
 
-  await readerPage.getByTestId('notification').click();
+  await tapNotification(readerPage);
   await expect(getText(readerPage, 'Drain the pipes.')).toBeVisible();
   await expect(getButton(readerPage, 'Edit')).toBeHidden();
 

@@ -1,24 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import type { components } from '../../src/api/schema';
+import { createOrganization } from './dispatchSteps';
 import type { Account, Backend } from './harness/backend';
 
 type Schemas = components['schemas'];
 
 /** A new organization, so that its news and inbox belong to one test. */
-export async function createServiceTeam(backend: Backend, organizationName = 'Valley Service') {
-  const dispatcher = await backend.createAccount({ role: null });
-  await dispatcher.api.post('/me/registration', {
-    role: 'dispatcher',
-    displayName: 'Service Desk',
-    organizationName,
-  });
-  const organization = await dispatcher.api.get<Schemas['Organization']>('/organization');
-  const technician = await backend.createAccount({
-    role: 'technician',
-    displayName: 'Field Crew',
-    organizationId: organization.id,
-  });
-  return { dispatcher, technician, organization };
+export async function createSupportTeam(backend: Backend) {
+  const { dispatcher, addTechnician } = await createOrganization(backend);
+  const organization = await dispatcher.api.get('/organization');
+  return { dispatcher, technician: await addTechnician('Field Crew'), organization };
 }
 
 export async function findChatId(account: Account, organizationId: string) {

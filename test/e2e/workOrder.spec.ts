@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { tapNotification } from './dispatchSteps';
 import { expect, test } from './harness/fixtures';
 import { goOffline, goOnline } from './harness/network';
 import {
@@ -211,4 +212,33 @@ test('a lock placed from an order can be released after the order is complete', 
   await page.getByRole('button', { name: /^Release/ }).click();
   await pressButton(page, 'Release lock');
   await expect.poll(countLocks).toEqual([0, 0]);
+});
+
+test("a new order's notification opens it", async ({ backend, operator, openPhone }) => {
+  const { technician, createOrder } = await createServiceTeam(backend, operator);
+  const page = await openPhone({ account: technician, keepsNotifications: true });
+  await page.getByText('No orders assigned').waitFor();
+
+  await createOrder();
+  await tapNotification(page, 'New inspection order');
+
+  await expect(page.getByRole('button', { name: 'Start trip' })).toBeVisible();
+});
+
+test("a reassignment's notification leads back to the order list", async ({
+  backend,
+  operator,
+  openPhone,
+}) => {
+  const { dispatcher, technician, createOrder } = await createServiceTeam(backend, operator);
+  const { userId: technicianId } = await backend.createAccount({ role: 'technician' });
+  const order = await createOrder();
+  const page = await openPhone({ account: technician, keepsNotifications: true });
+  await page.getByText('Due today', { exact: true }).waitFor();
+
+  await dispatcher.api.patch(`/work-orders/${order.id}`, { technicianId });
+  await tapNotification(page, 'went to another technician');
+  await pressButton(page, 'Show my orders');
+
+  await expect(page.getByText('No orders assigned')).toBeVisible();
 });
