@@ -63,7 +63,6 @@ export const UnitTile = memo(function UnitTile({
       style={styles.tile}
     >
       <View style={styles.header}>
-        {' '}
         <View style={styles.row}>
           <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
             {unit.name}
