@@ -1,9 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
 import { expect, test } from './harness/fixtures';
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+import { getButton } from './harness/unitDetail';
+import { getField } from './stationFormSteps';
 
 test('a new owner signs in by phone, registers and stays signed in', async ({
   backend,

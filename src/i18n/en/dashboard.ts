@@ -14,7 +14,7 @@ export const dashboard = {
   week: {
     label: 'Generation in the last 7 days',
     incomplete: 'Outlined: some readings are missing',
-    firstDay: 'Your first day. The 7-day chart starts tomorrow.',
+    firstDay: 'Your daily chart starts tomorrow',
     loadFailed: 'Couldn’t load the last 7 days. Pull down to retry.',
   },
   spokenUnit:

@@ -45,8 +45,8 @@ export const schedules = {
     time: 'Time',
     days: 'Repeat on',
     daysRequired: 'Choose at least one day.',
-    enabled: 'Schedule on',
-    enabledHint: 'Switch it off to pause it.',
+    enabled: 'Enabled',
+    enabledHint: 'It runs only while this is on.',
     saved: 'Schedule saved',
     effects: {
       manual: {

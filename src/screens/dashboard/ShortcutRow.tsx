@@ -11,7 +11,7 @@ import { useIsOwner } from '../../store/useIsOwner';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { radii, sizes, spacing } from '../../theme/tokens';
 
-const SHORTCUT_WIDTH = 60;
+const SHORTCUT_WIDTH = 58;
 
 type Navigation = StackScreenProps<'Dashboard'>['navigation'];
 
@@ -87,7 +87,12 @@ export const ShortcutRow = memo(function ShortcutRow({ stationId, ownerId }: Sho
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', justifyContent: 'space-around', paddingVertical: spacing.xs },
-  shortcut: { minWidth: SHORTCUT_WIDTH, alignItems: 'center', gap: spacing.xs },
+  shortcut: {
+    minWidth: SHORTCUT_WIDTH,
+    paddingHorizontal: 3,
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
   circle: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -64,7 +64,7 @@ export const UnitTile = memo(function UnitTile({
     >
       <View style={styles.header}>
         <View style={styles.row}>
-          <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
+          <Text variant="bodyStrong" style={styles.name}>
             {unit.name}
           </Text>
           <UnitStateBadge state={unit.state} isLive={isLive} />

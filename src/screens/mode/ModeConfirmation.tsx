@@ -50,6 +50,13 @@ export function ModeConfirmation({ station, mode, preview, ...sheet }: ModeConfi
       message={isManual ? t('mode.manualEffect') : undefined}
       confirmLabel={t('mode.confirmation.confirm')}
     >
+      {preview?.status && (
+        <Notice
+          tone={getStatusTone(preview.status) ?? 'success'}
+          icon={MODE_ICONS[mode]}
+          message={t('mode.previewStatus', { status: describeModeStatus(preview.status, station) })}
+        />
+      )}
       {!isManual && (
         <View style={styles.changes}>
           {units.map(unit => (
@@ -60,13 +67,6 @@ export function ModeConfirmation({ station, mode, preview, ...sheet }: ModeConfi
             />
           ))}
         </View>
-      )}
-      {preview?.status && (
-        <Notice
-          tone={getStatusTone(preview.status) ?? 'success'}
-          icon={MODE_ICONS[mode]}
-          message={t('mode.previewStatus', { status: describeModeStatus(preview.status, station) })}
-        />
       )}
       {isLeavingStorageMode && <Text color="secondary">{t('mode.storageGoesIdle')}</Text>}
       {!isManual && station.levelM !== null && (

@@ -81,7 +81,8 @@ export function ModeForm({ station, notice }: { station: Station; notice: ReactN
       footer={footer}
       scrollRef={scrollRef}
     >
-      {notice}
+      {/* Otherwise the footer says why the values are old. */}
+      {isLive && notice}
       <ModeCards
         station={station}
         selectedMode={mode}

@@ -49,9 +49,7 @@ export function UnitOrderRow({ unit, position, planned, isSortable, onMoveUp }: 
         style={styles.summary}
       >
         <View style={styles.text}>
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {unit.name}
-          </Text>
+          <Text variant="bodyStrong">{unit.name}</Text>
           <Text variant="caption" color="secondary">
             {description}
           </Text>

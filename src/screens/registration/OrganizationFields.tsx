@@ -1,6 +1,7 @@
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Role } from '../../api/types';
+import { CODE_INPUT_PROPS } from '../../components/codeInputProps';
 import { Field } from '../../components/Field';
 import { FormTextField } from '../../components/FormTextField';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -35,10 +36,7 @@ export function OrganizationFields({ control, role }: OrganizationFieldsProps) {
           hint={t(
             role === 'technician' ? 'registration.technicianHint' : 'registration.dispatcherHint',
           )}
-          placeholder="XXXXX-XXXXX-XXXXX-XXXXX"
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
+          {...CODE_INPUT_PROPS}
         />
       )}
       {organizationField === 'organizationName' && (

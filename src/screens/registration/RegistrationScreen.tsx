@@ -43,7 +43,7 @@ export function RegistrationScreen() {
       invitationCode: '',
       organizationName: '',
     },
-    resolver: joiResolver(createRegistrationSchema(t)),
+    resolver: joiResolver(createRegistrationSchema()),
   });
   const { field: roleField } = useController({ control, name: 'role' });
 

@@ -1,7 +1,7 @@
-import type { TFunction } from 'i18next';
 import Joi from 'joi';
 import type { Role, Schemas } from '../../api/types';
 import { createNameField } from '../../format/nameField';
+import { createRequiredTextField } from '../../format/requiredText';
 
 const MAX_DISPLAY_NAME_LENGTH = 40;
 const MAX_ORGANIZATION_NAME_LENGTH = 60;
@@ -23,19 +23,13 @@ export function getOrganizationField(role: Role, membership: RegistrationValues[
   return role === 'dispatcher' && membership === 'create' ? 'organizationName' : 'invitationCode';
 }
 
-export function createRequiredText(t: TFunction) {
-  return Joi.string()
-    .trim()
-    .messages({ 'string.empty': t('common.validation.required') });
-}
-
 export const displayNameField = createNameField(MAX_DISPLAY_NAME_LENGTH);
 
-export function createRegistrationSchema(t: TFunction) {
+export function createRegistrationSchema() {
   return Joi.object<RegistrationValues>({ displayName: displayNameField })
     .unknown()
     .when(Joi.object({ role: 'dispatcher', membership: 'join' }).unknown(), {
-      then: Joi.object({ invitationCode: createRequiredText(t) }),
+      then: Joi.object({ invitationCode: createRequiredTextField() }),
     })
     .when(Joi.object({ role: 'dispatcher', membership: 'create' }).unknown(), {
       then: Joi.object({ organizationName: createNameField(MAX_ORGANIZATION_NAME_LENGTH) }),

@@ -23,6 +23,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasFaile
       <Screen title={i18n.t('common.appName')}>
         <EmptyState
           icon="triangle-exclamation"
+          tone="warning"
           title={i18n.t('common.crash.title')}
           message={i18n.t('common.crash.message')}
           action={{ label: i18n.t('common.crash.reload'), onPress: this.reloadApp }}

@@ -22,6 +22,7 @@ export function UserLoader() {
     >
       <EmptyState
         icon="plug-circle-xmark"
+        tone="warning"
         title={t('common.accountUnavailable')}
         message={describeError(error)}
         action={{ label: t('common.retry'), onPress: () => loadUser() }}

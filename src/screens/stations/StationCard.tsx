@@ -33,10 +33,14 @@ export const StationCard = memo(function StationCard({ station, onOpen }: Statio
           <Icon name="water" color={isLive ? 'water' : 'tertiary'} />
         </View>
         <View style={styles.titles}>
-          <Text variant="heading">{station.name}</Text>
+          <View style={styles.nameRow}>
+            <Text variant="heading" style={styles.name}>
+              {station.name}
+            </Text>
+            {station.worstAlarmLevel && <AlarmLevelBadge level={station.worstAlarmLevel} />}
+          </View>
           <FreshnessLabel source={station} />
         </View>
-        {station.worstAlarmLevel && <AlarmLevelBadge level={station.worstAlarmLevel} />}
       </View>
       {station.online && <StationReadings station={station} isLive={isLive} />}
     </Card>
@@ -57,4 +61,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   liveAvatar: { borderColor: colors.brand },
   titles: { flex: 1 },
+  nameRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  name: { flex: 1 },
 }));

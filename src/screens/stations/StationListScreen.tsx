@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { useLiveStations } from '../../api/realtime/subscriptions';
 import { useStations } from '../../api/stations';
 import type { Station } from '../../api/types';
-import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { PagedList } from '../../components/PagedList';
+import { QueueNotice } from '../../components/queue/QueueNotice';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { useDebouncedValue } from '../../components/useDebouncedValue';
@@ -17,6 +17,7 @@ import { useConnectionStore } from '../../store/connection';
 import { useServerClock } from '../../store/serverClock';
 import { sizes } from '../../theme/tokens';
 import { StationCard } from './StationCard';
+import { StationListEmptyState } from './StationListEmptyState';
 import { StationListSkeleton } from './StationListSkeleton';
 import { formatFleetTotals, getLatestServerTime } from './stationSummary';
 
@@ -59,38 +60,6 @@ export function StationListScreen({ navigation }: TabScreenProps<'Stations'>) {
   );
   const addStation = () => navigation.navigate('StationForm');
 
-  const renderEmptyState = () => {
-    if (search !== '') {
-      const action = { label: t('components.clearSearch'), onPress: () => setSearchText('') };
-      return (
-        <EmptyState
-          icon="magnifying-glass"
-          tone="neutral"
-          title={t('components.noMatches', { search })}
-          action={action}
-        />
-      );
-    }
-    if (!isOperator) {
-      return (
-        <EmptyState
-          icon="water"
-          title={t('stations.emptyServed.title')}
-          message={t('stations.emptyServed.message')}
-        />
-      );
-    }
-    const action = { label: t('stations.add'), icon: 'plus', onPress: addStation } as const;
-    return (
-      <EmptyState
-        icon="water"
-        title={t('stations.empty.title')}
-        message={t('stations.empty.message')}
-        action={action}
-      />
-    );
-  };
-
   // The empty state has its own Add button.
   const hasAddAction = isOperator && (search !== '' || query.data?.length !== 0);
   const hasSearch =
@@ -128,7 +97,14 @@ export function StationListScreen({ navigation }: TabScreenProps<'Stations'>) {
         getItemType={station => (station.online ? 'online' : 'offline')}
         onViewableItemsChanged={trackVisibleStations}
         skeleton={<StationListSkeleton />}
-        empty={renderEmptyState()}
+        header={isOperator && <QueueNotice hideWhileSending />}
+        empty={
+          <StationListEmptyState
+            search={search}
+            onClearSearch={() => setSearchText('')}
+            onAdd={isOperator ? addStation : undefined}
+          />
+        }
       />
     </Screen>
   );

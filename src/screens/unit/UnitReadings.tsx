@@ -16,6 +16,9 @@ import {
 } from '../../format/quantities';
 import { spacing } from '../../theme/tokens';
 
+/** From this rating, the largest type would touch the arc at the maximum font scale. */
+const FIVE_DIGIT_KW = 10_000;
+
 interface UnitReadingsProps {
   station: Station;
   unit: Unit;
@@ -40,7 +43,7 @@ export function UnitReadings({ station, unit, isLive, temperatureAlarmLevel }: U
           aria-label={`${t('unit.output')}, ${formatSpokenQuantity('power', unit.kw)}`}
         >
           <ArcGauge fraction={fraction} color={isLive ? 'brand' : 'tertiary'}>
-            <Text variant="display" color={color}>
+            <Text variant={unit.ratedKw < FIVE_DIGIT_KW ? 'display' : 'value'} color={color}>
               {formatNumber(unit.kw)}
             </Text>
             <Text variant="caption" color="secondary">

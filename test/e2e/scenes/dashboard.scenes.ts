@@ -38,7 +38,8 @@ defineScene('one unit, offline', async ({ backend, operator, openPhone, t, captu
 
 defineScene('flood', async ({ backend, operator, openPhone, t, capture }) => {
   const plant = { units: [{ name: 'Unit 1', running: true }, { name: 'Unit 2' }], storage: true };
-  const station = await backend.createStation(operator, { plant });
+  // A weather switch applies to a whole cell, so this station has its own coordinates.
+  const station = await backend.createStation(operator, { plant, settings: { lon: 116.4 } });
   const rule = { metric: 'temp', op: 'gt', threshold: 70, durationS: 0, level: 'warning' };
   await operator.api.post(`/stations/${station.id}/alarm-rules`, rule);
   await backend.setWeather(station.gatewaySerial, 'heavy_rain');
