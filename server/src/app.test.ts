@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { startTestServer } from '../test/test-server.js';
 import { apiRoutes } from './api-routes.js';
 
@@ -37,20 +37,30 @@ test.each([
   expect(await response.json()).toMatchObject({ status });
 });
 
-test('the connection serves the next request after a body over 256 KB', async () => {
+const LARGE_BODY = 'a'.repeat(1024 * 1024);
+const encodeChunked = body =>
+  `Transfer-Encoding: chunked\r\n\r\n${body.length.toString(16)}\r\n${body}\r\n0\r\n\r\n`;
+
+test.each([
+  ['an oversized body', `Content-Length: ${LARGE_BODY.length}\r\n\r\n${LARGE_BODY}`, '413'],
+  ['an oversized chunked body', encodeChunked(LARGE_BODY), '413'],
+  ['a valid chunked body', encodeChunked('{"identifier":"owner@example.com"}'), '202'],
+])('the connection serves the next request after %s', async (_description, payload, status) => {
   const { hostname, port } = new URL((await startTestServer()).url);
-  const body = 'a'.repeat(1024 * 1024);
+  // The adapter allows 500 ms to discard a body, which a loaded machine can exceed.
+  vi.useFakeTimers({ toFake: ['setTimeout'] });
+  onTestFinished(() => void vi.useRealTimers());
   const socket = connect(Number(port), hostname);
   let responses = '';
   socket.on('data', chunk => (responses += chunk));
 
   socket.write(
-    `POST /auth/request HTTP/1.1\r\nHost: test\r\nContent-Length: ${body.length}\r\n\r\n${body}` +
+    `POST /auth/request HTTP/1.1\r\nHost: test\r\nContent-Type: application/json\r\n${payload}` +
       'GET /health HTTP/1.1\r\nHost: test\r\nConnection: close\r\n\r\n',
   );
   await once(socket, 'close');
 
-  expect(responses.match(/(?<=HTTP\/1.1 )\d+/g)).toEqual(['413', '200']);
+  expect(responses.match(/(?<=HTTP\/1.1 )\d+/g)).toEqual([status, '200']);
 });
 
 test.each([
