@@ -126,6 +126,24 @@ test('backfills the readings and events of an outage that includes a SIGKILL', a
   await expect.poll(fetchUnit).toMatchObject({ state: 'stopped', tempC: 60 });
 });
 
+test('keeps the readings while the server is low on disk space, and delivers them afterwards', async () => {
+  const { server, controller, fetchBody, fetchUnit } = await startClaimedSite();
+  const { config, diskSpace } = server.context;
+  const fetchPeaks = async () =>
+    (await fetchBody('/history?metric=temp&range=day')).units[0].series.band.max;
+  config.diskReserveBytes = Infinity;
+  await expect.poll(() => diskSpace.isLow).toBe(true);
+  for (const tempC of [91.5, 60]) {
+    controller.input[7] = tempC * 10;
+    await expect.poll(fetchUnit).toMatchObject({ tempC });
+  }
+  expect(await fetchPeaks()).not.toContain(91.5);
+
+  config.diskReserveBytes = 0;
+
+  await expect.poll(fetchPeaks).toContain(91.5);
+});
+
 test('after a SIGKILL during a start pulse, releases it and confirms the Start without repeating it', async () => {
   const { controller, gateway, configPath, postCommand, expectStatus } = await startClaimedSite();
   controller.onWrite = write => write === 'coil 0=1' && gateway.kill('SIGKILL');
