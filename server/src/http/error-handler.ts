@@ -7,8 +7,15 @@ import type { HttpEnvironment } from './router.js';
 export const handleError: ErrorHandler<HttpEnvironment> = (error, c) => {
   if (error instanceof ProblemError) return createProblemResponse(error);
   if (error instanceof HTTPException && error.status < 500) {
-    const code = error.status === 415 ? 'unsupported_media_type' : 'invalid_request';
-    return createProblemResponse(new ProblemError(code, error.message));
+    const contentType = c.req.header('Content-Type');
+    return createProblemResponse(
+      error.status === 415
+        ? new ProblemError(
+            'unsupported_media_type',
+            `Content-Type "${contentType}" is not supported; send application/json, or an image type for a photo`,
+          )
+        : new ProblemError('invalid_request', error.message),
+    );
   }
   c.var.context.logger.error(
     { err: error, method: c.req.method, path: c.req.path },

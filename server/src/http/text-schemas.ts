@@ -4,6 +4,7 @@ import { isValidTimeZone, normalizeTimeZone } from '../time/time-zones.js';
 const MAX_CODE_UNITS_PER_CHARACTER = 16;
 const MAX_NOTE_LENGTH = 4000;
 
+const VISIBLE_CHARACTER = /[^\s\p{Default_Ignorable_Code_Point}]/u;
 const segmenter = new Intl.Segmenter();
 
 /** One line of text. Its length is counted in the characters that a reader sees, not UTF-16 units. */
@@ -14,7 +15,10 @@ export function createNameSchema(maxLength: number) {
     .trim()
     .normalize()
     .max(maxLength * MAX_CODE_UNITS_PER_CHARACTER, { error: lengthError, abort: true })
-    .refine(name => name !== '' && [...segmenter.segment(name)].length <= maxLength, lengthError)
+    .refine(
+      name => VISIBLE_CHARACTER.test(name) && [...segmenter.segment(name)].length <= maxLength,
+      lengthError,
+    )
     .refine(name => !/\p{Cc}/u.test(name), 'Must not contain control characters')
     .describe(`1 to ${maxLength} characters.`);
 }

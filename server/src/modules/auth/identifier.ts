@@ -9,7 +9,7 @@ export interface Identifier {
 }
 
 /** Maps every spelling of a phone number or e-mail address to one value. */
-export function parseIdentifier(input: string, region?: string): Identifier {
+export function parseIdentifier(input: string, region?: string | null): Identifier {
   // NFKC converts full-width characters. Text pasted from a contacts app has invisible direction marks.
   const text = input
     .normalize('NFKC')
@@ -26,9 +26,11 @@ function parseEmail(text: string): Identifier {
   return { kind: 'email', value };
 }
 
-function parsePhone(text: string, region: string | undefined): Identifier {
-  const defaultCountry = region !== undefined && isSupportedCountry(region) ? region : undefined;
-  const phoneNumber = parsePhoneNumberFromString(text, { defaultCountry, extract: false });
+function parsePhone(text: string, region: string | null | undefined): Identifier {
+  // The parser requires the plus sign first, and `(+86) 138…` is a common spelling.
+  const number = text.replace(/^\(\s*\+/, '+(');
+  const defaultCountry = region && isSupportedCountry(region) ? region : undefined;
+  const phoneNumber = parsePhoneNumberFromString(number, { defaultCountry, extract: false });
   if (!phoneNumber?.isValid() || phoneNumber.ext) {
     throw new ProblemError(
       'invalid_phone',

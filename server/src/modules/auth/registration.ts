@@ -6,8 +6,8 @@ import type { Role, User } from './tables.js';
 import { findUser, updateUser, type UserChanges } from './users.js';
 
 interface MembershipInput {
-  invitationCode?: string;
-  organizationName?: string;
+  invitationCode?: string | null;
+  organizationName?: string | null;
 }
 
 interface RegistrationInput extends MembershipInput {

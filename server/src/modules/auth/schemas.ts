@@ -15,7 +15,7 @@ const identifierSchema = z.object({
     .trim()
     .toUpperCase()
     .length(2)
-    .optional()
+    .nullish()
     .describe('The ISO 3166 country of a phone number that has no "+" prefix.'),
 });
 
@@ -70,8 +70,8 @@ export const userUpdateSchema = z
   .openapi('UserUpdate');
 
 const membershipShape = {
-  invitationCode: z.string().trim().max(100).optional(),
-  organizationName: organizationNameSchema.optional(),
+  invitationCode: z.string().trim().max(100).nullish(),
+  organizationName: organizationNameSchema.nullish(),
 };
 
 export const membershipSchema = z.object(membershipShape).openapi('Membership');

@@ -139,6 +139,7 @@ describe('an identifier', () => {
   test.each([
     ['+61 0412 345 678', undefined, '+61412345678'],
     ['138 0013 8000', 'CN', PHONE],
+    ['(+86) 138 0013 8000', null, PHONE],
     ['＋８６ １３８００１３８０００', undefined, PHONE],
     ['\u202a+86 138-0013-8000\u202c', 'US', PHONE],
     ['  Owner@Example.COM ', undefined, EMAIL],

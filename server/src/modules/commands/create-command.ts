@@ -41,7 +41,7 @@ interface UnitInput extends CommonInput {
   unit: UnitRow;
   valuePct?: number | null;
   /** With `stop`: fails the unit's open command first. */
-  supersede?: boolean;
+  supersede?: boolean | null;
 }
 
 interface StorageInput extends CommonInput {

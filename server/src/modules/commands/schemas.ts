@@ -43,7 +43,7 @@ export const commandRequestSchema = z
     ),
     action: z.enum(UNIT_ACTIONS).openapi('UnitAction'),
     valuePct: z.number().min(0).max(100).nullish(),
-    supersede: z.boolean().optional().describe("With `stop`: fails the unit's open command first."),
+    supersede: z.boolean().nullish().describe("With `stop`: fails the unit's open command first."),
   })
   .refine(({ action, valuePct }) => action !== 'set_output' || valuePct != null, {
     path: ['valuePct'],

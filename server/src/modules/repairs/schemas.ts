@@ -102,7 +102,7 @@ export const requestCreationSchema = z
     eventId: z.string().nullish(),
     kind: requestKindSchema.optional().describe('Defaults to `repair`.'),
     note: noteSchema.nullish(),
-    photoKeys: z.array(clientIdSchema).max(MAX_PHOTOS_PER_SUBMISSION).optional(),
+    photoKeys: z.array(clientIdSchema).max(MAX_PHOTOS_PER_SUBMISSION).nullish(),
     occurredAt: z.iso
       .datetime({ offset: true })
       .optional()

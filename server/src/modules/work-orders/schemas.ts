@@ -80,7 +80,7 @@ export const orderCreationSchema = z
   .object({
     id: clientIdSchema.optional().describe('Makes a retry or a double tap harmless.'),
     stationId: z.string(),
-    requestId: z.string().nullish(),
+    requestId: z.string().toLowerCase().nullish(),
     unitId: z.string().nullish().describe("Defaults to the request's unit."),
     type: orderTypeSchema,
     technicianId: z.string(),
