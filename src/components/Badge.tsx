@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 import { radii, spacing, type Tone } from '../theme/tokens';
@@ -10,7 +11,7 @@ interface BadgeProps {
   icon?: IconName;
 }
 
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
+export const Badge = memo(function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   const { tints } = useTheme();
   // The outer row keeps the pill at its own width inside a stretching column.
   return (
@@ -23,7 +24,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },

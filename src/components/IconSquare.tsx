@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 import { radii, type Tone } from '../theme/tokens';
@@ -14,7 +15,12 @@ interface IconSquareProps {
   isOnTint?: boolean;
 }
 
-export function IconSquare({ icon, tone = 'neutral', size = 36, isOnTint }: IconSquareProps) {
+export const IconSquare = memo(function IconSquare({
+  icon,
+  tone = 'neutral',
+  size = 36,
+  isOnTint,
+}: IconSquareProps) {
   const { colors, tints } = useTheme();
   const borderRadius = Math.max(radii.icon, size / 3);
   const backgroundColor = isOnTint ? colors[tone] + ON_TINT_ALPHA : tints[tone];
@@ -23,6 +29,6 @@ export function IconSquare({ icon, tone = 'neutral', size = 36, isOnTint }: Icon
       <Icon name={icon} color={tone} size={Math.round(size * 0.42)} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ square: { alignItems: 'center', justifyContent: 'center' } });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme/ThemeProvider';
 import { radii, type ColorName } from '../theme/tokens';
@@ -10,7 +11,11 @@ interface ProgressBarProps {
 }
 
 /** Decorative: show the value as text beside it. */
-export function ProgressBar({ fraction, color = 'brand', height = 5 }: ProgressBarProps) {
+export const ProgressBar = memo(function ProgressBar({
+  fraction,
+  color = 'brand',
+  height = 5,
+}: ProgressBarProps) {
   const { colors } = useTheme();
   const percent = Math.min(1, Math.max(0, fraction ?? 0)) * 100;
   return (
@@ -20,6 +25,6 @@ export function ProgressBar({ fraction, color = 'brand', height = 5 }: ProgressB
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ rounded: { borderRadius: radii.full, overflow: 'hidden' } });

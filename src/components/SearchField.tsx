@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/tokens';
@@ -13,7 +14,11 @@ interface SearchFieldProps {
   placeholder?: string;
 }
 
-export function SearchField({ value, onChangeText, placeholder }: SearchFieldProps) {
+export const SearchField = memo(function SearchField({
+  value,
+  onChangeText,
+  placeholder,
+}: SearchFieldProps) {
   const { t } = useTranslation();
   const boxStyles = useInputBoxStyles();
   const label = placeholder ?? t('components.search');
@@ -40,6 +45,6 @@ export function SearchField({ value, onChangeText, placeholder }: SearchFieldPro
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ box: { gap: spacing.md, paddingRight: 0 } });

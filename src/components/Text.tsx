@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { insertNoBreakSpaces } from '../format/lineBreaks';
 import { useTheme } from '../theme/ThemeProvider';
@@ -15,7 +15,8 @@ function formatChildren(children: ReactNode): ReactNode {
   return Array.isArray(children) ? children.map(formatChildren) : children;
 }
 
-export function Text({
+/** Memoized, because a live update changes few of a screen's texts. */
+export const Text = memo(function Text({
   variant = 'body',
   color = 'primary',
   align,
@@ -38,4 +39,4 @@ export function Text({
       {props.selectable ? children : formatChildren(children)}
     </NativeText>
   );
-}
+});

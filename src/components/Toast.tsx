@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { create } from 'zustand';
 import { createThemedStyles } from '../theme/createThemedStyles';
@@ -27,7 +27,7 @@ export function showToast(message: string, tone: Toast['tone'] = 'success'): voi
 }
 
 /** A row of the focused `Screen`. It shortens the scrolling area, so it overlaps nothing. */
-export function ToastBar({ bottomInset }: { bottomInset: number }) {
+export const ToastBar = memo(function ToastBar({ bottomInset }: { bottomInset: number }) {
   const styles = useStyles();
   const isScreenFocused = useIsScreenFocused();
   const toast = useToastStore(state => (isScreenFocused ? state.toast : null));
@@ -50,7 +50,7 @@ export function ToastBar({ bottomInset }: { bottomInset: number }) {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: { paddingHorizontal: sizes.gutter, paddingTop: spacing.sm },

@@ -15,6 +15,12 @@ test('uses the offset in force at the instant, not the current offset', () => {
   expect(formatTime('2026-01-15T12:00:00Z', berlinInSummer)).toBe('13:00');
 });
 
+test('changes the offset at the instant of a daylight saving change', () => {
+  const lordHowe = { timeZone: 'Australia/Lord_Howe', utcOffsetMinutes: 630 };
+  expect(formatTime('2026-10-03T15:29:59Z', lordHowe)).toBe('01:59');
+  expect(formatTime('2026-10-03T15:30:00Z', lordHowe)).toBe('02:30');
+});
+
 test('falls back to utcOffsetMinutes for a zone that the phone rejects', () => {
   expect(formatTime(NOW, { timeZone: 'Asia/Unknown', utcOffsetMinutes: 345 })).toBe('22:45');
 });

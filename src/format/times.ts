@@ -22,11 +22,25 @@ export interface Zone {
   utcOffsetMinutes: number;
 }
 
+/** Zones change their offset only on a quarter hour of UTC. */
+const OFFSET_PERIOD_MS = 15 * MINUTE_MS;
+/** The last lookup of each zone. `tzOffset` calls `Intl`, which is slow on Hermes. */
+const offsetCache = new Map<string, { periodIndex: number; offsetMinutes: number }>();
+
+function getOffsetMinutes(date: Date, { timeZone, utcOffsetMinutes }: Zone): number {
+  const periodIndex = Math.floor(date.getTime() / OFFSET_PERIOD_MS);
+  let entry = offsetCache.get(timeZone);
+  if (entry?.periodIndex !== periodIndex) {
+    entry = { periodIndex, offsetMinutes: tzOffset(timeZone, date) };
+    offsetCache.set(timeZone, entry);
+  }
+  return Number.isNaN(entry.offsetMinutes) ? utcOffsetMinutes : entry.offsetMinutes;
+}
+
 /** The wall-clock time in `zone`, as `YYYY-MM-DDTHH:mm:ss`. */
 function formatLocalIsoTime(instant: Instant, zone: Zone): string {
   const date = new Date(instant);
-  const zoneOffset = tzOffset(zone.timeZone, date);
-  const offsetMinutes = Number.isNaN(zoneOffset) ? zone.utcOffsetMinutes : zoneOffset;
+  const offsetMinutes = getOffsetMinutes(date, zone);
   return new Date(date.getTime() + offsetMinutes * MINUTE_MS).toISOString().slice(0, 19);
 }
 
@@ -75,11 +89,14 @@ export function getDeviceZone(): Zone {
 
 /** `6 s`, `3 min`, `2 h` or `4 days`, rounded down. */
 export function formatDuration(durationMs: number): string {
-  const countUnits = (unitMs: number) => ({ count: Math.max(0, Math.floor(durationMs / unitMs)) });
-  if (durationMs < MINUTE_MS) return i18n.t('format.duration.seconds', countUnits(SECOND_MS));
-  if (durationMs < HOUR_MS) return i18n.t('format.duration.minutes', countUnits(MINUTE_MS));
-  if (durationMs < DAY_MS) return i18n.t('format.duration.hours', countUnits(HOUR_MS));
-  return i18n.t('format.duration.days', countUnits(DAY_MS));
+  const countUnits = (unitMs: number) => Math.max(0, Math.floor(durationMs / unitMs));
+  // Only days have a plural. A `count` runs the plural polyfill, which is slow for an age that ticks.
+  const formatUnits = (name: 'seconds' | 'minutes' | 'hours', unitMs: number) =>
+    i18n.t(`format.duration.${name}`, { value: countUnits(unitMs) });
+  if (durationMs < MINUTE_MS) return formatUnits('seconds', SECOND_MS);
+  if (durationMs < HOUR_MS) return formatUnits('minutes', MINUTE_MS);
+  if (durationMs < DAY_MS) return formatUnits('hours', HOUR_MS);
+  return i18n.t('format.duration.days', { count: countUnits(DAY_MS) });
 }
 
 /** `2 s ago`. `now` is server time. */

@@ -39,5 +39,10 @@ function subscribeToTicks(listener: () => void): () => void {
 export function useServerClock<Result extends string | number | boolean | null>(
   select: (now: number) => Result,
 ): Result {
-  return useSyncExternalStore(subscribeToTicks, () => select(tickTime));
+  // React reads the snapshot several times for each render, and `select` often formats text.
+  let last: { time: number; result: Result } | undefined;
+  return useSyncExternalStore(subscribeToTicks, () => {
+    if (last?.time !== tickTime) last = { time: tickTime, result: select(tickTime) };
+    return last.result;
+  });
 }

@@ -26,9 +26,9 @@ export const format = {
     weekdayNarrow: 'EEEEE',
   },
   duration: {
-    seconds: '{{count}} s',
-    minutes: '{{count}} min',
-    hours: '{{count}} h',
+    seconds: '{{value}} s',
+    minutes: '{{value}} min',
+    hours: '{{value}} h',
     days_one: '{{count}} day',
     days_other: '{{count}} days',
   },

@@ -28,9 +28,9 @@ export const format: Translation<typeof english> = {
     weekdayNarrow: 'EEEEE',
   },
   duration: {
-    seconds: '{{count}} 秒',
-    minutes: '{{count}} 分钟',
-    hours: '{{count}} 小时',
+    seconds: '{{value}} 秒',
+    minutes: '{{value}} 分钟',
+    hours: '{{value}} 小时',
     days_other: '{{count}} 天',
   },
   justNow: '刚刚',

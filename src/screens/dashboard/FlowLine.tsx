@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import Animated, {
   cancelAnimation,
   Easing,
@@ -26,7 +26,7 @@ interface FlowLineProps {
 }
 
 /** Dashes that move along `path` while the screen is focused and Reduce Motion is off. */
-export function FlowLine({ path, color, reversed }: FlowLineProps) {
+export const FlowLine = memo(function FlowLine({ path, color, reversed }: FlowLineProps) {
   const { colors } = useTheme();
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
@@ -54,4 +54,4 @@ export function FlowLine({ path, color, reversed }: FlowLineProps) {
       animatedProps={animatedProps}
     />
   );
-}
+});

@@ -1,9 +1,16 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme/tokens';
 
-export function SectionHeader({ title, detail }: { title: string; detail?: string }) {
+export const SectionHeader = memo(function SectionHeader({
+  title,
+  detail,
+}: {
+  title: string;
+  detail?: string;
+}) {
   return (
     <View style={styles.header}>
       <SectionLabel>{title}</SectionLabel>
@@ -12,7 +19,7 @@ export function SectionHeader({ title, detail }: { title: string; detail?: strin
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { PressableScale } from '../../components/PressableScale';
@@ -14,7 +15,7 @@ interface SummaryReadingProps extends Pick<ReadoutProps, 'color' | 'unitColor'> 
 }
 
 /** A labelled live value. Its width is fixed, so a changing value never moves its neighbour. */
-export function SummaryReading({
+export const SummaryReading = memo(function SummaryReading({
   label,
   quantity,
   value,
@@ -38,7 +39,7 @@ export function SummaryReading({
       <Readout {...colors} {...formatQuantityParts(quantity, value)} />
     </Container>
   );
-}
+});
 
 const styles = StyleSheet.create({
   reading: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'space-between' },

@@ -107,7 +107,12 @@ interface ReadingProps {
   textColor?: ColorName;
 }
 
-function Reading({ icon, color, text, textColor = 'secondary' }: ReadingProps) {
+const Reading = memo(function Reading({
+  icon,
+  color,
+  text,
+  textColor = 'secondary',
+}: ReadingProps) {
   return (
     <View style={styles.reading}>
       <Icon name={icon} size={11} color={color} />
@@ -116,7 +121,7 @@ function Reading({ icon, color, text, textColor = 'secondary' }: ReadingProps) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { flexBasis: '40%', flexGrow: 1, gap: spacing.sm, padding: spacing.md },
