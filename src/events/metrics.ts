@@ -71,7 +71,7 @@ export function formatMetricValue(metric: AlarmMetric, value: number | undefined
 
 /** A rule's duration without rounding: `10 s`, `90 s`, `5 min` or `2 h`. */
 export function formatRuleDuration(durationS: number): string {
-  if (durationS % 3600 === 0) return i18n.t('format.duration.hours', { count: durationS / 3600 });
-  if (durationS % 60 === 0) return i18n.t('format.duration.minutes', { count: durationS / 60 });
-  return i18n.t('format.duration.seconds', { count: durationS });
+  if (durationS % 3600 === 0) return i18n.t('format.duration.hours', { value: durationS / 3600 });
+  if (durationS % 60 === 0) return i18n.t('format.duration.minutes', { value: durationS / 60 });
+  return i18n.t('format.duration.seconds', { value: durationS });
 }
