@@ -6,7 +6,7 @@ import { startDevServer } from './dev-server.js';
 
 function startOnDirectory(dataDirectory) {
   return startDevServer({
-    config: parseConfig({ PORT: '0', DATA_DIRECTORY: dataDirectory }),
+    config: parseConfig({ PORT: '0', DATA_DIRECTORY: dataDirectory, DISK_RESERVE_MB: '0' }),
     logger: pino({ level: 'error' }),
     controlPort: 0,
     historyDays: 2,

@@ -6,7 +6,11 @@ import { parseDevSettings } from './settings.js';
 
 const devServer = await startDevServer({
   // A directory of its own keeps the demo accounts out of a production server's default one.
-  config: parseConfig({ ...process.env, DATA_DIRECTORY: process.env.DATA_DIRECTORY || 'data/dev' }),
+  config: parseConfig({
+    DISK_RESERVE_MB: '0',
+    ...process.env,
+    DATA_DIRECTORY: process.env.DATA_DIRECTORY || 'data/dev',
+  }),
   logger: pino({ level: 'warn' }),
   ...parseDevSettings(process.env),
   onSentMessage: ({ channel, to, text }) => console.log(`${channel} to ${to}: ${text}`),

@@ -52,7 +52,11 @@ test(
 
 test('a request that never ends is aborted at the timeout', async () => {
   const { logger, entries } = createRecordingLogger();
-  const config = parseConfig({ PORT: '0', DATA_DIRECTORY: createTemporaryDirectory() });
+  const config = parseConfig({
+    PORT: '0',
+    DATA_DIRECTORY: createTemporaryDirectory(),
+    DISK_RESERVE_MB: '0',
+  });
   const clock = createFakeClock();
   const server = await startServer({ config, clock, logger, mailSender: null, smsSender: null });
   const requestError = once(await openRequest(server.url), 'error');

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync, statSync } from 'node:fs';
+import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { createRecordingLogger } from '../../../test/faults/recording-logger.js';
 import {
@@ -10,6 +12,7 @@ import { startTestServer } from '../../../test/test-server.js';
 import { MINUTE_MS } from '../../time/durations.js';
 import { SERVICE_RESTART_CLOSE_CODE } from '../gateways/protocol.js';
 import { DISK_CHECK_INTERVAL_MS, isSpaceLow } from './disk-space.js';
+import { PREALLOCATED_FILE_NAME } from './preallocation.js';
 
 /** The station's frame 1 is stored. A reserve larger than any disk then makes the space low. */
 async function startLowOnSpace() {
@@ -102,7 +105,7 @@ test('/health, the metrics and the log report low space until it recovers', asyn
     metric: /^headrace_disk_space_low (\d)$/m.exec(
       await (await fetch(server.metricsUrl)).text(),
     )[1],
-    log: entries.at(-1).msg,
+    log: entries.findLast(({ msg }) => msg.startsWith('Disk space')).msg,
   });
 
   expect(await fetchReports()).toEqual({
@@ -127,4 +130,17 @@ test('after a recovery the gateway reconnects, and its unstored frames are store
   expect((await reconnected.sendBackfill([frame])).sequence).toBe(2);
   const samples = server.context.telemetry.getRawSamples(station.id, 0, server.clock.now());
   expect(samples.map(({ levelM }) => levelM)).toEqual([102, 103]);
+});
+
+test('the preallocated file is deleted on a full disk, and written again after a recovery', async () => {
+  const { logger } = createRecordingLogger();
+  const { context, clock } = await startTestServer({ logger, config: { diskReserveBytes: 1600 } });
+  const filePath = join(context.config.dataDirectory, PREALLOCATED_FILE_NAME);
+  const sizes = [1600, Infinity, 1600].map(reserveBytes => {
+    context.config.diskReserveBytes = reserveBytes;
+    clock.advance(DISK_CHECK_INTERVAL_MS);
+    return existsSync(filePath) ? statSync(filePath).size : null;
+  });
+
+  expect(sizes).toEqual([100, null, 100]);
 });

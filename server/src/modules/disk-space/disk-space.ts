@@ -2,6 +2,7 @@ import { statfsSync } from 'node:fs';
 import type { ServerContext } from '../../context.js';
 import type { CancelTimer } from '../../time/clock.js';
 import { SECOND_MS } from '../../time/durations.js';
+import { updatePreallocation } from './preallocation.js';
 
 export const DISK_CHECK_INTERVAL_MS = 5 * SECOND_MS;
 /** Above 1, so that the backfill after a recovery does not reach the reserve again at once. */
@@ -25,9 +26,17 @@ export function startDiskSpaceMonitor(context: ServerContext): CancelTimer {
   return context.clock.setInterval(() => checkDiskSpace(context), DISK_CHECK_INTERVAL_MS);
 }
 
-function checkDiskSpace({ config, diskSpace, domainEvents, logger }: ServerContext): void {
-  const { dataDirectory, diskReserveBytes } = config;
-  const availableBytes = getAvailableBytes(dataDirectory);
+function checkDiskSpace(context: ServerContext): void {
+  const availableBytes = getAvailableBytes(context.config.dataDirectory);
+  updateLowState(context, availableBytes);
+  updatePreallocation(context, availableBytes);
+}
+
+function updateLowState(
+  { config, diskSpace, domainEvents, logger }: ServerContext,
+  availableBytes: number,
+): void {
+  const { diskReserveBytes } = config;
   const isLow = isSpaceLow(availableBytes, diskReserveBytes, diskSpace.isLow);
   if (isLow === diskSpace.isLow) return;
 
