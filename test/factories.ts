@@ -80,38 +80,28 @@ export function createStation(overrides: Partial<Station> = {}): Station {
   };
 }
 
+const LIVE_FIELDS = [
+  'serverTime',
+  'online',
+  'lastSeenAt',
+  'totalKw',
+  'todayKwh',
+  'localDate',
+  'utcOffsetMinutes',
+  'levelM',
+  'spillM3s',
+  'modeStatus',
+  'units',
+  'storage',
+] as const;
+
 /** The `unit.update` message that carries the live values of `station`. */
 export function createUnitUpdate(station: Station): Schemas['UnitUpdateMessage'] {
-  const {
-    serverTime,
-    online,
-    lastSeenAt,
-    totalKw,
-    todayKwh,
-    localDate,
-    utcOffsetMinutes,
-    levelM,
-    spillM3s,
-    modeStatus,
-    units,
-    storage,
-  } = station;
-  return {
-    type: 'unit.update',
-    stationId: station.id,
-    serverTime,
-    online,
-    lastSeenAt,
-    totalKw,
-    todayKwh,
-    localDate,
-    utcOffsetMinutes,
-    levelM,
-    spillM3s,
-    modeStatus,
-    units,
-    storage,
-  };
+  const liveValues = Object.fromEntries(LIVE_FIELDS.map(field => [field, station[field]])) as Pick<
+    Station,
+    (typeof LIVE_FIELDS)[number]
+  >;
+  return { type: 'unit.update', stationId: station.id, ...liveValues };
 }
 
 export function createCommand(overrides: Partial<Command> = {}): Command {

@@ -1,12 +1,7 @@
-import {
-  keepPreviousData,
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-  type InfiniteData,
-} from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { MINUTE_MS } from '../format/times';
 import { api } from './client';
+import { flattenPages } from './pages';
 import { queryClient } from './queryClient';
 import { useLiveStations } from './realtime/subscriptions';
 import {
@@ -20,9 +15,6 @@ import type { Schemas, Station } from './types';
 
 /** For the fields that no live update carries, such as the hourly output. */
 const REFETCH_INTERVAL_MS = 5 * MINUTE_MS;
-
-const flattenPages = ({ pages }: InfiniteData<Schemas['StationPage']>) =>
-  pages.flatMap(page => page.items);
 
 /** The pages loaded so far as one array. Pass the visible ids to `useLiveStations`. */
 export function useStations(search = '') {

@@ -17,8 +17,8 @@ const APPEARANCES: Record<ButtonVariant, Appearance> = {
   primary: { label: 'onBrand', fill: 'brand' },
   secondary: { label: 'primary', fill: 'track' },
   stop: { label: 'onStop', fill: 'stop' },
-  outline: { label: 'success', border: 'track' },
-  destructive: { label: 'critical', border: 'track' },
+  outline: { label: 'success', border: 'inputBorder' },
+  destructive: { label: 'critical', border: 'inputBorder' },
   text: { label: 'success' },
 };
 

@@ -13,16 +13,8 @@ import {
   type QueryState,
 } from './QueryView';
 import { useBottomInset } from './useBottomInset';
+import { useNextPageLoader, type Pagination } from './useNextPageLoader';
 import { useRefreshControl } from './useRefreshControl';
-
-/** Present on the result of `useInfiniteQuery`. */
-interface Pagination {
-  hasNextPage: boolean;
-  isFetching: boolean;
-  isFetchingNextPage: boolean;
-  isFetchNextPageError: boolean;
-  fetchNextPage: () => Promise<unknown>;
-}
 
 interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
@@ -53,6 +45,7 @@ export function PagedList<Item extends { id: string }>({
   ...list
 }: PagedListProps<Item>) {
   const refreshControl = useRefreshControl(query.refetch);
+  const loadNextPage = useNextPageLoader(query);
   const padding = {
     paddingHorizontal: sizes.gutter,
     paddingBottom: spacing.xxl + useBottomInset(),
@@ -98,9 +91,7 @@ export function PagedList<Item extends { id: string }>({
           {footer}
         </>
       }
-      onEndReached={() => {
-        if (query.hasNextPage && !query.isFetching) void query.fetchNextPage?.();
-      }}
+      onEndReached={loadNextPage}
     />
   );
 }

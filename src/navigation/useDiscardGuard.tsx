@@ -28,10 +28,10 @@ export function useDiscardGuard(hasChanges: boolean) {
     <ConfirmationSheet
       visible={blockedAction !== null}
       onClose={() => setBlockedAction(null)}
-      title={t('stationForm.discard.title')}
-      message={t('stationForm.discard.message')}
-      confirmLabel={t('stationForm.discard.confirm')}
-      cancelLabel={t('stationForm.discard.cancel')}
+      title={t('common.discard.title')}
+      message={t('common.discard.message')}
+      confirmLabel={t('common.discard.confirm')}
+      cancelLabel={t('common.discard.cancel')}
       onConfirm={() => blockedAction && leaveScreen(blockedAction)}
       destructive
     />

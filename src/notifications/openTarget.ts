@@ -1,27 +1,36 @@
-import { navigationRef } from '../navigation/routes';
+import { StackActions } from '@react-navigation/native';
+import { shallow } from 'zustand/shallow';
+import { navigationRef, type RootStackParamList } from '../navigation/routes';
 import type { NotificationTarget } from '../platform/notifications';
+
+/** `navigate` would give an open screen of this name the new `params`, with its sheets and drafts. */
+function pushScreen<Name extends keyof RootStackParamList>(
+  name: Name,
+  params: RootStackParamList[Name],
+): void {
+  const route = navigationRef.getCurrentRoute();
+  const isOpen = route?.name === name && shallow<unknown>(route.params, params);
+  if (!isOpen) navigationRef.dispatch(StackActions.push(name, params));
+}
 
 /** Opens the screen of a tapped notification. The navigator must be mounted. */
 export function openTarget(target: NotificationTarget): void {
   switch (target.screen) {
     case 'alarm':
-      return navigationRef.navigate('AlarmDetail', { eventId: target.eventId });
+      return pushScreen('AlarmDetail', { eventId: target.eventId });
     case 'station':
-      return navigationRef.navigate('Dashboard', { stationId: target.stationId });
+      return pushScreen('Dashboard', { stationId: target.stationId });
     case 'unit':
-      return navigationRef.navigate('UnitDetail', {
-        stationId: target.stationId,
-        unitId: target.unitId,
-      });
+      return pushScreen('UnitDetail', { stationId: target.stationId, unitId: target.unitId });
     case 'request':
-      return navigationRef.navigate('RequestDetail', { requestId: target.requestId });
+      return pushScreen('RequestDetail', { requestId: target.requestId });
     case 'order':
-      return navigationRef.navigate('OrderDetail', { orderId: target.orderId });
+      return pushScreen('OrderDetail', { orderId: target.orderId });
     case 'chat':
-      return navigationRef.navigate('Chat', { chatId: target.chatId });
+      return pushScreen('Chat', { chatId: target.chatId });
     case 'news':
-      return navigationRef.navigate('NewsDetail', { newsId: target.newsId });
+      return pushScreen('NewsDetail', { newsId: target.newsId });
     case 'settings':
-      return navigationRef.navigate('NotificationSettings');
+      return pushScreen('NotificationSettings', undefined);
   }
 }

@@ -2,12 +2,10 @@ import { createContext, useContext, type ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { themes, type ColorScheme, type Theme } from './tokens';
 
-export type ThemePreference = 'system' | ColorScheme;
-
 const ThemeContext = createContext<Theme>(themes.dark);
 
 interface ThemeProviderProps {
-  preference: ThemePreference;
+  preference: ColorScheme | 'system';
   children: ReactNode;
 }
 

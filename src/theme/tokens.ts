@@ -160,4 +160,4 @@ export const radii = { icon: 12, tile: 16, card: 20, sheet: 28, full: 999 } as c
 /** `touchTarget` is Android's minimum, which also covers the 44 points of iOS. */
 export const sizes = { gutter: 16, cardGap: 12, control: 52, touchTarget: 48 } as const;
 
-export const motion = { fastMs: 120, normalMs: 220, slowMs: 320, pressedScale: 0.97 } as const;
+export const motion = { normalMs: 220, slowMs: 320, pressedScale: 0.97 } as const;

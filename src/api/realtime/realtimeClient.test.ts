@@ -93,6 +93,7 @@ test('checkConnection replaces a socket whose response timer slept past its dead
   jest.setSystemTime(Date.now() + RESPONSE_TIMEOUT_MS + 1);
   client.checkConnection();
   expect(sockets).toHaveLength(2);
+  expect(getStatus()).toBe('connecting');
 });
 
 test('verifyConnection reconnects and resolves without any timer', async () => {

@@ -110,8 +110,9 @@ export function startRealtimeClient(session: Session, listeners: RealtimeListene
 
   /** Probes an open socket, or reconnects without waiting for the backoff. */
   function checkConnection(): void {
-    if (socket && Date.now() <= responseDeadline) sendPing();
-    else openSocket();
+    if (socket && Date.now() <= responseDeadline) return sendPing();
+    if (isAuthenticated) useConnectionStore.setState({ status: 'connecting' });
+    openSocket();
   }
 
   /** Like `checkConnection`, and resolves once the server has answered or the client has stopped. */

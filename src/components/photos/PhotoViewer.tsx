@@ -4,6 +4,7 @@ import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
 import { Screen } from '../Screen';
+import { useIsScreenFocused } from '../useIsScreenFocused';
 import { usePhotoUri } from './usePhotoUri';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
@@ -17,6 +18,8 @@ interface PhotoViewerProps {
 
 export function PhotoViewer({ photoKeys, photoKey, onChange, onRemove }: PhotoViewerProps) {
   const { t } = useTranslation();
+  // A native modal covers every screen, including the one that a tapped notification opens.
+  const isScreenFocused = useIsScreenFocused();
   const index = photoKeys.indexOf(photoKey);
   const title = t('photos.position', { position: index + 1, total: photoKeys.length });
   const closeViewer = () => onChange(null);
@@ -31,7 +34,12 @@ export function PhotoViewer({ photoKeys, photoKey, onChange, onRemove }: PhotoVi
   );
 
   return (
-    <Modal statusBarTranslucent animationType="fade" onRequestClose={closeViewer}>
+    <Modal
+      visible={isScreenFocused}
+      statusBarTranslucent
+      animationType="fade"
+      onRequestClose={closeViewer}
+    >
       <Screen
         scroll={false}
         title={title}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { removeItem, useQueueItems } from '../../offline/offlineQueue';
 import { isUnsent, type QueueItem } from '../../offline/queueItems';
@@ -21,7 +21,10 @@ interface QueueNoticeProps {
 }
 
 /** One line on the state of the queue, with a sheet of its items. Renders nothing when it is empty. */
-export function QueueNotice({ orderId, hideWhileSending }: QueueNoticeProps) {
+export const QueueNotice = memo(function QueueNotice({
+  orderId,
+  hideWhileSending,
+}: QueueNoticeProps) {
   const { t } = useTranslation();
   const items = useQueueItems().filter(
     item => !orderId || (item.kind === 'orderUpdate' && item.orderId === orderId),
@@ -64,7 +67,7 @@ export function QueueNotice({ orderId, hideWhileSending }: QueueNoticeProps) {
       </Sheet>
     </>
   );
-}
+});
 
 function getSummary(items: QueueItem[], isOffline: boolean) {
   const refusedCount = items.filter(item => item.refusal).length;

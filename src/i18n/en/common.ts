@@ -41,6 +41,12 @@ export const common = {
     maxLength: 'Use at most {{limit}} characters.',
     singleLine: 'Keep the name on one line.',
   },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered hasn’t been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   crash: {
     title: 'This screen ran into a problem',
     message: 'Your stations are not affected. Reload to carry on.',

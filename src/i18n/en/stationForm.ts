@@ -81,10 +81,4 @@ export const stationForm = {
     confirm: 'Delete for good',
     done: '{{name}} deleted',
   },
-  discard: {
-    title: 'Discard your changes?',
-    message: 'What you entered hasn’t been saved.',
-    confirm: 'Discard',
-    cancel: 'Keep editing',
-  },
 };

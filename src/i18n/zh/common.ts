@@ -44,5 +44,11 @@ export const common: Translation<typeof english> = {
     maxLength: '最多 {{limit}} 个字符。',
     singleLine: '名称不能换行。',
   },
+  discard: {
+    title: '放弃修改？',
+    message: '您填写的内容尚未保存。',
+    confirm: '放弃',
+    cancel: '继续编辑',
+  },
   crash: { title: '页面出现问题', message: '电站运行不受影响，请重新加载。', reload: '重新加载' },
 };

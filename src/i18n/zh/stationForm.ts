@@ -80,10 +80,4 @@ export const stationForm: Translation<typeof english> = {
     confirm: '永久删除',
     done: '已删除{{name}}',
   },
-  discard: {
-    title: '放弃修改？',
-    message: '您填写的内容尚未保存。',
-    confirm: '放弃',
-    cancel: '继续编辑',
-  },
 };

@@ -4,7 +4,7 @@ import { EVENT_LEVELS, type EventFilter } from '../../api/eventLists';
 import type { Station } from '../../api/types';
 import { Button } from '../../components/Button';
 import { ChipField } from '../../components/ChipField';
-import { matchesSearch } from '../../components/matchesSearch';
+import { matchesSearch } from '../../format/searchText';
 import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
 

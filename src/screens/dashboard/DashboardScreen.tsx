@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { invalidateStation } from '../../api/stationCache';
 import { useStation } from '../../api/stations';
@@ -65,6 +65,12 @@ function DashboardSections({ station, onOpenUnit }: DashboardSectionsProps) {
   const { t } = useTranslation();
   const freshness = useFreshness(station);
   const isLive = freshness === 'live';
+  // Up to 16 tiles and the diagram render in short slices afterwards, so a touch never waits for them.
+  // Only the change to grey is not deferred.
+  const deferredProps = {
+    station: useDeferredValue(station),
+    isLive: useDeferredValue(isLive) && isLive,
+  };
   return (
     <>
       {freshness === 'stationOffline' && (
@@ -82,13 +88,13 @@ function DashboardSections({ station, onOpenUnit }: DashboardSectionsProps) {
         title={t('dashboard.sections.generation')}
         detail={isLive ? t('dashboard.runningUnits', countRunningUnits(station)) : undefined}
       />
-      <UnitGrid station={station} isLive={isLive} onOpenUnit={onOpenUnit} />
+      <UnitGrid {...deferredProps} onOpenUnit={onOpenUnit} />
       {/* Below the units, because its live text can wrap and must not move their touch targets. */}
       <ModeStatusCard station={station} isLive={isLive} />
       <SectionHeader
         title={t(`dashboard.sections.${station.storage ? 'waterAndStorage' : 'water'}`)}
       />
-      <PlantDiagram station={station} isLive={isLive} />
+      <PlantDiagram {...deferredProps} />
       <WeatherStrip station={station} />
       {station.storage && <StorageCard storage={station.storage} isLive={isLive} />}
     </>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Station } from '../../api/types';
@@ -12,7 +13,13 @@ import { getGridPowerKw, getTotalFlowM3s } from './plantStatus';
 // Less than this rounds to zero on screen.
 const MIN_SPILL_M3S = 0.005;
 
-export function PlantDiagram({ station, isLive }: { station: Station; isLive: boolean }) {
+export const PlantDiagram = memo(function PlantDiagram({
+  station,
+  isLive,
+}: {
+  station: Station;
+  isLive: boolean;
+}) {
   const { t } = useTranslation();
   const { levelM, levelMin, levelMax, spillM3s, storage } = station;
   const gridKw = getGridPowerKw(station);
@@ -62,7 +69,7 @@ export function PlantDiagram({ station, isLive }: { station: Station; isLive: bo
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   diagram: { gap: 6 },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Station } from '../../api/types';
 import { sizes } from '../../theme/tokens';
@@ -10,7 +11,7 @@ interface UnitGridProps {
   onOpenUnit: (unitId: string) => void;
 }
 
-export function UnitGrid({ station, isLive, onOpenUnit }: UnitGridProps) {
+export const UnitGrid = memo(function UnitGrid({ station, isLive, onOpenUnit }: UnitGridProps) {
   const alarms = useActiveAlarms(station);
   return (
     <View style={styles.grid}>
@@ -25,7 +26,7 @@ export function UnitGrid({ station, isLive, onOpenUnit }: UnitGridProps) {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: sizes.cardGap },

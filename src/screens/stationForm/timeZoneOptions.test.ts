@@ -1,4 +1,4 @@
-import { matchesSearch } from '../../components/matchesSearch';
+import { matchesSearch } from '../../format/searchText';
 import { listTimeZoneOptions } from './timeZoneOptions';
 
 test.each([

@@ -34,7 +34,7 @@ defineScene('schedules', async ({ backend, operator, openPhone, t, capture, capt
   await capture(page, 'time-picker');
   await pressButton('common.close');
   await pressButton('common.back');
-  await pressButton('stationForm.discard.confirm');
+  await pressButton('common.discard.confirm');
 
   const failure = t('schedules.failures.unit_not_running.summary');
   await page.getByText(failure).last().waitFor({ timeout: 70_000 });

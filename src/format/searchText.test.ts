@@ -1,4 +1,4 @@
-import { matchesSearch } from './matchesSearch';
+import { matchesSearch } from './searchText';
 
 test.each([
   ['Estéron Falls', 'esteron', true],
