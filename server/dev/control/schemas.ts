@@ -70,8 +70,8 @@ export const weatherInputSchema = z.strictObject({
 export type WeatherSwitch = z.infer<typeof weatherInputSchema>['weather'];
 export type UnitSwitches = z.infer<typeof unitSwitchesSchema>;
 export type PlantSwitchesInput = z.infer<typeof plantSwitchesInputSchema>;
-type CreatePlantInput = z.input<typeof createPlantInputSchema>;
-type CreateAccountInput = z.input<typeof createAccountInputSchema>;
+export type CreatePlantInput = z.input<typeof createPlantInputSchema>;
+export type CreateAccountInput = z.input<typeof createAccountInputSchema>;
 
 export interface PlantUnitSummary {
   key: string;

@@ -9,6 +9,7 @@ import { CachedNotice, getDisplayableData, QueryPlaceholder } from '../../compon
 import { RequestErrorNotice } from '../../components/RequestErrorNotice';
 import { useBottomInset } from '../../components/useBottomInset';
 import { useIsKeyboardVisible } from '../../components/useIsKeyboardVisible';
+import { useNextPageLoader } from '../../components/useNextPageLoader';
 import { getDeviceZone } from '../../format/times';
 import { chatOutboxStore } from '../../offline/chatOutbox';
 import { useAuthenticationStore } from '../../store/authentication';
@@ -35,9 +36,7 @@ export function Conversation({ chat }: { chat: Chat }) {
   const paddingBottom = Math.max(useIsKeyboardVisible() ? 0 : bottomInset, spacing.md);
   useMarkRead(chat, messages?.[0]?.sequence ?? 0);
 
-  const loadOlderMessages = () => {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  };
+  const loadOlderMessages = useNextPageLoader(query);
   const isOwnChat = chat.userId === viewerId;
   const closedReason = isOwnChat ? 'viewer' : chat.userRole;
   return (
