@@ -1,3 +1,5 @@
+import { chooseFromSheet, openRules, waitForAlarmCounts } from './alarmSteps';
+import { raiseAlarm } from './dispatchSteps';
 import { expect, test } from './harness/fixtures';
 import { getButton } from './harness/unitDetail';
 
@@ -10,9 +12,7 @@ test('check 8: a rule of temp > 70 for 10 s lists and pushes a critical event', 
 }) => {
   const station = await backend.createStation(operator, { plant: PLANT });
   const page = await openPhone({ account: operator, keepsNotifications: true });
-  await page.getByRole('button', { name: station.name }).click();
-  await getButton(page, 'Alarms').click();
-  await getButton(page, 'Rules').click();
+  await openRules(page, station.name);
   await getButton(page, 'Add rule').click();
   await page.getByRole('textbox', { name: 'Limit' }).fill('70');
   await page.getByRole('radio', { name: 'Critical' }).click();
@@ -61,9 +61,7 @@ test('the Alarms tab counts, filters and acknowledges', async ({
 test('a rule from a template is edited and deleted', async ({ backend, operator, openPhone }) => {
   const station = await backend.createStation(operator);
   const page = await openPhone({ account: operator });
-  await page.getByRole('button', { name: station.name }).click();
-  await getButton(page, 'Alarms').click();
-  await getButton(page, 'Rules').click();
+  await openRules(page, station.name);
   await page.getByRole('button', { name: 'Unit running hot' }).click();
   await getButton(page, 'Save').click();
 
@@ -78,4 +76,62 @@ test('a rule from a template is edited and deleted', async ({ backend, operator,
   await getButton(page, 'Delete rule').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Delete rule' }).click();
   await expect(page.getByRole('heading', { name: 'No rules yet' })).toBeVisible();
+});
+
+test("saves a rule on one unit's energy", async ({ backend, operator, openPhone }) => {
+  const station = await backend.createStation(operator);
+  const page = await openPhone({ account: operator });
+  await openRules(page, station.name);
+  await getButton(page, 'Add rule').click();
+  await chooseFromSheet(page, 'Reading', 'Energy in 24 h');
+  await chooseFromSheet(page, 'Applies to', 'Unit 2');
+  await page.getByRole('radio', { name: 'Below' }).click();
+  await page.getByRole('textbox', { name: 'Limit' }).fill('1,250');
+  await getButton(page, 'Save').click();
+
+  await expect(
+    page.getByRole('button', { name: 'from Unit 2 in the last 24 hours stays below 1,250 kWh' }),
+  ).toBeVisible();
+  expect((await operator.api.get(`/stations/${station.id}/alarm-rules`)).items).toMatchObject([
+    { metric: 'kwh', op: 'lt', threshold: 1250, unitId: station.units[1].id },
+  ]);
+});
+
+test('lists a critical alarm above a newer warning', async ({ backend, operator, openPhone }) => {
+  const station = await backend.createStation(operator, { plant: PLANT });
+  await raiseAlarm(backend, operator, station);
+  await backend.setSwitches(station.gatewaySerial, { levelM: station.levelMax - 0.2 });
+  await waitForAlarmCounts(operator, { warningCount: 1 });
+  const page = await openPhone({ account: operator });
+  await page.getByRole('tab', { name: 'Alarms' }).click();
+  await expect(page.getByRole('button', { name: /^(Critical|Warning),/ })).toHaveText([
+    /is running hot/,
+    /close to the maximum/,
+  ]);
+});
+
+test('an alarm links to its unit, station, weather and rules', async ({
+  backend,
+  operator,
+  openPhone,
+}) => {
+  const station = await backend.createStation(operator, { plant: PLANT });
+  await raiseAlarm(backend, operator, station);
+  await backend.setSwitches(station.gatewaySerial, { levelM: station.levelMax - 0.2 });
+  const page = await openPhone({ account: operator });
+  const goBack = () => getButton(page, 'Back').click();
+  async function followLink(name, expectedHeading) {
+    await getButton(page, name).click();
+    await expect(page.getByRole('heading', { name: expectedHeading, exact: true })).toBeVisible();
+    await goBack();
+  }
+
+  await page.getByRole('tab', { name: 'Alarms' }).click();
+  await page.getByRole('button', { name: 'Critical, Unit 2 is running hot' }).click();
+  await followLink('Open Unit 2', 'Unit 2');
+  await followLink('Open station', station.name);
+  await followLink('Alarm rules', 'Alarm rules');
+  await goBack();
+  await page.getByRole('button', { name: 'Warning, Water is close to the maximum' }).click();
+  await followLink('Weather & water', 'Weather & water');
 });

@@ -1,6 +1,7 @@
 import { expect, test } from './harness/fixtures';
 import { failRequests } from './harness/network';
 import { setNotificationStatus } from './harness/notificationStatus';
+import { openPhoneWithUnsentWork } from './settingsSteps';
 
 const PREFERENCES_PATH = '/me/notification-preferences';
 
@@ -136,4 +137,12 @@ test('refuses to delete the account of an operator with a station', async ({
   const page = await openSettings(await openPhone({ account: operator }), /Delete account/);
   await page.getByRole('button', { name: 'Delete for good' }).click();
   await expect(page.getByText('Delete your stations first. You still have 1.')).toBeVisible();
+});
+
+test('warns of unsent work before signing out', async ({ backend, operator, openPhone }) => {
+  const page = await openPhoneWithUnsentWork({ backend, operator, openPhone });
+  await openSettings(page, /Sign out/);
+  await expect(page.getByText('1 update hasn’t been sent.')).toBeVisible();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByRole('tab', { name: 'Settings' })).toBeHidden();
 });

@@ -3,7 +3,6 @@ import { createEvent } from '../../../test/eventFactory';
 import { createProblem } from '../../../test/fakeServer';
 import { renderScreen } from '../../../test/testApp';
 import { DiagnosisScreen } from './DiagnosisScreen';
-import { formatEvidence } from './evidenceText';
 
 const event = createEvent();
 const DIAGNOSIS = {
@@ -40,19 +39,13 @@ test('keeps the causes when another span fails to load', async () => {
   expect(screen.getByText('Overload')).toBeOnTheScreen();
 });
 
-test.each([
-  ['sister_excess', { unitName: 'Unit 2', excessC: 0.8 }, 'Unit 2 was +1 °C from its own usual'],
-  ['rain', { rainMm: 42.2 }, '42 mm of rain fell in the 24 hours before'],
-  [
-    'level_change',
-    { fromM: 104, toM: 104.85, durationMs: 6 * 3_600_000 },
-    'The water went from 104.00 m to 104.85 m in 6 h',
-  ],
-  [
-    'command',
-    { action: 'stop', unitName: 'Unit 1', durationMs: 120_000 },
-    'Unit 1 got the command “Stop” 2 min before',
-  ],
-])('formats the values of %s by their names', (code, values, expected) => {
-  expect(formatEvidence({ code, values })).toBe(expected);
+test('lists the causes of an offline alarm with their evidence', async () => {
+  const evidence = [{ code: 'previous_outages', values: { outageCount: 3 } }];
+  await renderDiagnosis({
+    ...DIAGNOSIS,
+    event: createEvent({ code: 'station_offline', source: 'system', unitId: null, unitName: null }),
+    causes: [{ code: 'unstable_link', confidence: 'possible', evidence }],
+  });
+  expect(await screen.findByText('An unreliable connection')).toBeOnTheScreen();
+  expect(screen.getByText('It went offline 3 times in the week before')).toBeOnTheScreen();
 });

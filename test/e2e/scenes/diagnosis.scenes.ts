@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { waitForNextFrame } from '../diagnosisSteps';
-import { createOrganization } from '../dispatchSteps';
+import { createOrganization, raiseAlarm } from '../dispatchSteps';
 import { test } from '../harness/fixtures';
 import { defineScene, waitForDemoHistory } from '../harness/scenes';
 import { getButton } from '../harness/unitDetail';
@@ -25,7 +25,7 @@ async function waitForWarning(backend, dispatcher) {
 defineScene('early warning', async ({ backend, openPhone, t, capture }) => {
   const dispatcher = await backend.createAccount({ role: 'dispatcher' });
   const { stationName, unitName } = await waitForWarning(backend, dispatcher);
-  const page = await openPhone({ account: dispatcher, height: 2000 });
+  const page = await openPhone({ account: dispatcher, height: 2200 });
   await page.getByRole('tab', { name: t('common.tabs.Stations') }).click();
   await page.getByRole('button', { name: stationName }).click();
   const tile = page.getByRole('button', { name: t('temperature.spokenAlarm') }).first();
@@ -68,11 +68,24 @@ defineScene('trip', async ({ backend, operator, openPhone, t, captureStates }) =
     .poll(() => operator.api.get(`/units/${station.units[0].id}/commands`), { timeout: 20_000 })
     .toMatchObject({ items: [{ status: 'done' }] });
   await backend.setSwitches(station.gatewaySerial, { units: { u1: { tripped: true } } });
-  const page = await openPhone({ account: operator, height: 2100 });
+  const page = await openPhone({ account: operator, height: 2250 });
   await page.getByRole('tab', { name: t('common.tabs.Alarms') }).click();
   await page.getByLabel(new RegExp(`^${t('components.alarmLevels.critical')}.+Unit 1`)).click();
   await captureStates(page, 'trip', {
     path: /diagnosis$/,
     open: () => page.getByRole('button', { name: t('diagnosis.link.title') }).click(),
   });
+});
+
+defineScene('16 units', async ({ backend, operator, openPhone, t, capture }) => {
+  const plant = { units: Array.from({ length: 16 }, (_, index) => ({ running: index < 12 })) };
+  const station = await backend.createStation(operator, { plant });
+  await waitForNextFrame(operator, station);
+  await raiseAlarm(backend, operator, station);
+  const page = await openPhone({ account: operator, height: 3100 });
+  await page.getByRole('tab', { name: t('common.tabs.Alarms') }).click();
+  await page.getByLabel(new RegExp(`^${t('components.alarmLevels.critical')}.+Unit 2`)).click();
+  await page.getByRole('button', { name: t('diagnosis.link.title') }).click();
+  await page.getByText(t('diagnosis.comparison.title')).waitFor();
+  await capture(page, '16-units');
 });

@@ -6,11 +6,13 @@ import { LONG_STATION_NAME } from '../longNames';
 
 /** A finished period fills the chart. A change of range keeps the date that a step reached. */
 const VIEWS = [
-  { metric: 'temp', range: 'week' },
-  { metric: 'kw', range: 'day', stepsBack: true },
+  { metric: 'temp', range: 'week', stepsBack: true },
+  { metric: 'kw', range: 'day' },
   { metric: 'kwh', range: 'month', stepsBack: true },
   { metric: 'level', range: 'month' },
+  { metric: 'rain_mm', range: 'month' },
   { metric: 'kwh', range: 'year' },
+  { metric: 'flow', range: 'year' },
 ];
 
 defineScene('demo history', async ({ backend, openPhone, t, capture, captureStates }) => {

@@ -1,5 +1,7 @@
 import { setNotificationStatus } from '../harness/notificationStatus';
 import { defineScene } from '../harness/scenes';
+import { LONG_CREW_NAME } from '../longNames';
+import { openPhoneWithUnsentWork } from '../settingsSteps';
 
 const pressRow = (page, text) => page.getByRole('button').filter({ hasText: text }).click();
 const openSettings = (page, t) =>
@@ -53,4 +55,25 @@ defineScene('technician', async ({ backend, openPhone, t, capture }) => {
   await pressRow(page, t('notifications.test'));
   await page.getByTestId('notification').waitFor();
   await capture(page, 'test-notification');
+});
+
+defineScene('without a company', async ({ backend, openPhone, t, capture }) => {
+  const account = await backend.createAccount({ role: null });
+  await account.api.post('/me/registration', { role: 'technician', displayName: LONG_CREW_NAME });
+  const page = await openPhone({ account });
+  await openSettings(page, t);
+  await capture(page, 'long-name', { largeText: true });
+  await pressRow(page, t('settings.organization.joinHint'));
+  await page.getByRole('button', { name: t('settings.organization.join'), exact: true }).click();
+  await page.getByRole('alert').waitFor();
+  await capture(page, 'join');
+});
+
+defineScene('unsent work', async context => {
+  const { t, capture } = context;
+  const page = await openPhoneWithUnsentWork(context);
+  await openSettings(page, t);
+  await pressRow(page, t('common.signOut'));
+  await page.getByText(t('queue.signOutWarning', { count: 1 })).waitFor();
+  await capture(page, 'sign-out', { largeText: true });
 });

@@ -4,6 +4,11 @@ import { LONG_STATION_NAME } from '../longNames';
 
 const MIN_CALIBRATION_DAY_COUNT = 190;
 
+async function openWeather(page, stationName, t) {
+  await page.getByRole('button', { name: stationName }).first().click();
+  await page.getByRole('button', { name: t('weather.title') }).click();
+}
+
 defineScene('demo forecast', async ({ backend, openPhone, t, capture }) => {
   const { serial, stationId, stationName } = await backend.getPlant('DEMO00000002');
   const account = await backend.createAccount({ role: 'dispatcher' });
@@ -34,19 +39,30 @@ defineScene('states', async ({ backend, operator, openPhone, t, captureStates })
   const page = await openPhone({ account: operator, height: 1300 });
   await captureStates(page, 'new-station', {
     path: /weather$/,
-    open: async () => {
-      await page.getByRole('button', { name: station.name }).first().click();
-      await page.getByRole('button', { name: t('weather.title') }).click();
-    },
+    largeText: true,
+    open: () => openWeather(page, station.name, t),
   });
+});
+
+defineScene('flood', async ({ backend, operator, openPhone, t, capture }) => {
+  const station = await backend.createStation(operator, { settings: { lat: 26.71 } });
+  await backend.setWeather(station.gatewaySerial, 'heavy_rain');
+  await backend.setSwitches(station.gatewaySerial, {
+    levelM: station.levelMax + 0.1,
+    inflowM3s: 200,
+  });
+  const page = await openPhone({ account: operator, height: 1000 });
+  await openWeather(page, station.name, t);
+  await page.getByRole('button', { name: t('events.levelAtMaximum.title') }).waitFor();
+  await capture(page, 'flood');
+  await backend.setWeather(station.gatewaySerial, 'normal');
 });
 
 defineScene('new station in an outage', async ({ backend, operator, openPhone, t, capture }) => {
   const station = await backend.createStation(operator, { settings: { lat: 26.51 } });
   await backend.setWeather(station.gatewaySerial, 'outage');
   const page = await openPhone({ account: operator, height: 1000 });
-  await page.getByRole('button', { name: station.name }).first().click();
-  await page.getByRole('button', { name: t('weather.title') }).click();
+  await openWeather(page, station.name, t);
   await page.getByText(t('weather.improvements.title')).waitFor();
   await capture(page, 'outage');
   await backend.setWeather(station.gatewaySerial, 'normal');
