@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { api } from './client';
+import { fetchAllPages } from './pages';
 import { queryClient } from './queryClient';
 import type { Schemas } from './types';
 
@@ -9,16 +10,10 @@ export type AlarmRuleInput = Schemas['AlarmRuleInput'];
 const getRulesKey = (stationId: string) => ['alarmRule', stationId] as const;
 
 /** A station has at most two pages of rules, so all are loaded. */
-async function fetchAlarmRules(stationId: string, signal: AbortSignal): Promise<AlarmRule[]> {
-  const rules: AlarmRule[] = [];
-  let cursor: string | undefined;
-  do {
-    const options = { path: { id: stationId }, query: { cursor }, signal };
-    const page = await api.get('/stations/{id}/alarm-rules', options);
-    rules.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return rules;
+function fetchAlarmRules(stationId: string, signal: AbortSignal): Promise<AlarmRule[]> {
+  return fetchAllPages(cursor =>
+    api.get('/stations/{id}/alarm-rules', { path: { id: stationId }, query: { cursor }, signal }),
+  );
 }
 
 function patchRules(stationId: string, patch: (rules: AlarmRule[]) => AlarmRule[]): void {

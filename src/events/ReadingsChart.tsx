@@ -7,9 +7,7 @@ import { Text } from '../components/Text';
 import { formatTime, formatTimeWithSeconds, type Zone } from '../format/times';
 import type { EventDescription } from './eventDescription';
 import { formatMetricValue, getMetricUnit, METRICS, type ReadingMetric } from './metrics';
-import { createPoints, createTimeTicks, selectSeries } from './readingsChartData';
-
-const UNIT_COLORS = ['temperature', 'info', 'storage', 'success', 'water', 'warning'] as const;
+import { createLines, createTimeTicks, selectSeries } from './readingsChartData';
 
 interface ReadingsChartProps {
   readings: Schemas['ReadingsAround'];
@@ -30,7 +28,6 @@ export function ReadingsChart({ readings, zone, unitId, chart }: ReadingsChartPr
   const metric = selectedMetric ?? metrics[0];
   if (metric === undefined) return <Text color="secondary">{t('events.chart.empty')}</Text>;
 
-  const series = selectSeries(readings, metric, unitId);
   const limit = metric === chart?.metric ? chart.limit : undefined;
   const formatValue = (value: number) => formatMetricValue(metric, value);
   const ticks = createTimeTicks(
@@ -47,12 +44,7 @@ export function ReadingsChart({ readings, zone, unitId, chart }: ReadingsChartPr
         onChange={setSelectedMetric}
       />
       <LineChart
-        series={series.map(({ unitName, values }, index) => ({
-          label: unitName ?? t('events.chart.total'),
-          color: series.length > 1 ? (UNIT_COLORS[index] ?? 'neutral') : METRICS[metric].tone,
-          points: createPoints(readings, values),
-          filled: series.length === 1,
-        }))}
+        series={createLines(readings, metric, unitId)}
         unit={getMetricUnit(metric)}
         formatValue={formatValue}
         formatX={x => formatTimeWithSeconds(x, zone)}
@@ -62,7 +54,7 @@ export function ReadingsChart({ readings, zone, unitId, chart }: ReadingsChartPr
             ? []
             : [{ value: limit, label: t('events.chart.limit', { value: formatValue(limit) }) }]
         }
-        markerX={Date.parse(readings.ts)}
+        marker={{ x: Date.parse(readings.ts), label: t('events.chart.event') }}
         minAxisSpan={METRICS[metric].minAxisSpan}
         height={200}
       />

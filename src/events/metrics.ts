@@ -50,6 +50,9 @@ export const METRICS: Record<AlarmMetric, MetricStyle> = {
   },
 };
 
+/** More lines than this are unreadable on a phone, so the units are drawn together instead. */
+export const UNIT_COLORS = ['temperature', 'info', 'storage'] as const;
+
 export function isAlarmMetric(name: string | undefined): name is AlarmMetric {
   return name !== undefined && Object.keys(METRICS).includes(name);
 }
@@ -57,6 +60,10 @@ export function isAlarmMetric(name: string | undefined): name is AlarmMetric {
 /** True for a metric that each unit has, and false for one of the whole station. */
 export function isUnitMetric(metric: AlarmMetric): metric is 'temp' | 'kw' | 'kwh' | 'flow' {
   return metric === 'temp' || metric === 'kw' || metric === 'kwh' || metric === 'flow';
+}
+
+export function isTotalMetric(metric: AlarmMetric): boolean {
+  return metric === 'kwh' || metric === 'rain_mm';
 }
 
 export function getMetricUnit(metric: AlarmMetric): string {

@@ -1,4 +1,4 @@
-import { createPoints, createTimeTicks, selectSeries } from './readingsChartData';
+import { createLines, createPoints, createTimeTicks, selectSeries } from './readingsChartData';
 
 const series = [
   { metric: 'temp', unitId: 'a' },
@@ -26,6 +26,21 @@ test('breaks the line where readings are missing', () => {
     2,
     null,
     3,
+  ]);
+});
+
+test('draws many units as their mean and range', () => {
+  const readings = {
+    times: [new Date(0).toISOString()],
+    maxGapS: 90,
+    series: [50, 60, 70, null].map(tempC => ({
+      metric: 'temp',
+      unitId: `${tempC}`,
+      values: [tempC],
+    })),
+  };
+  expect(createLines(readings, 'temp', null)).toMatchObject([
+    { points: [{ y: 60, low: 50, high: 70 }] },
   ]);
 });
 

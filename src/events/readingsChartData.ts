@@ -1,6 +1,9 @@
 import type { Schemas } from '../api/types';
+import { getExtent, getFiniteValues } from '../components/charts/scales';
+import type { Series } from '../components/charts/series';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../format/times';
-import { isUnitMetric, type ReadingMetric } from './metrics';
+import { i18n } from '../i18n/i18n';
+import { isUnitMetric, METRICS, UNIT_COLORS, type ReadingMetric } from './metrics';
 
 type Readings = Schemas['ReadingsAround'];
 
@@ -30,6 +33,32 @@ export function createPoints({ times, maxGapS }: Readings, values: (number | nul
       ? [{ x: (x + previousX) / 2, y: null }, point]
       : [point];
   });
+}
+
+/** A line for each selected series. More than `UNIT_COLORS` become their mean and their range. */
+export function createLines(
+  readings: Readings,
+  metric: ReadingMetric,
+  unitId: string | null,
+): Series[] {
+  const series = selectSeries(readings, metric, unitId);
+  const { tone } = METRICS[metric];
+  if (series.length <= UNIT_COLORS.length) {
+    return series.map(({ unitName, values }, index) => ({
+      label: unitName ?? i18n.t('events.chart.total'),
+      color: series.length > 1 ? (UNIT_COLORS[index] ?? tone) : tone,
+      points: createPoints(readings, values),
+      filled: series.length === 1,
+    }));
+  }
+  const unitPoints = series.map(({ values }) => createPoints(readings, values));
+  const points = (unitPoints[0] ?? []).map(({ x }, index) => {
+    const values = getFiniteValues(unitPoints.map(line => line[index]?.y));
+    if (values.length === 0) return { x, y: null };
+    const [low, high] = getExtent(values);
+    return { x, y: values.reduce((sum, value) => sum + value) / values.length, low, high };
+  });
+  return [{ label: i18n.t('events.chart.unitMean'), color: tone, points }];
 }
 
 /** Round local times from `start` to `end`; `start` alone when there is none. */

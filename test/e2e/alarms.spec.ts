@@ -90,10 +90,10 @@ test("saves a rule on one unit's energy", async ({ backend, operator, openPhone 
   await getButton(page, 'Save').click();
 
   await expect(
-    page.getByRole('button', { name: 'from Unit 2 in the last 24 hours stays below 1,250 kWh' }),
+    page.getByRole('button', { name: 'from Unit 2 in the last 24 hours falls below 1,250 kWh' }),
   ).toBeVisible();
   expect((await operator.api.get(`/stations/${station.id}/alarm-rules`)).items).toMatchObject([
-    { metric: 'kwh', op: 'lt', threshold: 1250, unitId: station.units[1].id },
+    { metric: 'kwh', op: 'lt', threshold: 1250, durationS: 0, unitId: station.units[1].id },
   ]);
 });
 

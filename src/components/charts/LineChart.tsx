@@ -1,8 +1,7 @@
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
-import { useTheme } from '../../theme/ThemeProvider';
+import Svg from 'react-native-svg';
 import { ChartAxes, LimitLines, type LimitLine } from './ChartAxes';
 import { ChartCursor } from './ChartCursor';
 import { ChartLegend } from './ChartLegend';
@@ -19,6 +18,7 @@ import {
   type Series,
 } from './series';
 import { SeriesShape } from './SeriesShape';
+import { TimeMarker, type Marker } from './TimeMarker';
 
 const DEFAULT_HEIGHT = 220;
 
@@ -34,7 +34,7 @@ interface LineChartProps {
   xTicks: readonly { x: number; label: string }[];
   limits?: readonly LimitLine[];
   /** Draws a vertical line, such as at the time of an event. */
-  markerX?: number;
+  marker?: Marker;
   includeZero?: boolean;
   /** The least range of the value axis. */
   minAxisSpan?: number;
@@ -59,14 +59,14 @@ export function LineChart(chart: LineChartProps) {
 }
 
 function createLineLayout(chart: LineChartProps, width: number, height: number) {
-  const { series, xTicks, limits = [], markerX, includeZero, minAxisSpan } = chart;
+  const { series, xTicks, limits = [], marker, includeZero, minAxisSpan } = chart;
   const yValues = [
     ...listExtremes(series),
     ...limits.map(limit => limit.value),
     includeZero ? 0 : null,
   ];
   const xValues = [
-    markerX,
+    marker?.x,
     ...xTicks.map(({ x }) => x),
     ...series.flatMap(({ points }) => [points[0]?.x, points[points.length - 1]?.x]),
   ];
@@ -117,8 +117,7 @@ interface PlotLinesProps {
 
 /** Memoized, so that a drag redraws only the cursor. */
 const PlotLines = memo(function PlotLines({ chart, layout: { plot, scaleX } }: PlotLinesProps) {
-  const { colors } = useTheme();
-  const { series, unit, xTicks, limits = [], markerX, formatValue } = chart;
+  const { series, unit, xTicks, limits = [], marker, formatValue } = chart;
   const scales = { scaleX, scaleY: plot.scaleY };
   const xLabels = xTicks.map(({ x, label }) => ({ x: scaleX(x), label }));
   return (
@@ -130,16 +129,7 @@ const PlotLines = memo(function PlotLines({ chart, layout: { plot, scaleX } }: P
       {series.length === 1 && series[0] && (
         <LatestValueMarker series={series[0]} {...{ plot, scales, formatValue }} />
       )}
-      {markerX !== undefined && (
-        <Line
-          x1={scaleX(markerX)}
-          x2={scaleX(markerX)}
-          y1={plot.top}
-          y2={plot.bottom}
-          stroke={colors.tertiary}
-          strokeDasharray="2 3"
-        />
-      )}
+      {marker && <TimeMarker {...marker} plot={plot} x={scaleX(marker.x)} />}
       <LimitLines plot={plot} limits={limits} />
     </>
   );

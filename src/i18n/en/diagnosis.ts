@@ -2,7 +2,7 @@ export const diagnosis = {
   title: 'Remote diagnosis',
   link: {
     title: 'Find the cause',
-    subtitle: 'Likely causes, charts and what happened',
+    subtitle: 'Causes, charts and timeline',
   },
   causesTitle: 'Likely causes',
   confidence: {

@@ -20,6 +20,8 @@ export const events = {
   chart: {
     limit: 'limit {{value}}',
     total: 'Station',
+    unitMean: 'Average of the units',
+    event: 'Event',
     measurement: 'Measurement',
     empty: 'No readings were recorded around this time.',
   },

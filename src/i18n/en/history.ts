@@ -65,6 +65,8 @@ export const history = {
     bestDay: 'Best day',
     wettestHour: 'Wettest hour',
     wettestDay: 'Wettest day',
+    rainyHours: 'Hours with rain',
+    rainyDays: 'Days with rain',
     lowest: 'Lowest',
     highest: 'Highest',
   },

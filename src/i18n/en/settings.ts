@@ -6,7 +6,7 @@ export const settings = {
   account: 'Account',
   signOutTitle: 'Sign out of Headrace?',
   signOutMessage:
-    'This phone gets no more notifications, and the data saved on it is removed. Stations keep running.',
+    'This phone gets no more notifications, and its saved screens are removed. Stations keep running.',
   editName: 'Change your name',
   notificationsHint: 'What you get, quiet hours and a test',
   staffQuietHoursHint: 'Times follow this phone’s clock.',

@@ -24,6 +24,7 @@ export const temperature = {
     learningTitle: 'Learning the usual temperature',
     learning: '{{hours}} of {{total}} running hours. Then you are warned of slow overheating.',
     relearning: 'Learning it again after a repair or change: {{hours}} of {{total}} running hours',
+    aboveNormal: 'Learned from this unit’s earlier readings',
     normal: 'No lasting rise in the last hours',
     unknownLoad: 'Shown while the unit runs at a load it has run at before',
     sensorFault: 'Not watched until the sensor works again',

@@ -22,6 +22,8 @@ export const events: Translation<typeof english> = {
   chart: {
     limit: '限值 {{value}}',
     total: '全站',
+    unitMean: '各机组平均',
+    event: '事件',
     measurement: '测量项',
     empty: '这段时间没有记录到数据。',
   },

@@ -68,6 +68,8 @@ export const history: Translation<typeof english> = {
     bestDay: '单日最高',
     wettestHour: '最大小时雨量',
     wettestDay: '最大日雨量',
+    rainyHours: '降雨小时数',
+    rainyDays: '降雨天数',
     lowest: '最低',
     highest: '最高',
   },

@@ -8,7 +8,7 @@ export const settings: Translation<typeof english> = {
   themes: { system: '跟随系统', dark: '深色', light: '浅色' },
   account: '账号',
   signOutTitle: '退出 Headrace？',
-  signOutMessage: '本机将不再收到通知，保存的数据将被清除。电站继续运行。',
+  signOutMessage: '本机将不再收到通知，缓存的页面将被清除。电站继续运行。',
   editName: '修改姓名',
   notificationsHint: '接收内容、免打扰和测试',
   staffQuietHoursHint: '以本机时间为准。',

@@ -24,6 +24,7 @@ export const temperature: Translation<typeof english> = {
     learningTitle: '正在学习正常温度',
     learning: '已运行 {{hours}} / {{total}} 小时，完成后可对缓慢过热提前预警。',
     relearning: '维修或更换后正在重新学习：已运行 {{hours}} / {{total}} 小时',
+    aboveNormal: '根据该机组以往的数据得出',
     normal: '最近几小时没有持续升温',
     unknownLoad: '机组在以往运行过的负荷下运行时显示',
     sensorFault: '传感器恢复之前暂停监测',

@@ -7,7 +7,7 @@ import { Field } from '../../components/Field';
 import { FormTextField } from '../../components/FormTextField';
 import { SIGNED_KEYBOARD } from '../../components/keyboardTypes';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { getMetricUnit, isUnitMetric } from '../../events/metrics';
+import { getMetricUnit, isTotalMetric, isUnitMetric, type AlarmMetric } from '../../events/metrics';
 import { spacing } from '../../theme/tokens';
 import { ChoiceField } from './ChoiceField';
 import { NO_UNIT, THRESHOLD_RANGES, type RuleFormValues } from './ruleForm';
@@ -21,13 +21,20 @@ interface RuleFieldsProps {
   station: Station;
 }
 
-export function RuleFields({ form: { control }, station }: RuleFieldsProps) {
+export function RuleFields({ form: { control, setValue }, station }: RuleFieldsProps) {
   const { t } = useTranslation();
   const metric = useController({ control, name: 'metric' }).field;
   const unit = useController({ control, name: 'unitId' }).field;
   const operator = useController({ control, name: 'op' }).field;
   const level = useController({ control, name: 'level' }).field;
   const noUnitLabel = t(`alarmRules.form.${metric.value === 'temp' ? 'anyUnit' : 'wholeStation'}`);
+
+  function changeMetric(name: AlarmMetric): void {
+    metric.onChange(name);
+    // These are totals over an hour or a day, so a delay of seconds means nothing.
+    if (isTotalMetric(name)) setValue('durationS', '0', { shouldValidate: true });
+  }
+
   return (
     <>
       <ChoiceField
@@ -37,7 +44,7 @@ export function RuleFields({ form: { control }, station }: RuleFieldsProps) {
           label: t(`events.metrics.${value}`),
         }))}
         value={metric.value}
-        onChange={metric.onChange}
+        onChange={changeMetric}
       />
       {isUnitMetric(metric.value) && (
         <ChoiceField

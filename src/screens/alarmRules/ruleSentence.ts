@@ -1,5 +1,10 @@
 import type { AlarmRuleInput } from '../../api/alarmRules';
-import { formatMetricValue, formatRuleDuration, isUnitMetric } from '../../events/metrics';
+import {
+  formatMetricValue,
+  formatRuleDuration,
+  getMetricUnit,
+  isUnitMetric,
+} from '../../events/metrics';
 import { i18n } from '../../i18n/i18n';
 
 type RuleDraft = Omit<AlarmRuleInput, 'threshold'> & { threshold: number | undefined };
@@ -16,7 +21,10 @@ export function describeRule(rule: RuleDraft, units: readonly { id: string; name
         ? i18n.t(`alarmRules.sentence.unitSubjects.${metric}`, { unit })
         : i18n.t(`alarmRules.sentence.stationSubjects.${metric}`),
     condition: i18n.t(`alarmRules.sentence.${durationS > 0 ? 'lasting' : 'immediate'}.${op}`, {
-      value: formatMetricValue(metric, threshold),
+      value:
+        threshold === undefined
+          ? `… ${getMetricUnit(metric)}`
+          : formatMetricValue(metric, threshold),
       duration: formatRuleDuration(durationS),
     }),
   });

@@ -90,7 +90,9 @@ export function EventCardSkeleton() {
       </View>
       <View style={styles.footer}>
         <Skeleton width={64} height={24} />
-        <Skeleton width={40} height={10} />
+        <View style={styles.time}>
+          <Skeleton width={40} height={10} />
+        </View>
       </View>
     </Card>
   );
@@ -112,6 +114,7 @@ const styles = StyleSheet.create({
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

@@ -1,19 +1,18 @@
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
+import Svg from 'react-native-svg';
 import { ChartAxes, LimitLines } from '../../components/charts/ChartAxes';
 import { ChartCursor } from '../../components/charts/ChartCursor';
-import { ChartLabel } from '../../components/charts/ChartLabel';
 import { createPlot, type Plot } from '../../components/charts/plot';
 import type { Scale } from '../../components/charts/scales';
 import { listExtremes, listReadings } from '../../components/charts/series';
 import { SeriesShape } from '../../components/charts/SeriesShape';
+import { TimeMarker } from '../../components/charts/TimeMarker';
 import { Text } from '../../components/Text';
 import { formatMetricValue, METRICS } from '../../events/metrics';
 import { MISSING_VALUE } from '../../format/quantities';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 import type { Panel } from './chartPanels';
 
@@ -87,10 +86,7 @@ interface PanelLinesProps {
 /** Memoized, so that a drag redraws only the cursor. */
 const PanelLines = memo(function PanelLines({ panel, plot, timeAxis }: PanelLinesProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { scaleX } = timeAxis;
-  const alarmX = scaleX(timeAxis.alarmX);
-  const isLabelLeft = alarmX > (plot.left + plot.right) / 2;
   return (
     <>
       <ChartAxes plot={plot} xLabels={timeAxis.labels} />
@@ -103,22 +99,12 @@ const PanelLines = memo(function PanelLines({ panel, plot, timeAxis }: PanelLine
         />
       ))}
       <LimitLines plot={plot} limits={panel.limits} />
-      <Line
-        x1={alarmX}
-        x2={alarmX}
-        y1={plot.top - 12}
-        y2={plot.bottom}
-        stroke={colors.critical}
-        strokeDasharray="3 3"
-      />
-      <ChartLabel
-        x={alarmX + (isLabelLeft ? -4 : 4)}
-        y={plot.top - 4}
-        anchor={isLabelLeft ? 'end' : 'start'}
+      <TimeMarker
+        plot={plot}
+        x={scaleX(timeAxis.alarmX)}
+        label={t('diagnosis.charts.alarm')}
         color="critical"
-      >
-        {t('diagnosis.charts.alarm')}
-      </ChartLabel>
+      />
     </>
   );
 });

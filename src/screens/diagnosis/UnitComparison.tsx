@@ -14,11 +14,14 @@ const NOTABLE_EXCESS_C = 4;
 export function UnitComparison({ diagnosis: { units, event } }: { diagnosis: Diagnosis }) {
   const { t } = useTranslation();
   if (units.every(({ loadPct, tempC }) => loadPct === null && tempC === null)) return null;
+  const sortedUnits = [...units].sort(
+    (left, right) => Number(right.id === event.unitId) - Number(left.id === event.unitId),
+  );
   return (
     <>
       <SectionLabel>{t('diagnosis.comparison.title')}</SectionLabel>
       <ListGroup>
-        {units.map(unit => (
+        {sortedUnits.map(unit => (
           <UnitRow key={unit.id} unit={unit} isAlarmUnit={unit.id === event.unitId} />
         ))}
       </ListGroup>

@@ -20,6 +20,8 @@ function describeStatus(status: TemperatureStatus, zone: Zone): string {
   const { state, learnedHours: hours, requiredHours: total, warmSince } = status;
   if (state === 'sensor_fault') return i18n.t('temperature.status.sensorFault');
   if (state === 'learning') return i18n.t('temperature.status.learning', { hours, total });
+  // The alarm's own banner gives the excess.
+  if (state === 'above_normal') return i18n.t('temperature.status.aboveNormal');
   if (warmSince !== null) return formatExcess(status.excessC, warmSince, zone);
   if (status.relearning) return i18n.t('temperature.status.relearning', { hours, total });
   return i18n.t(`temperature.status.${status.normalTempC === null ? 'unknownLoad' : 'normal'}`);

@@ -7,7 +7,7 @@ import { Card } from '../../components/Card';
 import { BarChart } from '../../components/charts/BarChart';
 import { LineChart } from '../../components/charts/LineChart';
 import { Text } from '../../components/Text';
-import { formatMetricValue, METRICS } from '../../events/metrics';
+import { formatMetricValue, isTotalMetric, METRICS } from '../../events/metrics';
 import { formatQuantity, formatQuantityParts } from '../../format/quantities';
 import { spacing } from '../../theme/tokens';
 import {
@@ -18,7 +18,7 @@ import {
   formatInterval,
   type StationLimits,
 } from './historyChartData';
-import { describeIncompleteDays, excludeDaysBeforeStart, isTotalMetric } from './historyDisplay';
+import { describeIncompleteDays, excludeDaysBeforeStart } from './historyDisplay';
 
 const KWH_PER_MWH = 1000;
 /** From here on, a kWh axis would need labels of five digits. */

@@ -7,6 +7,8 @@ import { findExtreme, formatRunningHours, isGenerationMetric } from './historyDi
 
 /** From here on, the volume in m³ no longer fits a tile. */
 const LARGE_VOLUME_M3 = 1e6;
+/** Less is a trace, which weather services do not count as rain. */
+const MIN_RAIN_MM = 0.1;
 
 export function HistoryStats({ history, hasHead }: { history: History; hasHead: boolean }) {
   const { t } = useTranslation();
@@ -20,7 +22,13 @@ export function HistoryStats({ history, hasHead }: { history: History; hasHead: 
   );
 
   if (metric === 'rain_mm') {
-    return <StatRow>{renderExtreme(t(`history.stats.wettest${interval}`), 'max')}</StatRow>;
+    const wetCount = series.values.filter(rainMm => (rainMm ?? 0) >= MIN_RAIN_MM).length;
+    return (
+      <StatRow>
+        {renderExtreme(t(`history.stats.wettest${interval}`), 'max')}
+        <StatTile label={t(`history.stats.rainy${interval}s`)} value={formatNumber(wetCount)} />
+      </StatRow>
+    );
   }
   if (!isGenerationMetric(metric)) {
     return (

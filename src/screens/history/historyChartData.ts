@@ -6,15 +6,13 @@ import type { Bar } from '../../components/charts/bars';
 import type { LimitLine } from '../../components/charts/ChartAxes';
 import type { ChartPoint } from '../../components/charts/paths';
 import type { Series } from '../../components/charts/series';
-import { METRICS } from '../../events/metrics';
+import { METRICS, UNIT_COLORS } from '../../events/metrics';
 import { formatQuantity } from '../../format/quantities';
 import { sumReadings } from '../../format/sumReadings';
 import { formatCalendarDate } from '../../format/times';
 import { i18n } from '../../i18n/i18n';
 import { formatUnitName } from './historyDisplay';
 
-/** More lines than this are unreadable on a phone, so the units are drawn together instead. */
-const UNIT_COLORS = ['temperature', 'info', 'storage'] as const;
 const TICK_TIMES = ['00:00', '06:00', '12:00', '18:00'];
 const TICK_DAYS = ['01', '08', '15', '22', '29'];
 const TICK_MONTHS = ['01', '04', '07', '10'];

@@ -8,7 +8,6 @@ import { i18n } from '../../i18n/i18n';
 
 const MAX_NAMED_DATE_COUNT = 3;
 
-export const isTotalMetric = (metric: HistoryMetric) => metric === 'kwh' || metric === 'rain_mm';
 export const isGenerationMetric = (metric: HistoryMetric) => ['kwh', 'kw', 'flow'].includes(metric);
 
 export function formatUnitName({ name, retired }: History['availableUnits'][number]): string {

@@ -17,9 +17,9 @@ export function ProfileCard({ user, role }: { user: User; role: Role }) {
   const update = useUpdateDisplayName();
   return (
     <Card style={styles.card}>
-      <IconSquare icon="user" tone="success" size={52} />
+      <IconSquare icon="user" tone="success" size={44} />
       <View style={styles.text}>
-        <Text variant="title">{user.displayName}</Text>
+        <Text variant="heading">{user.displayName}</Text>
         <Text variant="caption" color="secondary">
           {t(`common.roles.${role}`)}
         </Text>

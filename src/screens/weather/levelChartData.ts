@@ -60,8 +60,8 @@ export function createLevelChartData(station: Station, forecast: WaterForecast) 
           ? i18n.t('weather.now')
           : formatCalendarDate(getCalendarDate(x, station), 'weekdayShort'),
     }));
-  const markerX = predicted.length > 0 ? now : undefined;
-  return { series, xTicks, markerX, limits: listLimits(station, Math.min(...levelsM)) };
+  const marker = predicted.length > 0 ? { x: now } : undefined;
+  return { series, xTicks, marker, limits: listLimits(station, Math.min(...levelsM)) };
 }
 
 function listLimits({ levelMin, levelMax }: Station, lowestLevelM: number): LimitLine[] {
