@@ -11,7 +11,7 @@ import { listUnits } from '../stations/equipment.js';
 import type { AlarmRule, AlarmRuleInput } from './schemas.js';
 import { type AlarmRuleRow, alarmRules } from './tables.js';
 
-export const MAX_RULES_PER_STATION = 200;
+const MAX_RULES_PER_STATION = 200;
 
 const sortKeySchema = z.tuple([z.number(), z.string()]);
 

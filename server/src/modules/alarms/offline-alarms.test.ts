@@ -22,6 +22,16 @@ describe('offline alarms', () => {
     expect(await listEvents()).toMatchObject([{ active: false }, { active: false }]);
   });
 
+  it('clears the alarm later when the first write fails', async () => {
+    const { server, sendFrame, listEvents } = await setUpAlarms();
+    server.clock.advance(5 * MINUTE_MS);
+    server.context.database.$client.pragma('query_only = ON');
+    await sendFrame();
+    server.context.database.$client.pragma('query_only = OFF');
+    await sendFrame({}, 60);
+    expect(await listEvents()).toMatchObject([{ code: 'station_offline', active: false }]);
+  });
+
   it('restarts the timers with the server', async () => {
     const { server, sendFrame, listEvents } = await setUpAlarms();
     await sendFrame();

@@ -34,6 +34,7 @@ export function startOfflineAlarms(context: ServerContext): () => void {
   const outagesByStationId = new Map<string, Outage>();
   const outageCounter = createOutageCounter();
   const dueOutages = new Set<Outage>();
+  const clearRetriesByStationId = new Map<string, CancelTimer>();
   let cancelBatch: CancelTimer | null = null;
 
   function beginOutage(stationId: string, since: number, stageIndex = 0): void {
@@ -51,7 +52,21 @@ export function startOfflineAlarms(context: ServerContext): () => void {
     dueOutages.delete(outage);
     outagesByStationId.delete(stationId);
     outageCounter.remove(outage.since);
-    if (outage.stageIndex > 0) clearCondition(context, stationId, CONDITION_KEY);
+    if (outage.stageIndex > 0) clearAlarm(stationId);
+  }
+
+  function clearAlarm(stationId: string): void {
+    clearRetriesByStationId.get(stationId)?.();
+    clearRetriesByStationId.delete(stationId);
+    // The alarm of a later outage has replaced this one.
+    if (outagesByStationId.get(stationId)?.stageIndex) return;
+    try {
+      clearCondition(context, stationId, CONDITION_KEY);
+    } catch (error) {
+      logger.error({ err: error, stationId }, 'Clearing an offline alarm failed');
+      const cancelRetry = clock.setTimeout(() => clearAlarm(stationId), RETRY_DELAY_MS);
+      clearRetriesByStationId.set(stationId, cancelRetry);
+    }
   }
 
   function scheduleStage(outage: Outage): void {
@@ -127,6 +142,7 @@ export function startOfflineAlarms(context: ServerContext): () => void {
 
   return () => {
     cancelBatch?.();
+    for (const cancelRetry of clearRetriesByStationId.values()) cancelRetry();
     for (const outage of outagesByStationId.values()) outage.cancelTimer?.();
   };
 }

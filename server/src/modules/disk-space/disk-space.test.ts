@@ -43,7 +43,7 @@ test('a live frame updates the station and is not acked', async () => {
   const { server, gateway, fetchStation } = await startLowOnSpace();
 
   await gateway.sendFrame({ levelM: 103 });
-  server.clock.advance(MINUTE_MS / 2);
+  server.clock.advance(MINUTE_MS);
 
   expect((await fetchStation()).levelM).toBe(103);
   expect((await gateway.readMessage('telemetry.ack')).sequence).toBe(1);
@@ -70,7 +70,7 @@ test('a backfill gets only the periodic ack of the stored sequence', async () =>
   const { server, gateway } = await startLowOnSpace();
 
   await gateway.send({ type: 'telemetry.backfill', frames: [gateway.createFrame()] });
-  server.clock.advance(MINUTE_MS);
+  server.clock.advance(2 * MINUTE_MS);
   await gateway.flush();
 
   const acks = gateway.getUnreadMessages('telemetry.ack');

@@ -9,6 +9,7 @@ import { sendConfiguration } from './configuration.js';
 import { ackAllSessions } from './frame-acks.js';
 import { CLOSE_CODES, createGatewaySocket, type GatewaySocket } from './gateway-socket.js';
 import { handleMessage } from './message-handlers.js';
+import { createMessageQueue } from './message-queue.js';
 import {
   type GatewayMessageOf,
   MAX_MESSAGE_BYTES,
@@ -25,8 +26,8 @@ import {
 } from './session-lifecycle.js';
 import type { GatewayRow } from './tables.js';
 
-/** Gateways ping every 20 s, so a socket that is idle for this long has lost its peer. */
-const IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
+/** Gateways ping every 20 s. After this much silence, TCP probes the peer and closes a dead socket. */
+const KEEP_ALIVE_DELAY_MS = MINUTE_MS;
 const CLOSE_TIMEOUT_MS = 2 * SECOND_MS;
 const RECONNECTS_PER_SECOND = 2000;
 
@@ -40,15 +41,20 @@ export function startGatewayEndpoint(context: ServerContext): {
   handleUpgrade: UpgradeHandler;
   stop: () => Promise<void>;
 } {
-  const webSocketServer = new WebSocketServer({ noServer: true, maxPayload: MAX_MESSAGE_BYTES });
+  const webSocketServer = new WebSocketServer({
+    noServer: true,
+    maxPayload: MAX_MESSAGE_BYTES,
+    autoPong: false,
+  });
+  const queue = createMessageQueue();
   const linksBySerial = new Map<string, GatewayLink>();
 
   /** Its closures last as long as the socket, so it takes no request that they would retain. */
   function acceptSocket(webSocket: WebSocket, tcpSocket: Socket, gateway: GatewayRow): void {
     const { serial } = gateway;
-    tcpSocket.setTimeout(IDLE_TIMEOUT_MS, () => webSocket.terminate());
+    tcpSocket.setKeepAlive(true, KEEP_ALIVE_DELAY_MS);
     linksBySerial.get(serial)?.socket.close(CLOSE_CODES.replaced, 'Replaced by a new connection');
-    const socket = createGatewaySocket(context, webSocket, serial, {
+    const socket = createGatewaySocket(context, queue, webSocket, serial, {
       onMessage(message, receivedAt) {
         if (message.type === 'connection.start') startLink(context, link, gateway, message);
         else if (link.session) handleMessage(context, link.session, message, receivedAt);

@@ -1,18 +1,20 @@
 import type { ServerContext } from '../../context.js';
+import type { CancelTimer } from '../../time/clock.js';
 import { SECOND_MS } from '../../time/durations.js';
 import type { GatewaySession } from './session.js';
 
-/** A frame that just misses one ack is covered by the next, well within the protocol's 60 s. */
-const ACK_DELAY_MS = 30 * SECOND_MS;
+/** An ack costs more than a frame, and the protocol allows 60 s. */
+const ACK_INTERVAL_MS = 45 * SECOND_MS;
 
-/** One delayed ack covers all the live frames that the group commits have written by then. */
+/** Each periodic ack covers all the live frames that the group commits have written by then. */
 export function scheduleAck(
   context: ServerContext,
   session: GatewaySession,
   sequence: number,
 ): void {
   recordSequence(session, sequence);
-  if (!session.cancelAckTimer) startAckTimer(context, session);
+  session.isAckDue = true;
+  session.cancelAckTimer ??= startAckTimer(context, session);
 }
 
 export function ackAfterCommit(
@@ -39,7 +41,7 @@ export async function ackAllSessions(
   try {
     await context.telemetry.flush();
     for (const session of sessions) {
-      if (session.cancelAckTimer && !session.isClosed) sendAck(context, session);
+      if (session.isAckDue && !session.isClosed) sendAck(context, session);
     }
   } catch (error) {
     context.logger.error({ err: error }, 'Final frame commit failed');
@@ -51,13 +53,11 @@ function recordSequence(session: GatewaySession, sequence: number): void {
   if (!session.stationId) session.discardedSequence = session.receivedSequence;
 }
 
-function startAckTimer(context: ServerContext, session: GatewaySession): void {
-  session.cancelAckTimer = context.clock.setTimeout(() => {
-    session.cancelAckTimer = null;
-    const ackedSequence = sendAck(context, session);
-    if (ackedSequence < session.receivedSequence && !session.isClosed)
-      startAckTimer(context, session);
-  }, ACK_DELAY_MS);
+/** One timer for the session's lifetime. A new one per ack would keep the garbage collector busy. */
+function startAckTimer(context: ServerContext, session: GatewaySession): CancelTimer {
+  return context.clock.setInterval(() => {
+    if (session.isAckDue) session.isAckDue = sendAck(context, session) < session.receivedSequence;
+  }, ACK_INTERVAL_MS);
 }
 
 function sendAck({ clock, telemetry }: ServerContext, session: GatewaySession): number {

@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createTestStation, openGatewaySocket } from '../../../test/test-gateway.js';
 import { startTestServer } from '../../../test/test-server.js';
 import { MAX_ERRORS_PER_WINDOW, MAX_MESSAGES_PER_WINDOW } from './gateway-socket.js';
@@ -81,18 +81,22 @@ describe('flooding', () => {
         JSON.stringify({ type: 'telemetry', ...gateway.createFrame({ sequence: null }) }),
       );
     }
-    await vi.waitFor(
-      () => expect(frameCount).toBeGreaterThan(MAX_MESSAGES_PER_WINDOW - 10),
-      10_000,
-    );
+    await expect.poll(() => frameCount).toBeGreaterThan(MAX_MESSAGES_PER_WINDOW - 10);
     await fetchStation();
     expect(frameCount).toBeLessThan(sentCount);
-    await vi.waitFor(
-      () => {
-        server.clock.advance(10_000);
-        expect(frameCount).toBe(sentCount);
-      },
-      { timeout: 10_000, interval: 500 },
-    );
+    const countFramesAfterWindow = () => {
+      server.clock.advance(10_000);
+      return frameCount;
+    };
+    await expect.poll(countFramesAfterWindow, { interval: 500 }).toBe(sentCount);
   });
+});
+
+it('handles the frame that a gateway sends just before it closes', async () => {
+  const { gateway, fetchStation } = await setUp();
+  gateway.webSocket.send(
+    JSON.stringify({ type: 'telemetry', ...gateway.createFrame({ levelM: 103 }) }),
+  );
+  await gateway.close();
+  expect((await fetchStation()).levelM).toBe(103);
 });

@@ -2,6 +2,7 @@ import { WebSocket } from 'ws';
 import type { ServerContext } from '../../context.js';
 import type { CancelTimer } from '../../time/clock.js';
 import { SECOND_MS } from '../../time/durations.js';
+import type { MessageQueue } from './message-queue.js';
 import { type ErrorMessage, parseMessage } from './parse-message.js';
 import type { GatewayMessage, ServerMessage } from './protocol.js';
 
@@ -11,8 +12,8 @@ export const MAX_ERRORS_PER_WINDOW = 50;
 const MAX_BYTES_PER_WINDOW = 32 * 1024 * 1024;
 /** Parsing a large invalid message costs as much as many small ones. */
 const BYTES_PER_ERROR = 64 * 1024;
-/** The message types that cost a commit of their own each count as this many messages. */
-const COMMIT_MESSAGE_WEIGHT = 10;
+/** A message that costs a commit of its own counts as this many more. */
+const COMMIT_MESSAGE_WEIGHT = 9;
 const MAX_UNSENT_BYTES = 256 * 1024;
 
 export const CLOSE_CODES = { policyViolation: 1008, internalError: 1011, replaced: 4000 } as const;
@@ -32,6 +33,7 @@ interface SocketListeners {
 /** Turns a WebSocket into parsed messages, and bounds the work and memory that one gateway can cause. */
 export function createGatewaySocket(
   { clock, logger }: ServerContext,
+  queue: MessageQueue,
   webSocket: WebSocket,
   serial: string,
   listeners: SocketListeners,
@@ -61,15 +63,16 @@ export function createGatewaySocket(
   }
 
   function send(message: ServerMessage): void {
-    if (webSocket.readyState !== WebSocket.OPEN) return;
-    if (!terminateIfNotReading()) webSocket.send(JSON.stringify(message));
+    if (canSend()) webSocket.send(JSON.stringify(message));
   }
 
-  function terminateIfNotReading(): boolean {
-    if (webSocket.bufferedAmount <= MAX_UNSENT_BYTES) return false;
+  /** Terminates a gateway that has stopped reading. */
+  function canSend(): boolean {
+    if (webSocket.readyState !== WebSocket.OPEN) return false;
+    if (webSocket.bufferedAmount <= MAX_UNSENT_BYTES) return true;
     logger.warn({ serial }, 'Gateway stopped reading');
     terminate();
-    return true;
+    return false;
   }
 
   function rejectMessage(error: ErrorMessage, byteLength = 0): void {
@@ -98,29 +101,45 @@ export function createGatewaySocket(
     }, windowEndsAt - now);
   }
 
-  webSocket.on('message', (data: Buffer) => {
-    if (isClosed) return terminate();
-    const receivedAt = clock.now();
+  function handleData(data: Buffer, receivedAt: number): void {
+    if (isClosed) return;
     try {
       const message = parseMessage(data);
-      chargeBudget(getMessageWeight(message.type), data.length, receivedAt);
-      if (message.type === 'error') rejectMessage(message, data.length);
-      else listeners.onMessage(message, receivedAt);
+      if (message.type === 'error') return rejectMessage(message, data.length);
+      if (needsCommit(message)) chargeBudget(COMMIT_MESSAGE_WEIGHT, 0, clock.now());
+      listeners.onMessage(message, receivedAt);
     } catch (error) {
       // The message was not acked, so the gateway sends it again after reconnecting.
       logger.error({ err: error, serial }, 'Gateway message failed');
       close(CLOSE_CODES.internalError, 'Internal error');
     }
-  });
-  webSocket.on('ping', data => {
+  }
+
+  function answerPing(data: Buffer): void {
+    if (canSend()) webSocket.pong(data);
+  }
+
+  /** Pings are queued too, so a pong tells that every earlier message has been handled. */
+  function receiveData(data: Buffer, handle: typeof handleData): void {
     if (isClosed) return terminate();
-    if (!terminateIfNotReading()) chargeBudget(1, data.length, clock.now());
-  });
+    const receivedAt = clock.now();
+    chargeBudget(1, data.length, receivedAt);
+    queue.enqueue(() => handle(data, receivedAt), data.length);
+  }
+
+  /** The gateway's last messages still count, and no command may be accepted while they wait. */
+  function handleClose(): void {
+    queue.flush();
+    markClosed();
+  }
+
+  webSocket.on('message', (data: Buffer) => receiveData(data, handleData));
+  webSocket.on('ping', data => receiveData(data, answerPing));
   webSocket.on('error', error => {
     logger.warn({ serial, reason: error.message }, 'Gateway socket failed');
-    markClosed();
+    handleClose();
   });
-  webSocket.on('close', markClosed);
+  webSocket.on('close', handleClose);
 
   return {
     send,
@@ -129,6 +148,6 @@ export function createGatewaySocket(
   };
 }
 
-function getMessageWeight(type: GatewayMessage['type'] | 'error'): number {
-  return type === 'device.event' || type === 'connection.start' ? COMMIT_MESSAGE_WEIGHT : 1;
+function needsCommit({ type }: GatewayMessage): boolean {
+  return type === 'device.event' || type === 'connection.start';
 }

@@ -9,7 +9,7 @@ export const MAX_MESSAGE_BYTES = 1024 * 1024;
 export const MAX_BACKFILL_BYTES = 512 * 1024;
 export const MAX_BACKFILL_FRAMES = 500;
 export const MAX_UNIT_COUNT = 16;
-export const MAX_TEXT_LENGTH = 1000;
+const MAX_TEXT_LENGTH = 1000;
 export const PAIRING_WINDOW_MS = 30 * 60 * 1000;
 
 export const MAX_POWER_KW = 1_000_000;

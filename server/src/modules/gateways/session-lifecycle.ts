@@ -40,6 +40,7 @@ export function createSession(
     declaredPairingExpiresAt: null,
     receivedSequence: 0,
     discardedSequence: 0,
+    isAckDue: false,
     cancelAckTimer: null,
     unclaimedFrame: null,
     clockErrorAt: null,

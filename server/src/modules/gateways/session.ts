@@ -17,6 +17,7 @@ export interface GatewaySession extends GatewayConnection {
   receivedSequence: number;
   /** The highest sequence that arrived while unclaimed, and so is acked without being stored. */
   discardedSequence: number;
+  isAckDue: boolean;
   cancelAckTimer: CancelTimer | null;
   /** Kept only while unclaimed, so that a new station has live values from its first second. */
   unclaimedFrame: { values: PlantValues; receivedAt: number } | null;

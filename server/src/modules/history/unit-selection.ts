@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import { definePreparedQuery } from '../../database/prepared-query.js';
-import { ProblemError } from '../../http/problem.js';
+import { createFieldProblem } from '../../http/problem.js';
 import { units } from '../stations/tables.js';
 import { readUnitKwh } from '../telemetry/rollup-cells.js';
 import type { Days } from './intervals.js';
@@ -30,10 +30,10 @@ export function selectUnits(
   const rows = getUnitsQuery(database).all({ stationId });
   const unknownId = requestedIds.find(id => !rows.some(row => row.id === id));
   if (unknownId !== undefined) {
-    const message = `Unit ${unknownId} does not belong to station ${stationId}`;
-    throw new ProblemError('validation_failed', message, {
-      errors: [{ field: 'unitIds', message }],
-    });
+    throw createFieldProblem(
+      'unitIds',
+      `Unit ${unknownId} does not belong to station ${stationId}`,
+    );
   }
 
   const hasData = (id: string) => {

@@ -1,14 +1,13 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { type Database, runTransaction } from '../../database/database.js';
+import { type Database, runTransaction, runWithoutSync } from '../../database/database.js';
 import type { CancelTimer, Clock } from '../../time/clock.js';
-import { SECOND_MS } from '../../time/durations.js';
 import { stations, units } from '../stations/tables.js';
 import type { LiveStation } from './live-station.js';
 import { createLiveStation, markOffline, setLiveUnits } from './live-values.js';
 import { liveSnapshots } from './tables.js';
 
-const WRITE_INTERVAL_MS = SECOND_MS;
-const WRITE_BATCH_SIZE = 500;
+const WRITE_INTERVAL_MS = 200;
+const WRITE_BATCH_SIZE = 80;
 
 /** Loads a station's last values, and saves them in batches that share one commit. */
 export function createLiveSnapshots(database: Database, clock: Clock) {
@@ -48,7 +47,9 @@ export function createLiveSnapshots(database: Database, clock: Clock) {
     cancelWrite ??= clock.setTimeout(() => {
       cancelWrite = null;
       if (pendingStations.size > WRITE_BATCH_SIZE) scheduleWrite();
-      writeSnapshots([...pendingStations].slice(0, WRITE_BATCH_SIZE));
+      const batch = [...pendingStations].slice(0, WRITE_BATCH_SIZE);
+      // After a power loss, older last values are shown until the gateway reconnects.
+      runWithoutSync(database, () => writeSnapshots(batch));
     }, WRITE_INTERVAL_MS);
   }
 

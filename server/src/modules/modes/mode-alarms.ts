@@ -25,7 +25,10 @@ declare module '../events/event-codes.js' {
 const STALE_LEVEL_CONDITION = 'mode_level_stale';
 const SHORTFALL_CONDITION = 'mode_shortfall';
 
-/** Uses the database only when an alarm begins or ends. */
+/**
+ * Uses the database only when an alarm begins or ends. The state changes after the write, so that
+ * the next frame repeats one that has failed.
+ */
 export function updateModeAlarms(
   context: ServerContext,
   controller: StoredController,
@@ -65,17 +68,18 @@ function updateStaleLevelAlarm(
   const isStale =
     configuration.settings.mode !== 'manual' && isLevelStale(plant, context.clock.now());
   if (isStale === (durable.staleLevelUpdatedAt !== null)) return;
+  if (isStale) {
+    recordEvent(context, {
+      stationId,
+      level: 'critical',
+      source: 'system',
+      code: 'mode_level_stale',
+      parameters: {},
+      text: 'There is no water level. Outputs are held, and the units stop after 15 minutes without one',
+      conditionKey: STALE_LEVEL_CONDITION,
+    });
+  } else clearCondition(context, stationId, STALE_LEVEL_CONDITION);
   durable.staleLevelUpdatedAt = isStale ? plant.levelUpdatedAt : null;
-  if (!isStale) return void clearCondition(context, stationId, STALE_LEVEL_CONDITION);
-  recordEvent(context, {
-    stationId,
-    level: 'critical',
-    source: 'system',
-    code: 'mode_level_stale',
-    parameters: {},
-    text: 'There is no water level. Outputs are held, and the units stop after 15 minutes without one',
-    conditionKey: STALE_LEVEL_CONDITION,
-  });
 }
 
 /** A further trip or a recovery replaces the warning, so that it names the current shortfall. */
@@ -94,18 +98,19 @@ function updateShortfallWarning(
     (isActive ? shortfallKw > 0 : isSignificant(shortfallKw, plant));
   const shortfallCapacityKw = hasShortfall ? capacityKw : null;
   if (shortfallCapacityKw === durable.shortfallCapacityKw) return;
-  durable.shortfallCapacityKw = shortfallCapacityKw;
   if (isActive) clearCondition(context, stationId, SHORTFALL_CONDITION);
-  if (!hasShortfall) return;
-  recordEvent(context, {
-    stationId,
-    level: 'warning',
-    source: 'system',
-    code: 'mode_shortfall',
-    parameters: { targetKw, shortfallKw: Math.round(shortfallKw) },
-    text: `The available units are ${Math.round(shortfallKw)} kW short of the ${targetKw} kW target`,
-    conditionKey: SHORTFALL_CONDITION,
-  });
+  if (hasShortfall) {
+    recordEvent(context, {
+      stationId,
+      level: 'warning',
+      source: 'system',
+      code: 'mode_shortfall',
+      parameters: { targetKw, shortfallKw: Math.round(shortfallKw) },
+      text: `The available units are ${Math.round(shortfallKw)} kW short of the ${targetKw} kW target`,
+      conditionKey: SHORTFALL_CONDITION,
+    });
+  }
+  durable.shortfallCapacityKw = shortfallCapacityKw;
 }
 
 /** A stop that the owner sent or scheduled is no cause for a warning. */

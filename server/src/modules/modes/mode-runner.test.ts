@@ -134,6 +134,18 @@ test('excludes a tripped unit although the first attempt to store that failed', 
   expect(await listExclusionReasons()).toEqual(['fault', null]);
 });
 
+test('raises the stale-level alarm although the first attempt to store it failed', async () => {
+  const { server, values, runFrames, listEvents } = await startCoordinatedStation(400);
+  const connection = server.context.database.$client;
+  connection.exec(`CREATE TEMP TRIGGER write_error BEFORE INSERT ON events
+    BEGIN SELECT RAISE(ABORT, 'write error'); END`);
+  values.levelM = null;
+  await runFrames(70);
+  connection.exec('DROP TRIGGER write_error');
+  await runFrames(5);
+  expect(await listEvents('mode_level_stale')).toHaveLength(1);
+});
+
 test('freezes on a stale level with one alarm, and stops after 15 min across a restart', async () => {
   const { values, runFrames, listEvents, restartServer } = await startCoordinatedStation(400);
   values.levelM = null;

@@ -6,11 +6,12 @@ import { mergeCells } from './rollup-cells.js';
 import type { Source, SourceState } from './source.js';
 import type { TelemetryDatabase } from './telemetry-database.js';
 
-const BATCH_SOURCE_COUNT = 25;
+/** A batch takes a few milliseconds. With a backlog, about 250 sources are compacted per second. */
+const BATCH_SOURCE_COUNT = 10;
 const BATCH_LOG_ROW_COUNT = 16;
 /** Lets sources that fall due one by one share a transaction. */
 const BATCH_DELAY_MS = 100;
-const BACKLOG_DELAY_MS = 20;
+const BACKLOG_DELAY_MS = 30;
 const RETRY_DELAY_MS = 5000;
 /** Only a backfill or an outage opens more buckets than this. */
 const MAX_OPEN_BUCKET_COUNT = 24;
@@ -53,9 +54,12 @@ export function createCompactor(database: TelemetryDatabase, clock: Clock) {
     return dueSources;
   }
 
-  /** Memory changes only after the commit. Returns whether obsolete log rows may remain. */
+  /**
+   * Returns whether obsolete log rows may remain. Memory changes only after the commit, which needs
+   * no fsync: a power loss that undoes it restores the log rows too.
+   */
   function compactSources(sources: Source[]): boolean {
-    const deletedRowCount = database.runTransaction(() => {
+    const deletedRowCount = database.runUnsyncedTransaction(() => {
       for (const source of sources) saveSource(database, source, source.state, clock.now());
       return database.deleteLogRows(getFirstNeededLogId(sources), BATCH_LOG_ROW_COUNT);
     });

@@ -81,11 +81,11 @@ export function openTelemetryDatabase(dataDirectory: string) {
    * next log commit makes it durable too. An fsync each would stall a fleet that connects at once.
    */
   function runUnsyncedTransaction<Result>(work: () => Result): Result {
-    connection.pragma('synchronous = NORMAL');
+    connection.exec('PRAGMA synchronous = NORMAL');
     try {
       return runTransaction(work);
     } finally {
-      connection.pragma('synchronous = FULL');
+      connection.exec('PRAGMA synchronous = FULL');
     }
   }
 

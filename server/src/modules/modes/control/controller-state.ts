@@ -15,6 +15,7 @@ export interface RetryState {
 }
 
 export interface DurableUnitState extends RetryState {
+  id: string;
   settledState: 'running' | 'stopped' | null;
   settledAt: number | null;
   isExcluded: boolean;
@@ -23,7 +24,7 @@ export interface DurableUnitState extends RetryState {
 
 /** What must survive a restart. It changes with commands and alarms, not with each frame. */
 export interface DurableState {
-  unitsById: Record<string, DurableUnitState>;
+  units: DurableUnitState[];
   storage: RetryState & { isActive: boolean; isFull: boolean; isSuspended: boolean };
   isUserChangePending: boolean;
   isRefilling: boolean;
@@ -62,7 +63,7 @@ export function createController(
 
 function createDurableState(): DurableState {
   return {
-    unitsById: {},
+    units: [],
     storage: { failureCount: 0, retryAt: 0, isActive: false, isFull: false, isSuspended: false },
     isUserChangePending: true,
     isRefilling: false,
@@ -72,14 +73,19 @@ function createDurableState(): DurableState {
 }
 
 export function getUnitState({ durable }: Controller, unitId: string): DurableUnitState {
-  return (durable.unitsById[unitId] ??= {
+  const knownState = durable.units.find(({ id }) => id === unitId);
+  if (knownState) return knownState;
+  const unitState: DurableUnitState = {
+    id: unitId,
     settledState: null,
     settledAt: null,
     isExcluded: false,
     hasStopFailed: false,
     failureCount: 0,
     retryAt: 0,
-  });
+  };
+  durable.units.push(unitState);
+  return unitState;
 }
 
 /** The end of an exclusion counts as a user's change, and gives the unit its retries back. */
