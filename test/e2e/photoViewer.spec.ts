@@ -31,7 +31,11 @@ async function moveFingers(page: Page, from: number[], to: number[]) {
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
-test('a pinch magnifies the photo, and the button fits it again', async ({ backend, operator, openPhone }) => {
+test('a pinch magnifies the photo, and the button fits it again', async ({
+  backend,
+  operator,
+  openPhone,
+}) => {
   const { page, getBox } = await openViewer({ backend, operator, openPhone });
   await moveFingers(page, [170, 220], [70, 320]);
   await expect.poll(async () => (await getBox()).width).toBeGreaterThan(780);
