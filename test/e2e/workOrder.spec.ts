@@ -105,7 +105,7 @@ test('a whole order done offline reaches the server exactly once', async ({
   await pressButton(page, 'Complete order');
 
   await restartOffline(page);
-  await expect(page.getByText('No signal. 13 updates will send when you reconnect.')).toBeVisible();
+  await expect(page.getByText('13 updates will send when you reconnect.')).toBeVisible();
   expect(await dispatcher.api.get(`/work-orders/${order.id}`)).toMatchObject({
     status: 'assigned',
   });

@@ -45,7 +45,7 @@ export const board = {
     chooseTechnician: 'Choose a technician',
     allTechnicians: 'Show all {{total}} technicians',
     lightestFirst: 'Lightest workload first',
-    noTechnicians: 'Your team has no technicians yet',
+    noTechnicians: 'No technicians yet',
     inviteTechnician: 'Invite one with the technician invitation code.',
     dueDate: 'Due date',
     dueShortcuts: { today: 'Today', tomorrow: 'Tomorrow', nextWeek: 'In a week' },

@@ -1,11 +1,11 @@
 export const orders = {
   title: 'My orders',
   emptyTitle: 'No orders assigned',
-  emptyMessage: 'New orders appear here, and work without signal.',
+  emptyMessage: 'New orders appear here. You can do them without signal.',
   emptyAction: 'Message your dispatcher',
   join: {
     title: 'Join your service company',
-    message: 'Its orders and chats appear once you enter the invitation code from a dispatcher.',
+    message: 'Ask one of its dispatchers for the invitation code.',
     action: 'Join',
   },
   summary: {

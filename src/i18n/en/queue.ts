@@ -3,8 +3,8 @@ export const queue = {
   view: 'View',
   empty: 'Everything has been sent.',
   summary: {
-    offline_one: 'No signal. {{count}} update will send when you reconnect.',
-    offline_other: 'No signal. {{count}} updates will send when you reconnect.',
+    offline_one: '{{count}} update will send when you reconnect.',
+    offline_other: '{{count}} updates will send when you reconnect.',
     sending_one: 'Sending {{count}} update…',
     sending_other: 'Sending {{count}} updates…',
     refused_one: '{{count}} update wasn’t accepted. It is still on this phone.',

@@ -8,7 +8,7 @@ export const orders: Translation<typeof english> = {
   emptyAction: '联系调度员',
   join: {
     title: '加入服务公司',
-    message: '输入调度员提供的邀请码，即可查看工单和对话。',
+    message: '请向该公司的调度员索取邀请码。',
     action: '加入',
   },
   summary: {

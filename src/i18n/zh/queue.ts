@@ -6,7 +6,7 @@ export const queue: Translation<typeof english> = {
   view: '查看',
   empty: '已全部发送。',
   summary: {
-    offline_other: '没有信号。恢复连接后将发送 {{count}} 条更新。',
+    offline_other: '恢复连接后将发送 {{count}} 条更新。',
     sending_other: '正在发送 {{count}} 条更新…',
     refused_other: '{{count}} 条更新未被接受，仍保存在本机。',
     flagged_other: '有工单已取消或改派，您的 {{count}} 条更新已保留给调度员。',

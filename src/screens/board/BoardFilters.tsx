@@ -4,7 +4,7 @@ import { useWorkloads, type BoardCounts, type BoardFilter } from '../../api/disp
 import { ChipGroup } from '../../components/ChipGroup';
 import { SelectionSheet } from '../../components/SelectionSheet';
 import { listFilterOptions } from './boardDisplay';
-import { listTechnicianOptions } from './orderForm';
+import { listTechnicianOptions } from './workloads';
 
 /** A technician replaces the other filters, so that their counts stay true. */
 export interface BoardSelection {

@@ -11,9 +11,15 @@ export function FormPlaceholder({ title, query }: { title: string; query: QueryS
     <Screen title={title} onBack={navigation.goBack}>
       <QueryPlaceholder
         query={query}
-        skeleton={[0, 1, 2].map(index => (
-          <Skeleton key={index} height={sizes.control} radius={radii.full} />
-        ))}
+        skeleton={
+          <>
+            <Skeleton height={sizes.control} radius={radii.full} />
+            <Skeleton height={68} />
+            <Skeleton height={68} />
+            <Skeleton height={sizes.control} radius={radii.full} />
+            <Skeleton height={106} />
+          </>
+        }
       />
     </Screen>
   );

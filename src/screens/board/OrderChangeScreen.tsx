@@ -60,7 +60,7 @@ function OrderChangeForm({ order }: { order: WorkOrder }) {
   return (
     <Screen
       title={t('board.order.change')}
-      subtitle={joinLabels(order.station.name, formatOrderTitle(order))}
+      subtitle={joinLabels(formatOrderTitle(order), order.station.name)}
       onBack={navigation.goBack}
       footer={
         <>

@@ -53,6 +53,7 @@ export function OrderOverviewScreen({ navigation, route }: StackScreenProps<'Ord
     >
       <QueryView
         query={query}
+        zone={order && getOrderZone(order)}
         skeleton={[78, 66, 220].map(height => (
           <Skeleton key={height} height={height} />
         ))}

@@ -1,32 +1,22 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useStations } from '../../api/stations';
+import { StyleSheet } from 'react-native';
 import { AlarmLevelBadge } from '../../components/AlarmLevelBadge';
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
 import { Skeleton } from '../../components/Skeleton';
-import { useDebouncedValue } from '../../components/useDebouncedValue';
 import { formatQuantity } from '../../format/quantities';
 import type { StackScreenProps } from '../../navigation/routes';
-import { sizes, spacing } from '../../theme/tokens';
-
-const MAX_STATIONS_WITHOUT_SEARCH = 8;
+import { spacing } from '../../theme/tokens';
+import { StationListEmptyState } from '../stations/StationListEmptyState';
+import { useStationSearch } from '../stations/useStationSearch';
 
 /** The first step of an order without a request. */
 export function StationChoiceScreen({ navigation }: StackScreenProps<'OrderStationChoice'>) {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
-  const query = useStations(search);
-  const stations = query.data ?? [];
-  const hasSearch =
-    stations.length > MAX_STATIONS_WITHOUT_SEARCH || searchText !== '' || search !== '';
+  const { query, stations, search, searchField, clearSearch } = useStationSearch();
   return (
     <Screen
       title={t('board.newOrder')}
@@ -34,15 +24,7 @@ export function StationChoiceScreen({ navigation }: StackScreenProps<'OrderStati
       onBack={navigation.goBack}
       scroll={false}
     >
-      {hasSearch && (
-        <View style={styles.search}>
-          <SearchField
-            value={searchText}
-            onChangeText={setSearchText}
-            placeholder={t('stations.search')}
-          />
-        </View>
-      )}
+      {searchField}
       <PagedList
         query={query}
         items={stations}
@@ -70,20 +52,7 @@ export function StationChoiceScreen({ navigation }: StackScreenProps<'OrderStati
           <Skeleton key={index} height={66} />
         ))}
         empty={
-          search === '' ? (
-            <EmptyState
-              icon="water"
-              title={t('stations.emptyServed.title')}
-              message={t('stations.emptyServed.message')}
-            />
-          ) : (
-            <EmptyState
-              icon="magnifying-glass"
-              tone="neutral"
-              title={t('components.noMatches', { search })}
-              action={{ label: t('components.clearSearch'), onPress: () => setSearchText('') }}
-            />
-          )
+          <StationListEmptyState search={search} onClearSearch={clearSearch} onAdd={undefined} />
         }
       />
     </Screen>
@@ -91,6 +60,5 @@ export function StationChoiceScreen({ navigation }: StackScreenProps<'OrderStati
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: sizes.gutter, paddingBottom: sizes.cardGap },
   card: { paddingVertical: spacing.sm },
 });

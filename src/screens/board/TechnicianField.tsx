@@ -16,7 +16,7 @@ import {
   listTechnicianOptions,
   MAX_INLINE_OPTION_COUNT,
   sortByWorkload,
-} from './orderForm';
+} from './workloads';
 
 interface TechnicianFieldProps {
   value: string;

@@ -1,14 +1,11 @@
 import Joi from 'joi';
-import type { Workload } from '../../api/dispatch';
 import type { RepairRequest } from '../../api/repairRequests';
 import type { Schemas } from '../../api/types';
-import { joinLabels } from '../../format/joinLabels';
 import { createNoteField } from '../../format/noteField';
-import { addCalendarDays, formatCalendarDate } from '../../format/times';
+import { addCalendarDays } from '../../format/times';
 import { i18n } from '../../i18n/i18n';
 
 const DAYS_UNTIL_DUE = { critical: 0, warning: 1, routine: 7 };
-export const MAX_INLINE_OPTION_COUNT = 3;
 
 export interface AssignmentValues {
   technicianId: string;
@@ -48,38 +45,4 @@ export function selectChangedValues(initial: AssignmentValues, values: Assignmen
     if (values[name] !== initial[name]) changes[name] = values[name];
   }
   return changes;
-}
-
-export function describeWorkload({ openOrderCount, overdueOrderCount, nextDueDate }: Workload) {
-  if (openOrderCount === 0) return i18n.t('board.workload.none');
-  return joinLabels(
-    i18n.t('board.workload.open', { count: openOrderCount }),
-    overdueOrderCount > 0
-      ? i18n.t('board.summary.overdue', { count: overdueOrderCount })
-      : nextDueDate && i18n.t('board.workload.nextDue', { date: formatCalendarDate(nextDueDate) }),
-  );
-}
-
-export function listTechnicianOptions(workloads: readonly Workload[]) {
-  return workloads.map(workload => ({
-    value: workload.id,
-    label: workload.displayName,
-    description: describeWorkload(workload),
-  }));
-}
-
-export function sortByWorkload(workloads: readonly Workload[]): Workload[] {
-  return [...workloads].sort(
-    (a, b) => a.openOrderCount - b.openOrderCount || a.overdueOrderCount - b.overdueOrderCount,
-  );
-}
-
-/** The first options. A selected option from further down replaces the last of them. */
-export function listInlineOptions<Option extends { value: string }>(
-  options: Option[],
-  selectedValue: string,
-) {
-  const selectedIndex = options.findIndex(option => option.value === selectedValue);
-  const lastIndex = Math.max(selectedIndex, MAX_INLINE_OPTION_COUNT - 1);
-  return options.filter((_, index) => index < MAX_INLINE_OPTION_COUNT - 1 || index === lastIndex);
 }

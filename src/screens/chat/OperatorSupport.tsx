@@ -37,9 +37,15 @@ export function OperatorSupport() {
       onRefresh={() => Promise.all([chats.refetch(), stations.refetch(), activeRequests.refetch()])}
     >
       <QueueNotice />
-      <SectionLabel style={styles.label}>{t('chat.support.chat')}</SectionLabel>
-      <QueryView query={chats} skeleton={<Skeleton height={120} />}>
-        {items => items.map(chat => <ChatCard key={chat.id} chat={chat} />)}
+      <QueryView query={chats} skeleton={<Skeleton height={154} />}>
+        {items => (
+          <>
+            <SectionLabel style={styles.label}>{t('chat.support.chat')}</SectionLabel>
+            {items.map(chat => (
+              <ChatCard key={chat.id} chat={chat} />
+            ))}
+          </>
+        )}
       </QueryView>
       {unservedStation && (
         <Banner

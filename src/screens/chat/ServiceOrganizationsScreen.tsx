@@ -1,26 +1,27 @@
 import { useTranslation } from 'react-i18next';
-import { useStations } from '../../api/stations';
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import type { StackScreenProps } from '../../navigation/routes';
+import { StationListEmptyState } from '../stations/StationListEmptyState';
+import { useStationSearch } from '../stations/useStationSearch';
 import { useServiceCodeSheet } from './useServiceCodeSheet';
 
 export function ServiceOrganizationsScreen({
   navigation,
 }: StackScreenProps<'ServiceOrganizations'>) {
   const { t } = useTranslation();
-  const query = useStations();
+  const { query, stations, search, searchField, clearSearch } = useStationSearch();
   const { serviceCodeSheet, askForServiceCode } = useServiceCodeSheet();
   return (
     <Screen title={t('chat.companies.title')} onBack={navigation.goBack} scroll={false}>
+      {searchField}
       <PagedList
         query={query}
-        items={query.data ?? []}
+        items={stations}
         header={<Text color="secondary">{t('chat.companies.explanation')}</Text>}
         renderItem={({ item: station }) => (
           <Card>
@@ -37,15 +38,10 @@ export function ServiceOrganizationsScreen({
           <Skeleton key={key} height={82} />
         ))}
         empty={
-          <EmptyState
-            icon="water"
-            title={t('chat.support.noStations')}
-            message={t('chat.support.noStationsMessage')}
-            action={{
-              label: t('stations.add'),
-              icon: 'plus',
-              onPress: () => navigation.navigate('StationForm'),
-            }}
+          <StationListEmptyState
+            search={search}
+            onClearSearch={clearSearch}
+            onAdd={() => navigation.navigate('StationForm')}
           />
         }
       />

@@ -13,7 +13,14 @@ export function OrderInstructions({ order: { request, diagnosis } }: { order: Wo
   const { t } = useTranslation();
   if (!diagnosis) return null;
   const title = t(request ? 'orders.diagnosis' : 'orders.instructions');
-  return <NoteCard icon="stethoscope" tone="info" title={title} text={diagnosis} />;
+  return (
+    <NoteCard
+      icon={request ? 'stethoscope' : 'clipboard-list'}
+      tone="info"
+      title={title}
+      text={diagnosis}
+    />
+  );
 }
 
 /** The order's request: its alarm or failed checks, and the owner's note and photos. */

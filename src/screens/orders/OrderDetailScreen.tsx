@@ -24,7 +24,7 @@ import { useServerClock } from '../../store/serverClock';
 import { CallButton } from './CallButton';
 import { NoteSheet } from './NoteSheet';
 import { OrderActions } from './OrderActions';
-import { formatOrderDate, formatOrderTitle } from './orderDisplay';
+import { formatOrderDate, formatOrderTitle, getOrderZone } from './orderDisplay';
 import { OrderSections } from './OrderSections';
 
 const skeleton = [78, 104, 300].map(height => <Skeleton key={height} height={height} />);
@@ -44,11 +44,12 @@ export function OrderDetailScreen({ navigation, route }: StackScreenProps<'Order
     useDebouncedValue(hasUnsentUpdates, SENDING_NOTICE_DELAY_MS) && hasUnsentUpdates;
   const isOpen = order !== undefined && isOrderOpen(order);
 
-  // The outcome of a completed or cancelled order is at the top.
+  // Arriving and closing reorder the sections, with the next thing to read at the top.
   const scrollRef = useRef<ScrollView>(null);
+  const isOnSite = order?.status === 'on_site';
   useEffect(() => {
-    if (!isOpen) scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [isOpen]);
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [isOpen, isOnSite]);
 
   return (
     <Screen
@@ -63,7 +64,7 @@ export function OrderDetailScreen({ navigation, route }: StackScreenProps<'Order
       <QueueNotice orderId={orderId} hideWhileSending={isOpen} />
       {order ? (
         <>
-          {!hasUnsentUpdates && <CachedNotice query={query} />}
+          {!hasUnsentUpdates && <CachedNotice query={query} zone={getOrderZone(order)} />}
           <OrderSections order={order} onEditNote={() => openNoteSheet(false)} />
           <NoteSheet
             order={order}

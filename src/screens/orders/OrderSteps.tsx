@@ -60,7 +60,7 @@ export function OrderSteps({ status }: { status: WorkOrder['status'] }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { flexDirection: 'row', gap: 0, paddingHorizontal: spacing.xs },
   // With large text, a long label takes width from its neighbours instead of breaking.
-  step: { flexGrow: 1, minWidth: '20%', gap: 6 },
+  step: { flexGrow: 1, minWidth: '24%', gap: 6 },
   track: { flexDirection: 'row', alignItems: 'center' },
   line: { flex: 1, height: 2, backgroundColor: colors.track },
   marker: {

@@ -44,8 +44,6 @@ export function describeRequest(request: RepairRequest): RequestDescription {
   };
 }
 
-export { joinLabels };
-
 export function getStatusBadge({ status, kind, diagnosis }: RepairRequest) {
   const isAnswered = status === 'closed' && kind === 'diagnosis' && diagnosis !== null;
   const key = isAnswered ? 'answered' : status;

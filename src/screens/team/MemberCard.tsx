@@ -11,7 +11,7 @@ import { Text } from '../../components/Text';
 import { joinLabels } from '../../format/joinLabels';
 import { useAuthenticationStore } from '../../store/authentication';
 import { spacing } from '../../theme/tokens';
-import { describeWorkload } from '../board/orderForm';
+import { describeWorkload } from '../board/workloads';
 import { useChatOpener } from '../chat/useChatOpener';
 import { CallButton } from '../orders/CallButton';
 
@@ -39,7 +39,7 @@ export function MemberCard({ member, workload, onRemove }: MemberCardProps) {
         subtitle={joinLabels(t(`common.roles.${role}`), workload && describeWorkload(workload))}
         trailing={isSelf && <Badge label={t('team.you')} />}
       />
-      <Text selectable variant="caption" color="secondary">
+      <Text selectable variant="caption" color="secondary" style={styles.contact}>
         {member.phone ?? member.email}
       </Text>
       {!isSelf && (
@@ -64,6 +64,8 @@ export function MemberCard({ member, workload, onRemove }: MemberCardProps) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md, gap: spacing.sm },
+  // Aligned with the row's text, which follows a 36-point icon.
+  contact: { marginLeft: 36 + spacing.md, marginTop: -spacing.sm },
   actions: { flexDirection: 'row', gap: spacing.sm },
   removal: { marginLeft: 'auto' },
 });

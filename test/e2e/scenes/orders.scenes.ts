@@ -53,6 +53,7 @@ defineScene('repair', async ({ backend, operator, openPhone, t, capture, capture
   await pressButton(page, t('common.save'));
   await pressButton(page, t('photos.add'));
   await choosePhotos(page, [await createPhoto(140)], t);
+  await page.getByText(t('orders.checks.vibration')).scrollIntoViewIfNeeded();
   await capture(page, 'on-site', { largeText: true });
 
   await pressButton(page, t('photos.position', { position: 1, total: 1 }));
@@ -118,7 +119,11 @@ defineScene('cancelled order', async ({ backend, operator, openPhone, t, capture
   await answerChecks(page, order.checklist.slice(0, 2), { t });
   await dispatcher.api.post(`/work-orders/${order.id}/cancel`, { note: 'The road is closed.' });
   await goOnline(page);
-  await page.getByText(t('queue.summary.flagged', { count: 3 })).waitFor();
+  await page
+    .getByRole('status')
+    .getByText(t('queue.summary.flagged', { count: 3 }))
+    .waitFor();
+  await page.getByText(t('orders.flaggedWork.cancelled')).waitFor();
   await capture(page, 'cancelled');
 });
 
