@@ -19,7 +19,7 @@ export function updatePreallocation(context: ServerContext, availableBytes: numb
     if (availableBytes >= minimumBytes) return;
     rmSync(filePath);
     logger.error({ availableBytes }, 'Disk almost full: released the preallocated space');
-  } else if (!diskSpace.isLow) {
+  } else if (!diskSpace.isLow && minimumBytes > 0) {
     // Random, because a compressing file system would not allocate zeros.
     writeFileSync(filePath, randomBytes(Math.min(minimumBytes, MAX_FILE_BYTES)));
   }

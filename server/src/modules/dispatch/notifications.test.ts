@@ -5,6 +5,7 @@ import { connectPhone } from '../../../test/test-notifications.js';
 import type { TestServer } from '../../../test/test-server.js';
 
 function failNextNotification({ context }: TestServer) {
+  context.logger.level = 'silent';
   vi.spyOn(context.pushSender, 'send').mockImplementationOnce(() => {
     throw new Error('The notification was not stored');
   });

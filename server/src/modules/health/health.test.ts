@@ -1,9 +1,11 @@
 import { expect, test } from 'vitest';
+import { createRecordingLogger } from '../../../test/faults/recording-logger.js';
 import { startTestServer } from '../../../test/test-server.js';
 import { HEALTH_CACHE_MS } from './health-check.js';
 
 test('/health answers 503 while a database cannot be written', async () => {
-  const { anonymous, context, clock } = await startTestServer();
+  const { logger } = createRecordingLogger();
+  const { anonymous, context, clock } = await startTestServer({ logger });
   expect((await anonymous.get('/health')).status).toBe(200);
 
   context.database.$client.pragma('query_only = ON');
