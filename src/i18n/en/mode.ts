@@ -65,6 +65,7 @@ export const mode = {
     spokenChange: '{{unit}}: from {{from}} to {{to}}',
   },
   status: {
+    manual: 'Runs on commands and schedules',
     unknown: 'Waiting for the station’s readings',
     holding_target: 'Holding the {{target}} target',
     shortfall: 'Delivering {{output}}, {{shortfall}} short',

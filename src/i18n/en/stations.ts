@@ -3,6 +3,7 @@ export const stations = {
   add: 'Add station',
   search: 'Search stations',
   totals: '{{power}} now · {{energy}} today',
+  totalPower: '{{power}} now',
   outputNow: 'Output now',
   lastOutput: 'Last known output',
   ofRated: 'of {{rated}}',

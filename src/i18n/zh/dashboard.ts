@@ -16,7 +16,7 @@ export const dashboard: Translation<typeof english> = {
   week: {
     label: '近 7 天发电量',
     incomplete: '虚线柱：部分数据缺失',
-    firstDay: '明天起显示每日发电量图表',
+    firstDay: '明天起显示每日图表',
     loadFailed: '无法加载近 7 天数据，请下拉重试。',
   },
   spokenUnit: '{{name}}，{{state}}。出力 {{power}}，流量 {{flow}}，温度 {{temperature}}。',

@@ -67,6 +67,7 @@ export const mode: Translation<typeof english> = {
     spokenChange: '{{unit}}：从{{from}}到{{to}}',
   },
   status: {
+    manual: '按指令和定时任务运行',
     unknown: '等待电站数据',
     holding_target: '保持 {{target}} 目标出力',
     shortfall: '出力 {{output}}，距目标差 {{shortfall}}',
@@ -105,13 +106,13 @@ export const mode: Translation<typeof english> = {
       lockout: '已退出：检修锁定',
     },
     resume: '恢复',
-    confirmTitle: '恢复{{unit}}？',
+    confirmTitle: '恢复 {{unit}}？',
     confirmLabel: '恢复机组',
     confirmMessages: {
       manual: '定时任务将可以再次开机。请确认无人在机组上作业。',
       automatic: '发电模式可能立即开机。请确认无人在机组上作业。',
     },
-    resumed: '{{unit}}已恢复',
+    resumed: '{{unit}} 已恢复',
     commandNotice: '此操作会让该机组退出“{{mode}}”，直到您恢复它。',
   },
   events: {

@@ -6,6 +6,7 @@ export const stations: Translation<typeof english> = {
   add: '添加电站',
   search: '搜索电站',
   totals: '当前 {{power}} · 今日 {{energy}}',
+  totalPower: '当前 {{power}}',
   outputNow: '当前出力',
   lastOutput: '最近一次出力',
   ofRated: '/ {{rated}}',

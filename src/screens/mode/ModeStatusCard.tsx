@@ -18,7 +18,7 @@ export function ModeStatusCard({ station, isLive }: { station: Station; isLive: 
   const { mode, id: stationId } = station;
   const status = isLive && mode !== 'manual' ? station.modeStatus : null;
   const name = t(`mode.names.${mode}`);
-  const fallback = t(mode === 'manual' ? 'mode.descriptions.manual' : 'mode.status.unknown');
+  const fallback = t(mode === 'manual' ? 'mode.status.manual' : 'mode.status.unknown');
   const description = status ? describeModeStatus(status, station) : fallback;
   const tone = getStatusTone(status);
   return (

@@ -1,27 +1,22 @@
 import type { ViewToken } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useLiveStations } from '../../api/realtime/subscriptions';
-import { useStations } from '../../api/stations';
 import type { Station } from '../../api/types';
 import { IconButton } from '../../components/IconButton';
 import { PagedList } from '../../components/PagedList';
 import { QueueNotice } from '../../components/queue/QueueNotice';
 import { Screen } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
-import { useDebouncedValue } from '../../components/useDebouncedValue';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useAuthenticationStore } from '../../store/authentication';
 import { useConnectionStore } from '../../store/connection';
 import { useServerClock } from '../../store/serverClock';
-import { sizes } from '../../theme/tokens';
 import { StationCard } from './StationCard';
 import { StationListEmptyState } from './StationListEmptyState';
 import { StationListSkeleton } from './StationListSkeleton';
-import { formatFleetTotals, getLatestServerTime } from './stationSummary';
+import { findSharedZone, formatFleetTotals, getLatestServerTime } from './stationSummary';
+import { useStationSearch } from './useStationSearch';
 
-const MAX_STATIONS_WITHOUT_SEARCH = 8;
 /** A longer list subscribes only to its visible cards, so it has no live totals. */
 const MAX_STATIONS_WITH_TOTALS = 50;
 
@@ -29,10 +24,7 @@ export function StationListScreen({ navigation }: TabScreenProps<'Stations'>) {
   const { t } = useTranslation();
   const isOperator = useAuthenticationStore(state => state.user?.role === 'operator');
   const connectionStatus = useConnectionStore(state => state.status);
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
-  const query = useStations(search);
-  const stations = query.data ?? [];
+  const { query, stations, search, searchField, clearSearch } = useStationSearch();
 
   // FlashList reports only a change of indexes, and a search changes the stations at the same ones.
   const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[]>([]);
@@ -62,8 +54,6 @@ export function StationListScreen({ navigation }: TabScreenProps<'Stations'>) {
 
   // The empty state has its own Add button.
   const hasAddAction = isOperator && (search !== '' || query.data?.length !== 0);
-  const hasSearch =
-    stations.length > MAX_STATIONS_WITHOUT_SEARCH || searchText !== '' || search !== '';
   return (
     <Screen
       title={t('stations.title')}
@@ -80,19 +70,12 @@ export function StationListScreen({ navigation }: TabScreenProps<'Stations'>) {
       }
       scroll={false}
     >
-      {hasSearch && (
-        <View style={styles.search}>
-          <SearchField
-            value={searchText}
-            onChangeText={setSearchText}
-            placeholder={t('stations.search')}
-          />
-        </View>
-      )}
+      {searchField}
       <PagedList
         query={query}
         items={stations}
         updatedAt={getLatestServerTime(stations)}
+        zone={findSharedZone(stations)}
         renderItem={renderStation}
         getItemType={station => (station.online ? 'online' : 'offline')}
         onViewableItemsChanged={trackVisibleStations}
@@ -101,7 +84,7 @@ export function StationListScreen({ navigation }: TabScreenProps<'Stations'>) {
         empty={
           <StationListEmptyState
             search={search}
-            onClearSearch={() => setSearchText('')}
+            onClearSearch={clearSearch}
             onAdd={isOperator ? addStation : undefined}
           />
         }
@@ -109,7 +92,3 @@ export function StationListScreen({ navigation }: TabScreenProps<'Stations'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: sizes.gutter, paddingBottom: sizes.cardGap },
-});

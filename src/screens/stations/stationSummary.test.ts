@@ -1,5 +1,5 @@
 import { createStation, createUnit } from '../../../test/factories';
-import { describeStation, formatFleetTotals } from './stationSummary';
+import { describeStation, findSharedZone, formatFleetTotals } from './stationSummary';
 
 const NOW = Date.parse('2026-06-01T04:00:00Z');
 const createLiveStation = overrides =>
@@ -16,6 +16,20 @@ test('totals leave out energy cached on an earlier day', () => {
     createLiveStation({ online: false, localDate: '2026-05-31' }),
   ];
   expect(formatFleetTotals(stations, 'connected', NOW)).toBe('300 kW now · 1,000 kWh today');
+});
+
+test('totals have only the output before any energy is recorded', () => {
+  expect(formatFleetTotals([createLiveStation({ todayKwh: null })], 'connected', NOW)).toBe(
+    '300 kW now',
+  );
+});
+
+test.each([
+  [['Asia/Shanghai', 'Asia/Shanghai'], 'Asia/Shanghai'],
+  [['Asia/Shanghai', 'Europe/Vienna'], undefined],
+])('stations in %j share the zone %s', (timeZones, expected) => {
+  const stations = timeZones.map(timeZone => createStation({ timeZone }));
+  expect(findSharedZone(stations)?.timeZone).toBe(expected);
 });
 
 test('there are no totals while the phone is offline', () => {

@@ -2,7 +2,7 @@ import type { Station } from '../../api/types';
 import { formatFreshness, getFreshness, type Freshness } from '../../format/freshness';
 import { formatQuantity, formatSpokenQuantity } from '../../format/quantities';
 import { sumReadings } from '../../format/sumReadings';
-import { getCalendarDate } from '../../format/times';
+import { getCalendarDate, type Zone } from '../../format/times';
 import { i18n } from '../../i18n/i18n';
 import type { ConnectionStatus } from '../../store/connection';
 
@@ -13,6 +13,11 @@ export function countRunningUnits({ units }: Station) {
 export function getLatestServerTime(stations: readonly Station[]): number | null {
   if (stations.length === 0) return null;
   return stations.reduce((latest, station) => Math.max(latest, Date.parse(station.serverTime)), 0);
+}
+
+/** The time zone of all `stations`, or undefined when they differ. */
+export function findSharedZone([first, ...others]: readonly Station[]): Zone | undefined {
+  return others.every(station => station.timeZone === first?.timeZone) ? first : undefined;
 }
 
 /** `1,168 kW now · 16,155 kWh today`, or null when no station is live. Stale output is left out. */
@@ -28,9 +33,10 @@ export function formatFleetTotals(
   const currentStations = stations.filter(
     station => station.localDate === getCalendarDate(now, station),
   );
-  return i18n.t('stations.totals', {
+  const energyKwh = sumReadings(currentStations.map(station => station.todayKwh));
+  return i18n.t(energyKwh === null ? 'stations.totalPower' : 'stations.totals', {
     power: formatQuantity('power', sumReadings(liveStations.map(station => station.totalKw))),
-    energy: formatQuantity('energy', sumReadings(currentStations.map(station => station.todayKwh))),
+    energy: formatQuantity('energy', energyKwh),
   });
 }
 

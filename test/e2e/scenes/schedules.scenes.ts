@@ -17,7 +17,7 @@ defineScene('schedules', async ({ backend, operator, openPhone, t, capture, capt
     open: () => openSchedules(page, station.name, t('shortcuts.schedules')),
   });
 
-  const nextMinute = new Date(Date.now() + 63_000).toLocaleTimeString('en-GB', {
+  const nextMinute = new Date(Date.now() + 75_000).toLocaleTimeString('en-GB', {
     timeZone: station.timeZone,
     timeStyle: 'short',
   });
@@ -37,7 +37,7 @@ defineScene('schedules', async ({ backend, operator, openPhone, t, capture, capt
   await pressButton('common.discard.confirm');
 
   const failure = t('schedules.failures.unit_not_running.summary');
-  await page.getByText(failure).last().waitFor({ timeout: 70_000 });
+  await page.getByText(failure).last().waitFor({ timeout: 90_000 });
   await capture(page, 'list', { largeText: true });
 
   await page.getByRole('button', { name: '23:30' }).click();
