@@ -128,7 +128,8 @@ test('backfills the readings and events of an outage that includes a SIGKILL', a
 
 test('keeps the readings while the server is low on disk space, and delivers them afterwards', async () => {
   const { server, controller, fetchBody, fetchUnit } = await startClaimedSite();
-  const { config, diskSpace } = server.context;
+  const { config, diskSpace, logger } = server.context;
+  logger.level = 'silent';
   const fetchPeaks = async () =>
     (await fetchBody('/history?metric=temp&range=day')).units[0].series.band.max;
   config.diskReserveBytes = Infinity;
