@@ -67,5 +67,5 @@ test('shows water use until the owner adds the head', async ({ page }) => {
   await page.getByText('Add the net head to see efficiency').click();
   await page.getByRole('textbox', { name: 'Net head' }).fill('28');
   await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByText(/\d+ % efficiency/).first()).toBeVisible();
+  await expect(page.getByText(/\d+\s%\sefficiency/).first()).toBeVisible();
 });
