@@ -22,8 +22,9 @@ function patchRules(stationId: string, patch: (rules: AlarmRule[]) => AlarmRule[
   void queryClient.invalidateQueries({ queryKey });
 }
 
-export function useAlarmRules(stationId: string) {
+export function useAlarmRules(stationId: string, enabled = true) {
   return useQuery({
+    enabled,
     queryKey: getRulesKey(stationId),
     queryFn: ({ signal }) => fetchAlarmRules(stationId, signal),
   });

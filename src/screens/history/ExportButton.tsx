@@ -1,28 +1,33 @@
 import { useMutation } from '@tanstack/react-query';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../api/errors';
 import { fetchHistoryCsv, type HistorySelection } from '../../api/history';
-import type { Station } from '../../api/types';
 import { IconButton } from '../../components/IconButton';
 import { showToast } from '../../components/Toast';
 import { usePlatform } from '../../platform/PlatformContext';
 import { createCsvFileName } from './csvFileName';
 
-export function ExportButton({
-  station,
-  selection,
-}: {
-  station: Station;
+interface ExportButtonProps {
+  stationId: string;
+  stationName: string;
   selection: HistorySelection;
-}) {
+}
+
+/** Memoized, so that neither a response nor the station's live values render it again. */
+export const ExportButton = memo(function ExportButton({
+  stationId,
+  stationName,
+  selection,
+}: ExportButtonProps) {
   const { t } = useTranslation();
   const { fileSharing } = usePlatform();
   const exportCsv = useMutation({
     mutationFn: async () =>
       fileSharing.shareFile({
-        name: createCsvFileName(station.name, selection),
+        name: createCsvFileName(stationName, selection),
         mimeType: 'text/csv',
-        text: await fetchHistoryCsv(station.id, selection),
+        text: await fetchHistoryCsv(stationId, selection),
       }),
     onError: error =>
       showToast(t('history.exportFailed', { reason: describeError(error) }), 'critical'),
@@ -35,4 +40,4 @@ export function ExportButton({
       onPress={exportCsv.mutate}
     />
   );
-}
+});

@@ -73,7 +73,7 @@ function TotalBars({ history }: { history: History }) {
 
 function MeanLines({ history, stationId, ...limits }: HistoryChartProps) {
   const { t } = useTranslation();
-  const rules = useAlarmRules(stationId).data ?? [];
+  const rules = useAlarmRules(stationId, history.metric === 'temp').data ?? [];
   const { kind } = METRICS[history.metric];
   const lines = buildLines(history);
   const hasBand = lines.some(line => line.points.some(({ low, high }) => low !== high));

@@ -54,7 +54,9 @@ function StationHistory({ station, onBack }: { station: Station; onBack: () => v
       subtitle={station.name}
       onBack={onBack}
       onRefresh={query.refetch}
-      action={<ExportButton station={station} selection={selection} />}
+      action={
+        <ExportButton stationId={station.id} stationName={station.name} selection={selection} />
+      }
     >
       <HistoryControls
         metric={metric}

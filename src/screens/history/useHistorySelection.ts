@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { HistoryMetric, HistoryRange, HistorySelection } from '../../api/history';
 import { isUnitMetric } from '../../events/metrics';
 import { addCalendarDays } from '../../format/times';
@@ -12,12 +12,10 @@ export function useHistorySelection(today: string) {
   /** A change of range keeps this date in view. Null follows today. */
   const [pastDate, setPastDate] = useState<string | null>(null);
   const date = getPeriodStart(range, pastDate ?? today);
-  const selection: HistorySelection = {
-    metric,
-    range,
-    date,
-    unitIds: isUnitMetric(metric) ? unitIds : [],
-  };
+  const selection = useMemo(
+    (): HistorySelection => ({ metric, range, date, unitIds: isUnitMetric(metric) ? unitIds : [] }),
+    [metric, range, date, unitIds],
+  );
 
   function stepPeriod(step: 1 | -1): void {
     const start = getAdjacentPeriodStart(range, date, step);
