@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Station } from '../../api/types';
@@ -19,7 +19,14 @@ interface StationCardProps {
   onOpen: (stationId: string) => void;
 }
 
+/** Live values render in short slices, so that many cards changing together never delay a touch. */
 export const StationCard = memo(function StationCard({ station, onOpen }: StationCardProps) {
+  const deferredStation = useDeferredValue(station);
+  const isRecycled = deferredStation.id !== station.id;
+  return <CardContent station={isRecycled ? station : deferredStation} onOpen={onOpen} />;
+});
+
+const CardContent = memo(function CardContent({ station, onOpen }: StationCardProps) {
   // Subscribes to language changes, which `describeStation` depends on.
   useTranslation();
   const styles = useStyles();
