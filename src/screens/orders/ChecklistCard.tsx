@@ -96,7 +96,7 @@ function AnswerButton({ entry, ok, onAnswer }: AnswerButtonProps) {
       <Icon
         name={ok ? 'check' : 'xmark'}
         size={14}
-        color={isSelected ? (ok ? 'card' : 'onStop') : 'tertiary'}
+        color={isSelected ? (ok ? 'card' : 'onStop') : 'secondary'}
       />
     </PressableScale>
   );
@@ -113,8 +113,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.full,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
     backgroundColor: colors.muted,
   },
-  ok: { backgroundColor: colors.success },
-  failed: { backgroundColor: colors.stop },
+  ok: { backgroundColor: colors.success, borderColor: colors.success },
+  failed: { backgroundColor: colors.stop, borderColor: colors.stop },
 }));

@@ -1,22 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { isOrderOpen } from '../../api/orderCache';
 import type { RequestDetail } from '../../api/repairRequests';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
-import { SectionLabel } from '../../components/SectionLabel';
-import { Text } from '../../components/Text';
 import { joinLabels } from '../../format/joinLabels';
-import { spacing } from '../../theme/tokens';
 import { ChatRow } from '../chat/ChatRow';
 import { DiagnosisLink } from '../diagnosis/DiagnosisLink';
 import { NoteCard } from '../orders/NoteCard';
 import { FailedChecks, RequestSubmission } from '../orders/OrderBriefing';
 import { ORDER_TYPE_ICONS } from '../orders/orderDisplay';
+import { ReportHeading } from '../orders/ReportHeading';
 import { WorkReport } from '../orders/WorkReport';
 import { CloseRequestButton } from './CloseRequestButton';
 import { FollowUpLink } from './FollowUpLink';
@@ -128,16 +125,9 @@ function Reports({ request }: RequestProps) {
     .filter(order => order.status === 'completed')
     .map(order => (
       <Fragment key={order.id}>
-        <View style={styles.reportHeading}>
-          <SectionLabel>{t('requests.report')}</SectionLabel>
-          {order.technician && <Text variant="bodyStrong">{order.technician.displayName}</Text>}
-        </View>
+        <ReportHeading label={t('requests.report')} technician={order.technician} />
         <WorkReport report={order} zone={getRequestZone(request)} />
         {order.followUpRequestId && <FollowUpLink requestId={order.followUpRequestId} />}
       </Fragment>
     ));
 }
-
-const styles = StyleSheet.create({
-  reportHeading: { gap: 2, paddingTop: spacing.sm, paddingHorizontal: spacing.xs },
-});

@@ -59,7 +59,7 @@ export function CodeCard({ organization, kind }: CodeCardProps) {
     <Card>
       <ListRow icon={icon} tone={tone} title={title} subtitle={t(`team.codes.${kind}.hint`)} />
       <View style={styles.code}>
-        <Text selectable variant="bodyStrong" style={styles.fill}>
+        <Text selectable style={styles.fill}>
           {code}
         </Text>
         <IconButton
@@ -108,7 +108,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   code: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: spacing.lg,
+    paddingLeft: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.tile,
     backgroundColor: colors.muted,

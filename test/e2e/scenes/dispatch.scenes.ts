@@ -48,17 +48,18 @@ defineScene('board', async ({ backend, operator, openPhone, t, capture, captureS
     open: () => openCard(page, /Stone Creek/),
     largeText: true,
   });
-  await page.getByText(t('requests.timeline.title')).scrollIntoViewIfNeeded();
+  await page.getByRole('heading', { name: t('requests.timeline.title') }).scrollIntoViewIfNeeded();
   await capture(page, 'request-live');
   await pressButton(page, t('requests.diagnosis.add'));
   await page.getByLabel(t('requests.diagnosis.label'), { exact: true }).fill(DIAGNOSIS);
   await capture(page, 'diagnosis');
   await pressButton(page, t('requests.diagnosis.save'));
-  await page.getByText(t('requests.diagnosis.saved')).waitFor();
+  await page.getByRole('button', { name: t('requests.diagnosis.edit') }).waitFor();
   await pressButton(page, t('common.back'));
   await page.getByRole('radio', { name: t('board.filters.overdue') }).click();
   await openCard(page, /North crew/);
-  await page.getByText(t('orders.checklist')).waitFor();
+  await page.getByRole('heading', { name: t('orders.checklist') }).waitFor();
+  await page.getByText(t('requests.diagnosis.saved')).waitFor({ state: 'hidden' });
   await capture(page, 'order-overdue');
 });
 
