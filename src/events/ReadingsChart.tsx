@@ -28,6 +28,8 @@ export function ReadingsChart({ readings, zone, unitId, chart }: ReadingsChartPr
   const metric = selectedMetric ?? metrics[0];
   if (metric === undefined) return <Text color="secondary">{t('events.chart.empty')}</Text>;
 
+  const lines = createLines(readings, metric, unitId);
+  const hasBand = lines.some(({ points }) => points.some(({ low }) => low !== undefined));
   const limit = metric === chart?.metric ? chart.limit : undefined;
   const formatValue = (value: number) => formatMetricValue(metric, value);
   const ticks = createTimeTicks(
@@ -44,7 +46,7 @@ export function ReadingsChart({ readings, zone, unitId, chart }: ReadingsChartPr
         onChange={setSelectedMetric}
       />
       <LineChart
-        series={createLines(readings, metric, unitId)}
+        series={lines}
         unit={getMetricUnit(metric)}
         formatValue={formatValue}
         formatX={x => formatTimeWithSeconds(x, zone)}
@@ -58,6 +60,11 @@ export function ReadingsChart({ readings, zone, unitId, chart }: ReadingsChartPr
         minAxisSpan={METRICS[metric].minAxisSpan}
         height={200}
       />
+      {hasBand && (
+        <Text variant="caption" color="secondary">
+          {t('events.chart.unitBand')}
+        </Text>
+      )}
     </>
   );
 }

@@ -21,6 +21,7 @@ export const events = {
     limit: 'limit {{value}}',
     total: 'Station',
     unitMean: 'Average of the units',
+    unitBand: 'Average of the units. Shaded: lowest to highest.',
     event: 'Event',
     measurement: 'Measurement',
     empty: 'No readings were recorded around this time.',

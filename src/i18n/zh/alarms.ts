@@ -15,7 +15,7 @@ export const alarms: Translation<typeof english> = {
     label: '当前告警',
     allClear: '一切正常',
     allClearMessage: '暂无需要处理的告警。',
-    stations_other: '涉及 {{count}} 座电站',
+    stations_other: '条，涉及 {{count}} 座电站',
     critical: '{{count}} 条严重',
     warning_other: '{{count}} 条警告',
     info: '{{count}} 条提示',

@@ -23,6 +23,7 @@ export const events: Translation<typeof english> = {
     limit: '限值 {{value}}',
     total: '全站',
     unitMean: '各机组平均',
+    unitBand: '各机组平均值，阴影为最低至最高。',
     event: '事件',
     measurement: '测量项',
     empty: '这段时间没有记录到数据。',

@@ -37,6 +37,8 @@ export function EventListLayout({ stationId, stations, action, ...header }: Even
   const query = useEvents(filter);
   useEffect(() => () => dropLaterPages(filter), [filter]);
   const summary = useAlarmSummary(stationId).data;
+  // The cached notice then gives its time in the same zone as the events.
+  const sharesZone = stations.every(({ timeZone }) => timeZone === stations[0]?.timeZone);
   const hiddenFilters = describeHiddenFilters(filter, stations);
   const openEvent = useCallback(
     (eventId: string) => navigation.navigate('AlarmDetail', { eventId }),
@@ -78,7 +80,7 @@ export function EventListLayout({ stationId, stations, action, ...header }: Even
       <PagedList
         query={{ ...query, refetch: () => refreshEvents(filter) }}
         items={query.data ?? []}
-        zone={stations.find(({ id }) => id === stationId)}
+        zone={sharesZone ? stations[0] : undefined}
         header={listHeader}
         skeleton={[0, 1, 2].map(index => (
           <EventCardSkeleton key={index} />

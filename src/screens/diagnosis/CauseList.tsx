@@ -12,7 +12,7 @@ import { describeEvent } from '../../events/describeEvent';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing, type ColorName } from '../../theme/tokens';
 import { AlarmAdvice } from '../alarms/AlarmAdvice';
-import { formatEvidence } from './evidenceText';
+import { listEvidenceTexts } from './evidenceText';
 
 export function CauseList({ diagnosis: { causes, assessed, event } }: { diagnosis: Diagnosis }) {
   const { t } = useTranslation();
@@ -60,7 +60,7 @@ function CauseCard({
           tone={confidence === 'likely' ? 'warning' : 'neutral'}
         />
       </View>
-      <BulletList icon="chart-line" color="info" items={evidence.map(formatEvidence)} />
+      <BulletList icon="chart-line" color="info" items={listEvidenceTexts(evidence)} />
       <View style={styles.checks}>
         <SectionLabel>{t('alarms.detail.checks')}</SectionLabel>
         <BulletList icon="wrench" color="success" items={checks.split('\n')} />
@@ -73,7 +73,7 @@ function BulletList({ icon, color, items }: { icon: IconName; color: ColorName; 
   const styles = useStyles();
   return (
     <View style={styles.list}>
-      {[...new Set(items)].map(item => (
+      {items.map(item => (
         <View key={item} style={styles.item}>
           <View style={styles.icon}>
             <Icon name={icon} size={12} color={color} />

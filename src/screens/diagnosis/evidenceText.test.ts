@@ -1,4 +1,4 @@
-import { formatEvidence } from './evidenceText';
+import { formatEvidence, listEvidenceTexts } from './evidenceText';
 
 test.each([
   ['sister_excess', { unitName: 'Unit 2', excessC: 0.8 }, 'Unit 2 was +1 °C from its own usual'],
@@ -20,4 +20,16 @@ test.each([
   ],
 ])('formats the values of %s by their names', (code, values, expected) => {
   expect(formatEvidence({ code, values })).toBe(expected);
+});
+
+test('lists at most two items of one code', () => {
+  const sisters = ['A', 'B', 'C'].map(unitName => ({
+    code: 'sister_excess',
+    values: { unitName, excessC: 0 },
+  }));
+  expect(listEvidenceTexts([...sisters, { code: 'load', values: { loadPct: 90 } }])).toEqual([
+    'A was 0 °C from its own usual',
+    'B was 0 °C from its own usual',
+    'It ran at 90 % of its rated power',
+  ]);
 });

@@ -5,6 +5,8 @@ import { formatNumber, formatQuantity } from '../../format/quantities';
 import { formatDuration } from '../../format/times';
 import { i18n } from '../../i18n/i18n';
 
+const MAX_COUNT_PER_CODE = 2;
+
 /** By the end of a value's name. */
 const FORMATTERS: [RegExp, (value: number) => string][] = [
   [/^excessC$/, value => formatDifference(value, '°C')],
@@ -35,4 +37,12 @@ export function formatEvidence({ code, values }: Schemas['DiagnosisEvidence']): 
     ([name, value]) => [name, formatValue(name, value)] as const,
   );
   return i18n.t(`diagnosis.evidence.${code}`, { replace: Object.fromEntries(texts) });
+}
+
+/** The server sends an item for every sister unit, and a few of one code make the point. */
+export function listEvidenceTexts(evidence: readonly Schemas['DiagnosisEvidence'][]): string[] {
+  const shownEvidence = evidence.filter(
+    item => evidence.filter(({ code }) => code === item.code).indexOf(item) < MAX_COUNT_PER_CODE,
+  );
+  return [...new Set(shownEvidence.map(formatEvidence))];
 }

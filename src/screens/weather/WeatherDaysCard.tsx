@@ -84,7 +84,7 @@ function DayRow({ day, today, fullBarMm }: { day: WeatherDay; today: string; ful
       aria-label={spokenLabel.filter(Boolean).join('. ')}
       style={styles.row}
     >
-      <Text style={getColumnStyle(44)}>{formatDayLabel(date, today)}</Text>
+      <Text style={getColumnStyle(48)}>{formatDayLabel(date, today)}</Text>
       <View style={styles.icon}>
         {conditions ? (
           <Icon name={icon} color={tone} />
@@ -123,5 +123,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingVertical: 6 },
   icon: { width: 24, alignItems: 'center' },
   bar: { flex: 1 },
-  credit: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  credit: { minHeight: sizes.touchTarget, paddingVertical: spacing.sm, justifyContent: 'center' },
 });

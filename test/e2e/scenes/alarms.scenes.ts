@@ -63,7 +63,8 @@ defineScene('alarms', async ({ backend, operator, openPhone, t, capture, capture
 });
 
 defineScene('large fleet', async ({ backend, operator, openPhone, t, capture }) => {
-  const settings = { name: LONG_STATION_NAME };
+  // Below the spillway, so that the level stays over it.
+  const settings = { name: LONG_STATION_NAME, levelMax: 102.5 };
   const station = await backend.createStation(operator, { plant: LARGE_PLANT, settings });
   await Promise.all(
     Array.from({ length: SEARCHABLE_STATION_COUNT - 1 }, (_, index) =>

@@ -45,7 +45,9 @@ defineScene('states', async ({ backend, operator, openPhone, t, captureStates })
 });
 
 defineScene('flood', async ({ backend, operator, openPhone, t, capture }) => {
-  const station = await backend.createStation(operator, { settings: { lat: 26.71 } });
+  const station = await backend.createStation(operator, {
+    settings: { lat: 26.71, levelMax: 102.5 },
+  });
   await backend.setWeather(station.gatewaySerial, 'heavy_rain');
   await backend.setSwitches(station.gatewaySerial, {
     levelM: station.levelMax + 0.1,
