@@ -1,27 +1,29 @@
 import { z } from '@hono/zod-openapi';
-import { generationModeSchema } from '../stations/schemas.js';
+import { createUpdateSchema } from '../../http/update-schema.js';
+import { generationModeSchema, stationSchema } from '../stations/schemas.js';
 import { levelSettingsSchema, modeStatusSchema } from './status-schemas.js';
 
 const MAX_UNIT_COUNT = 16;
 
-export const modeRequestSchema = z
-  .object({
-    mode: generationModeSchema,
-    targetKw: z
-      .number()
-      .min(0)
-      .nullish()
-      .describe('The target of `coordinated`, or the export limit of `storage_priority`.'),
-    unitPriority: z
-      .array(z.string())
-      .max(MAX_UNIT_COUNT)
-      .optional()
-      .describe('Unit ids. Units that are left out follow in their current order.'),
-    levelSettings: z
-      .union([levelSettingsSchema, z.null()])
-      .optional()
-      .describe('Null restores the defaults.'),
-  })
+const modeSettingsSchema = z.object({
+  mode: generationModeSchema,
+  targetKw: z
+    .number()
+    .min(0)
+    .nullish()
+    .describe('The target of `coordinated`, or the export limit of `storage_priority`.'),
+  unitPriority: z
+    .array(z.string())
+    .max(MAX_UNIT_COUNT)
+    .optional()
+    .describe('Unit ids. Units that are left out follow in their current order.'),
+  levelSettings: z
+    .union([levelSettingsSchema, z.null()])
+    .optional()
+    .describe('Null restores the defaults.'),
+});
+
+export const modeRequestSchema = createUpdateSchema(modeSettingsSchema, stationSchema)
   .describe('Absent fields keep their values.')
   .openapi('ModeRequest');
 

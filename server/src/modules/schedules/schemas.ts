@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { createPageSchema } from '../../http/pagination.js';
 import { timeOfDaySchema } from '../../http/text-schemas.js';
+import { createUpdateSchema } from '../../http/update-schema.js';
 import { UNIT_ACTIONS } from '../commands/tables.js';
 import { RUN_FAILURE_REASONS, RUN_STATUSES } from './tables.js';
 
@@ -54,10 +55,10 @@ export const scheduleCreationSchema = settingsSchema
   .extend({ enabled: z.boolean().default(true) })
   .openapi('ScheduleCreation');
 
-export const scheduleUpdateSchema = settingsSchema
-  .extend({ unitId: z.string().describe('A unit of the same station.') })
-  .partial()
-  .openapi('ScheduleUpdate');
+export const scheduleUpdateSchema = createUpdateSchema(
+  settingsSchema.extend({ unitId: z.string().describe('A unit of the same station.') }).partial(),
+  scheduleSchema,
+).openapi('ScheduleUpdate');
 
 export type Schedule = z.infer<typeof scheduleSchema>;
 export type ScheduleCreation = z.infer<typeof scheduleCreationSchema>;

@@ -1,7 +1,9 @@
 import { z } from '@hono/zod-openapi';
 import { pageQuerySchema } from '../../http/pagination.js';
 import { createNameSchema, timeZoneSchema } from '../../http/text-schemas.js';
+import { createUpdateSchema } from '../../http/update-schema.js';
 import { gatewaySerialSchema } from '../gateways/serial-schemas.js';
+import { stationSchema } from './schemas.js';
 
 const MAX_NAME_LENGTH = 40;
 
@@ -27,8 +29,10 @@ const stationSettingsSchema = z.object({
 
 export const stationCreationSchema = stationSettingsSchema.openapi('StationCreation');
 
-export const stationUpdateSchema = stationSettingsSchema
-  .partial()
+export const stationUpdateSchema = createUpdateSchema(
+  stationSettingsSchema.partial(),
+  stationSchema,
+)
   .describe('Absent fields keep their values. A new `gatewaySerial` replaces the gateway.')
   .openapi('StationUpdate');
 

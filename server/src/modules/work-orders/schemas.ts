@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { createPageSchema } from '../../http/pagination.js';
 import { clientIdSchema, noteSchema } from '../../http/text-schemas.js';
+import { createUpdateSchema } from '../../http/update-schema.js';
 import { readingsAroundSchema } from '../events/readings-schemas.js';
 import { eventLevelSchema } from '../events/schemas.js';
 import { contactSchema, requestSchema, servicePageQuerySchema } from '../repairs/schemas.js';
@@ -89,13 +90,14 @@ export const orderCreationSchema = z
   })
   .openapi('WorkOrderCreation');
 
-export const orderChangeSchema = z
-  .object({
+export const orderChangeSchema = createUpdateSchema(
+  z.object({
     technicianId: z.string().optional().describe('Another technician starts from `assigned`.'),
     dueDate: dueDateInputSchema.optional(),
     diagnosis: noteSchema.optional(),
-  })
-  .openapi('WorkOrderChange');
+  }),
+  orderSchema,
+).openapi('WorkOrderChange');
 
 export const orderCancellationSchema = z
   .object({ note: noteSchema.optional() })
