@@ -71,6 +71,10 @@ export async function openGatewaySocket(
     webSocket,
     closeCode,
     flush,
+    async close(): Promise<void> {
+      webSocket.close();
+      await closeCode;
+    },
     /** Resolves once the server has handled the message. A string is sent as it is. */
     async send(message: object | string): Promise<void> {
       webSocket.send(typeof message === 'string' ? message : JSON.stringify(message));
@@ -88,11 +92,6 @@ export async function openGatewaySocket(
         }
         await new Promise(resolve => webSocket.once('message', resolve));
       }
-    },
-    /** Resolves once the server has noticed. */
-    async close(): Promise<void> {
-      webSocket.close();
-      await closeCode;
     },
   };
 }
@@ -140,6 +139,12 @@ export async function connectTestGateway(server: TestServer, options: TestGatewa
     async sendBackfill(frames: object[]) {
       await socket.send({ type: 'telemetry.backfill', frames });
       return socket.readMessage('telemetry.ack');
+    },
+    /** Resolves once the server has noticed, which can be after this side has closed. */
+    async close(): Promise<void> {
+      await socket.close();
+      const { gatewayConnections } = server.context;
+      await expect.poll(() => gatewayConnections.get(credentials.serial)).toBeUndefined();
     },
   };
 }

@@ -53,6 +53,8 @@ export function startGatewayEndpoint(context: ServerContext): {
   function acceptSocket(webSocket: WebSocket, tcpSocket: Socket, gateway: GatewayRow): void {
     const { serial } = gateway;
     tcpSocket.setKeepAlive(true, KEEP_ALIVE_DELAY_MS);
+    // A closed socket's queued messages are dropped, and a `command.ack` is never sent again.
+    if (linksBySerial.has(serial)) queue.flush();
     linksBySerial.get(serial)?.socket.close(CLOSE_CODES.replaced, 'Replaced by a new connection');
     const socket = createGatewaySocket(context, queue, webSocket, serial, {
       onMessage(message, receivedAt) {
@@ -105,6 +107,7 @@ export function startGatewayEndpoint(context: ServerContext): {
     },
     async stop() {
       webSocketServer.close();
+      queue.flush();
       const sessions = [...linksBySerial.values()].flatMap(({ session }) => session ?? []);
       await ackAllSessions(context, sessions);
       closeAllLinks();

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { createTestStation, openGatewaySocket } from '../../../test/test-gateway.js';
 import { startTestServer } from '../../../test/test-server.js';
 import { MAX_ERRORS_PER_WINDOW, MAX_MESSAGES_PER_WINDOW } from './gateway-socket.js';
@@ -92,11 +92,36 @@ describe('flooding', () => {
   });
 });
 
-it('handles the frame that a gateway sends just before it closes', async () => {
-  const { gateway, fetchStation } = await setUp();
-  gateway.webSocket.send(
-    JSON.stringify({ type: 'telemetry', ...gateway.createFrame({ levelM: 103 }) }),
-  );
-  await gateway.close();
-  expect((await fetchStation()).levelM).toBe(103);
+describe('a frame that waits in the message queue', () => {
+  /** Drops the slice that the frame schedules, so that only a flush can handle it. */
+  async function setUpQueuedFrame() {
+    const fixture = await setUp();
+    const { gateway } = fixture;
+    await gateway.flush();
+    const frame = { type: 'telemetry', ...gateway.createFrame({ levelM: 103 }) };
+    await new Promise(resolve => {
+      vi.spyOn(globalThis, 'setImmediate').mockImplementationOnce(resolve);
+      gateway.webSocket.send(JSON.stringify(frame));
+    });
+    return fixture;
+  }
+
+  it('is handled when the gateway closes', async () => {
+    const { gateway, fetchStation } = await setUpQueuedFrame();
+    await gateway.close();
+    expect((await fetchStation()).levelM).toBe(103);
+  });
+
+  it('is handled before a new connection replaces its own', async () => {
+    const { server, gateway, fetchStation } = await setUpQueuedFrame();
+    await openGatewaySocket(server, gateway.options.credentials);
+    expect((await fetchStation()).levelM).toBe(103);
+  });
+
+  it('is acked on shutdown', async () => {
+    const { server, gateway } = await setUpQueuedFrame();
+    await server.restart();
+    await gateway.closeCode;
+    expect(gateway.getUnreadMessages('telemetry.ack')).toMatchObject([{ sequence: 1 }]);
+  });
 });

@@ -129,6 +129,7 @@ export function createGatewaySocket(
 
   /** The gateway's last messages still count, and no command may be accepted while they wait. */
   function handleClose(): void {
+    if (isClosed) return;
     queue.flush();
     markClosed();
   }
