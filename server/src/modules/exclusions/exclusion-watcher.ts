@@ -11,8 +11,18 @@ type UnitCondition = 'fault' | 'local_control';
 export function registerExclusionWatcher(context: ServerContext): void {
   const { database, domainEvents } = context;
   const recordedConditions = new WeakMap<LiveUnit, UnitCondition>();
+  /** By station id, then unit id. No later frame repeats these, so they stay until they are stored. */
+  const backfilledConditions = new Map<string, Map<string, UnitCondition>>();
+
+  function storeBackfilledConditions(stationId: string): void {
+    const conditions = backfilledConditions.get(stationId);
+    if (!conditions) return;
+    for (const [id, condition] of conditions) excludeUnit(context, { id, stationId }, condition);
+    backfilledConditions.delete(stationId);
+  }
 
   function checkLiveUnits(station: LiveStation): void {
+    storeBackfilledConditions(station.id);
     for (const unit of station.units) {
       const condition = findUnitCondition(unit);
       if (condition === null) recordedConditions.delete(unit);
@@ -32,17 +42,21 @@ export function registerExclusionWatcher(context: ServerContext): void {
     const readings = affectedFrames
       .filter(({ ts }) => ts >= createdAt)
       .flatMap(({ units }) => units);
+    const conditions = backfilledConditions.get(stationId) ?? new Map<string, UnitCondition>();
     for (const unit of listUnits(database, [stationId])) {
       const condition = readings
         .filter(({ key }) => key === unit.key)
         .map(findUnitCondition)
         .find(Boolean);
-      if (condition) excludeUnit(context, unit, condition);
+      if (condition) conditions.set(unit.id, condition);
     }
+    backfilledConditions.set(stationId, conditions);
+    storeBackfilledConditions(stationId);
   }
 
   domainEvents.on('telemetry.live', checkLiveUnits);
   domainEvents.on('telemetry.backfill', checkBackfill);
+  domainEvents.on('station.deleted', ({ stationId }) => backfilledConditions.delete(stationId));
 }
 
 function findUnitCondition(unit: LiveUnit | UnitFrame): UnitCondition | null {

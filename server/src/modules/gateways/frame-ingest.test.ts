@@ -136,6 +136,25 @@ describe('backfill', () => {
     expect(await fetchEvents()).toEqual([]);
   });
 
+  it('excludes a unit for a fault in the stored part of a message that fails', async () => {
+    const { server, gateway, fetchStation } = await setUp();
+    const { logger, telemetry } = server.context;
+    const { appendFrame } = telemetry;
+    vi.spyOn(logger, 'error').mockImplementation(() => {});
+    vi.spyOn(telemetry, 'appendFrame')
+      .mockImplementationOnce(appendFrame)
+      .mockImplementationOnce(() => {
+        throw new Error('Disk full');
+      });
+    const faultFrame = gateway.createFrame({ units: [createUnitFrame('u1', { state: 'fault' })] });
+    const frames = [faultFrame, gateway.createFrame()];
+    await gateway.send({ type: 'telemetry.backfill', frames });
+
+    await (await connectTestGateway(server, gateway.options)).sendBackfill(frames);
+
+    expect((await fetchStation()).units[0].exclusion?.reason).toBe('fault');
+  });
+
   it('acks a message without frames', async () => {
     const { gateway } = await setUp();
     await gateway.sendFrame();

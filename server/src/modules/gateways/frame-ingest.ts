@@ -72,15 +72,20 @@ function storeBackfill(
     return;
   }
   const storedFrames: Frame[] = [];
-  for (const frame of frames) {
-    if (isBackfillTimeValid(frame.ts, telemetry.getLastFrameTime(stationId), receivedAt)) {
-      if (telemetry.appendFrame(stationId, session.streamId, frame)) storedFrames.push(frame);
-    } else if (telemetry.skipFrame(stationId, session.streamId, frame)) {
-      recordWrongDate(context, session, stationId, frame.ts);
+  try {
+    for (const frame of frames) {
+      if (isBackfillTimeValid(frame.ts, telemetry.getLastFrameTime(stationId), receivedAt)) {
+        if (telemetry.appendFrame(stationId, session.streamId, frame)) storedFrames.push(frame);
+      } else if (telemetry.skipFrame(stationId, session.streamId, frame)) {
+        recordWrongDate(context, session, stationId, frame.ts);
+      }
+    }
+  } finally {
+    // Also after a failure: a re-sent frame is ignored, so a fault in it would never be seen.
+    if (storedFrames.length > 0) {
+      context.domainEvents.emit('telemetry.backfill', { stationId, frames: storedFrames });
     }
   }
-  if (storedFrames.length === 0) return;
-  context.domainEvents.emit('telemetry.backfill', { stationId, frames: storedFrames });
 }
 
 function hasSequence(frame: LiveFrame): frame is LiveFrame & { sequence: number } {
