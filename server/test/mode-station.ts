@@ -50,6 +50,7 @@ export async function startModeStation(options: TestGatewayOptions = {}) {
     station,
     fetchStation,
     values,
+    sendFrame,
     unitIds: station.units.map(({ id }) => id),
     getGateway: () => gateway,
     setMode: (body: object) => operator.put<Station>(`/stations/${station.id}/mode`, body),

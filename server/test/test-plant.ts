@@ -26,7 +26,7 @@ export function createPlantUnit(id: string, overrides: Partial<PlantUnit> = {}):
     minKw: 0,
     exclusionReason: null,
     state: 'stopped',
-    isRemote: true,
+    controlMode: 'remote',
     kw: 0,
     setpointKw: null,
     openAction: null,

@@ -116,7 +116,7 @@ function listPlantUnits({ database }: ServerContext, live: LiveStation): PlantUn
       minKw,
       exclusionReason: exclusions.find(({ unitId }) => unitId === id)?.reason ?? null,
       state: liveUnit?.state ?? 'offline',
-      isRemote: liveUnit?.controlMode !== 'local',
+      controlMode: liveUnit?.controlMode ?? 'remote',
       kw: liveUnit?.kw ?? null,
       setpointKw: null,
       openAction: null,

@@ -65,7 +65,7 @@ function toPlantUnit(
     minKw,
     exclusionReason,
     state: liveUnit?.state ?? 'offline',
-    isRemote: liveUnit?.controlMode === 'remote',
+    controlMode: liveUnit?.controlMode ?? null,
     kw: liveUnit?.kw ?? null,
     setpointKw: controller.setpointsKw.get(id) ?? null,
     openAction: controller.openActionsByUnitId.get(id) ?? null,

@@ -30,7 +30,7 @@ const unitsArbitrary = fc
         createBiased('running', 'starting', 'stopping'),
         createBiased('stopped', 'fault', 'offline'),
       ),
-      isRemote: createBiased(true, false),
+      controlMode: createBiased('remote', 'local', null),
       exclusionReason: createBiased(null, 'user_command', 'fault', 'lockout'),
       openAction: createBiased(null, 'start', 'stop', 'set_output'),
       settledAt: fc.integer({ min: PLANT_TIME - 30 * MINUTE_MS, max: PLANT_TIME }),
@@ -93,9 +93,14 @@ test('an unavailable unit gets no command but a protective stop', () => {
   fc.assert(
     fc.property(scenarioArbitrary, ({ plan, unitCommands }) => {
       for (const { command, unit } of unitCommands) {
-        expect(unit.isRemote && unit.state !== 'offline').toBe(true);
+        expect(unit.controlMode !== 'local' && unit.state !== 'offline').toBe(true);
         if (plan.isProtectiveStop) expect(command.action).toBe('stop');
-        else expect([unit.exclusionReason, unit.state === 'fault']).toEqual([null, false]);
+        else
+          expect([unit.controlMode, unit.exclusionReason, unit.state === 'fault']).toEqual([
+            'remote',
+            null,
+            false,
+          ]);
       }
     }),
     RUN_OPTIONS,

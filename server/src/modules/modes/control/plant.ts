@@ -1,6 +1,6 @@
 import type { UnitAction } from '../../commands/command-rules.js';
 import type { ExclusionReason } from '../../exclusions/tables.js';
-import type { UnitState } from '../../live/live-station.js';
+import type { ControlMode, UnitState } from '../../live/live-station.js';
 import type { LevelSettings } from '../../stations/level-settings.js';
 import type { StationRow } from '../../stations/tables.js';
 
@@ -19,7 +19,7 @@ export interface PlantUnit {
   minKw: number;
   exclusionReason: ExclusionReason | null;
   state: UnitState;
-  isRemote: boolean;
+  controlMode: ControlMode | null;
   kw: number | null;
   /** The output of the last command that was done. Null when only `kw` is known. */
   setpointKw: number | null;
@@ -65,8 +65,10 @@ export interface Plant {
   isUserChangePending: boolean;
 }
 
-export function isAvailable({ state, isRemote, exclusionReason }: PlantUnit): boolean {
-  return state !== 'offline' && state !== 'fault' && isRemote && exclusionReason === null;
+export function isAvailable({ state, controlMode, exclusionReason }: PlantUnit): boolean {
+  return (
+    state !== 'offline' && state !== 'fault' && controlMode === 'remote' && exclusionReason === null
+  );
 }
 
 export function isStarting({ state, openAction }: PlantUnit): boolean {

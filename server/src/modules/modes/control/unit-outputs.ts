@@ -64,8 +64,11 @@ function keepOutputs(status: ModeStatus | null): UnitOutputs {
   return { outputsKw: new Map(), isProtectiveStop: false, status };
 }
 
+/** An unknown `controlMode` keeps a unit out of the mode, but does not exempt it from the stop. */
 function stopAllUnits({ units }: Plant, status: ModeStatus): UnitOutputs {
-  const reachableUnits = units.filter(unit => unit.isRemote && unit.state !== 'offline');
+  const reachableUnits = units.filter(
+    unit => unit.controlMode !== 'local' && unit.state !== 'offline',
+  );
   const outputsKw = new Map(reachableUnits.map(({ id }) => [id, null]));
   return { outputsKw, isProtectiveStop: true, status };
 }
