@@ -1,9 +1,10 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import {
   createTemperatureValues,
   HOT_UNIT_RULE,
   setUpAlarms,
 } from '../../../test/alarm-fixture.js';
+import { recordQueries } from '../../../test/query-recorder.js';
 import { connectRealtimeClient } from '../../../test/realtime-client.js';
 import { createUnitFrame } from '../../../test/test-gateway.js';
 
@@ -150,13 +151,9 @@ describe('rule alarms', () => {
     await postRule();
     await sendTemperature(75);
     server.clock.advance(1000);
-    const statementPrototype = Object.getPrototypeOf(
-      server.context.database.$client.prepare('select 1'),
-    );
-    const spies = ['get', 'all'].map(name => vi.spyOn(statementPrototype, name));
-    for (const tempC of [76, 69, 75]) await sendTemperature(tempC, 0);
-    const queries = spies.flatMap(spy => spy.mock.contexts.map(statement => statement.source));
-    vi.restoreAllMocks();
+    const queries = await recordQueries(server.context, async () => {
+      for (const tempC of [76, 69, 75]) await sendTemperature(tempC, 0);
+    });
     expect(queries).toEqual([]);
   });
 });

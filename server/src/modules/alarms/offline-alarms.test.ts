@@ -25,6 +25,7 @@ describe('offline alarms', () => {
   it('clears the alarm later when the first write fails', async () => {
     const { server, sendFrame, listEvents } = await setUpAlarms();
     server.clock.advance(5 * MINUTE_MS);
+    server.context.logger.level = 'silent';
     server.context.database.$client.pragma('query_only = ON');
     await sendFrame();
     server.context.database.$client.pragma('query_only = OFF');

@@ -236,7 +236,7 @@ describe('history', () => {
       },
     );
     await fc.assert(property, { seed: 5, numRuns: 12 });
-  }, 60_000);
+  });
 });
 
 describe('history CSV', () => {

@@ -3,8 +3,8 @@ import { expect, test } from 'vitest';
 import { openTestTelemetry, STATION_ID, STREAM_ID } from '../../../test/test-telemetry.js';
 import { HOUR_MS, MINUTE_MS } from '../../time/durations.js';
 
-const constantPower = () => ({ kw: 100 });
-const risingCounter = elapsedMs => ({ kw: 100, energyKwh: 5000 + (100 * elapsedMs) / HOUR_MS });
+const getConstantPower = () => ({ kw: 100 });
+const getRisingCounter = elapsedMs => ({ kw: 100, energyKwh: 5000 + (100 * elapsedMs) / HOUR_MS });
 const sumKwh = items => items.reduce((total, { kwh }) => total + (kwh ?? 0), 0);
 
 test('kW is not integrated across a gap, and the day is incomplete', async () => {
@@ -29,9 +29,9 @@ test.each([
 });
 
 test.each([
-  ['2026-03-29', '2026-03-28T23:00Z', '2026-03-29T22:00Z', 2300, constantPower],
-  ['2026-10-25', '2026-10-24T22:00Z', '2026-10-25T23:00Z', 2500, constantPower],
-  ['2026-10-25', '2026-10-24T22:00Z', '2026-10-25T23:00Z', 2500, risingCounter],
+  ['2026-03-29', '2026-03-28T23:00Z', '2026-03-29T22:00Z', 2300, getConstantPower],
+  ['2026-10-25', '2026-10-24T22:00Z', '2026-10-25T23:00Z', 2500, getConstantPower],
+  ['2026-10-25', '2026-10-24T22:00Z', '2026-10-25T23:00Z', 2500, getRisingCounter],
 ])('100 kW in Berlin on %s, from %s to %s, is %d kWh', async (date, start, end, kwh, getValues) => {
   const telemetry = openTestTelemetry({ now: '2026-12-01', timeZone: 'Europe/Berlin' });
   await telemetry.storeFrames(telemetry.createFrames(start, end, 5 * MINUTE_MS, getValues));
@@ -40,7 +40,12 @@ test.each([
 
 test('two hours that are backfilled twice count once', async () => {
   const { createFrames, storeFrames, getDay } = openTestTelemetry();
-  const frames = createFrames('2026-06-01T08:00Z', '2026-06-01T10:00Z', MINUTE_MS, constantPower);
+  const frames = createFrames(
+    '2026-06-01T08:00Z',
+    '2026-06-01T10:00Z',
+    MINUTE_MS,
+    getConstantPower,
+  );
   await storeFrames(frames);
   await storeFrames(frames);
   expect(getDay('2026-06-01').kwh).toBeCloseTo(200, 6);
@@ -63,7 +68,7 @@ test('a counter delta across a gap of days is split over them, and they are inco
 async function storeCompleteMorning() {
   const telemetry = openTestTelemetry({ now: '2026-06-01T06:00Z' });
   await telemetry.storeFrames(
-    telemetry.createFrames('2026-06-01T00:00Z', '2026-06-01T06:00Z', MINUTE_MS, risingCounter),
+    telemetry.createFrames('2026-06-01T00:00Z', '2026-06-01T06:00Z', MINUTE_MS, getRisingCounter),
   );
   expect(telemetry.getDay('2026-06-01').complete).toBe(true);
   return telemetry;
@@ -90,7 +95,7 @@ test('a unit that stays absent makes the day incomplete', async () => {
   clock.advance(10 * MINUTE_MS);
   await storeFrames(
     createFrames('2026-06-01T06:01Z', '2026-06-01T06:10Z', MINUTE_MS, elapsedMs =>
-      risingCounter(elapsedMs + 361 * MINUTE_MS),
+      getRisingCounter(elapsedMs + 361 * MINUTE_MS),
     ),
   );
   expect(getDay('2026-06-01').complete).toBe(false);
@@ -99,7 +104,7 @@ test('a unit that stays absent makes the day incomplete', async () => {
 test("a station's first day is incomplete when its first frame is not at midnight", async () => {
   const { createFrames, storeFrames, getDay } = openTestTelemetry();
   await storeFrames(
-    createFrames('2026-06-01T11:00Z', '2026-06-01T12:00Z', MINUTE_MS, constantPower),
+    createFrames('2026-06-01T11:00Z', '2026-06-01T12:00Z', MINUTE_MS, getConstantPower),
   );
   expect(getDay('2026-06-01').complete).toBe(false);
 });
@@ -121,7 +126,7 @@ test('a changed time zone applies from then on, also after a restart', async () 
     '2026-06-01T19:00Z',
     '2026-06-01T21:00Z',
     MINUTE_MS,
-    constantPower,
+    getConstantPower,
   );
   await telemetry.storeFrames(frames.slice(0, 61));
   telemetry.updateStation({ timeZone: 'Asia/Shanghai' });

@@ -22,8 +22,8 @@ function measureAll(readings, counterModulusKwh = null) {
   return total;
 }
 
-const everyFiveSeconds = (values, kw = null) =>
-  values.map((value, index) => [5 * index, value, kw]);
+/** One every 5 s. */
+const createReadings = (values, kw = null) => values.map((value, index) => [5 * index, value, kw]);
 
 describe('a counter', () => {
   test.each([
@@ -33,7 +33,7 @@ describe('a counter', () => {
     ['skips implausible values that disagree with each other', [12000, 0, 500, 90, 12002], 2],
     ['covers a frame without a value', [12000, null, 12001], 1],
   ])('%s', (_name, values, kwh) => {
-    expect(measureAll(everyFiveSeconds(values, 500))).toEqual({ kwh, isIncomplete: false });
+    expect(measureAll(createReadings(values, 500))).toEqual({ kwh, isIncomplete: false });
   });
 
   test('rolls over at its modulus', () => {
@@ -49,14 +49,14 @@ describe('a counter', () => {
       { length: 721 },
       (_, index) => 12000 + (Math.floor((start + 5 * index) / 60) * 500) / 60,
     );
-    expect(measureAll(everyFiveSeconds(values, 500))).toEqual({
+    expect(measureAll(createReadings(values, 500))).toEqual({
       kwh: expect.closeTo(500, 6),
       isIncomplete: false,
     });
   });
 
   test('is re-based on the first of three values after a reset', () => {
-    expect(measureAll(everyFiveSeconds([12000, 12001, 3, 4, 5, 6]))).toEqual({
+    expect(measureAll(createReadings([12000, 12001, 3, 4, 5, 6]))).toEqual({
       kwh: 4,
       isIncomplete: true,
     });
@@ -93,7 +93,7 @@ describe('a counter at standstill', () => {
 });
 
 test('the auxiliary load of a stopped unit is not negative generation', () => {
-  expect(measureAll(everyFiveSeconds([null, null, null], -3)).kwh).toBe(0);
+  expect(measureAll(createReadings([null, null, null], -3)).kwh).toBe(0);
 });
 
 test('efficiency is energy over the potential energy of the water', () => {
@@ -112,7 +112,7 @@ describe('for any readings', () => {
     const values = fc.array(fc.option(fc.integer({ min: 0, max: 40 })));
     fc.assert(
       fc.property(values, fc.integer({ min: -500, max: 500 }), (counters, kw) => {
-        expect(measureAll(everyFiveSeconds(counters, kw)).kwh).toBeGreaterThanOrEqual(0);
+        expect(measureAll(createReadings(counters, kw)).kwh).toBeGreaterThanOrEqual(0);
       }),
       options,
     );
