@@ -102,4 +102,4 @@ test('a backfilled history is calibrated, and a storm then warns until it leaves
     expect.arrayContaining(['high_inflow_forecast', 'level_maximum_forecast']),
   );
   expect(await refreshWithRain(0)).toEqual(['heavy_rain_forecast']);
-}, 120_000);
+});
