@@ -27,6 +27,16 @@ async function applyMode(page) {
   await getButton(page, 'Apply now').click();
 }
 
+/** Presses a unit's handle until its row grows, because an earlier move would cancel the drag. */
+async function startDrag(page, unitKey) {
+  const handle = page.getByTestId(`drag-handle-${unitKey}`);
+  await handle.hover();
+  const box = await handle.boundingBox();
+  await page.mouse.down();
+  await expect.poll(async () => (await handle.boundingBox()).width).toBeGreaterThan(box.width);
+  return box;
+}
+
 test('acceptance 12: a target of 800 kW is rejected with a 500 kW maximum', async ({
   openMode,
 }) => {
@@ -46,13 +56,13 @@ test('a dragged order is previewed, saved and carried out', async ({ openMode })
   await enterTarget(page, '800');
   await expect(page.getByLabel('2. Unit 2, 60 % of rated')).toBeVisible();
 
-  await page.getByTestId('drag-handle-u2').hover();
-  const { x, y, width, height } = await page.getByTestId('drag-handle-u2').boundingBox();
-  await page.mouse.down();
-  // The drag activates on a timer, before which a move cancels it.
-  await page.waitForTimeout(300);
+  const firstHandle = page.getByTestId('drag-handle-u1');
+  const { x, y, width, height } = await startDrag(page, 'u2');
+  const { y: firstY } = await firstHandle.boundingBox();
   await page.mouse.move(x + width / 2, y + height / 2 - 80, { steps: 12 });
-  await page.waitForTimeout(300);
+  await expect
+    .poll(async () => (await firstHandle.boundingBox()).y)
+    .toBeGreaterThan(firstY + height);
   await page.mouse.up();
   await expect(page.getByLabel('1. Unit 2, Full output')).toBeVisible();
 
@@ -64,11 +74,8 @@ test('a dragged order is previewed, saved and carried out', async ({ openMode })
 test('the list of 16 units scrolls while a unit is held at its edge', async ({ openMode }) => {
   const { page } = await openMode({}, { units: Array(16).fill({}) });
   await enterTarget(page, '400');
-  await page.getByTestId('drag-handle-u1').hover();
-  const handle = await page.getByTestId('drag-handle-u1').boundingBox();
+  const handle = await startDrag(page, 'u1');
   const footer = await getButton(page, 'Apply').boundingBox();
-  await page.mouse.down();
-  await page.waitForTimeout(300);
   await page.mouse.move(handle.x + handle.width / 2, footer.y, { steps: 12 });
   await expect(page.getByTestId('drag-handle-u16')).toBeInViewport();
   await page.mouse.up();
