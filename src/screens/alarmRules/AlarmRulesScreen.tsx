@@ -5,9 +5,9 @@ import { useStation } from '../../api/stations';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
+import { ListRowSkeleton } from '../../components/ListRowSkeleton';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { METRICS } from '../../events/metrics';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -61,7 +61,9 @@ export function AlarmRulesScreen({ navigation, route }: StackScreenProps<'AlarmR
         zone={station}
         renderItem={renderRule}
         skeleton={[0, 1, 2].map(index => (
-          <Skeleton key={index} height={88} />
+          <Card key={index}>
+            <ListRowSkeleton subtitleLineCount={2} />
+          </Card>
         ))}
         header={
           <Card>

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useDiagnosis, type DiagnosisSpan } from '../../api/diagnosis';
 import { getDisplayableData, QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
 import { joinLabels } from '../../format/joinLabels';
 import type { StackScreenProps } from '../../navigation/routes';
 import { RequestAlarm } from '../requests/RequestAlarm';
 import { CauseList } from './CauseList';
 import { DiagnosisCharts } from './DiagnosisCharts';
+import { DiagnosisSkeleton } from './DiagnosisSkeleton';
 import { DiagnosisTimeline } from './DiagnosisTimeline';
 import { UnitComparison } from './UnitComparison';
 
@@ -27,13 +27,7 @@ export function DiagnosisScreen({ navigation, route }: StackScreenProps<'Diagnos
       onBack={navigation.goBack}
       onRefresh={() => Promise.all([query.refetch(), span && spanQuery.refetch()])}
     >
-      <QueryView
-        query={query}
-        zone={event}
-        skeleton={[72, 240, 320].map(height => (
-          <Skeleton key={height} height={height} />
-        ))}
-      >
+      <QueryView query={query} zone={event} skeleton={<DiagnosisSkeleton />}>
         {diagnosis => (
           <>
             <RequestAlarm event={diagnosis.event} />

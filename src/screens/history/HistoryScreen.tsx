@@ -5,7 +5,6 @@ import { useStation } from '../../api/stations';
 import type { Station } from '../../api/types';
 import { getDisplayableData, QueryPlaceholder, QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
 import { isUnitMetric } from '../../events/metrics';
 import { getCalendarDate } from '../../format/times';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -15,14 +14,13 @@ import { HistoryChart } from './HistoryChart';
 import { HistoryControls } from './HistoryControls';
 import { isGenerationMetric } from './historyDisplay';
 import { formatPeriod } from './historyPeriods';
+import { HistorySkeleton } from './HistorySkeleton';
 import { HistoryStats } from './HistoryStats';
 import { MissingHeadNotice } from './MissingHeadNotice';
 import { PeriodSummary } from './PeriodSummary';
 import { UnitChips } from './UnitChips';
 import { UnitSplit } from './UnitSplit';
 import { useHistorySelection } from './useHistorySelection';
-
-const SKELETON = [280, 64, 120].map(height => <Skeleton key={height} height={height} />);
 
 export function HistoryScreen({ navigation, route }: StackScreenProps<'History'>) {
   const { t } = useTranslation();
@@ -31,7 +29,7 @@ export function HistoryScreen({ navigation, route }: StackScreenProps<'History'>
   if (station) return <StationHistory station={station} onBack={navigation.goBack} />;
   return (
     <Screen title={t('history.title')} onBack={navigation.goBack}>
-      <QueryPlaceholder query={query} skeleton={SKELETON} />
+      <QueryPlaceholder query={query} skeleton={<HistorySkeleton />} />
     </Screen>
   );
 }
@@ -75,7 +73,7 @@ function StationHistory({ station, onBack }: { station: Station; onBack: () => v
       {isUnitMetric(metric) && (units.length > 1 || unitIds.length > 0) && (
         <UnitChips units={units} unitIds={unitIds} onChange={controls.setUnitIds} />
       )}
-      <QueryView query={query} zone={station} skeleton={SKELETON}>
+      <QueryView query={query} zone={station} skeleton={<HistorySkeleton />}>
         {data =>
           data.series.value === null ? (
             <EmptyHistory history={data} createdDate={createdDate} controls={controls} />

@@ -4,12 +4,12 @@ import { useNotificationPreferences, useSendTestNotification } from '../../api/n
 import { Button } from '../../components/Button';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
 import { showToast } from '../../components/Toast';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useAuthenticationStore } from '../../store/authentication';
 import { useNotificationStatusStore } from '../../store/notificationStatus';
 import { PreferenceSections } from './PreferenceSections';
+import { PreferenceSkeleton } from './PreferenceSkeleton';
 import { ReachabilityCard } from './ReachabilityCard';
 
 export function NotificationSettingsScreen({
@@ -21,6 +21,7 @@ export function NotificationSettingsScreen({
   const query = useNotificationPreferences();
   const testNotification = useSendTestNotification();
   if (!user) return null;
+  const hasStations = user.role === 'operator';
 
   const sendTest = () =>
     testNotification.mutate(undefined, {
@@ -40,19 +41,8 @@ export function NotificationSettingsScreen({
           onPress={sendTest}
         />
       )}
-      <QueryView
-        query={query}
-        skeleton={
-          <>
-            <Skeleton height={200} />
-            <Skeleton height={180} />
-            <Skeleton height={72} />
-          </>
-        }
-      >
-        {preferences => (
-          <PreferenceSections saved={preferences} hasStations={user.role === 'operator'} />
-        )}
+      <QueryView query={query} skeleton={<PreferenceSkeleton hasStations={hasStations} />}>
+        {preferences => <PreferenceSections saved={preferences} hasStations={hasStations} />}
       </QueryView>
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Skeleton } from '../../components/Skeleton';
-import { StatRow } from '../../components/StatTile';
+import { StatRowSkeleton } from '../../components/StatRowSkeleton';
 import { radii, spacing } from '../../theme/tokens';
 
 export function StationListSkeleton() {
@@ -15,11 +15,7 @@ export function StationListSkeleton() {
         </View>
       </View>
       <Skeleton height={78} radius={radii.tile} />
-      <StatRow>
-        {[0, 1, 2].map(tileIndex => (
-          <Skeleton key={tileIndex} height={58} radius={radii.tile} style={styles.tile} />
-        ))}
-      </StatRow>
+      <StatRowSkeleton />
     </Card>
   ));
 }
@@ -27,5 +23,4 @@ export function StationListSkeleton() {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { gap: spacing.sm },
-  tile: { flex: 1 },
 });

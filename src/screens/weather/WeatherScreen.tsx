@@ -10,9 +10,7 @@ import {
   type QueryState,
 } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
 import type { StackScreenProps } from '../../navigation/routes';
-import { radii } from '../../theme/tokens';
 import { CurrentWeatherCard } from './CurrentWeatherCard';
 import { ImprovementList } from './ImprovementList';
 import { LevelForecastCard } from './LevelForecastCard';
@@ -20,6 +18,7 @@ import { OutlookCard } from './OutlookCard';
 import { useFetchTime } from './useFetchTime';
 import { WarningBanners } from './WarningBanners';
 import { WeatherDaysCard } from './WeatherDaysCard';
+import { LevelForecastSkeleton, WeatherSkeleton } from './WeatherSkeleton';
 
 export function WeatherScreen({ navigation, route }: StackScreenProps<'Weather'>) {
   const { stationId } = route.params;
@@ -69,21 +68,11 @@ function WeatherSections({ station, weather, forecastQuery }: WeatherSectionsPro
       {forecast ? (
         <LevelForecastCard station={station} forecast={forecast} />
       ) : (
-        <QueryPlaceholder query={forecastQuery} skeleton={<Skeleton height={300} />} />
+        <QueryPlaceholder query={forecastQuery} skeleton={<LevelForecastSkeleton />} />
       )}
       <WeatherDaysCard station={station} days={weather.days} />
       {forecast && <OutlookCard station={station} forecast={forecast} />}
       {forecast && <ImprovementList station={station} forecast={forecast} />}
-    </>
-  );
-}
-
-function WeatherSkeleton() {
-  return (
-    <>
-      <Skeleton height={100} radius={radii.sheet} />
-      <Skeleton height={300} />
-      <Skeleton height={300} />
     </>
   );
 }
