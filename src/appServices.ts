@@ -50,7 +50,7 @@ function startUserServices(platform: PlatformServices, session: Session, user: U
 }
 
 let userServices: ReturnType<typeof startUserServices> | undefined;
-let sessionRestoration: Promise<void> | undefined;
+let sessionRestoration: Promise<boolean> | undefined;
 
 /** Starts everything that runs outside React. Returns a stop function. */
 export function startAppServices(platform: PlatformServices): () => void {
@@ -102,9 +102,9 @@ export function retainAppServices(platform: PlatformServices): () => void {
 export async function verifyBackgroundConnection(platform: PlatformServices): Promise<void> {
   const releaseServices = retainAppServices(platform);
   try {
-    await sessionRestoration;
+    const isKeychainReadable = await sessionRestoration;
     if (userServices) await userServices.verifyConnection();
-    else await platform.notifications.stopBackgroundConnection();
+    else if (isKeychainReadable) await platform.notifications.stopBackgroundConnection();
   } finally {
     releaseServices();
   }

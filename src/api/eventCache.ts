@@ -49,10 +49,14 @@ export function applyEvent(event: Schemas['Event']): void {
 /** Makes the list's next refetch one request, however far it was scrolled. */
 export function dropLaterPages(filter: EventFilter): void {
   const queryKey = eventKeys.list(filter);
-  const { data, dataUpdatedAt } = queryClient.getQueryState<EventPages>(queryKey) ?? {};
+  const { data, dataUpdatedAt, isInvalidated } =
+    queryClient.getQueryState<EventPages>(queryKey) ?? {};
   if (!data || data.pages.length === 1) return;
   const firstPage = { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) };
   queryClient.setQueryData(queryKey, firstPage, { updatedAt: dataUpdatedAt });
+  // `setQueryData` resets `isInvalidated`, which would leave a cleared alarm listed as active.
+  if (isInvalidated)
+    void queryClient.invalidateQueries({ queryKey, exact: true, refetchType: 'none' });
 }
 
 export function refreshEvents(filter: EventFilter): Promise<void> {

@@ -118,6 +118,14 @@ describe('connection check', () => {
     await verifyBackgroundConnection(platform);
     expect(platform.notifications.isBackgroundConnectionRunning).toBe(false);
   });
+
+  it('keeps the checks when the keychain is unreadable', async () => {
+    const platform = createFakePlatform();
+    platform.notifications.isBackgroundConnectionRunning = true;
+    jest.spyOn(platform.keychain, 'getSecret').mockRejectedValueOnce(new Error('Keystore busy'));
+    await verifyBackgroundConnection(platform);
+    expect(platform.notifications.isBackgroundConnectionRunning).toBe(true);
+  });
 });
 
 describe('language and time zone', () => {

@@ -27,14 +27,16 @@ export const useAuthenticationStore = create<AuthenticationState>(() => ({
 
 let platform: Pick<PlatformServices, 'keychain' | 'storage'>;
 
-export async function restoreSession(services: PlatformServices): Promise<void> {
+/** Resolves to false when the keychain is unreadable, which does not mean that the user signed out. */
+export async function restoreSession(services: PlatformServices): Promise<boolean> {
   platform = services;
   // An unreadable keychain leads to the sign-in screen, whose success overwrites the entry.
-  const secret = await platform.keychain.getSecret(SESSION_KEYCHAIN_KEY).catch(() => null);
+  const secret = await platform.keychain.getSecret(SESSION_KEYCHAIN_KEY).catch(() => undefined);
   const stored: Session | null = JSON.parse(secret ?? 'null');
   const session = stored?.serverUrl === usePreferencesStore.getState().serverUrl ? stored : null;
   const user: User | null = JSON.parse(platform.storage.getItem(USER_STORAGE_KEY) ?? 'null');
   useAuthenticationStore.setState({ isRestored: true, session, user: session && user });
+  return secret !== undefined;
 }
 
 export async function startSession({ token, user }: { token: string; user: User }): Promise<void> {

@@ -2,10 +2,10 @@ import type { Page } from '@playwright/test';
 import { tapNotification } from './dispatchSteps';
 import { expect, test } from './harness/fixtures';
 import { failRequests, goOffline, goOnline } from './harness/network';
+import { getButton } from './harness/unitDetail';
 import { createSupportTeam, findChatId, postMessage } from './supportSteps';
 
 const getTab = (page: Page, name: string) => page.getByRole('tab', { name });
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const getText = (page: Page, text: string) =>
   page.getByText(text, { exact: true }).filter({ visible: true });
 

@@ -13,6 +13,7 @@ import type { ScreenHeaderProps } from '../../components/ScreenHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { joinLabels } from '../../format/joinLabels';
 import { i18n } from '../../i18n/i18n';
+import { findSharedZone } from '../stations/stationSummary';
 import { applyPreset, FILTER_PRESETS, findPreset } from './alarmDisplay';
 import { AlarmSummaryCard } from './AlarmSummaryCard';
 import { EmptyEventList } from './EmptyEventList';
@@ -37,8 +38,6 @@ export function EventListLayout({ stationId, stations, action, ...header }: Even
   const query = useEvents(filter);
   useEffect(() => () => dropLaterPages(filter), [filter]);
   const summary = useAlarmSummary(stationId).data;
-  // The cached notice then gives its time in the same zone as the events.
-  const sharesZone = stations.every(({ timeZone }) => timeZone === stations[0]?.timeZone);
   const hiddenFilters = describeHiddenFilters(filter, stations);
   const openEvent = useCallback(
     (eventId: string) => navigation.navigate('AlarmDetail', { eventId }),
@@ -80,7 +79,7 @@ export function EventListLayout({ stationId, stations, action, ...header }: Even
       <PagedList
         query={{ ...query, refetch: () => refreshEvents(filter) }}
         items={query.data ?? []}
-        zone={sharesZone ? stations[0] : undefined}
+        zone={findSharedZone(stations)}
         header={listHeader}
         skeleton={[0, 1, 2].map(index => (
           <EventCardSkeleton key={index} />

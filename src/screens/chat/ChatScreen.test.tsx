@@ -37,7 +37,7 @@ test('sends a failed message again with the same id after a reconnect', async ()
   await screen.findByText(/Not sent yet/);
   server.routes[POST_MESSAGE] = storeMessage;
   server.closeSockets(1001);
-  await waitFor(() => expect(server.listRequests(POST_MESSAGE)).toHaveLength(2), { timeout: 5000 });
+  await waitFor(() => expect(server.listRequests(POST_MESSAGE)).toHaveLength(2));
   const [first, second] = server.listRequests(POST_MESSAGE);
   expect(second.body).toEqual(first.body);
 });

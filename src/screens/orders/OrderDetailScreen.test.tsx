@@ -23,7 +23,7 @@ test("the phone button dials the owner's number", async () => {
   expect(openURL).toHaveBeenLastCalledWith('tel:+8613800138000');
 });
 
-test('a phone without a dialler shows an error', async () => {
+test('a phone without a dialer shows an error', async () => {
   jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('No activity found'));
   await renderOrder(createOrder());
   fireEvent.press(await screen.findByRole('button', { name: 'Call Owner' }));

@@ -7,9 +7,11 @@ import { OrderListScreen } from './OrderListScreen';
 test('shows the orders once a technician without an organization has joined one', async () => {
   const user = createUser({ role: 'technician', orgId: null });
   const { server } = await renderScreen(OrderListScreen, {
-    user,
+    user: { ...user },
     routes: {
-      'POST /me/organization': { ...user, orgId: 'organization-1' },
+      // The app reloads the user when its socket connects, which can overlap with the join.
+      'GET /me': () => user,
+      'POST /me/organization': () => Object.assign(user, { orgId: 'organization-1' }),
       'GET /work-orders': ({ query }) =>
         createPage(query.get('state') === 'open' ? [createOrder()] : []),
     },

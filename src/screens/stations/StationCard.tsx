@@ -19,11 +19,14 @@ interface StationCardProps {
   onOpen: (stationId: string) => void;
 }
 
+/** A recycled card, an outage and an alarm level render at once. */
+const URGENT_FIELDS = ['id', 'online', 'worstAlarmLevel'] as const;
+
 /** Live values render in short slices, so that many cards changing together never delay a touch. */
 export const StationCard = memo(function StationCard({ station, onOpen }: StationCardProps) {
   const deferredStation = useDeferredValue(station);
-  const isRecycled = deferredStation.id !== station.id;
-  return <CardContent station={isRecycled ? station : deferredStation} onOpen={onOpen} />;
+  const isUrgent = URGENT_FIELDS.some(field => deferredStation[field] !== station[field]);
+  return <CardContent station={isUrgent ? station : deferredStation} onOpen={onOpen} />;
 });
 
 const CardContent = memo(function CardContent({ station, onOpen }: StationCardProps) {

@@ -94,8 +94,8 @@ test('the worst active alarm of this unit is shown', async () => {
     createEvent({ unitId: 'unit-1', unitName: 'Unit 1', ...overrides });
   const events = [
     createEvent({ id: 'other-unit' }),
-    createUnitEvent({ id: 'warning', level: 'warning', code: 'unit_fault', parameters: {} }),
     createUnitEvent({ id: 'critical' }),
+    createUnitEvent({ id: 'warning', level: 'warning', code: 'unit_fault', parameters: {} }),
   ];
   await renderUnit({
     station: { worstAlarmLevel: 'critical' },

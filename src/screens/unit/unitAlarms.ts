@@ -1,4 +1,3 @@
-import { EVENT_LEVELS } from '../../api/eventLists';
 import { useEvents, type EventLevel, type StationEvent } from '../../api/events';
 import type { Station } from '../../api/types';
 import { describeEvent } from '../../events/describeEvent';
@@ -7,8 +6,7 @@ import { describeEvent } from '../../events/describeEvent';
 export function useActiveAlarms(station: Station): StationEvent[] {
   const hasAlarm = station.worstAlarmLevel !== null;
   const { data = [] } = useEvents({ stationId: station.id, state: 'active' }, hasAlarm);
-  if (!hasAlarm) return [];
-  return EVENT_LEVELS.flatMap(level => data.filter(alarm => alarm.level === level));
+  return hasAlarm ? data : [];
 }
 
 /** `alarms` is ordered worst level first. */
