@@ -15,6 +15,7 @@ export function createRequest(overrides: Partial<RepairRequest> = {}): RepairReq
     event: null,
     kind: 'repair',
     status: 'open',
+    outcome: null,
     severity: null,
     note: '',
     photoKeys: [],

@@ -7,7 +7,10 @@ export const requests = {
     open: 'Open',
     assigned: 'Technician assigned',
     closed: 'Closed',
+    completed: 'Work completed',
     answered: 'Answered',
+    withdrawn: 'Withdrawn',
+    dismissed: 'Closed without a visit',
   },
   filters: { label: 'Show', all: 'All', active: 'In progress', closed: 'Closed' },
   empty: {

@@ -6,7 +6,15 @@ export const requests: Translation<typeof english> = {
   detailTitle: '报修详情',
   kinds: { repair: '报修申请', diagnosis: '诊断申请' },
   followUp: '未通过项跟进',
-  statuses: { open: '待处理', assigned: '已派单', closed: '已关闭', answered: '已答复' },
+  statuses: {
+    open: '待处理',
+    assigned: '已派单',
+    closed: '已关闭',
+    completed: '作业已完成',
+    answered: '已答复',
+    withdrawn: '已撤回',
+    dismissed: '已关闭，无需上门',
+  },
   filters: { label: '筛选', all: '全部', active: '处理中', closed: '已关闭' },
   empty: {
     all: '暂无报修',

@@ -32,9 +32,10 @@ test('a follow-up lists its failed checks', () => {
 });
 
 test.each([
-  [{ status: 'closed', kind: 'diagnosis', diagnosis: 'Harmless.' }, 'Answered'],
-  [{ status: 'closed', kind: 'diagnosis' }, 'Closed'],
-  [{ status: 'closed', diagnosis: 'Worn seal.' }, 'Closed'],
+  [{ status: 'closed', outcome: 'completed' }, 'Work completed'],
+  [{ status: 'closed', outcome: 'answered' }, 'Answered'],
+  [{ status: 'closed', outcome: 'withdrawn' }, 'Withdrawn'],
+  [{ status: 'closed', outcome: 'dismissed' }, 'Closed without a visit'],
   [{ status: 'open', kind: 'diagnosis', diagnosis: 'Checking.' }, 'Open'],
 ])('labels %j as %s', (values, expectedLabel) => {
   expect(getStatusBadge(createRequest(values)).label).toBe(expectedLabel);

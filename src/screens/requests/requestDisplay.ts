@@ -15,6 +15,9 @@ const STATUS_BADGES = {
   open: { tone: 'warning', icon: 'inbox' },
   assigned: { tone: 'info', icon: 'helmet-safety' },
   answered: { tone: 'success', icon: 'stethoscope' },
+  completed: { tone: 'success', icon: 'circle-check' },
+  withdrawn: { tone: 'neutral', icon: 'rotate-left' },
+  dismissed: { tone: 'neutral', icon: 'xmark' },
   closed: { tone: 'neutral', icon: 'check' },
 } as const;
 
@@ -44,9 +47,8 @@ export function describeRequest(request: RepairRequest): RequestDescription {
   };
 }
 
-export function getStatusBadge({ status, kind, diagnosis }: RepairRequest) {
-  const isAnswered = status === 'closed' && kind === 'diagnosis' && diagnosis !== null;
-  const key = isAnswered ? 'answered' : status;
+export function getStatusBadge({ status, outcome }: RepairRequest) {
+  const key = outcome ?? status;
   return { ...STATUS_BADGES[key], label: i18n.t(`requests.statuses.${key}`) };
 }
 

@@ -165,6 +165,25 @@ defineScene(
   },
 );
 
+defineScene('closed requests', async ({ backend, operator, openPhone, t, capture }) => {
+  const organization = await createOrganization(backend, operator);
+  const { dispatcher, addStation, createRequest } = organization;
+  const station = await addStation('Stone Creek');
+  const createRequestPath = async (fields = {}) =>
+    `/repair-requests/${(await createRequest(station, fields)).id}`;
+  await operator.api.post(`${await createRequestPath()}/close`);
+  await dispatcher.api.post(`${await createRequestPath()}/close`);
+  await dispatcher.api.put(`${await createRequestPath({ kind: 'diagnosis' })}/diagnosis`, {
+    diagnosis: DIAGNOSIS,
+    close: true,
+  });
+  const page = await openPhone({ account: operator });
+  await page.getByRole('tab', { name: t('common.tabs.Support') }).click();
+  await page.getByText(t('chat.support.requestsDetail')).click();
+  await page.getByText(t('requests.statuses.withdrawn')).waitFor();
+  await capture(page, 'request-list-closed', { largeText: true });
+});
+
 defineScene('no requests', async ({ backend, operator, openPhone, t, capture }) => {
   const plant = { units: Array.from({ length: 16 }, () => ({})) };
   const station = await backend.createStation(operator, { plant });

@@ -24,7 +24,7 @@ export function diagnoseRequest(
     const change = isNewNote ? 'diagnosed' : 'closed';
     commitRequestChange(context, { requestId, change, actorId: user.id }, () => {
       saveDiagnosis(context, user, request, diagnosis);
-      if (isClosing) closeWithoutOrder(context, user, requestId);
+      if (isClosing) closeWithoutOrder(context, user, requestId, 'answered');
     });
   }
   return getRequest(context, user, requestId);
@@ -32,9 +32,10 @@ export function diagnoseRequest(
 
 /** The owner withdraws the request, or a dispatcher decides that it needs no visit. */
 export function closeRequest(context: ServerContext, user: User, requestId: string): RequestDetail {
-  if (authorizeRequest(context, user, requestId).status !== 'closed') {
+  const request = authorizeRequest(context, user, requestId);
+  if (request.status !== 'closed') {
     commitRequestChange(context, { requestId, change: 'closed', actorId: user.id }, () =>
-      closeWithoutOrder(context, user, requestId),
+      closeWithoutOrder(context, user, requestId, getClosingOutcome(user, request)),
     );
   }
   return getRequest(context, user, requestId);
@@ -53,10 +54,24 @@ export function saveDiagnosis(
   return true;
 }
 
-function closeWithoutOrder(context: ServerContext, user: User, requestId: string): void {
+function getClosingOutcome({ role }: User, { diagnosis }: RequestRow): RequestRow['outcome'] {
+  if (role === 'operator') return 'withdrawn';
+  return diagnosis === null ? 'dismissed' : 'answered';
+}
+
+function closeWithoutOrder(
+  context: ServerContext,
+  user: User,
+  requestId: string,
+  outcome: RequestRow['outcome'],
+): void {
   if (hasOpenOrder(context, requestId)) {
     throw new ProblemError('request_has_open_order', `Request ${requestId} has an open work order`);
   }
-  saveRequest(context.database, requestId, { status: 'closed', closedAt: context.clock.now() });
+  saveRequest(context.database, requestId, {
+    status: 'closed',
+    outcome,
+    closedAt: context.clock.now(),
+  });
   addTimelineEntry(context, { requestId, type: 'closed', personId: user.id });
 }

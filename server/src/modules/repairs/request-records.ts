@@ -85,6 +85,7 @@ function toRequest(
     event,
     kind: request.kind,
     status: request.status,
+    outcome: request.outcome,
     severity: request.severity,
     note: request.note,
     photoKeys: request.photoKeys,

@@ -10,7 +10,12 @@ import {
   personSchema,
   workReportSchema,
 } from '../work-orders/report-schemas.js';
-import { REQUEST_KINDS, REQUEST_STATUSES, TIMELINE_ENTRY_TYPES } from './tables.js';
+import {
+  REQUEST_KINDS,
+  REQUEST_OUTCOMES,
+  REQUEST_STATUSES,
+  TIMELINE_ENTRY_TYPES,
+} from './tables.js';
 
 const MAX_PHOTOS_PER_SUBMISSION = 4;
 
@@ -21,6 +26,7 @@ export const servicePageQuerySchema = pageQuerySchema.extend({
 
 const requestKindSchema = z.enum(REQUEST_KINDS).openapi('RepairRequestKind');
 const requestStatusSchema = z.enum(REQUEST_STATUSES).openapi('RepairRequestStatus');
+const requestOutcomeSchema = z.enum(REQUEST_OUTCOMES).openapi('RepairRequestOutcome');
 
 export const contactSchema = z
   .object({ displayName: z.string(), phone: z.string().nullable(), email: z.string().nullable() })
@@ -39,6 +45,11 @@ export const requestSchema = z
     event: z.union([eventSchema, z.null()]),
     kind: requestKindSchema,
     status: requestStatusSchema,
+    outcome: z
+      .union([requestOutcomeSchema, z.null()])
+      .describe(
+        'Null until it is closed. A dispatcher closes it as `answered` when it has a diagnosis, otherwise as `dismissed`.',
+      ),
     severity: z
       .union([eventLevelSchema, z.null()])
       .describe('Null without an alarm or failed check.'),

@@ -9,6 +9,7 @@ import type { ChecklistItemCode } from '../work-orders/checklists.js';
 
 export const REQUEST_KINDS = ['repair', 'diagnosis'] as const;
 export const REQUEST_STATUSES = ['open', 'assigned', 'closed'] as const;
+export const REQUEST_OUTCOMES = ['completed', 'answered', 'withdrawn', 'dismissed'] as const;
 export const TIMELINE_ENTRY_TYPES = [
   'created',
   'amended',
@@ -39,6 +40,8 @@ export const repairRequests = sqliteTable(
     eventId: text().references(() => events.id, { onDelete: 'set null' }),
     kind: text({ enum: REQUEST_KINDS }).notNull(),
     status: text({ enum: REQUEST_STATUSES }).notNull(),
+    /** Null until the request is closed. */
+    outcome: text({ enum: REQUEST_OUTCOMES }),
     severity: text({ enum: EVENT_LEVELS }),
     note: text().notNull(),
     photoKeys: text({ mode: 'json' }).$type<string[]>().notNull(),

@@ -19,7 +19,11 @@ export function completeOrder(
   });
   const { requestId } = order;
   if (requestId !== null && !hasOpenOrder(context, requestId)) {
-    saveRequest(context.database, requestId, { status: 'closed', closedAt: context.clock.now() });
+    saveRequest(context.database, requestId, {
+      status: 'closed',
+      outcome: 'completed',
+      closedAt: context.clock.now(),
+    });
     addTimelineEntry(context, { requestId, type: 'closed' });
   }
   return savedOrder;
