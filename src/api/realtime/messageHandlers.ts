@@ -13,9 +13,7 @@ type MessageOf<Type extends MessageType> = Extract<ServerMessage, { type: Type }
 function invalidateResource({ resource, stationId }: MessageOf<'resource.changed'>): void {
   if (resource === 'repair-request' || resource === 'work-order')
     return void invalidateFieldService();
-  // A station includes its worst alarm level, so events change it too.
-  if (resource === 'station' || resource === 'event') void invalidateStation(stationId);
-  if (resource === 'station') return;
+  if (resource === 'station') return void invalidateStation(stationId);
   void queryClient.invalidateQueries({ queryKey: [resource] });
 }
 
@@ -26,6 +24,7 @@ const MESSAGE_HANDLERS: { [Type in MessageType]?: (message: MessageOf<Type>) => 
   'unit.update': applyUnitUpdate,
   'command.status': ({ command }) => applyCommandStatus(command),
   'event.new': ({ event }) => applyEvent(event),
+  'event.changed': ({ event }) => applyEvent(event),
   'chat.message': ({ message }) => void applyChatMessage(message),
   'resource.changed': invalidateResource,
 };

@@ -18,6 +18,16 @@ test('shows an alarm from event.new without waiting for the list to refetch', as
   expect(await screen.findByText('Unit 2 is running hot')).toBeTruthy();
 });
 
+test('removes a cleared alarm on event.changed without waiting for the list to refetch', async () => {
+  const event = createEvent();
+  const { server } = await renderAlarms({ 'GET /events': createPage([event]) });
+  await screen.findByText('Unit 2 is running hot');
+  server.routes['GET /events'] = () => new Promise(() => {});
+  const clearedEvent = { ...event, active: false, clearedAt: event.ts };
+  server.publishMessage({ type: 'event.changed', event: clearedEvent });
+  expect(await screen.findByText('No active alarms')).toBeTruthy();
+});
+
 test('asks for the active alarms worst level first', async () => {
   const { server } = await renderAlarms();
   await screen.findByText('No active alarms');

@@ -36,15 +36,7 @@ const unitUpdateSchema = liveStationSchema
 const resourceChangedSchema = z
   .object({
     type: z.literal('resource.changed'),
-    resource: z.enum([
-      'station',
-      'event',
-      'schedule',
-      'repair-request',
-      'work-order',
-      'chat',
-      'news',
-    ]),
+    resource: z.enum(['station', 'schedule', 'repair-request', 'work-order', 'chat', 'news']),
     stationId: z.string().optional(),
     id: z.string().optional(),
   })
@@ -58,6 +50,7 @@ export const serverMessageSchema = z
     z.object({ type: z.literal('subscribed'), stationIds: z.array(z.string()) }),
     z.object({ type: z.literal('error'), message: z.string() }),
     z.object({ type: z.literal('event.new'), event: eventSchema }),
+    z.object({ type: z.literal('event.changed'), event: eventSchema }),
     z.object({ type: z.literal('command.status'), command: commandSchema }),
     z.object({ type: z.literal('notification.new'), notification: notificationSchema }),
     z.object({ type: z.literal('chat.message'), message: chatMessageSchema }),

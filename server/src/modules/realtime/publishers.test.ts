@@ -89,7 +89,9 @@ describe('event messages', () => {
     const { id } = addEvent();
     const client = await connectRealtimeClient(server, operator);
     clearEvent(server.context, id);
-    expect(await client.readMessages()).toMatchObject([{ resource: 'event', id }]);
+    expect(await client.readMessages()).toMatchObject([
+      { type: 'event.changed', event: { id, active: false } },
+    ]);
   });
 });
 

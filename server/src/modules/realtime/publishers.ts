@@ -20,8 +20,12 @@ export function registerPublishers(context: ServerContext): void {
   }
 
   /** The owner hears of a station's events without subscribing to it. */
-  function getEventAudience(stationId: string): Audience {
-    return { stationId, userId: findStation(database, stationId)?.ownerId };
+  function publishEvent(type: 'event.new' | 'event.changed', eventId: string): void {
+    const event = findEvent(database, eventId);
+    if (!event) return;
+    const { stationId } = event;
+    const audience = { stationId, userId: findStation(database, stationId)?.ownerId };
+    runAfterCommit(database, () => realtime.publish(audience, { type, event }));
   }
 
   domainEvents.on('token.revoked', refreshAccess);
@@ -36,18 +40,6 @@ export function registerPublishers(context: ServerContext): void {
   domainEvents.on('telemetry.live', publishLiveValues);
   domainEvents.on('station.connectivity', publishLiveValues);
 
-  domainEvents.on('event.created', ({ id, stationId }) => {
-    const event = findEvent(database, id);
-    if (!event) return;
-    const audience = getEventAudience(stationId);
-    runAfterCommit(database, () => realtime.publish(audience, { type: 'event.new', event }));
-  });
-  domainEvents.on('event.changed', ({ id, stationId }) => {
-    realtime.publish(getEventAudience(stationId), {
-      type: 'resource.changed',
-      resource: 'event',
-      stationId,
-      id,
-    });
-  });
+  domainEvents.on('event.created', ({ id }) => publishEvent('event.new', id));
+  domainEvents.on('event.changed', ({ id }) => publishEvent('event.changed', id));
 }

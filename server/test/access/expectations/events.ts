@@ -43,7 +43,7 @@ export const expectations: AccessExpectations = {
   },
   serverMessages: {
     'event.new': { recipient: 'dispatcher', trigger: ({ raiseAlarm }) => raiseAlarm() },
-    'resource.changed event': {
+    'event.changed': {
       recipient: 'dispatcher',
       trigger: ({ operator, raiseAlarm }) =>
         operator.post(`/events/${raiseAlarm().id}/acknowledgement`),
