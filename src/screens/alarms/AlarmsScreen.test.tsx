@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createEvent } from '../../../test/eventFactory';
-import { createPage } from '../../../test/factories';
+import { createPage, createStation } from '../../../test/factories';
 import { createProblem } from '../../../test/fakeServer';
 import { renderScreen } from '../../../test/testApp';
+import { i18n } from '../../i18n/i18n';
 import { AlarmsScreen } from './AlarmsScreen';
 
 const renderAlarms = (routes = {}) =>
@@ -47,4 +48,27 @@ test('asks the server for the selected level', async () => {
   });
   fireEvent.press(await screen.findByRole('radio', { name: 'Critical' }));
   expect(await screen.findByText('Unit 2 is running hot')).toBeTruthy();
+});
+
+test('filters by a station that only the server search finds', async () => {
+  const firstPage = Array.from({ length: 9 }, (_, index) =>
+    createStation({ id: `weir-${index}`, name: `Weir ${index}` }),
+  );
+  await renderAlarms({
+    'GET /stations': ({ query }) =>
+      query.get('search') === 'maple'
+        ? createPage([createStation({ id: 'maple', name: 'Maple Falls' })])
+        : { items: firstPage, nextCursor: 'second' },
+    'GET /stations/maple/events': createPage([createEvent({ stationId: 'maple' })]),
+  });
+
+  fireEvent.press(screen.getByRole('button', { name: i18n.t('alarms.filter.title') }));
+  fireEvent.changeText(await screen.findByPlaceholderText(i18n.t('stations.search')), ' maple ');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Maple Falls' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+
+  expect(await screen.findByText('Unit 2 is running hot')).toBeTruthy();
+  expect(
+    screen.getByText(i18n.t('alarms.filter.applied', { filters: 'Maple Falls' })),
+  ).toBeTruthy();
 });

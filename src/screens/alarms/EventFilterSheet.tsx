@@ -1,16 +1,12 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EVENT_LEVELS, type EventFilter } from '../../api/eventLists';
 import type { Station } from '../../api/types';
 import { Button } from '../../components/Button';
-import { ChipField } from '../../components/ChipField';
-import { matchesSearch } from '../../format/searchText';
-import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
+import { ConditionField } from './ConditionField';
+import { StationFilterField } from './StationFilterField';
 
-const ANY = 'any';
 const STATES = ['active', 'unacknowledged', 'cleared'] as const;
-const MAX_STATION_CHIP_COUNT = 8;
 
 interface EventFilterSheetProps {
   visible: boolean;
@@ -18,19 +14,19 @@ interface EventFilterSheetProps {
   stations: readonly Station[];
   filter: EventFilter;
   onChange: (filter: EventFilter) => void;
+  onSelectStation: (station: Station | undefined) => void;
 }
 
-const toOption = ({ id, name }: { id: string; name: string }) => ({ value: id, label: name });
-
-export function EventFilterSheet({ stations, filter, onChange, ...sheet }: EventFilterSheetProps) {
+export function EventFilterSheet({
+  stations,
+  filter,
+  onChange,
+  onSelectStation,
+  ...sheet
+}: EventFilterSheetProps) {
   const { t } = useTranslation();
-  const [search, setSearch] = useState('');
   const station =
     stations.length === 1 ? stations[0] : stations.find(({ id }) => id === filter.stationId);
-  const matches = stations
-    .filter(({ name }) => matchesSearch(name, search))
-    .slice(0, MAX_STATION_CHIP_COUNT);
-  const offeredStations = station && !matches.includes(station) ? [station, ...matches] : matches;
 
   return (
     <Sheet
@@ -53,50 +49,17 @@ export function EventFilterSheet({ stations, filter, onChange, ...sheet }: Event
         value={filter.level}
         onChange={level => onChange({ ...filter, level })}
       />
-      {stations.length > MAX_STATION_CHIP_COUNT && (
-        <SearchField value={search} onChangeText={setSearch} placeholder={t('stations.search')} />
-      )}
       {stations.length > 1 && (
-        <ConditionField
-          label={t('alarms.filter.station')}
-          options={offeredStations.map(toOption)}
-          value={filter.stationId}
-          onChange={stationId => onChange({ ...filter, stationId, unitId: undefined })}
-        />
+        <StationFilterField stations={stations} value={station} onChange={onSelectStation} />
       )}
       {station && (
         <ConditionField
           label={t('alarms.filter.unit')}
-          options={station.units.map(toOption)}
+          options={station.units.map(({ id, name }) => ({ value: id, label: name }))}
           value={filter.unitId}
           onChange={unitId => onChange({ ...filter, unitId })}
         />
       )}
     </Sheet>
-  );
-}
-
-interface ConditionFieldProps<Value> {
-  label: string;
-  options: { value: Value; label: string }[];
-  /** Undefined selects the "All" chip. */
-  value: Value | undefined;
-  onChange: (value: Value | undefined) => void;
-}
-
-function ConditionField<Value extends string>({
-  label,
-  options,
-  value,
-  onChange,
-}: ConditionFieldProps<Value>) {
-  const { t } = useTranslation();
-  return (
-    <ChipField<Value | typeof ANY>
-      label={label}
-      options={[{ value: ANY, label: t('alarms.filter.any') }, ...options]}
-      value={value ?? ANY}
-      onChange={next => onChange(next === ANY ? undefined : next)}
-    />
   );
 }

@@ -23,18 +23,29 @@ import { EventFilterSheet } from './EventFilterSheet';
 interface EventListLayoutProps extends Omit<ScreenHeaderProps, 'action'> {
   /** Absent for every station of the user. */
   stationId?: string;
-  /** The stations and units that the filter offers. */
+  /** The loaded stations, which the filter offers with their units. */
   stations: readonly Station[];
   /** Before the filter button. */
   action?: ReactNode;
 }
 
-export function EventListLayout({ stationId, stations, action, ...header }: EventListLayoutProps) {
+export function EventListLayout({
+  stationId,
+  stations: loadedStations,
+  action,
+  ...header
+}: EventListLayoutProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const defaultFilter: EventFilter = { stationId, state: 'active' };
   const [filter, setFilter] = useState(defaultFilter);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
+  // A station from the filter's search can be on a page that is not loaded.
+  const [selectedStation, setSelectedStation] = useState<Station>();
+  const stations =
+    selectedStation && !loadedStations.some(({ id }) => id === selectedStation.id)
+      ? [...loadedStations, selectedStation]
+      : loadedStations;
   const query = useEvents(filter);
   useEffect(() => () => dropLaterPages(filter), [filter]);
   const summary = useAlarmSummary(stationId).data;
@@ -43,6 +54,11 @@ export function EventListLayout({ stationId, stations, action, ...header }: Even
     (eventId: string) => navigation.navigate('AlarmDetail', { eventId }),
     [navigation],
   );
+
+  function selectStation(station: Station | undefined) {
+    setSelectedStation(station);
+    setFilter({ ...filter, stationId: station?.id, unitId: undefined });
+  }
 
   const listHeader = (
     <>
@@ -100,6 +116,7 @@ export function EventListLayout({ stationId, stations, action, ...header }: Even
         stations={stations}
         filter={filter}
         onChange={setFilter}
+        onSelectStation={selectStation}
       />
     </Screen>
   );
