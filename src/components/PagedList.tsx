@@ -24,6 +24,8 @@ interface PagedListProps<Item> extends Pick<
   items: readonly Item[];
   updatedAt?: CachedNoticeProps['updatedAt'];
   zone?: CachedNoticeProps['zone'];
+  /** For a list with a `SyncNotice` in its header. */
+  hideCachedNotice?: boolean;
   skeleton: ReactNode;
   empty: ReactElement;
   /** Scrolls with the list and shows in every state. It remounts when the list becomes empty, so keep text fields outside. */
@@ -38,6 +40,7 @@ export function PagedList<Item extends { id: string }>({
   items,
   updatedAt,
   zone,
+  hideCachedNotice,
   skeleton,
   empty,
   header,
@@ -59,7 +62,7 @@ export function PagedList<Item extends { id: string }>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.placeholder, padding]}
       >
-        {hasData && <CachedNotice query={query} zone={zone} />}
+        {!hideCachedNotice && <CachedNotice query={query} zone={zone} />}
         {header}
         {hasData ? empty : <QueryPlaceholder query={query} skeleton={skeleton} />}
         {hasData && footer}
@@ -80,7 +83,7 @@ export function PagedList<Item extends { id: string }>({
       ListHeaderComponent={
         // The empty last child turns the gap into a bottom margin only when there is content.
         <View style={styles.header}>
-          <CachedNotice query={query} updatedAt={updatedAt} zone={zone} />
+          {!hideCachedNotice && <CachedNotice query={query} updatedAt={updatedAt} zone={zone} />}
           {header}
           <View />
         </View>

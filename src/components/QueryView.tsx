@@ -26,16 +26,24 @@ export interface CachedNoticeProps {
 interface QueryViewProps<Data> extends CachedNoticeProps {
   query: QueryState<Data>;
   skeleton: ReactNode;
+  /** For a screen that has a `SyncNotice`. */
+  hideCachedNotice?: boolean;
   children: (data: Data) => ReactNode;
 }
 
 /** Renders the skeleton, the error with Retry, or the data under a notice when it is only cached. */
-export function QueryView<Data>({ query, skeleton, children, ...notice }: QueryViewProps<Data>) {
+export function QueryView<Data>({
+  query,
+  skeleton,
+  hideCachedNotice,
+  children,
+  ...notice
+}: QueryViewProps<Data>) {
   const data = getDisplayableData(query);
   if (data === undefined) return <QueryPlaceholder query={query} skeleton={skeleton} />;
   return (
     <>
-      <CachedNotice query={query} {...notice} />
+      {!hideCachedNotice && <CachedNotice query={query} {...notice} />}
       {children(data)}
     </>
   );
@@ -57,15 +65,21 @@ export function QueryPlaceholder({ query, skeleton }: Omit<QueryViewProps<unknow
   );
 }
 
+/** The formatted time of the data that is shown, or null while it is current or absent. */
+export function useCachedTime({ query, updatedAt, zone }: CachedNoticeProps): string | null {
+  const isOffline = useConnectionStore(state => state.status === 'disconnected');
+  return useServerClock(now =>
+    (isOffline || query.error) && getDisplayableData(query) !== undefined
+      ? formatDateTime(updatedAt ?? query.dataUpdatedAt, zone ?? getDeviceZone(), now)
+      : null,
+  );
+}
+
 /** Renders nothing while the data is current. */
 export function CachedNotice({ query, updatedAt, zone }: CachedNoticeProps) {
   const { t } = useTranslation();
   const isOffline = useConnectionStore(state => state.status === 'disconnected');
-  const time = useServerClock(now =>
-    isOffline || query.error
-      ? formatDateTime(updatedAt ?? query.dataUpdatedAt, zone ?? getDeviceZone(), now)
-      : null,
-  );
+  const time = useCachedTime({ query, updatedAt, zone });
   if (time === null) return null;
   if (isOffline) return <Notice icon="wifi" message={t('components.cachedOffline', { time })} />;
   return (

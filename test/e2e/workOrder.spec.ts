@@ -40,7 +40,8 @@ test('acceptance 10: a completed inspection stores its status and GPS', async ({
 
   await openOrder(page);
   await pressButton(page, 'Arrive');
-  await expect(page.getByRole('button', { name: '8 checks left' })).toBeDisabled();
+  await expect(page.getByRole('button', { name: '8 checks left' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Complete', exact: true })).toBeHidden();
   await answerChecks(page, order.checklist);
   await pressButton(page, 'Complete');
   await pressButton(page, 'Complete order');
@@ -54,6 +55,27 @@ test('acceptance 10: a completed inspection stores its status and GPS', async ({
       arriveAccuracyM: 8,
     });
   await expect(page.getByRole('img', { name: 'Progress: Completed' })).toBeVisible();
+});
+
+test('the count of open checks scrolls to the checklist', async ({
+  backend,
+  operator,
+  openPhone,
+}) => {
+  const { technician, createOrder } = await createServiceTeam(backend, operator);
+  await createOrder();
+  const page = await openPhone({ account: technician, position, height: 640 });
+  await openOrder(page);
+  await pressButton(page, 'Arrive');
+  const countButton = page.getByRole('button', { name: '8 checks left' });
+  const firstCheck = page.getByRole('radiogroup').first();
+  await firstCheck.waitFor();
+  await page.getByRole('button', { name: 'Directions' }).scrollIntoViewIfNeeded();
+  await expect(firstCheck).not.toBeInViewport();
+
+  await countButton.click();
+
+  await expect(firstCheck).toBeInViewport({ ratio: 1 });
 });
 
 test('a whole order done offline reaches the server exactly once', async ({

@@ -1,13 +1,14 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { removeItem, useQueueItems } from '../../offline/offlineQueue';
-import { isUnsent, type QueueItem } from '../../offline/queueItems';
+import { isUnsent } from '../../offline/queueItems';
 import { useConnectionStore } from '../../store/connection';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { useDebouncedValue } from '../useDebouncedValue';
+import { getQueueSummary } from './getQueueSummary';
 import { QueueItemCard } from './QueueItemCard';
 
 /** Keeps the notice from shifting the layout on every tap while the signal is good. */
@@ -18,12 +19,15 @@ interface QueueNoticeProps {
   orderId?: string;
   /** For a screen on which a line that comes and goes would move the controls under a finger. */
   hideWhileSending?: boolean;
+  /** Replaces the summary's text. */
+  message?: string;
 }
 
 /** One line on the state of the queue, with a sheet of its items. Renders nothing when it is empty. */
 export const QueueNotice = memo(function QueueNotice({
   orderId,
   hideWhileSending,
+  message,
 }: QueueNoticeProps) {
   const { t } = useTranslation();
   const items = useQueueItems().filter(
@@ -33,7 +37,7 @@ export const QueueNotice = memo(function QueueNotice({
   const isDelayed = useDebouncedValue(items.length > 0, SENDING_NOTICE_DELAY_MS);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const flaggedItems = items.filter(item => !isUnsent(item));
-  const summary = getSummary(items, isOffline);
+  const summary = getQueueSummary(items, isOffline);
 
   function dismissFlaggedItems() {
     flaggedItems.forEach(item => removeItem(item.body.id));
@@ -46,7 +50,7 @@ export const QueueNotice = memo(function QueueNotice({
         <Notice
           tone={summary.kind === 'refused' ? 'critical' : 'warning'}
           icon={summary.kind === 'flagged' ? 'flag' : 'cloud-arrow-up'}
-          message={t(`queue.summary.${summary.kind}`, { count: summary.count })}
+          message={message ?? t(`queue.summary.${summary.kind}`, { count: summary.count })}
           action={{ label: t('queue.view'), onPress: () => setIsSheetOpen(true) }}
         />
       )}
@@ -68,12 +72,3 @@ export const QueueNotice = memo(function QueueNotice({
     </>
   );
 });
-
-function getSummary(items: QueueItem[], isOffline: boolean) {
-  const refusedCount = items.filter(item => item.refusal).length;
-  const unsentCount = items.filter(isUnsent).length;
-  if (refusedCount > 0) return { kind: 'refused', count: refusedCount } as const;
-  if (unsentCount > 0)
-    return { kind: isOffline ? 'offline' : 'sending', count: unsentCount } as const;
-  return items.length > 0 ? ({ kind: 'flagged', count: items.length } as const) : null;
-}

@@ -9,7 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
-import { QueueNotice } from '../../components/queue/QueueNotice';
+import { SyncNotice } from '../../components/queue/SyncNotice';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
 import { Skeleton } from '../../components/Skeleton';
@@ -36,8 +36,8 @@ export function OperatorSupport() {
       title={t('common.tabs.Support')}
       onRefresh={() => Promise.all([chats.refetch(), stations.refetch(), activeRequests.refetch()])}
     >
-      <QueueNotice />
-      <QueryView query={chats} skeleton={<Skeleton height={154} />}>
+      <SyncNotice query={chats} />
+      <QueryView query={chats} hideCachedNotice skeleton={<Skeleton height={154} />}>
         {items => (
           <>
             <SectionLabel style={styles.label}>{t('chat.support.chat')}</SectionLabel>

@@ -9,18 +9,26 @@ import { spacing } from '../../theme/tokens';
 import { openLink } from './openLink';
 import { createMapsUrl } from './orderDisplay';
 
+interface OrderActionsProps {
+  order: WorkOrder;
+  onShowChecklist: () => void;
+  onComplete: () => void;
+}
+
 /** The next step of an open order. Arrive keeps its position, so a double tap on Start trip misses it. */
-export function OrderActions({ order, onComplete }: { order: WorkOrder; onComplete: () => void }) {
+export function OrderActions({ order, onShowChecklist, onComplete }: OrderActionsProps) {
   const { t } = useTranslation();
   const { location } = usePlatform();
 
   if (order.status === 'on_site') {
     const count = order.checklist.filter(entry => entry.ok === null).length;
+    if (count === 0) return <Button label={t('orders.complete')} onPress={onComplete} />;
     return (
       <Button
-        label={count > 0 ? t('orders.checksLeft', { count }) : t('orders.complete')}
-        disabled={count > 0}
-        onPress={onComplete}
+        icon="list-check"
+        label={t('orders.checksLeft', { count })}
+        variant="secondary"
+        onPress={onShowChecklist}
       />
     );
   }

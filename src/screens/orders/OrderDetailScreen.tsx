@@ -1,11 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import type { View } from 'react-native';
 import { getProblem } from '../../api/errors';
 import { isOrderOpen } from '../../api/orderCache';
 import { refetchOrders, useOrder } from '../../api/orders';
 import { EmptyState } from '../../components/EmptyState';
+import type { ScrollHandle } from '../../components/FormScrollView';
 import {
   CachedNotice,
   getDisplayableData,
@@ -45,11 +46,13 @@ export function OrderDetailScreen({ navigation, route }: StackScreenProps<'Order
   const isOpen = order !== undefined && isOrderOpen(order);
 
   // Arriving and closing reorder the sections, with the next thing to read at the top.
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollRef = useRef<ScrollHandle>(null);
   const isOnSite = order?.status === 'on_site';
   useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    scrollRef.current?.scrollToTop();
   }, [isOpen, isOnSite]);
+  const checklistRef = useRef<View>(null);
+  const showChecklist = () => scrollRef.current?.scrollToView(checklistRef.current);
 
   return (
     <Screen
@@ -59,13 +62,25 @@ export function OrderDetailScreen({ navigation, route }: StackScreenProps<'Order
       scrollRef={scrollRef}
       onRefresh={refetchOrders}
       action={<CallButton contact={order?.owner} />}
-      footer={isOpen && <OrderActions order={order} onComplete={() => openNoteSheet(true)} />}
+      footer={
+        isOpen && (
+          <OrderActions
+            order={order}
+            onShowChecklist={showChecklist}
+            onComplete={() => openNoteSheet(true)}
+          />
+        )
+      }
     >
       <QueueNotice orderId={orderId} hideWhileSending={isOpen} />
       {order ? (
         <>
           {!hasUnsentUpdates && <CachedNotice query={query} zone={getOrderZone(order)} />}
-          <OrderSections order={order} onEditNote={() => openNoteSheet(false)} />
+          <OrderSections
+            order={order}
+            checklistRef={checklistRef}
+            onEditNote={() => openNoteSheet(false)}
+          />
           <NoteSheet
             order={order}
             isCompleting={noteSheet.isCompleting}

@@ -6,6 +6,7 @@ import { refetchOrders, useAssignedOrders, useClosedOrders } from '../../api/ord
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { QueueNotice } from '../../components/queue/QueueNotice';
+import { SyncNotice } from '../../components/queue/SyncNotice';
 import { Readout } from '../../components/Readout';
 import { Screen } from '../../components/Screen';
 import { SectionLabel } from '../../components/SectionLabel';
@@ -64,6 +65,7 @@ function OrderList() {
   const navigation = useNavigation();
   const { data: assignedOrders, error, dataUpdatedAt } = useAssignedOrders();
   const closed = useClosedOrders();
+  const query = { ...closed, data: assignedOrders, error, dataUpdatedAt, refetch: refetchOrders };
   const items = useQueueItems();
   const now = useServerClock(time => time - (time % MINUTE_MS));
 
@@ -82,12 +84,13 @@ function OrderList() {
 
   return (
     <PagedList
-      query={{ ...closed, data: assignedOrders, error, dataUpdatedAt, refetch: refetchOrders }}
+      query={query}
+      hideCachedNotice
       items={rows}
       skeleton={skeleton}
       header={
         <>
-          <QueueNotice />
+          <SyncNotice query={query} />
           {assignedOrders && rows.length > 0 && <OrderSummary groups={groups} />}
           <OwnLocksCard />
         </>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { isOrderOpen, type WorkOrder } from '../../api/orderCache';
+import { isOrderOpen } from '../../api/orderCache';
 import { Notice } from '../../components/Notice';
 import { useQueueActivity } from '../../offline/offlineQueue';
 import { OwnLocksCard } from '../lockout/OwnLocksCard';
@@ -12,11 +12,11 @@ import { getOrderZone } from './orderDisplay';
 import { OrderLockout } from './OrderLockout';
 import { OrderReadings } from './OrderReadings';
 import { OrderSteps } from './OrderSteps';
-import { SiteWork } from './SiteWork';
+import { SiteWork, type SiteWorkProps } from './SiteWork';
 import { StationLinks } from './StationLinks';
 import { WorkReport } from './WorkReport';
 
-export function OrderSections({ order, onEditNote }: { order: WorkOrder; onEditNote: () => void }) {
+export function OrderSections({ order, checklistRef, onEditNote }: SiteWorkProps) {
   const { t } = useTranslation();
   const isLocating = useQueueActivity(activity => activity.heldIds.length > 0);
   const zone = getOrderZone(order);
@@ -42,7 +42,7 @@ export function OrderSections({ order, onEditNote }: { order: WorkOrder; onEditN
       {order.status === 'on_site' ? (
         <>
           <OrderLockout order={order} />
-          <SiteWork order={order} onEditNote={onEditNote} />
+          <SiteWork order={order} checklistRef={checklistRef} onEditNote={onEditNote} />
           <ArrivalCard arrival={order} zone={zone} isLocating={isLocating} />
           <OrderRequest order={order} />
           <StationLinks order={order} />

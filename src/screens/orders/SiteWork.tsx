@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { WorkOrder } from '../../api/orderCache';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -15,8 +16,14 @@ import { ReadingTiles } from './ReadingTiles';
 
 const MAX_PHOTO_COUNT = 20;
 
+export interface SiteWorkProps {
+  order: WorkOrder;
+  checklistRef: Ref<View>;
+  onEditNote: () => void;
+}
+
 /** What the technician records on site. Every change goes through the offline queue. */
-export function SiteWork({ order, onEditNote }: { order: WorkOrder; onEditNote: () => void }) {
+export function SiteWork({ order, checklistRef, onEditNote }: SiteWorkProps) {
   const { t } = useTranslation();
   const notes = useNoteDraft(order.id) ?? order.notes;
   // A draft of readings exists only when the app was closed with their sheet open.
@@ -26,10 +33,12 @@ export function SiteWork({ order, onEditNote }: { order: WorkOrder; onEditNote: 
   const hasReadings = order.readings.length > 0;
   return (
     <>
-      <ChecklistCard
-        checklist={order.checklist}
-        onAnswer={entry => enqueueOrderUpdate(order, { type: 'checklist', ...entry })}
-      />
+      <View ref={checklistRef} collapsable={false}>
+        <ChecklistCard
+          checklist={order.checklist}
+          onAnswer={entry => enqueueOrderUpdate(order, { type: 'checklist', ...entry })}
+        />
+      </View>
       <Card>
         <SectionLabel>{t('orders.readings')}</SectionLabel>
         <ReadingTiles readings={order.readings} />

@@ -5,7 +5,7 @@ import { useLiveStations } from '../../api/realtime/subscriptions';
 import type { Station } from '../../api/types';
 import { IconButton } from '../../components/IconButton';
 import { PagedList } from '../../components/PagedList';
-import { QueueNotice } from '../../components/queue/QueueNotice';
+import { SyncNotice } from '../../components/queue/SyncNotice';
 import { Screen } from '../../components/Screen';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useAuthenticationStore } from '../../store/authentication';
@@ -74,13 +74,19 @@ export function StationListScreen({ navigation }: TabScreenProps<'Stations'>) {
       <PagedList
         query={query}
         items={stations}
-        updatedAt={getLatestServerTime(stations)}
-        zone={findSharedZone(stations)}
+        hideCachedNotice
         renderItem={renderStation}
         getItemType={station => (station.online ? 'online' : 'offline')}
         onViewableItemsChanged={trackVisibleStations}
         skeleton={<StationListSkeleton />}
-        header={isOperator && <QueueNotice hideWhileSending />}
+        header={
+          <SyncNotice
+            query={query}
+            updatedAt={getLatestServerTime(stations)}
+            zone={findSharedZone(stations)}
+            hideWhileSending
+          />
+        }
         empty={
           <StationListEmptyState
             search={search}
