@@ -1,4 +1,5 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { spacing } from '../theme/tokens';
 import { Field } from './Field';
 import { Icon } from './Icon';
 import { PressableScale } from './PressableScale';
@@ -34,12 +35,7 @@ export function SelectField({
         onPress={() => onPress()}
         style={[boxStyles.box, Boolean(error) && boxStyles.invalid]}
       >
-        <Text
-          variant="bodyLarge"
-          color={value ? 'primary' : 'tertiary'}
-          numberOfLines={1}
-          style={styles.value}
-        >
+        <Text variant="bodyLarge" color={value ? 'primary' : 'tertiary'} style={styles.value}>
           {value || placeholder}
         </Text>
         <Icon name="chevron-down" size={12} color="secondary" />
@@ -48,4 +44,4 @@ export function SelectField({
   );
 }
 
-const styles = StyleSheet.create({ value: { flex: 1 } });
+const styles = StyleSheet.create({ value: { flex: 1, paddingVertical: spacing.sm } });

@@ -7,18 +7,22 @@ import { Text } from './Text';
 
 const MIN_LENGTH = 7;
 const MAX_LENGTH = 11;
+/** At normal text size, more than the mean width of a readout's characters. */
+const CHARACTER_WIDTH = 8;
 
 interface StatTileProps extends Pick<ReadoutProps, 'value' | 'unit' | 'color'> {
   label: string;
+  /** With large text, moves the tile to the next row instead of wrapping its unit. */
+  fitsContent?: boolean;
 }
 
-export const StatTile = memo(function StatTile({ label, ...readout }: StatTileProps) {
+export const StatTile = memo(function StatTile({ label, fitsContent, ...readout }: StatTileProps) {
   const styles = useStyles();
   // Sized by character count, not by measured width, so that a live value does not move the tiles.
   const readoutLength = [readout.value, readout.unit].filter(Boolean).join(' ').length;
   const flex = Math.min(Math.max(MIN_LENGTH, label.length, readoutLength), MAX_LENGTH);
   return (
-    <View accessible style={[styles.tile, { flex }]}>
+    <View accessible style={[styles.tile, fitsContent ? { flexGrow: flex } : { flex }]}>
       {/* A single word shrinks to fit instead of breaking. */}
       <Text
         variant="caption"
@@ -28,7 +32,9 @@ export const StatTile = memo(function StatTile({ label, ...readout }: StatTilePr
       >
         {label}
       </Text>
-      <Readout size="small" {...readout} />
+      <View style={fitsContent && { minWidth: flex * CHARACTER_WIDTH }}>
+        <Readout size="small" {...readout} />
+      </View>
     </View>
   );
 });
@@ -40,7 +46,7 @@ export function StatRow({ children }: { children: ReactNode }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     gap: 2,
     padding: 10,

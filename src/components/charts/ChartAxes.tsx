@@ -1,11 +1,16 @@
 import { Fragment } from 'react';
-import { Line, Path } from 'react-native-svg';
+import { Line, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../theme/ThemeProvider';
 import type { ColorName } from '../../theme/tokens';
 import { ChartLabel } from './ChartLabel';
+import { estimateLabelWidth } from './labelWidth';
 import type { Plot } from './plot';
 
 const EDGE_MARGIN = 12;
+const BACKING_HEIGHT = 14;
+const BACKING_PADDING = 3;
+/** Leaves a trace of the data line behind a limit's label. */
+const BACKING_OPACITY = 0.9;
 /** Stays centred at the edge. Two Chinese characters are too wide for that. */
 const NARROW_LABEL = /^\w{0,2}$/;
 
@@ -65,7 +70,16 @@ export function LimitLines({ plot, limits }: { plot: Plot; limits: readonly Limi
           stroke={colors[color]}
           strokeDasharray="3 4"
         />
-        <ChartLabel x={plot.left + 2} y={y - 5} anchor="start" color={color} outlined>
+        <Rect
+          x={plot.left}
+          y={y - BACKING_HEIGHT - 1}
+          width={estimateLabelWidth(label) + 2 * BACKING_PADDING}
+          height={BACKING_HEIGHT}
+          rx={BACKING_PADDING}
+          fill={colors.card}
+          opacity={BACKING_OPACITY}
+        />
+        <ChartLabel x={plot.left + BACKING_PADDING} y={y - 4} anchor="start" color={color}>
           {label}
         </ChartLabel>
       </Fragment>

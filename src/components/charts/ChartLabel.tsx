@@ -8,8 +8,6 @@ interface ChartLabelProps {
   y: number;
   anchor?: 'start' | 'middle' | 'end';
   color?: ColorName;
-  /** Masks the lines behind a label that lies inside the plot. */
-  outlined?: boolean;
   children: string;
 }
 
@@ -18,22 +16,20 @@ export const ChartLabel = memo(function ChartLabel({
   y,
   anchor = 'middle',
   color = 'secondary',
-  outlined,
   children,
 }: ChartLabelProps) {
   const { colors } = useTheme();
   const { fontFamily, fontSize } = typography.label;
-  const textProps = { x, y, textAnchor: anchor, fontFamily, fontSize };
   return (
-    <>
-      {outlined && (
-        <SvgText {...textProps} stroke={colors.card} strokeWidth={4} strokeLinejoin="round">
-          {children}
-        </SvgText>
-      )}
-      <SvgText {...textProps} fill={colors[color]}>
-        {children}
-      </SvgText>
-    </>
+    <SvgText
+      x={x}
+      y={y}
+      textAnchor={anchor}
+      fontFamily={fontFamily}
+      fontSize={fontSize}
+      fill={colors[color]}
+    >
+      {children}
+    </SvgText>
   );
 });

@@ -11,13 +11,18 @@ import { TextEntrySheet } from '../../components/TextEntrySheet';
 import { spacing } from '../../theme/tokens';
 import { displayNameField } from '../registration/registrationForm';
 
+/** A longer name also gets the icon's width, so that its words do not break with large text. */
+const MAX_NAME_LENGTH_WITH_ICON = 20;
+
 export function ProfileCard({ user, role }: { user: User; role: Role }) {
   const { t } = useTranslation();
   const [isEditing, setIsEditing] = useState(false);
   const update = useUpdateDisplayName();
   return (
     <Card style={styles.card}>
-      <IconSquare icon="user" tone="success" size={44} />
+      {(user.displayName?.length ?? 0) <= MAX_NAME_LENGTH_WITH_ICON && (
+        <IconSquare icon="user" tone="success" size={44} />
+      )}
       <View style={styles.text}>
         <Text variant="heading">{user.displayName}</Text>
         <Text variant="caption" color="secondary">

@@ -42,23 +42,27 @@ export function StationReadings({ station, isLive }: { station: Station; isLive:
       </View>
       <StatRow>
         <StatTile
+          fitsContent
           label={isToday ? t('stations.today') : formatCalendarDate(station.localDate)}
           color={color}
           {...formatQuantityParts('energy', station.todayKwh)}
         />
         <StatTile
+          fitsContent
           label={t('stations.units')}
           color={color}
           value={t('stations.runningUnits', countRunningUnits(station))}
         />
         {station.storage ? (
           <StatTile
+            fitsContent
             label={t('stations.storage')}
             color={color}
             {...formatQuantityParts('percent', station.storage.socPct)}
           />
         ) : (
           <StatTile
+            fitsContent
             label={t('stations.level')}
             color={color}
             {...formatQuantityParts('level', station.levelM)}

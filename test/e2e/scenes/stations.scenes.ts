@@ -44,6 +44,8 @@ defineScene('200 stations', async ({ backend, operator, openPhone, t, capture })
     ...station,
     id: index === 0 ? station.id : crypto.randomUUID(),
     name: `Cascade ${index + 1}`,
+    todayKwh: 38_688,
+    levelM: index % 2 === 0 ? station.levelM : 1288.64,
   }));
   const isUnfilteredList = url =>
     url.pathname === '/api/stations' && !url.searchParams.has('search');
@@ -53,7 +55,7 @@ defineScene('200 stations', async ({ backend, operator, openPhone, t, capture })
       page.route(isUnfilteredList, route => route.fulfill({ json: { items, nextCursor: null } })),
   });
   await page.getByText(t('stations.outputNow')).first().waitFor();
-  await capture(page, 'fleet');
+  await capture(page, 'fleet', { largeText: true });
   await page.getByPlaceholder(t('stations.search')).fill('Maple');
   await page.getByText(t('components.noMatches', { search: 'Maple' })).waitFor();
   await capture(page, 'no-matches');
