@@ -8,6 +8,8 @@ interface OpenPhoneOptions extends PhoneOptions {
   beforeLoad?: (page: Page) => Promise<unknown>;
   /** A banner repeats text of the app at an unpredictable moment, so by default it is dismissed. */
   keepsNotifications?: boolean;
+  /** A console error that the test causes, and that does not fail it. */
+  expectedError?: RegExp;
 }
 
 function dismissNotifications(): void {
@@ -44,7 +46,7 @@ export const test = baseTest.extend<Fixtures>({
       const context = await createPhoneContext(browser, { ...phoneDefaults, ...options });
       contexts.push(context);
       const page = await context.newPage();
-      collectPageErrors(page, errors);
+      collectPageErrors(page, errors, options?.expectedError);
       if (!options?.keepsNotifications) await page.addInitScript(dismissNotifications);
       await options?.beforeLoad?.(page);
       await page.goto('/app.html');

@@ -8,11 +8,12 @@ const IGNORED_CONSOLE_ERRORS = [
   /^Accessing element\.ref was removed in React 19/,
 ];
 
-export function collectPageErrors(page: Page, errors: string[]) {
+export function collectPageErrors(page: Page, errors: string[], expectedError?: RegExp) {
+  const ignoredErrors = [...IGNORED_CONSOLE_ERRORS, ...(expectedError ? [expectedError] : [])];
   page.on('pageerror', error => errors.push(error.stack ?? error.message));
   page.on('console', message => {
     const text = message.text();
-    if (message.type() === 'error' && !IGNORED_CONSOLE_ERRORS.some(pattern => pattern.test(text))) {
+    if (message.type() === 'error' && !ignoredErrors.some(pattern => pattern.test(text))) {
       errors.push(text);
     }
   });
