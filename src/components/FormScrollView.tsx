@@ -7,14 +7,8 @@ const FIELD_MARGIN = 40;
 /** A text field stores its view here while it has the focus. */
 export const FocusedFieldContext = createContext<RefObject<View | null>>({ current: null });
 
-export interface ScrollHandle {
-  scrollToTop: () => void;
-  /** Scrolls until `view` is at the top of the viewport. */
-  scrollToView: (view: View | null) => void;
-}
-
 interface FormScrollViewProps extends Omit<ScrollViewProps, 'onLayout' | 'onScroll'> {
-  ref?: Ref<ScrollHandle>;
+  ref?: Ref<ScrollView | null>;
 }
 
 /**
@@ -26,13 +20,7 @@ export function FormScrollView({ ref, children, ...props }: FormScrollViewProps)
   const contentRef = useRef<View>(null);
   const focusedFieldRef = useRef<View>(null);
   const scrollOffset = useRef(0);
-  useImperativeHandle(ref, () => ({
-    scrollToTop: () => scrollRef.current?.scrollTo({ y: 0, animated: false }),
-    scrollToView: view => {
-      if (contentRef.current === null) return;
-      view?.measureLayout(contentRef.current, (_x, y) => scrollRef.current?.scrollTo({ y }));
-    },
-  }));
+  useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scrollRef.current);
 
   function revealFocusedField({ nativeEvent: { layout } }: LayoutChangeEvent) {
     if (contentRef.current === null) return;

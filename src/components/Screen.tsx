@@ -1,9 +1,9 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { sizes, spacing } from '../theme/tokens';
-import { FormScrollView, type ScrollHandle } from './FormScrollView';
+import { FormScrollView } from './FormScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScrollLockContext } from './ScrollLockContext';
 import { ToastBar } from './Toast';
@@ -17,7 +17,7 @@ interface ScreenProps extends Partial<ScreenHeaderProps> {
   onRefresh?: () => Promise<unknown>;
   /** Stays above the home bar and the keyboard. */
   footer?: ReactNode;
-  scrollRef?: Ref<ScrollHandle>;
+  scrollRef?: Ref<ScrollView>;
 }
 
 /** The frame of every screen. Scrolling content gets the gutters and the gap between cards. */

@@ -70,7 +70,7 @@ test('the count of open checks scrolls to the checklist', async ({
   const countButton = page.getByRole('button', { name: '8 checks left' });
   const firstCheck = page.getByRole('radiogroup').first();
   await firstCheck.waitFor();
-  await page.getByRole('button', { name: 'Directions' }).scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: 'Live values' }).scrollIntoViewIfNeeded();
   await expect(firstCheck).not.toBeInViewport();
 
   await countButton.click();

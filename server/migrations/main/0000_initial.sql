@@ -378,6 +378,7 @@ CREATE TABLE `repair_requests` (
 	`event_id` text,
 	`kind` text NOT NULL,
 	`status` text NOT NULL,
+	`outcome` text,
 	`severity` text,
 	`note` text NOT NULL,
 	`photo_keys` text NOT NULL,

@@ -1,12 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { getProblem } from '../../api/errors';
 import { isOrderOpen } from '../../api/orderCache';
 import { refetchOrders, useOrder } from '../../api/orders';
 import { EmptyState } from '../../components/EmptyState';
-import type { ScrollHandle } from '../../components/FormScrollView';
 import {
   CachedNotice,
   getDisplayableData,
@@ -22,6 +21,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { applyQueuedUpdates, listUnsentUpdates } from '../../offline/applyQueuedUpdates';
 import { useQueueItems } from '../../offline/offlineQueue';
 import { useServerClock } from '../../store/serverClock';
+import { sizes } from '../../theme/tokens';
 import { CallButton } from './CallButton';
 import { NoteSheet } from './NoteSheet';
 import { OrderActions } from './OrderActions';
@@ -46,13 +46,20 @@ export function OrderDetailScreen({ navigation, route }: StackScreenProps<'Order
   const isOpen = order !== undefined && isOrderOpen(order);
 
   // Arriving and closing reorder the sections, with the next thing to read at the top.
-  const scrollRef = useRef<ScrollHandle>(null);
+  const scrollRef = useRef<ScrollView>(null);
   const isOnSite = order?.status === 'on_site';
   useEffect(() => {
-    scrollRef.current?.scrollToTop();
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [isOpen, isOnSite]);
+
+  const contentRef = useRef<View>(null);
   const checklistRef = useRef<View>(null);
-  const showChecklist = () => scrollRef.current?.scrollToView(checklistRef.current);
+  function showChecklist() {
+    if (contentRef.current === null) return;
+    checklistRef.current?.measureLayout(contentRef.current, (_x, y) =>
+      scrollRef.current?.scrollTo({ y }),
+    );
+  }
 
   return (
     <Screen
@@ -72,25 +79,27 @@ export function OrderDetailScreen({ navigation, route }: StackScreenProps<'Order
         )
       }
     >
-      <QueueNotice orderId={orderId} hideWhileSending={isOpen} />
-      {order ? (
-        <>
-          {!hasUnsentUpdates && <CachedNotice query={query} zone={getOrderZone(order)} />}
-          <OrderSections
-            order={order}
-            checklistRef={checklistRef}
-            onEditNote={() => openNoteSheet(false)}
-          />
-          <NoteSheet
-            order={order}
-            isCompleting={noteSheet.isCompleting}
-            visible={noteSheet.visible && isOpen}
-            onClose={() => setNoteSheet({ ...noteSheet, visible: false })}
-          />
-        </>
-      ) : (
-        <OrderPlaceholder query={query} />
-      )}
+      <View ref={contentRef} collapsable={false} style={styles.content}>
+        <QueueNotice orderId={orderId} hideWhileSending={isOpen} />
+        {order ? (
+          <>
+            {!hasUnsentUpdates && <CachedNotice query={query} zone={getOrderZone(order)} />}
+            <OrderSections
+              order={order}
+              checklistRef={checklistRef}
+              onEditNote={() => openNoteSheet(false)}
+            />
+            <NoteSheet
+              order={order}
+              isCompleting={noteSheet.isCompleting}
+              visible={noteSheet.visible && isOpen}
+              onClose={() => setNoteSheet({ ...noteSheet, visible: false })}
+            />
+          </>
+        ) : (
+          <OrderPlaceholder query={query} />
+        )}
+      </View>
     </Screen>
   );
 }
@@ -115,3 +124,5 @@ function OrderPlaceholder({ query }: { query: QueryState<unknown> }) {
     />
   );
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, gap: sizes.cardGap } });

@@ -2,6 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createPage, createUser } from '../../../test/factories';
 import { createOrder } from '../../../test/orderFactories';
 import { renderScreen } from '../../../test/testApp';
+import { enqueueOrderUpdate } from '../../offline/offlineQueue';
+import { useConnectionStore } from '../../store/connection';
 import { OrderListScreen } from './OrderListScreen';
 
 test('shows the orders once a technician without an organization has joined one', async () => {
@@ -22,4 +24,31 @@ test('shows the orders once a technician without an organization has joined one'
 
   expect(await screen.findByText('Stone Creek')).toBeOnTheScreen();
   expect(server.listRequests('POST /me/organization')[0].body).toEqual({ invitationCode: 'ABCDE' });
+});
+
+async function renderOfflineList(order) {
+  await renderScreen(OrderListScreen, {
+    user: createUser({ role: 'technician', orgId: 'organization-1' }),
+    routes: {
+      'GET /work-orders': ({ query }) => createPage(query.get('state') === 'open' ? [order] : []),
+      'POST /work-orders/order-1/updates': () => new Promise(() => {}),
+    },
+  });
+  await screen.findByText('Stone Creek');
+  useConnectionStore.setState({ status: 'disconnected' });
+}
+
+test('an offline list gives the time of its data', async () => {
+  await renderOfflineList(createOrder());
+  expect(await screen.findByText(/^No connection\. Showing data from/)).toBeOnTheScreen();
+});
+
+test('an offline list with unsent work has one notice for both', async () => {
+  const order = createOrder();
+  await renderOfflineList(order);
+
+  enqueueOrderUpdate(order, { type: 'start_trip' });
+
+  expect(await screen.findByText(/^Showing data from .+ 1 update will send/)).toBeOnTheScreen();
+  expect(screen.queryByText(/^No connection/)).not.toBeOnTheScreen();
 });
