@@ -13,9 +13,9 @@ export const queue = {
     flagged_other:
       'An order was cancelled or reassigned. Your {{count}} updates were kept for the dispatcher.',
   },
-  cachedOffline_one: 'Showing data from {{time}}. {{count}} update will send when you reconnect.',
+  cachedOffline_one: '{{count}} update will send when you reconnect. Showing data from {{time}}.',
   cachedOffline_other:
-    'Showing data from {{time}}. {{count}} updates will send when you reconnect.',
+    '{{count}} updates will send when you reconnect. Showing data from {{time}}.',
   states: {
     waiting: 'Waiting',
     sending: 'Sending',

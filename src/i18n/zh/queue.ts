@@ -11,7 +11,7 @@ export const queue: Translation<typeof english> = {
     refused_other: '{{count}} 条更新未被接受，仍保存在本机。',
     flagged_other: '有工单已取消或改派，您的 {{count}} 条更新已保留给调度员。',
   },
-  cachedOffline_other: '显示的是 {{time}} 的数据。恢复连接后将发送 {{count}} 条更新。',
+  cachedOffline_other: '恢复连接后将发送 {{count}} 条更新。显示的是 {{time}} 的数据。',
   states: {
     waiting: '等待中',
     sending: '发送中',

@@ -49,6 +49,6 @@ test('an offline list with unsent work has one notice for both', async () => {
 
   enqueueOrderUpdate(order, { type: 'start_trip' });
 
-  expect(await screen.findByText(/^Showing data from .+ 1 update will send/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^1 update will send .+ Showing data from/)).toBeOnTheScreen();
   expect(screen.queryByText(/^No connection/)).not.toBeOnTheScreen();
 });
