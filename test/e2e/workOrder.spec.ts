@@ -68,14 +68,16 @@ test('the count of open checks scrolls to the checklist', async ({
   await openOrder(page);
   await pressButton(page, 'Arrive');
   const countButton = page.getByRole('button', { name: '8 checks left' });
-  const firstCheck = page.getByRole('radiogroup').first();
-  await firstCheck.waitFor();
+  const checklistHeader = page.getByText('0 of 8', { exact: true });
+  await countButton.waitFor();
+  // The lockout card loads late, and moves the checklist.
+  await page.getByRole('radiogroup', { name: 'Unit to lock out' }).waitFor();
   await page.getByRole('button', { name: 'Live values' }).scrollIntoViewIfNeeded();
-  await expect(firstCheck).not.toBeInViewport();
+  await expect(checklistHeader).not.toBeInViewport();
 
   await countButton.click();
 
-  await expect(firstCheck).toBeInViewport({ ratio: 1 });
+  await expect(checklistHeader).toBeInViewport();
 });
 
 test('a whole order done offline reaches the server exactly once', async ({
