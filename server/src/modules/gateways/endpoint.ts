@@ -9,7 +9,7 @@ import { sendConfiguration } from './configuration.js';
 import { ackAllSessions } from './frame-acks.js';
 import { CLOSE_CODES, createGatewaySocket, type GatewaySocket } from './gateway-socket.js';
 import { handleMessage } from './message-handlers.js';
-import { createMessageQueue } from './message-queue.js';
+import { createMessageQueue, type Inbox } from './message-queue.js';
 import {
   type GatewayMessageOf,
   MAX_MESSAGE_BYTES,
@@ -33,6 +33,7 @@ const RECONNECTS_PER_SECOND = 2000;
 
 interface GatewayLink {
   socket: GatewaySocket;
+  inbox: Inbox;
   /** Null until `connection.start`. */
   session: GatewaySession | null;
 }
@@ -54,9 +55,10 @@ export function startGatewayEndpoint(context: ServerContext): {
     const { serial } = gateway;
     tcpSocket.setKeepAlive(true, KEEP_ALIVE_DELAY_MS);
     // A closed socket's queued messages are dropped, and a `command.ack` is never sent again.
-    if (linksBySerial.has(serial)) queue.flush();
+    linksBySerial.get(serial)?.inbox.flush();
     linksBySerial.get(serial)?.socket.close(CLOSE_CODES.replaced, 'Replaced by a new connection');
-    const socket = createGatewaySocket(context, queue, webSocket, serial, {
+    const inbox = queue.createInbox();
+    const socket = createGatewaySocket(context, inbox, webSocket, serial, {
       onMessage(message, receivedAt) {
         if (message.type === 'connection.start') startLink(context, link, gateway, message);
         else if (link.session) handleMessage(context, link.session, message, receivedAt);
@@ -67,7 +69,7 @@ export function startGatewayEndpoint(context: ServerContext): {
         if (link.session) closeSession(context, link.session);
       },
     });
-    const link: GatewayLink = { socket, session: null };
+    const link: GatewayLink = { socket, inbox, session: null };
     linksBySerial.set(serial, link);
   }
 
@@ -107,7 +109,7 @@ export function startGatewayEndpoint(context: ServerContext): {
     },
     async stop() {
       webSocketServer.close();
-      queue.flush();
+      for (const { inbox } of linksBySerial.values()) inbox.flush();
       const sessions = [...linksBySerial.values()].flatMap(({ session }) => session ?? []);
       await ackAllSessions(context, sessions);
       closeAllLinks();

@@ -2,7 +2,8 @@ import { WebSocket } from 'ws';
 import type { ServerContext } from '../../context.js';
 import type { CancelTimer } from '../../time/clock.js';
 import { SECOND_MS } from '../../time/durations.js';
-import type { MessageQueue } from './message-queue.js';
+import { releaseMessageMemory } from './message-memory.js';
+import type { Inbox } from './message-queue.js';
 import { type ErrorMessage, parseMessage } from './parse-message.js';
 import type { GatewayMessage, ServerMessage } from './protocol.js';
 
@@ -33,7 +34,7 @@ interface SocketListeners {
 /** Turns a WebSocket into parsed messages, and bounds the work and memory that one gateway can cause. */
 export function createGatewaySocket(
   { clock, logger }: ServerContext,
-  queue: MessageQueue,
+  inbox: Inbox,
   webSocket: WebSocket,
   serial: string,
   listeners: SocketListeners,
@@ -112,6 +113,8 @@ export function createGatewaySocket(
       // The message was not acked, so the gateway sends it again after reconnecting.
       logger.error({ err: error, serial }, 'Gateway message failed');
       close(CLOSE_CODES.internalError, 'Internal error');
+    } finally {
+      releaseMessageMemory(data);
     }
   }
 
@@ -124,13 +127,13 @@ export function createGatewaySocket(
     if (isClosed) return terminate();
     const receivedAt = clock.now();
     chargeBudget(1, data.length, receivedAt);
-    queue.enqueue(() => handle(data, receivedAt), data.length);
+    inbox.enqueue(() => handle(data, receivedAt), data.length);
   }
 
   /** The gateway's last messages still count, and no command may be accepted while they wait. */
   function handleClose(): void {
     if (isClosed) return;
-    queue.flush();
+    inbox.flush();
     markClosed();
   }
 

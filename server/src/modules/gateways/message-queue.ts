@@ -1,47 +1,74 @@
 const SLICE_MS = 4;
-/** About a second of the largest fleet's frames. */
-export const MAX_QUEUED_TASK_COUNT = 10_000;
-export const MAX_QUEUED_BYTES = 4 * 1024 * 1024;
+/** About four seconds of the largest fleet's frames. */
+export const MAX_QUEUED_BYTES = 16 * 1024 * 1024;
+/** A smaller message counts as this size, so that the number of tasks is bounded too. */
+export const MIN_TASK_BYTES = 400;
 
-export type MessageQueue = ReturnType<typeof createMessageQueue>;
+interface Task {
+  run: () => void;
+  byteLength: number;
+}
+
+/** One socket's part of the queue. */
+export interface Inbox {
+  enqueue(run: () => void, byteLength: number): void;
+  /** Runs this inbox's waiting tasks at once. */
+  flush(): void;
+}
 
 /**
  * Handles the gateways' messages in arrival order, in time slices between the event loop's polls.
  * Handled as they are read, a backlog of frames would delay every request and timer behind it.
  */
 export function createMessageQueue() {
-  const tasks: (() => void)[] = [];
-  /** Reset when the queue is empty, so it can only overstate. */
+  /** For each task in arrival order, the task list of its inbox. */
+  const dueTaskLists: Task[][] = [];
   let queuedBytes = 0;
   let isScheduled = false;
 
-  function runTasks(deadline: number): void {
-    let taskCount = 0;
-    while (taskCount < tasks.length && performance.now() < deadline) tasks[taskCount++]?.();
-    tasks.splice(0, taskCount);
-    if (tasks.length === 0) queuedBytes = 0;
+  function runFirstTask(tasks: Task[] = []): void {
+    const task = tasks.shift();
+    if (!task) return;
+    queuedBytes -= task.byteLength;
+    task.run();
   }
 
-  const flush = () => runTasks(Infinity);
+  function runSlice(): void {
+    const deadline = performance.now() + SLICE_MS;
+    let taskCount = 0;
+    while (taskCount < dueTaskLists.length && performance.now() < deadline) {
+      runFirstTask(dueTaskLists[taskCount++]);
+    }
+    dueTaskLists.splice(0, taskCount);
+  }
 
   function scheduleSlice(): void {
-    if (isScheduled || tasks.length === 0) return;
+    if (isScheduled || dueTaskLists.length === 0) return;
     isScheduled = true;
     setImmediate(() => {
       isScheduled = false;
-      runTasks(performance.now() + SLICE_MS);
+      runSlice();
       scheduleSlice();
     });
   }
 
-  return {
-    /** A full queue is flushed before this returns. No socket is read meanwhile, so TCP slows the senders. */
-    enqueue(task: () => void, byteLength: number): void {
-      tasks.push(task);
-      queuedBytes += byteLength;
-      if (tasks.length < MAX_QUEUED_TASK_COUNT && queuedBytes < MAX_QUEUED_BYTES) scheduleSlice();
-      else flush();
-    },
-    flush,
-  };
+  function createInbox(): Inbox {
+    const tasks: Task[] = [];
+    return {
+      enqueue(run, byteLength) {
+        const task = { run, byteLength: Math.max(byteLength, MIN_TASK_BYTES) };
+        tasks.push(task);
+        dueTaskLists.push(tasks);
+        queuedBytes += task.byteLength;
+        // No socket is read meanwhile, so TCP slows the senders.
+        while (queuedBytes > MAX_QUEUED_BYTES) runSlice();
+        scheduleSlice();
+      },
+      flush() {
+        while (tasks.length > 0) runFirstTask(tasks);
+      },
+    };
+  }
+
+  return { createInbox };
 }
