@@ -1,5 +1,6 @@
-/** The header of a masked WebSocket frame with a payload under 64 KB. */
-const MAX_HEADER_BYTES = 8;
+/** A masked WebSocket frame with at least 126 payload bytes has a header of at least 8. */
+const MIN_PAYLOAD_BYTES = 126;
+const MIN_HEADER_BYTES = 8;
 
 /**
  * Frees a handled message's bytes, unless they share their buffer with other data. `ws` leaves each
@@ -7,8 +8,8 @@ const MAX_HEADER_BYTES = 8;
  * V8 runs it on the main thread: a pause of half a second, every 20 s at 10,000 frames a second.
  */
 export function releaseMessageMemory({ buffer, byteOffset, byteLength }: Buffer): void {
-  const isOnlyContent =
-    byteOffset <= MAX_HEADER_BYTES && byteOffset + byteLength === buffer.byteLength;
+  if (byteLength < MIN_PAYLOAD_BYTES || byteOffset > MIN_HEADER_BYTES) return;
+  if (byteOffset + byteLength < buffer.byteLength) return;
   // Detaches the buffer. `ArrayBuffer.prototype.transfer` needs Node 21.
-  if (isOnlyContent && byteLength > 0) structuredClone(null, { transfer: [buffer as ArrayBuffer] });
+  structuredClone(null, { transfer: [buffer as ArrayBuffer] });
 }
