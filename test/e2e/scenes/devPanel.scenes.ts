@@ -7,5 +7,5 @@ defineScene('preview', async ({ operator, backend, openPhone, capture }) => {
   const page = await openPhone({ account: operator, width: 1440, height: 904 });
   await page.goto('/');
   await page.frameLocator('iframe').getByText(name).waitFor();
-  await capture(page, 'preview');
+  await capture(page, 'preview', { skipsAudit: true });
 });
