@@ -8,7 +8,6 @@ import {
   createGatewayConnections,
   type GatewayConnections,
 } from './modules/gateways/gateway-connections.js';
-import { createMessageQueue, type MessageQueue } from './modules/gateways/message-queue.js';
 import { createLiveStations, type LiveStations } from './modules/live/live-stations.js';
 import type { ModeStatus } from './modules/modes/status-schemas.js';
 import type { PushSender } from './modules/notifications/push-sender.js';
@@ -18,7 +17,6 @@ import { openTelemetryStore } from './modules/telemetry/telemetry-store.js';
 import type { TelemetryStore } from './modules/telemetry/telemetry-types.js';
 import { createWeatherCells, type WeatherCells } from './modules/weather/weather-cells.js';
 import type { WeatherSource } from './modules/weather/weather-source.js';
-import { createBackgroundClock } from './time/background-clock.js';
 import type { Clock } from './time/clock.js';
 import { createGuardedClock } from './time/guarded-clock.js';
 
@@ -39,8 +37,6 @@ export interface ServerOptions {
 /** The state of one running server. Every service function takes it as its first argument. */
 export interface ServerContext extends ServerOptions {
   unlockDataDirectory: () => void;
-  /** For fleet-wide batches, which give way to a backlog of gateway messages. */
-  backgroundClock: Clock;
   database: Database;
   /** Low while the free space is within `config.diskReserveBytes`. */
   diskSpace: { isLow: boolean };
@@ -48,7 +44,6 @@ export interface ServerContext extends ServerOptions {
   telemetry: TelemetryStore;
   liveStations: LiveStations;
   gatewayConnections: GatewayConnections;
-  gatewayMessages: MessageQueue;
   realtime: RealtimeHub;
   /** By station id, for the stations in an automatic mode that have sent a frame. */
   modeStatuses: Map<string, ModeStatus>;
@@ -59,8 +54,6 @@ export interface ServerContext extends ServerOptions {
 export function createContext(options: ServerOptions): ServerContext {
   const { config, logger } = options;
   const clock = createGuardedClock(options.clock, logger);
-  const gatewayMessages = createMessageQueue();
-  const backgroundClock = createBackgroundClock(clock, gatewayMessages.hasBacklog);
   const unlockDataDirectory = lockDataDirectory(config.dataDirectory, 'server');
   const database = openDatabase(config.dataDirectory);
   const domainEvents = createDomainEvents(logger);
@@ -68,20 +61,13 @@ export function createContext(options: ServerOptions): ServerContext {
   return {
     ...options,
     clock,
-    backgroundClock,
     unlockDataDirectory,
     database,
     diskSpace: { isLow: false },
     domainEvents,
-    telemetry: openTelemetryStore(
-      config.dataDirectory,
-      database,
-      { clock, backgroundClock },
-      domainEvents,
-    ),
+    telemetry: openTelemetryStore(config.dataDirectory, database, clock, domainEvents),
     liveStations: createLiveStations(database, clock, domainEvents),
     gatewayConnections: createGatewayConnections(clock),
-    gatewayMessages,
     realtime,
     modeStatuses: new Map(),
     weatherCells: createWeatherCells(),

@@ -35,14 +35,8 @@ export function openTestTelemetry({ now = '2026-06-01T12:00:00Z', timeZone = 'UT
   const logger = pino({ level: 'silent' });
   const database = openDatabase(directory);
   const domainEvents = createDomainEvents(logger);
-  const guardedClock = createGuardedClock(clock, logger);
   const openStore = () =>
-    openTelemetryStore(
-      directory,
-      database,
-      { clock: guardedClock, backgroundClock: guardedClock },
-      domainEvents,
-    );
+    openTelemetryStore(directory, database, createGuardedClock(clock, logger), domainEvents);
   let store = openStore();
   /** A second connection, to inspect the file and to inject failures. */
   const connection = new Sqlite(join(directory, TELEMETRY_FILE_NAME));

@@ -13,7 +13,7 @@ const BATCH_DELAY_MS = 50;
 
 /** Updates a station's monitors each hour while it is online, and when it connects or backfills. */
 export function startEarlyWarning(context: ServerContext): () => void {
-  const { backgroundClock: clock, database, domainEvents, logger } = context;
+  const { clock, database, domainEvents, logger } = context;
   const onlineStationIds = new Set<string>();
   const dueStationIds = new Set<string>();
   let cancelBatch: CancelTimer | null = null;

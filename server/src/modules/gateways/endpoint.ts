@@ -9,7 +9,7 @@ import { sendConfiguration } from './configuration.js';
 import { ackAllSessions } from './frame-acks.js';
 import { CLOSE_CODES, createGatewaySocket, type GatewaySocket } from './gateway-socket.js';
 import { handleMessage } from './message-handlers.js';
-import type { Inbox } from './message-queue.js';
+import { createMessageQueue, type Inbox } from './message-queue.js';
 import {
   type GatewayMessageOf,
   MAX_MESSAGE_BYTES,
@@ -47,6 +47,7 @@ export function startGatewayEndpoint(context: ServerContext): {
     maxPayload: MAX_MESSAGE_BYTES,
     autoPong: false,
   });
+  const queue = createMessageQueue();
   const linksBySerial = new Map<string, GatewayLink>();
 
   /** Its closures last as long as the socket, so it takes no request that they would retain. */
@@ -56,7 +57,7 @@ export function startGatewayEndpoint(context: ServerContext): {
     // A closed socket's queued messages are dropped, and a `command.ack` is never sent again.
     linksBySerial.get(serial)?.inbox.flush();
     linksBySerial.get(serial)?.socket.close(CLOSE_CODES.replaced, 'Replaced by a new connection');
-    const inbox = context.gatewayMessages.createInbox();
+    const inbox = queue.createInbox();
     const socket = createGatewaySocket(context, inbox, webSocket, serial, {
       onMessage(message, receivedAt) {
         if (message.type === 'connection.start') startLink(context, link, gateway, message);

@@ -3,8 +3,6 @@ const SLICE_MS = 4;
 export const MAX_QUEUED_BYTES = 16 * 1024 * 1024;
 /** A smaller message counts as this size, so that the number of tasks is bounded too. */
 export const MIN_TASK_BYTES = 400;
-/** About 25 ms of the largest fleet's frames. */
-const BACKLOG_TASK_COUNT = 250;
 
 interface Task {
   run: () => void;
@@ -17,8 +15,6 @@ export interface Inbox {
   /** Runs this inbox's waiting tasks at once. */
   flush(): void;
 }
-
-export type MessageQueue = ReturnType<typeof createMessageQueue>;
 
 /**
  * Handles the gateways' messages in arrival order, in time slices between the event loop's polls.
@@ -74,5 +70,5 @@ export function createMessageQueue() {
     };
   }
 
-  return { createInbox, hasBacklog: () => dueTaskLists.length > BACKLOG_TASK_COUNT };
+  return { createInbox };
 }

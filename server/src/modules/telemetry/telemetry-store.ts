@@ -24,7 +24,7 @@ import type { TelemetryStore } from './telemetry-types.js';
 export function openTelemetryStore(
   dataDirectory: string,
   businessDatabase: Database,
-  { clock, backgroundClock }: { clock: Clock; backgroundClock: Clock },
+  clock: Clock,
   domainEvents: DomainEvents,
 ): TelemetryStore {
   const database = openTelemetryDatabase(dataDirectory);
@@ -32,7 +32,7 @@ export function openTelemetryStore(
   const sourcesById = new Map<number, Source>();
   /** Only the sources whose settings are known to be current. */
   const sourcesByStationId = new Map<string, Source>();
-  const compactor = createCompactor(database, backgroundClock);
+  const compactor = createCompactor(database, clock);
   const frameLog = createFrameLog(database, clock, compactor, findSourceById);
 
   function findSourceById(id: number): Source | undefined {
@@ -111,7 +111,7 @@ export function openTelemetryStore(
   }
 
   frameLog.replay();
-  const stopRetention = startRetention(database, backgroundClock);
+  const stopRetention = startRetention(database, clock);
   domainEvents.on('station.changed', ({ stationId }) => void sourcesByStationId.delete(stationId));
 
   return {
