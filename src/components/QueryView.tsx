@@ -1,14 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { describeError, getProblem } from '../api/errors';
 import { formatDateTime, getDeviceZone, type Instant, type Zone } from '../format/times';
 import { useConnectionStore } from '../store/connection';
 import { useServerClock } from '../store/serverClock';
-import { sizes } from '../theme/tokens';
 import { ErrorState } from './ErrorState';
 import { Notice } from './Notice';
+import { SkeletonGroup } from './SkeletonGroup';
 
 /** The part of a React Query result, plain or infinite, that decides what a screen shows. */
 export type QueryState<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'dataUpdatedAt'> & {
@@ -55,14 +54,9 @@ export function getDisplayableData<Data>(query: QueryState<Data>): Data | undefi
 }
 
 export function QueryPlaceholder({ query, skeleton }: Omit<QueryViewProps<unknown>, 'children'>) {
-  const { t } = useTranslation();
   const retry = () => void query.refetch();
   if (query.error) return <ErrorState message={describeError(query.error)} onRetry={retry} />;
-  return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
-      {skeleton}
-    </View>
-  );
+  return <SkeletonGroup>{skeleton}</SkeletonGroup>;
 }
 
 /** The formatted time of the data that is shown, or null while it is current or absent. */
@@ -89,5 +83,3 @@ export function CachedNotice({ query, updatedAt, zone }: CachedNoticeProps) {
     />
   );
 }
-
-const styles = StyleSheet.create({ skeleton: { gap: sizes.cardGap } });
